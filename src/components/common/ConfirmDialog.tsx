@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { AppText } from './AppText';
+import { Backdrop } from './Backdrop';
+import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** The confirmed action is in flight; the dialog cannot be cancelled meanwhile. */
+  isLoading?: boolean;
+  /** A second choice between confirming and cancelling. */
+  alternative?: { label: string; onPress: () => void };
+  onConfirm: () => void;
+  onCancel: () => void;
+  onDismissed?: () => void;
+}
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading = false,
+  alternative,
+  onConfirm,
+  onCancel,
+  onDismissed,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function cancelUnlessLoading(): void {
+    if (!isLoading) onCancel();
+  }
+
+  return (
+    <ModalLayer
+      isVisible={isVisible}
+      label={title}
+      onClose={cancelUnlessLoading}
+      onDismissed={onDismissed}
+    >
+      <View style={styles.container}>
+        <Backdrop onPress={cancelUnlessLoading} />
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.card}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="rowTitle" isCentered>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" isCentered style={styles.message}>
+            {message}
+          </AppText>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            size="medium"
+            isLoading={isLoading}
+            onPress={() => onConfirm()}
+          />
+          {alternative && (
+            <Button {...alternative} variant="secondary" size="medium" isDisabled={isLoading} />
+          )}
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant={alternative ? 'text' : 'secondary'}
+            size="medium"
+            isDisabled={isLoading}
+            onPress={() => onCancel()}
+          />
+        </ScrollView>
+      </View>
+    </ModalLayer>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 320,
+    maxHeight: '85%',
+    borderRadius: radii.group,
+    borderWidth: sizes.hairline,
+    borderColor: colors.separator,
+    backgroundColor: colors.screenBackground,
+  },
+  content: { padding: spacing.xl, gap: spacing.sm },
+  message: { marginBottom: spacing.md },
+}));

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { barMaxFontScale, createThemedStyles, radii, sizes } from '../../theme';
+import { AppText } from './AppText';
+
+interface SegmentedControlProps<Value extends string> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
+      <View style={styles.track} />
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <AppText
+                variant="footnote"
+                weight={isSelected ? 'semibold' : 'regular'}
+                color={isSelected ? 'textPrimary' : 'textTertiary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={barMaxFontScale}
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row' },
+  // The visible track is 40 pt high inside touch targets of 44 pt.
+  track: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: 0,
+    right: 0,
+    borderRadius: radii.image,
+    backgroundColor: colors.controlBackground,
+  },
+  target: { flex: 1, height: sizes.touchTarget, paddingVertical: 4, paddingHorizontal: 2 },
+  pressed: { opacity: 0.6 },
+  segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.input },
+  selectedSegment: { backgroundColor: colors.selectedSegment },
+}));

@@ -1,0 +1,69 @@
+import type { Icon } from 'phosphor-react-native';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import { AppText } from './AppText';
+
+export interface SettingsRowProps extends Omit<PressableProps, 'children' | 'style' | 'disabled'> {
+  label: string;
+  icon?: Icon;
+  description?: string;
+  /** Replaces the chevron. A string is drawn as the row's value, and `null` draws nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function SettingsRow({
+  label,
+  icon: LeadingIcon,
+  description,
+  trailing,
+  isDestructive = false,
+  isDisabled = false,
+  ...pressableProps
+}: SettingsRowProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const enabledColor = isDestructive ? 'errorText' : 'textPrimary';
+  const color = isDisabled ? 'textTertiary' : enabledColor;
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      disabled={isDisabled}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      {LeadingIcon && <LeadingIcon size={sizes.smallIcon} color={colors[color]} />}
+      <View style={styles.text}>
+        <AppText color={color}>{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="footnote" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined && <CaretRightIcon size={16} color={colors.textTertiary} />}
+      {typeof trailing === 'string' ? <AppText color="textTertiary">{trailing}</AppText> : trailing}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 11,
+    borderTopWidth: sizes.hairline,
+    borderColor: colors.separator,
+    // Keeps the keyboard focus ring inside the group, which clips its children.
+    outlineOffset: -2,
+  },
+  pressed: { backgroundColor: colors.separator },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,16 @@
+export const common = {
+  appName: 'Quadwire',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  retry: 'Retry',
+  save: 'Save',
+  search: 'Search',
+  profile: 'Profile',
+  optional: 'Optional',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  loadFailed: "That didn't load",
+  characterCount: '{{length, number}}/{{maxLength, number}}',
+  tabs: { Home: 'Home', News: 'News', Events: 'Events', Extra: 'Extra', Submit: 'Submit' },
+} as const;
