@@ -1,0 +1,21 @@
+import type { AUTHORS } from './authors';
+
+/** A local time of day on a day counted from today, or an offset from the current hour. */
+export type RelativeTime = { dayOffset: number; time: string } | { hourOffset: number };
+
+export interface SeedPost {
+  title: string;
+  paragraphs: string[];
+  author: keyof typeof AUTHORS;
+  ageHours: number;
+  likeCount: number;
+  /** `name` is the base name of an SVG file in images/. */
+  image?: { name: string; altText: string };
+  event?: { start: RelativeTime; durationHours?: number; location: string };
+  isEdited?: boolean;
+  isLikedByStudent?: boolean;
+  isBookmarkedByStudent?: boolean;
+  reports?: { reason: 'spam' | 'offensive' | 'false_info' | 'other'; note?: string }[];
+  /** When set, the moderator hides the post and gives this reason. */
+  hideReason?: string;
+}
