@@ -1,0 +1,52 @@
+import { object, type InferType } from 'yup';
+
+import { normalizeEmail } from '../email';
+import { SIGN_IN_CODE_LENGTH, TEXT_LIMITS } from '../limits';
+import { PUSH_PLATFORMS } from '../types/user';
+import {
+  createBooleanField,
+  createEnumField,
+  createNullableTextField,
+  createStringField,
+  createTextField,
+} from './fields';
+
+// Narrower than RFC 5321: `%`, `!` and quoting can make a relay deliver to another mailbox.
+const EMAIL_PATTERN = /^(?=.{1,254}$)[\w'&=-]+(\.[\w'&=-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
+const EMAIL_MESSAGE = 'Enter your full university e-mail address';
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail`;
+
+/** Removes the spaces, dashes and invisible marks of a typed or pasted sign-in code. */
+export function normalizeSignInCode(code: string): string {
+  return code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+}
+
+export const codeRequestSchema = object({
+  email: createStringField(normalizeEmail)
+    .required(EMAIL_MESSAGE)
+    .matches(EMAIL_PATTERN, EMAIL_MESSAGE),
+});
+export type CodeRequest = InferType<typeof codeRequestSchema>;
+
+export const codeVerificationSchema = codeRequestSchema.shape({
+  code: createStringField(normalizeSignInCode)
+    .required(CODE_MESSAGE)
+    .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE),
+});
+export type CodeVerification = InferType<typeof codeVerificationSchema>;
+
+/** Body of `PUT /me` and schema of the profile form. An absent field stays unchanged. */
+export const profileUpdateSchema = object({
+  displayName: createTextField(TEXT_LIMITS.displayName),
+  faculty: createNullableTextField(TEXT_LIMITS.faculty),
+  notifyEvents: createBooleanField(),
+});
+export type ProfileUpdate = InferType<typeof profileUpdateSchema>;
+
+export const pushTokenSchema = object({
+  token: createStringField()
+    .required()
+    .matches(/^[!-~]{1,1024}$/, '${path} must be 1 to 1024 printable ASCII characters'),
+  platform: createEnumField(PUSH_PLATFORMS).required(),
+});
+export type PushTokenInput = InferType<typeof pushTokenSchema>;

@@ -1,0 +1,39 @@
+import { object, type InferType } from 'yup';
+
+import { EVENT_STATES } from '../event-state';
+import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, TEXT_LIMITS } from '../limits';
+import { FEED_NAMES, IMAGE_SIZES, POST_CATEGORIES } from '../types/post';
+import {
+  createDateTimeField,
+  createEnumField,
+  createIntegerField,
+  createStringField,
+  createTextField,
+} from './fields';
+
+/** An empty `cursor` selects the first page. */
+export const pageQuerySchema = object({
+  cursor: createStringField().default(''),
+  limit: createIntegerField(1, MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = InferType<typeof pageQuerySchema>;
+
+export const feedQuerySchema = pageQuerySchema.shape({
+  feed: createEnumField(FEED_NAMES).default('home'),
+  eventState: createEnumField(EVENT_STATES).test(
+    'event-feed',
+    '${path} requires feed=event',
+    (eventState, { parent }) => eventState === undefined || parent.feed === 'event',
+  ),
+});
+export type FeedQuery = InferType<typeof feedQuerySchema>;
+
+export const recentPostsQuerySchema = object({ since: createDateTimeField().required() });
+
+export const searchQuerySchema = pageQuerySchema.shape({
+  q: createTextField(TEXT_LIMITS.searchQuery).defined(),
+  category: createEnumField(POST_CATEGORIES),
+});
+export type SearchQuery = InferType<typeof searchQuerySchema>;
+
+export const imageQuerySchema = object({ size: createEnumField(IMAGE_SIZES).default('full') });

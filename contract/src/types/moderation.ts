@@ -1,0 +1,82 @@
+import type { Post } from './post';
+import type { Author, User } from './user';
+
+export const REPORT_REASONS = ['spam', 'offensive', 'false_info', 'other'] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** Last path segment of `POST /moderation/posts/:id/...`. */
+export const POST_DECISIONS = ['hide', 'restore', 'dismiss'] as const;
+export type PostDecision = (typeof POST_DECISIONS)[number];
+
+/** A post's text at the time of a report. */
+export interface ReportedVersion extends Pick<Post, 'title' | 'body' | 'eventLocation'> {
+  reportedAt: string;
+}
+
+export interface ReportSummary {
+  reportCount: number;
+  reasonCounts: Record<ReportReason, number>;
+  reportNotes: string[];
+  /** Distinct reported texts that differ from the post's current text, oldest first. */
+  reportedVersions: ReportedVersion[];
+}
+
+/**
+ * Page item of `GET /moderation/reports` (open reports; automatically hidden posts first) and of
+ * `GET /moderation/hidden` (reports that were not dismissed; edited posts first).
+ */
+export interface ModerationItem extends ReportSummary {
+  post: Post;
+  isAutoHidden: boolean;
+  /** The author edited the post while it was hidden. Any decision clears the mark. */
+  isEditedWhileHidden: boolean;
+}
+
+/** Page item of `GET /moderation/deleted`: a reported post that has since been deleted. */
+export interface DeletedReportedPost extends ReportSummary {
+  postId: string;
+  author: Author;
+  deletedAt: string;
+}
+
+/** `GET /moderation/summary` */
+export interface ModerationSummary {
+  reportedPostCount: number;
+  /** Hidden posts without open reports that were edited and await another look. */
+  editedHiddenPostCount: number;
+}
+
+export type ModerationActionType =
+  | PostDecision
+  | 'auto_hide'
+  | 'reset_name'
+  | 'suspend'
+  | 'lift_suspension'
+  | 'grant_moderator'
+  | 'revoke_moderator'
+  | 'delete_post';
+
+/** Page item of `GET /moderation/log`, newest first. */
+export interface ModerationAction {
+  id: string;
+  type: ModerationActionType;
+  /** Null for `auto_hide`, for the operator's commands, and once the account is deleted. */
+  moderator: Author | null;
+  /** The member acted on, or the post's author; null once the account is deleted. */
+  member: Author | null;
+  /** Null for actions on a member and once the post is deleted. */
+  post: Pick<Post, 'id' | 'title'> | null;
+  /** The moderator's reason; for `reset_name`, the previous display name. */
+  detail: string | null;
+  suspendedUntil: string | null;
+  createdAt: string;
+}
+
+/**
+ * `GET /moderation/members/:id`, `POST /moderation/members/:id/reset-name`, and `PUT` and
+ * `DELETE /moderation/members/:id/suspension`.
+ */
+export interface MemberRecord extends Omit<User, 'notifyEvents'> {
+  /** The most recent actions on the member and their posts, newest first. */
+  actions: ModerationAction[];
+}

@@ -1,0 +1,59 @@
+import type { Page } from './common';
+import type { Author } from './user';
+
+export const POST_CATEGORIES = ['news', 'event', 'extra'] as const;
+export type PostCategory = (typeof POST_CATEGORIES)[number];
+
+export const FEED_NAMES = ['home', ...POST_CATEGORIES] as const;
+export type FeedName = (typeof FEED_NAMES)[number];
+
+/** `PUT` and `DELETE /posts/:id/like` */
+export interface LikeState {
+  likeCount: number;
+  isLiked: boolean;
+}
+
+export interface Post extends LikeState {
+  id: string;
+  title: string;
+  body: string;
+  category: PostCategory;
+  status: 'visible' | 'hidden';
+  /** The moderator's explanation; null if the post is visible or none was given. */
+  hiddenReason: string | null;
+  author: Author;
+  imagePath: string | null;
+  imageWidth: number | null;
+  imageHeight: number | null;
+  /** Base64. */
+  imageThumbhash: string | null;
+  imageAltText: string | null;
+  eventStart: string | null;
+  eventEnd: string | null;
+  eventLocation: string | null;
+  isBookmarked: boolean;
+  isReportedByViewer: boolean;
+  createdAt: string;
+  editedAt: string | null;
+}
+
+/** `GET /posts` */
+export interface FeedPage extends Page<Post> {
+  /** Server time of the first page of this scroll. */
+  asOf: string;
+}
+
+export type PostStub = Pick<Post, 'id' | 'category' | 'createdAt' | 'eventStart' | 'eventEnd'>;
+
+/** `GET /posts/recent`: other members' listed posts created after `since`, newest first. */
+export interface RecentPosts {
+  items: PostStub[];
+}
+
+export const IMAGE_SIZES = ['thumbnail', 'medium', 'full'] as const;
+export type ImageSize = (typeof IMAGE_SIZES)[number];
+
+/** `POST /media` */
+export interface UploadResponse {
+  imagePath: string;
+}
