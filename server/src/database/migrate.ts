@@ -1,0 +1,34 @@
+import { Migrator, sql, type Migration } from 'kysely';
+
+import type { Database } from './connection';
+import { accountsMigration } from './migrations/0001-accounts';
+import { mediaMigration } from './migrations/0002-media';
+import { postsMigration } from './migrations/0003-posts';
+import { moderationMigration } from './migrations/0004-moderation';
+import { publishingMigration } from './migrations/0005-publishing';
+import { searchMigration } from './migrations/0006-search';
+
+function createMigration(statements: string): Migration {
+  return {
+    up: async (database): Promise<void> => {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}
+
+/** Append-only: a released migration never changes. */
+const migrations: Record<string, Migration> = {
+  '0001-accounts': createMigration(accountsMigration),
+  '0002-media': createMigration(mediaMigration),
+  '0003-posts': createMigration(postsMigration),
+  '0004-moderation': createMigration(moderationMigration),
+  '0005-publishing': createMigration(publishingMigration),
+  '0006-search': createMigration(searchMigration),
+};
+
+/** Applies pending migrations in one transaction, under a lock that other processes wait for. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const provider = { getMigrations: async (): Promise<typeof migrations> => migrations };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,11 @@
+export const mediaMigration = `
+create table images (
+  path text primary key,
+  uploader_id uuid references users on delete set null,
+  width integer not null,
+  height integer not null,
+  thumbhash text not null,
+  created_at timestamptz not null default now()
+);
+create index images_by_uploader on images (uploader_id);
+`;

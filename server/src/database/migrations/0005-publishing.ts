@@ -1,0 +1,10 @@
+export const publishingMigration = `
+create table push_tokens (
+  token text primary key,
+  user_id uuid not null references users on delete cascade,
+  session_id uuid not null unique references sessions on delete cascade,
+  platform text not null check (platform in ('ios', 'android')),
+  updated_at timestamptz not null default now()
+);
+create index push_tokens_by_user on push_tokens (user_id);
+`;

@@ -1,0 +1,38 @@
+import type { Post, PostCategory } from '@quadwire/contract';
+import type { Generated } from 'kysely';
+
+interface PostMarkTable {
+  postId: string;
+  userId: string;
+  createdAt: Generated<Date>;
+}
+
+export interface PostTables {
+  posts: {
+    id: Generated<string>;
+    authorId: string;
+    title: string;
+    body: string;
+    category: PostCategory;
+    status: Generated<Post['status'] | 'deleted'>;
+    imagePath: string | null;
+    imageWidth: number | null;
+    imageHeight: number | null;
+    imageThumbhash: string | null;
+    imageAltText: string | null;
+    eventStart: Date | null;
+    eventEnd: Date | null;
+    eventLocation: string | null;
+    likeCount: Generated<number>;
+    reportCount: Generated<number>;
+    hiddenAt: Date | null;
+    hiddenReason: string | null;
+    isAutoHidden: Generated<boolean>;
+    isEditedWhileHidden: Generated<boolean>;
+    createdAt: Generated<Date>;
+    editedAt: Date | null;
+    deletedAt: Date | null;
+  };
+  likes: PostMarkTable;
+  bookmarks: PostMarkTable;
+}
