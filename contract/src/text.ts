@@ -7,8 +7,8 @@ const UNSUPPORTED_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
 /** Returns `text` trimmed, in NFC and with LF line breaks; '' if no character is visible. */
 export function normalizeText(text: string): string {
-  if (!VISIBLE_CHARACTER_PATTERN.test(text)) return '';
-  return text.replace(LINE_BREAK_PATTERN, '\n').normalize('NFC').trim();
+  const normalizedText = text.replace(LINE_BREAK_PATTERN, '\n').normalize('NFC').trim();
+  return VISIBLE_CHARACTER_PATTERN.test(normalizedText) ? normalizedText : '';
 }
 
 /** Applies `normalizeText`, then joins the lines and tab-separated parts with single spaces. */
