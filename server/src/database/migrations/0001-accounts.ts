@@ -22,6 +22,21 @@ create table sessions (
 );
 create index sessions_by_user on sessions (user_id);
 
+create table sign_in_codes (
+  id bigint generated always as identity primary key,
+  email_hash text not null,
+  code_hash text not null,
+  expires_at timestamptz not null
+);
+create index sign_in_codes_by_email on sign_in_codes (email_hash, id);
+
+-- The suspension of a deleted account, restored if its address signs in again.
+create table retained_suspensions (
+  email_hash text primary key,
+  suspended_until timestamptz(3) not null,
+  suspension_reason text
+);
+
 create table blocks (
   blocker_id uuid not null references users on delete cascade,
   blocked_id uuid not null references users on delete cascade,
@@ -36,4 +51,27 @@ create table rate_limits (
   hit_times timestamptz[] not null,
   expires_at timestamptz not null
 );
+
+-- Records a hit and returns 0, or returns the seconds until the rolling window has room for one.
+create function consume_rate_limit(limit_key text, max_count integer, window_length interval)
+returns integer language plpgsql as $$
+begin
+  insert into rate_limits as stored values (limit_key, array[now()], now() + window_length)
+  on conflict (key) do update set
+    hit_times = array(select hit from unnest(stored.hit_times) hit where hit > now() - window_length)
+      || now(),
+    expires_at = greatest(stored.expires_at, excluded.expires_at)
+  where cardinality(stored.hit_times) < max_count
+    or (select count(*) from unnest(stored.hit_times) hit where hit > now() - window_length)
+      < max_count;
+  if found then
+    return 0;
+  end if;
+  return (
+    select greatest(1, ceil(extract(epoch from hit + window_length - clock_timestamp())))
+    from rate_limits, unnest(hit_times) hit
+    where key = limit_key
+    order by hit desc offset max_count - 1 limit 1
+  );
+end $$;
 `;

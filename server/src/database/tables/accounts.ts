@@ -20,6 +20,8 @@ export interface AccountTables {
     createdAt: Generated<Date>;
     lastUsedAt: Generated<Date>;
   };
+  signInCodes: { id: Generated<string>; emailHash: string; codeHash: string; expiresAt: Date };
+  retainedSuspensions: { emailHash: string; suspendedUntil: Date; suspensionReason: string | null };
   blocks: { blockerId: string; blockedId: string; createdAt: Generated<Date> };
   rateLimits: { key: string; hitTimes: Date[]; expiresAt: Date };
 }
