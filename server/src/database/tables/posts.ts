@@ -23,6 +23,7 @@ export interface PostTables {
     eventStart: Date | null;
     eventEnd: Date | null;
     eventLocation: string | null;
+    /** Maintained by a trigger on `likes`. */
     likeCount: Generated<number>;
     reportCount: Generated<number>;
     hiddenAt: Date | null;
