@@ -1,0 +1,8 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// The app's source is outside this Expo root; without this, Fast Refresh ignores it.
+config.watchFolders = [path.resolve(__dirname, '../..')];
+
+module.exports = config;

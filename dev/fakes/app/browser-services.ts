@@ -1,0 +1,29 @@
+import type { PlatformServices } from '../../../src/platform/services';
+import { showToast } from '../../../src/utils/toast';
+import { browserCalendarService } from './calendar-service';
+import { BrowserDateTimeInput } from './date-time-input';
+import { browserDraftImageStorage } from './draft-image-storage';
+import { fakePushService } from './push-service';
+import { browserShareService } from './share-service';
+
+export const browserServices: PlatformServices = {
+  calendarService: browserCalendarService,
+  DateTimeInput: BrowserDateTimeInput,
+  draftImageStorage: browserDraftImageStorage,
+  pushService: fakePushService,
+  shareService: browserShareService,
+  settingsLauncher: {
+    openAppSettings: async () => showToast('On a phone, this opens the system settings.'),
+  },
+  systemAppearance: {
+    setColorScheme: (colorScheme) => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
+  tokenStorage: {
+    getItem: async (key) => localStorage.getItem(`quadwire:${key}`),
+    setItem: async (key, value) => localStorage.setItem(`quadwire:${key}`, value),
+    removeItem: async (key) => localStorage.removeItem(`quadwire:${key}`),
+  },
+};

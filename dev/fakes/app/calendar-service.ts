@@ -1,0 +1,3 @@
+import type { CalendarService } from '../../../src/platform/calendarService';
+
+export const browserCalendarService: CalendarService = {};

@@ -1,0 +1,3 @@
+export function BrowserDateTimeInput(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { DraftImageStorage } from '../../../src/platform/draftImageStorage';
+
+export const browserDraftImageStorage: DraftImageStorage = {};

@@ -1,0 +1,3 @@
+import type { PushService } from '../../../src/platform/pushService';
+
+export const fakePushService: PushService = {};

@@ -1,0 +1,15 @@
+import type { BlockedMember, Page } from '@quadwire/contract';
+
+import { apiClient } from '../client';
+
+export async function fetchBlockedMembers(cursor: string | null): Promise<Page<BlockedMember>> {
+  return (await apiClient.get<Page<BlockedMember>>('/me/blocks', { params: { cursor } })).data;
+}
+
+export async function blockMember(userId: string): Promise<void> {
+  await apiClient.put(`/me/blocks/${userId}`);
+}
+
+export async function unblockMember(userId: string): Promise<void> {
+  await apiClient.delete(`/me/blocks/${userId}`);
+}

@@ -1,0 +1,3 @@
+export function NotificationPromptRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationToggleRow(): null {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
+import { useFeedSync } from '../hooks/useFeedSync';
+import { usePushRegistration } from '../hooks/usePushRegistration';
+import { EventsScreen } from '../screens/feed/EventsScreen';
+import { ExtraScreen } from '../screens/feed/ExtraScreen';
+import { HomeScreen } from '../screens/feed/HomeScreen';
+import { NewsScreen } from '../screens/feed/NewsScreen';
+import { SubmitScreen } from '../screens/post/SubmitScreen';
+import type { TabParamList } from '../types/navigation';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** The bottom of the signed-in stack. It is mounted once per session, and so are its hooks. */
+export function TabNavigator(): ReactElement {
+  useCurrentUserRefresh();
+  useFeedSync();
+  usePushRegistration();
+
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="News" component={NewsScreen} />
+      <Tab.Screen name="Events" component={EventsScreen} />
+      <Tab.Screen name="Extra" component={ExtraScreen} />
+      <Tab.Screen name="Submit" component={SubmitScreen} />
+    </Tab.Navigator>
+  );
+}

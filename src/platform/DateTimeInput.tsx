@@ -1,0 +1,5 @@
+export type DateTimeInputProps = object;
+
+export function NativeDateTimeInput(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type CalendarService = object;
+
+export const nativeCalendarService: CalendarService = {};

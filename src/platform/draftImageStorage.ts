@@ -1,0 +1,3 @@
+export type DraftImageStorage = object;
+
+export const nativeDraftImageStorage: DraftImageStorage = {};

@@ -1,0 +1,36 @@
+import { createContext, useContext, type ComponentType } from 'react';
+import type { Appearance } from 'react-native';
+
+import type { CalendarService } from './calendarService';
+import type { DateTimeInputProps } from './DateTimeInput';
+import type { DraftImageStorage } from './draftImageStorage';
+import type { PushService } from './pushService';
+import type { SettingsLauncher } from './settingsLauncher';
+import type { ShareService } from './shareService';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that the app needs from the operating system. */
+export interface PlatformServices {
+  calendarService: CalendarService;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  draftImageStorage: DraftImageStorage;
+  pushService: PushService;
+  settingsLauncher: SettingsLauncher;
+  shareService: ShareService;
+  /** Sets the color scheme of system views: the keyboard, pickers and the share sheet. */
+  systemAppearance: Pick<typeof Appearance, 'setColorScheme'>;
+  tokenStorage: TokenStorage;
+}
+
+/** What an entry point passes to `<App>`. */
+export interface AppServices extends PlatformServices {
+  apiUrl: string;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

@@ -1,0 +1,64 @@
+import { addEventListener, configure } from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'zustand';
+
+import { getApiUrl } from '../api/client';
+import { healthPath, probeServer } from '../api/services/community.service';
+
+const offlineProbeIntervalMs = 3000;
+
+/**
+ * Offline means that the API does not answer. netinfo can be wrong, behind a VPN for example, so
+ * its reports and failed requests only trigger a probe, and any API response proves the opposite.
+ */
+export const useNetworkStore = create(() => ({ isOffline: false }));
+
+let responseCount = 0;
+let isProbing = false;
+
+export function useIsOffline(): boolean {
+  return useNetworkStore((state) => state.isOffline);
+}
+
+function setIsOffline(isOffline: boolean): void {
+  if (useNetworkStore.getState().isOffline !== isOffline) useNetworkStore.setState({ isOffline });
+}
+
+export function recordApiResponse(): void {
+  responseCount += 1;
+  setIsOffline(false);
+}
+
+/** Probes the server, and goes offline if no request at all is answered in that time. */
+export async function checkConnection(): Promise<void> {
+  if (isProbing) return;
+  isProbing = true;
+  const initialResponseCount = responseCount;
+  await Promise.allSettled([probeServer()]);
+  isProbing = false;
+  if (responseCount === initialResponseCount) setIsOffline(true);
+}
+
+/** Keeps the store current until the returned function is called. */
+export function startNetworkMonitor(onReconnect: () => void): () => void {
+  // Without this, netinfo on iOS probes a third party's address.
+  configure({ reachabilityUrl: getApiUrl(healthPath), reachabilityTest: async () => true });
+  const removeNetInfoListener = addEventListener(({ isConnected, isInternetReachable }) => {
+    const isReportedOffline = isConnected === false || isInternetReachable === false;
+    if (isReportedOffline !== useNetworkStore.getState().isOffline) void checkConnection();
+  });
+
+  let probeTimer: ReturnType<typeof setInterval> | undefined;
+  const removeStoreListener = useNetworkStore.subscribe(({ isOffline }) => {
+    onlineManager.setOnline(!isOffline);
+    clearInterval(probeTimer);
+    if (isOffline) probeTimer = setInterval(() => void checkConnection(), offlineProbeIntervalMs);
+    else onReconnect();
+  });
+
+  return () => {
+    removeNetInfoListener();
+    removeStoreListener();
+    clearInterval(probeTimer);
+  };
+}

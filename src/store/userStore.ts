@@ -1,0 +1,133 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+
+import { readStoredValue, writeStoredValue } from './storedValue';
+
+/** `session`: erased when the session ends. `account`: kept until the account is deleted. */
+export type Retention = 'session' | 'account';
+
+interface UserStoreOptions<State, Stored> {
+  /** Part of the storage key; unique in the app. */
+  name: string;
+  /** Stored state of another version is discarded. */
+  version: number;
+  retention: Retention;
+  initialState: State;
+  /** Selects what is stored. Android cannot read back a value of more than 2 MB. */
+  toStored?: (state: State) => Stored;
+  /** Returns the state to merge over `initialState`. Throwing discards the stored value. */
+  fromStored?: (stored: Stored) => Partial<State>;
+  /** Batches the changes of this period into one write. By default each change is written. */
+  writeDelayMs?: number;
+  /** Called when a write fails. */
+  onWriteError?: () => void;
+}
+
+interface Persistence {
+  retention: Retention;
+  load: (userId: string) => Promise<void>;
+  unload: (shouldErase: boolean) => Promise<void>;
+  flush: () => Promise<void>;
+  reset: () => void;
+}
+
+const persistenceByName = new Map<string, Persistence>();
+
+/**
+ * Creates a zustand store that is persisted separately for each member. Call it at module level:
+ * stores are loaded when a session starts, before its first render, and reset when it ends.
+ * zustand's `persist` is not used because its key is fixed and it serializes on every change.
+ */
+export function createUserStore<State extends object, Stored = State>(
+  options: UserStoreOptions<State, Stored>,
+): UseBoundStore<StoreApi<State>> {
+  const { name, version, retention, initialState, toStored, fromStored, writeDelayMs } = options;
+  const store = create(() => initialState);
+  let storageKey: string | null = null;
+  let writeTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function cancelScheduledWrite(): void {
+    clearTimeout(writeTimer);
+    writeTimer = undefined;
+  }
+
+  async function writeState(): Promise<void> {
+    cancelScheduledWrite();
+    if (storageKey === null) return;
+    const state = store.getState();
+    const isWritten = await writeStoredValue(
+      storageKey,
+      version,
+      toStored ? toStored(state) : state,
+    );
+    if (!isWritten) options.onWriteError?.();
+  }
+
+  async function readState(key: string): Promise<State> {
+    const stored = await readStoredValue<Stored>(key, version);
+    if (stored === null) return initialState;
+    return { ...initialState, ...(fromStored ? fromStored(stored) : stored) };
+  }
+
+  const persistence: Persistence = {
+    retention,
+    async load(userId) {
+      const key = `quadwire:user:${userId}:${name}`;
+      storageKey = null;
+      store.setState(await readState(key).catch(() => initialState), true);
+      storageKey = key;
+    },
+    async unload(shouldErase) {
+      const completion =
+        shouldErase && storageKey !== null
+          ? AsyncStorage.removeItem(storageKey)
+          : persistence.flush();
+      cancelScheduledWrite();
+      storageKey = null;
+      persistence.reset();
+      await completion;
+    },
+    async flush() {
+      if (writeTimer !== undefined) await writeState();
+    },
+    reset: () => store.setState(initialState, true),
+  };
+  persistenceByName.set(name, persistence);
+
+  store.subscribe(() => {
+    if (storageKey === null) return;
+    if (writeDelayMs === undefined) void writeState();
+    else writeTimer ??= setTimeout(() => void writeState(), writeDelayMs);
+  });
+  return store;
+}
+
+/** Runs `operation` on every store. A failure in one store does not affect the others. */
+async function applyToStores(
+  operation: (persistence: Persistence) => Promise<void>,
+): Promise<void> {
+  await Promise.allSettled([...persistenceByName.values()].map(operation));
+}
+
+export function loadUserStores(userId: string): Promise<void> {
+  return applyToStores(({ load }) => load(userId));
+}
+
+/** Writes pending changes at once. The system may end a backgrounded app without notice. */
+export function flushUserStores(): Promise<void> {
+  return applyToStores(({ flush }) => flush());
+}
+
+/** Resets every store synchronously, and erases those whose retention period has ended. */
+export function unloadUserStores(endedPeriod: Retention): Promise<void> {
+  return applyToStores(({ retention, unload }) =>
+    unload(retention === 'session' || endedPeriod === 'account'),
+  );
+}
+
+/** Resets the stores that only cache the server's data. */
+export function resetSessionStores(): void {
+  for (const { retention, reset } of persistenceByName.values()) {
+    if (retention === 'session') reset();
+  }
+}
