@@ -1,1 +1,64 @@
-export const post = {} as const;
+export const post = {
+  share: 'Share',
+  menu: 'More actions',
+  edited: 'edited',
+  openImage: 'View photo full screen',
+  openDescribedImage: '{{description}}. View photo full screen',
+  image: 'Photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  linkFailed: 'No app on this phone can open that link.',
+  hidden: {
+    author: 'Only you and the moderators can see this post.',
+    moderator: 'Only its author and the moderators can see this post.',
+    reason: 'Reason: {{reason}}',
+  },
+  unavailable: {
+    title: 'This post is no longer available',
+    description: 'It may have been deleted by its author or hidden by a moderator.',
+    action: 'Go back',
+  },
+  event: {
+    when: 'When',
+    where: 'Where',
+    addToCalendar: 'Add to calendar',
+    calendarDenied: 'Allow Quadwire to use Calendars in Settings, then try again.',
+    calendarFailed: "Your calendar couldn't be opened. Check that a calendar app is installed.",
+  },
+  actions: {
+    edit: { short: 'Edit', long: 'Edit post' },
+    delete: { short: 'Delete', long: 'Delete post' },
+    report: { short: 'Report', long: 'Report post' },
+    reported: { short: 'Reported', long: "You've reported this post" },
+    block: { short: 'Block', long: 'Block {{name}}' },
+    hide: { short: 'Hide', long: 'Hide post' },
+    restore: { short: 'Restore', long: 'Restore post' },
+    member: { short: 'Member', long: 'Member details' },
+  },
+  delete: {
+    title: 'Delete this post?',
+    message: "It will be removed for everyone. You can't undo this.",
+    done: 'Post deleted',
+  },
+  block: {
+    title: 'Block {{name}}?',
+    message:
+      "You won't see their posts or be notified of their events, and they won't be told. You can unblock them in Profile.",
+    done: 'You blocked {{name}}',
+  },
+  report: {
+    title: 'Report this post',
+    description: "The author won't see who reported it.",
+    reason: 'Reason',
+    reasons: {
+      spam: 'Spam',
+      offensive: 'Offensive',
+      false_info: 'False information',
+      other: 'Something else',
+    },
+    note: 'Note',
+    notePlaceholder: 'Anything the moderators should know',
+    send: 'Send report',
+    done: 'Thanks. The moderators will take a look.',
+  },
+} as const;
