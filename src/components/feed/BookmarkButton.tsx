@@ -1,0 +1,29 @@
+import type { Post } from '@quadwire/contract';
+import { selectionAsync } from 'expo-haptics';
+import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBookmark } from '../../hooks/usePostToggles';
+import { IconButton } from '../common';
+
+export function BookmarkButton({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const { isBookmarked, isDisabled, toggleValue } = useBookmark(post);
+
+  function toggleBookmark(): void {
+    if (toggleValue()) void selectionAsync();
+  }
+
+  return (
+    <IconButton
+      icon={BookmarkSimpleIcon}
+      iconSize={22}
+      weight={isBookmarked ? 'fill' : 'regular'}
+      label={t(isBookmarked ? 'feed.removeBookmark' : 'feed.addBookmark')}
+      hasBackground
+      isDisabled={isDisabled}
+      onPress={toggleBookmark}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { EventState, Post, PostCategory } from '@quadwire/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useEventState } from '../../hooks/useEventState';
+import { Chip, type ChipTone } from '../common';
+
+const chipTones: Record<PostCategory | EventState, ChipTone> = {
+  news: 'news',
+  event: 'event',
+  extra: 'neutral',
+  upcoming: 'inverted',
+  ongoing: 'ongoing',
+  past: 'neutral',
+};
+
+interface PostChipsProps {
+  post: Post;
+  /** Drawn after the chips. */
+  children?: ReactNode;
+}
+
+/** The category, an event's current state, and the label of a hidden post. */
+export function PostChips({ post, children }: PostChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const eventState = useEventState(post);
+  return (
+    <View style={styles.chips}>
+      <Chip label={t(`feed.categories.${post.category}`)} tone={chipTones[post.category]} />
+      {eventState && (
+        <Chip label={t(`feed.eventStates.${eventState}`)} tone={chipTones[eventState]} />
+      )}
+      {post.status === 'hidden' && <Chip label={t('feed.hiddenByModerator')} tone="error" />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+});

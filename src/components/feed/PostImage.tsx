@@ -1,0 +1,53 @@
+import type { ImageSize, Post } from '@quadwire/contract';
+import { Image, type ImageProps } from 'expo-image';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { getApiUrl, getAuthorizationHeaders } from '../../api/client';
+import { useNetworkStore } from '../../store/networkStore';
+import { useSessionStore } from '../../store/sessionStore';
+
+interface PostImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'priority'> {
+  post: Pick<Post, 'imagePath' | 'imageThumbhash' | 'imageAltText'>;
+  size: ImageSize;
+}
+
+/**
+ * A post's image, fetched with the session's token and cached on disk. `style` must give it a size.
+ * Offline, a size that is not cached gives way to the thumbnail, and loads on reconnection.
+ */
+export function PostImage({
+  post: { imagePath, imageThumbhash, imageAltText },
+  size,
+  contentFit = 'cover',
+  ...imageProps
+}: PostImageProps): ReactElement | null {
+  const token = useSessionStore((state) => state.token);
+  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const isUnavailable = useNetworkStore(({ isOffline }) => isOffline && failedPath === imagePath);
+  const requestedSize = isUnavailable ? 'thumbnail' : size;
+  const source = useMemo(() => {
+    if (imagePath === null || token === null) return null;
+    const uri = getApiUrl(`${imagePath}?size=${requestedSize}`);
+    return { uri, cacheKey: uri, headers: getAuthorizationHeaders(token) };
+  }, [imagePath, requestedSize, token]);
+  if (source === null) return null;
+
+  return (
+    <Image
+      // A new key repeats the request for an unchanged source.
+      key={String(isUnavailable)}
+      testID="post-image"
+      {...imageProps}
+      source={source}
+      recyclingKey={imagePath}
+      cachePolicy="memory-disk"
+      contentFit={contentFit}
+      placeholder={imageThumbhash === null ? null : { thumbhash: imageThumbhash }}
+      placeholderContentFit={contentFit}
+      transition={150}
+      accessible={imageAltText !== null}
+      accessibilityLabel={imageAltText ?? ''}
+      onError={() => setFailedPath(imagePath)}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+export {
+  addPublishedPost,
+  invalidatePostLists,
+  patchPost,
+  refreshPost,
+  removeAuthorPosts,
+  removePost,
+  updateAuthor,
+  upsertPosts,
+  usePost,
+} from './postActions';
