@@ -1,18 +1,22 @@
-import type { CommunityConfig } from '../types/common';
+import { createDeletionGuide } from './delete-account';
+import type { Community, PolicyDocument } from './document';
+import { createPrivacyNotice } from './privacy';
+import { createCommunityRules } from './rules';
+
+export type { PolicyDocument };
+export { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from './privacy';
 
 /** Also the path of each public page. */
 export const POLICY_NAMES = ['rules', 'privacy', 'delete-account'] as const;
 export type PolicyName = (typeof POLICY_NAMES)[number];
 
-export interface PolicyDocument {
-  title: string;
-  introduction: string;
-  sections: { heading: string; paragraphs: string[] }[];
-}
-
-type Community = Pick<CommunityConfig, 'communityName' | 'contactEmail'>;
+const documentFactories = {
+  rules: createCommunityRules,
+  privacy: createPrivacyNotice,
+  'delete-account': createDeletionGuide,
+};
 
 /** Returns the text that both the app and the public pages show. */
 export function getPolicyDocument(name: PolicyName, community: Community): PolicyDocument {
-  return { title: name, introduction: community.communityName, sections: [] };
+  return documentFactories[name](community);
 }
