@@ -1,4 +1,4 @@
-import { ApiError } from '../http/api-error';
+import { ApiError, createSessionError } from '../http/api-error';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
 import { findViewer, type Viewer } from './sessions';
@@ -21,6 +21,12 @@ declare module 'fastify' {
   }
 }
 
+export function assertNotSuspended(viewer: Viewer): void {
+  if (viewer.isSuspended) {
+    throw new ApiError('suspended', `user ${viewer.id} is suspended; see suspension in GET /me`);
+  }
+}
+
 function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (access === 'member') return;
   if (access === 'moderator' && !viewer.isModerator) {
@@ -29,9 +35,7 @@ function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (!viewer.isProfileComplete) {
     throw new ApiError('profile_incomplete', 'displayName must be set with PUT /me first');
   }
-  if (viewer.isSuspended) {
-    throw new ApiError('suspended', `user ${viewer.id} is suspended; see suspension in GET /me`);
-  }
+  assertNotSuspended(viewer);
 }
 
 export function addAccessControl(server: Server, { pool }: Services): void {
@@ -41,9 +45,7 @@ export function addAccessControl(server: Server, { pool }: Services): void {
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const viewer = token === undefined ? undefined : await findViewer(pool, token);
-    if (viewer === undefined) {
-      throw new ApiError('invalid_session', 'Authorization must hold an unexpired bearer token');
-    }
+    if (viewer === undefined) throw createSessionError();
     assertAccess(viewer, access);
     request.viewer = viewer;
   });

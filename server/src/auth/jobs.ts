@@ -1,3 +1,24 @@
-import type { JobDefinition } from '../jobs/job-definition';
+import { sql } from 'kysely';
 
-export const authJobs: JobDefinition[] = [];
+import type { JobDefinition } from '../jobs/job-definition';
+import { deleteExpiredSessions } from './sessions';
+
+export const authJobs: JobDefinition[] = [
+  {
+    name: 'delete-expired-auth-data',
+    schedule: '17 * * * *',
+    async run({ database }): Promise<void> {
+      await deleteExpiredSessions(database);
+      // An expired code stays for a day, so that it is reported as expired and not as wrong.
+      await sql`delete from sign_in_codes where expires_at < now() - interval '1 day'`.execute(
+        database,
+      );
+      await sql`delete from retained_suspensions where suspended_until < now()`.execute(database);
+      // Requests lock several limits in their own order; skipping locked rows avoids a deadlock.
+      await sql`
+        delete from rate_limits where key in (
+          select key from rate_limits where expires_at < now() for update skip locked
+        )`.execute(database);
+    },
+  },
+];

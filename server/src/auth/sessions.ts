@@ -1,5 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from '@quadwire/contract';
+import { sql } from 'kysely';
 import type pg from 'pg';
 
 import type { Database } from '../database/connection';
@@ -13,6 +15,18 @@ export interface Viewer {
   isProfileComplete: boolean;
   isSuspended: boolean;
 }
+
+const IS_UNEXPIRED_SQL = `
+  sessions.last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'
+  and sessions.created_at > now() - interval '${SESSION_LIFETIME_DAYS} days'`;
+
+const FIND_VIEWER_SQL = `
+  select users.id, sessions.id as "sessionId", email, is_moderator as "isModerator",
+    display_name is not null as "isProfileComplete",
+    coalesce(suspended_until > now(), false) as "isSuspended",
+    last_used_at < now() - interval '1 hour' as "isLastUseStale"
+  from sessions join users on users.id = sessions.user_id
+  where token_hash = $1 and ${IS_UNEXPIRED_SQL}`;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -28,16 +42,20 @@ export async function createSession(database: Database, userId: string): Promise
   return token;
 }
 
+/** Returns the member of an unexpired session, and records the use at most once an hour. */
 export async function findViewer(pool: pg.Pool, token: string): Promise<Viewer | undefined> {
-  const { rows } = await pool.query<Viewer>({
+  const { rows } = await pool.query<Viewer & { isLastUseStale: boolean }>({
     name: 'find-viewer',
-    text: `
-      select users.id, sessions.id as "sessionId", email, is_moderator as "isModerator",
-        display_name is not null as "isProfileComplete",
-        coalesce(suspended_until > now(), false) as "isSuspended"
-      from sessions join users on users.id = sessions.user_id
-      where token_hash = $1`,
+    text: FIND_VIEWER_SQL,
     values: [hashToken(token)],
   });
-  return rows[0];
+  const viewer = rows[0];
+  if (viewer?.isLastUseStale) {
+    await pool.query('update sessions set last_used_at = now() where id = $1', [viewer.sessionId]);
+  }
+  return viewer;
+}
+
+export async function deleteExpiredSessions(database: Database): Promise<void> {
+  await sql.raw(`delete from sessions where not (${IS_UNEXPIRED_SQL})`).execute(database);
 }

@@ -24,3 +24,7 @@ export class ApiError extends Error {
 export function createNotFoundError(resourceName: string, id: string): ApiError {
   return new ApiError('not_found', `${resourceName} ${JSON.stringify(id)} was not found`);
 }
+
+export function createSessionError(): ApiError {
+  return new ApiError('invalid_session', 'Authorization must hold an unexpired bearer token');
+}

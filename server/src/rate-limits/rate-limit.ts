@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import pg from 'pg';
 
 import type { Database } from '../database/connection';
@@ -14,6 +14,11 @@ export interface RateLimit {
   message: string;
   /** If set, the refusal also says whom to contact. */
   contactEmail?: string;
+}
+
+export interface RateLimitHit {
+  limit: RateLimit;
+  subject: string;
 }
 
 /** Rounds up, so that a retry at the stated time succeeds. */
@@ -43,17 +48,45 @@ export function buildRateLimitSql(limit: RateLimit, subjectSql: string): string 
 }
 
 /**
- * Records one hit or throws `rate_limited`. In a transaction, a rollback returns the hit, and other
- * hits of the same `subject` wait until it ends.
+ * Records all `hits` or throws the refusal with the longest delay, after which `transaction` must
+ * roll back. Rows are locked in the order of `hits` until it ends. Returns the time of the hits.
  */
+export async function consumeRateLimits(
+  transaction: Database,
+  hits: RateLimitHit[],
+): Promise<string> {
+  const calls = hits.map(({ limit }, index) => buildRateLimitSql(limit, `$${index + 1}`));
+  const { rows } = await transaction.executeQuery<{ delays: number[]; time: string }>(
+    CompiledQuery.raw(
+      `select array[${calls.join(', ')}] as delays, now()::text as time`,
+      hits.map(({ subject }) => subject),
+    ),
+  );
+  const { delays, time } = rows[0]!;
+  const maxDelay = Math.max(...delays);
+  if (maxDelay > 0) throw createRateLimitError(hits[delays.indexOf(maxDelay)]!.limit, maxDelay);
+  return time;
+}
+
+/** Records one hit or throws `rate_limited`. In a transaction, a rollback returns the hit. */
 export async function consumeRateLimit(
   database: Database,
   limit: RateLimit,
   subject: string,
 ): Promise<void> {
-  const { rows } = await database.executeQuery<{ seconds: number }>(
-    CompiledQuery.raw(`select ${buildRateLimitSql(limit, '$1')} as seconds`, [subject]),
-  );
-  const retryAfterSeconds = rows[0]?.seconds;
-  if (retryAfterSeconds) throw createRateLimitError(limit, retryAfterSeconds);
+  await consumeRateLimits(database, [{ limit, subject }]);
+}
+
+/** Removes the `hits` that `consumeRateLimits` recorded at `hitTime`. */
+export async function refundRateLimits(
+  database: Database,
+  hits: RateLimitHit[],
+  hitTime: string,
+): Promise<void> {
+  const index = sql`array_position(hit_times, ${hitTime}::timestamptz)`;
+  for (const { limit, subject } of hits) {
+    await sql`
+      update rate_limits set hit_times = hit_times[:${index} - 1] || hit_times[${index} + 1:]
+      where key = ${`${limit.name}:${subject}`} and ${index} is not null`.execute(database);
+  }
 }

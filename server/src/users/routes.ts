@@ -1,4 +1,25 @@
+import { profileUpdateSchema } from '@quadwire/contract';
+
 import type { Server } from '../http/server';
 import type { Services } from '../services';
+import { getUser, updateProfile } from './profile';
+import { serializeUser } from './user-json';
 
-export function registerUserRoutes(_server: Server, _services: Services): void {}
+export function registerUserRoutes(server: Server, services: Services): void {
+  const { database } = services;
+
+  server.get(
+    '/me',
+    { schema: { summary: 'Get the signed-in member' }, config: { success: [200, 'User'] } },
+    async ({ viewer }) => serializeUser(await getUser(database, viewer.id)),
+  );
+
+  server.put(
+    '/me',
+    {
+      schema: { summary: 'Update the profile', body: profileUpdateSchema },
+      config: { success: [200, 'User'] },
+    },
+    async ({ viewer, body }) => serializeUser(await updateProfile(database, viewer, body)),
+  );
+}
