@@ -1,5 +1,3 @@
-import { pino } from 'pino';
-
 import { authJobs } from './auth/jobs';
 import type { Config } from './config';
 import { createDatabase, createPool } from './database/connection';
@@ -10,23 +8,37 @@ import { createMailer } from './mail/mailer';
 import { mediaJobs } from './media/jobs';
 import { createMediaStorage } from './media/media-storage';
 import { moderationJobs } from './moderation/jobs';
+import { createLogger } from './operations/logging';
 import { pushJobs } from './push/jobs';
 import type { PushSender } from './push/push-sender';
 import type { Services } from './services';
 
 const jobDefinitions = [...authJobs, ...feedJobs, ...mediaJobs, ...moderationJobs, ...pushJobs];
 
-/** Connects to the database and migrates it. `services.database.destroy()` disconnects. */
+/** Migrates on a connection of its own, which has no statement timeout. */
+async function prepareDatabase(config: Config, onError: (error: Error) => void): Promise<void> {
+  const database = createDatabase(createPool(config.databaseUrl, onError));
+  try {
+    await migrateDatabase(database);
+  } catch (error) {
+    throw new Error('cannot open and migrate the database at DATABASE_URL', { cause: error });
+  } finally {
+    await database.destroy();
+  }
+}
+
+/** Connects to the database and migrates it. `services.pool.end()` disconnects. */
 export async function createServices(
   config: Config,
   pushSender: PushSender | null,
 ): Promise<Services> {
-  const logger = pino({ level: config.logLevel });
-  const pool = createPool(config.databaseUrl, (error) => {
+  const logger = createLogger(config.logLevel);
+  const logPoolError = (error: Error): void => {
     logger.warn({ err: error }, 'database connection lost');
-  });
+  };
+  await prepareDatabase(config, logPoolError);
+  const pool = createPool(config.databaseUrl, logPoolError, config);
   const database = createDatabase(pool);
-  await migrateDatabase(database);
   return {
     config,
     logger,

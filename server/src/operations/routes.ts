@@ -1,4 +1,45 @@
+import type { CommunityConfig } from '@quadwire/contract';
+
 import type { Server } from '../http/server';
 import type { Services } from '../services';
 
-export function registerOperationsRoutes(_server: Server, _services: Services): void {}
+export function registerOperationsRoutes(
+  server: Server,
+  { config, pool, pushSender }: Services,
+): void {
+  server.get(
+    '/health',
+    {
+      schema: { summary: 'Check that the server reaches its database' },
+      config: { access: 'public', success: [200, 'object'] },
+    },
+    async () => {
+      await pool.query('select 1');
+      return { status: 'ok' };
+    },
+  );
+
+  server.get(
+    '/config',
+    {
+      schema: { summary: "Get the community's public settings" },
+      config: { access: 'public', success: [200, 'CommunityConfig'] },
+    },
+    (): CommunityConfig => ({
+      communityName: config.communityName,
+      contactEmail: config.contactEmail,
+      allowedEmailDomains: config.allowedEmailDomains,
+      isPushEnabled: pushSender !== null,
+      publicUrl: config.publicUrl,
+    }),
+  );
+
+  server.get(
+    '/openapi.json',
+    {
+      schema: { summary: 'Get this OpenAPI document' },
+      config: { access: 'public', success: [200, 'object'] },
+    },
+    () => server.swagger(),
+  );
+}
