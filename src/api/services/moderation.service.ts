@@ -8,7 +8,6 @@ import type {
   Page,
   Post,
   PostDecision,
-  ReportInput,
   SuspensionInput,
 } from '@quadwire/contract';
 
@@ -22,10 +21,6 @@ export interface ModerationListItems {
   log: ModerationAction;
 }
 export type ModerationListName = keyof ModerationListItems;
-
-export async function reportPost(postId: string, report: ReportInput): Promise<void> {
-  await apiClient.post(`/posts/${postId}/report`, report);
-}
 
 export async function fetchModerationSummary(): Promise<ModerationSummary> {
   return (await apiClient.get<ModerationSummary>('/moderation/summary')).data;

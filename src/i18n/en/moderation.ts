@@ -78,7 +78,7 @@ export const moderation = {
   resetName: {
     action: 'Reset name',
     title: 'Reset this name?',
-    message: 'The name is taken off their posts, and they are asked to choose a new name.',
+    message: 'Their posts will show a neutral name and no faculty until they choose new ones.',
     done: 'Name reset',
   },
   suspend: {

@@ -1,0 +1,43 @@
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import { i18n } from '../../i18n';
+import { splitTextAtLinks } from '../../utils/textLinks';
+import { showToast } from '../../utils/toast';
+import { AppText } from '../common';
+
+function openLink(href: string): void {
+  Linking.openURL(href).catch(() => showToast(i18n.t('post.linkFailed')));
+}
+
+function renderLinkedText(body: string): ReactNode {
+  return splitTextAtLinks(body).map(({ text, href }, index) =>
+    href === undefined ? (
+      text
+    ) : (
+      <AppText
+        key={index}
+        role="link"
+        variant="detailBody"
+        color="newsChipText"
+        onPress={() => openLink(href)}
+        style={styles.link}
+      >
+        {text}
+      </AppText>
+    ),
+  );
+}
+
+/** The selectable text of a post, with tappable links. */
+export const PostBody = memo(function PostBody({ body }: { body: string }): ReactElement {
+  // linkifyjs builds its state machines on first use, which must not delay the first frame.
+  const hasLinks = useDeferredValue(true, false);
+  return (
+    <AppText selectable variant="detailBody">
+      {hasLinks ? renderLinkedText(body) : body}
+    </AppText>
+  );
+});
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

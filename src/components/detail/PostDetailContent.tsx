@@ -1,0 +1,94 @@
+import type { Post } from '@quadwire/contract';
+import { useNavigation } from '@react-navigation/native';
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePostDecision } from '../../hooks/useModeration';
+import { useSharePost } from '../../hooks/usePostExport';
+import { useCurrentUser } from '../../store/sessionStore';
+import { listPostActions, type PostAction } from '../../utils/postActions';
+import { IconButton, StackHeader } from '../common';
+import { HideSheet } from '../moderation/HideSheet';
+import { MemberSheet } from '../moderation/MemberSheet';
+import { PostActionBar } from './PostActionBar';
+import { PostArticle } from './PostArticle';
+import { PostMenuSheet } from './PostMenuSheet';
+import { PostRemovalDialog } from './PostRemovalDialog';
+import { ReportSheet } from './ReportSheet';
+
+type ModalName = PostAction | 'menu';
+
+/** A loaded post with its header, action bar, sheets and dialogs. */
+export const PostDetailContent = memo(function PostDetailContent({
+  post,
+}: {
+  post: Post;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = useCurrentUser();
+  const actions = listPostActions(post, viewer);
+  const share = useSharePost();
+  const decision = usePostDecision();
+  // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
+  const [visibleModal, setVisibleModal] = useState<ModalName | null>();
+
+  function getModalProps(name: ModalName): { isVisible: boolean; onClose: () => void } {
+    return { isVisible: visibleModal === name, onClose: () => setVisibleModal(null) };
+  }
+
+  function startAction(action: PostAction): void {
+    setVisibleModal(action === 'edit' || action === 'restore' ? null : action);
+    if (action === 'edit') navigation.navigate('EditPost', { postId: post.id });
+    if (action === 'restore' && !decision.isPending) {
+      decision.mutate({ post, decision: 'restore' });
+    }
+  }
+
+  return (
+    <>
+      <StackHeader
+        actions={
+          <>
+            {post.status === 'visible' && (
+              <IconButton
+                icon={ExportIcon}
+                label={t('post.share')}
+                onPress={() => share.mutate(post)}
+              />
+            )}
+            <IconButton
+              icon={DotsThreeIcon}
+              weight="bold"
+              label={t('post.menu')}
+              onPress={() => setVisibleModal('menu')}
+            />
+          </>
+        }
+      />
+      <PostArticle post={post} />
+      <PostActionBar post={post} actions={actions} onAction={startAction} />
+      {visibleModal !== undefined && (
+        <>
+          <PostMenuSheet
+            {...getModalProps('menu')}
+            authorName={post.author.displayName}
+            actions={actions}
+            onAction={startAction}
+          />
+          <ReportSheet {...getModalProps('report')} post={post} />
+          <PostRemovalDialog {...getModalProps('delete')} action="delete" post={post} />
+          <PostRemovalDialog {...getModalProps('block')} action="block" post={post} />
+        </>
+      )}
+      {visibleModal !== undefined && viewer.isModerator && (
+        <>
+          <HideSheet {...getModalProps('hide')} post={post} />
+          <MemberSheet {...getModalProps('member')} memberId={post.author.id} />
+        </>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,52 @@
+import type { Post } from '@quadwire/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { radii } from '../../theme';
+import { ModalLayer } from '../common';
+import { PostImage } from '../feed/PostImage';
+import { ImageViewer } from './ImageViewer';
+
+// An image beyond these ratios is letterboxed, so it neither fills many screens nor gets too flat to tap.
+const minBoxAspectRatio = 9 / 16;
+const maxBoxAspectRatio = 6;
+
+/** The whole image of a post, uncropped. A tap opens it full screen. */
+export function PostPhoto({ post }: { post: Post }): ReactElement | null {
+  const { t } = useTranslation();
+  const [isViewerVisible, setIsViewerVisible] = useState(false);
+  const { imageWidth, imageHeight, imageAltText: description } = post;
+  if (imageWidth === null || imageHeight === null) return null;
+
+  const aspectRatio = imageWidth / imageHeight;
+  const boxAspectRatio = Math.min(Math.max(aspectRatio, minBoxAspectRatio), maxBoxAspectRatio);
+  const closeViewer = (): void => setIsViewerVisible(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={
+          description ? t('post.openDescribedImage', { description }) : t('post.openImage')
+        }
+        onPress={() => setIsViewerVisible(true)}
+        style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+      >
+        <PostImage
+          post={post}
+          size="full"
+          contentFit="contain"
+          style={{ aspectRatio: boxAspectRatio }}
+        />
+      </Pressable>
+      <ModalLayer isVisible={isViewerVisible} label={t('post.image')} onClose={closeViewer}>
+        <ImageViewer post={post} aspectRatio={aspectRatio} onClose={closeViewer} />
+      </ModalLayer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radii.image, overflow: 'hidden' },
+  pressed: { opacity: 0.85 },
+});

@@ -1,0 +1,22 @@
+import type { Icon } from 'phosphor-react-native';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
+
+import type { PostAction } from '../../utils/postActions';
+
+export const postActionIcons: Record<PostAction, Icon> = {
+  edit: PencilSimpleIcon,
+  delete: TrashIcon,
+  report: FlagIcon,
+  reported: CheckIcon,
+  block: ProhibitIcon,
+  hide: EyeSlashIcon,
+  restore: EyeIcon,
+  member: UserIcon,
+};

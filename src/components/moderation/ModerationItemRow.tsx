@@ -1,0 +1,106 @@
+import type { ModerationItem, Post, PostDecision } from '@quadwire/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useClock } from '../../hooks/useClock';
+import { usePostDecision } from '../../hooks/useModeration';
+import { upsertPosts } from '../../store/posts';
+import { spacing } from '../../theme';
+import { formatRelativeTime } from '../../utils/dateFormat';
+import { AppText, Button, Chip } from '../common';
+import { CaptionLine } from '../detail/CaptionLine';
+import { ChipRow, QueueRow } from './QueueRow';
+import { ReportDetails } from './ReportDetails';
+
+interface ModerationItemRowProps {
+  item: ModerationItem;
+  onHide: (post: Post) => void;
+  onOpenMember: (memberId: string) => void;
+}
+
+/** A reported or hidden post with the decisions that apply to it. */
+export function ModerationItemRow({
+  item,
+  onHide,
+  onOpenMember,
+}: ModerationItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { mutate: sendDecision, isPending, variables } = usePostDecision();
+  const { post, reportCount, isAutoHidden, isEditedWhileHidden } = item;
+  const postedTime = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
+  const hasOpenReports = isAutoHidden || post.status === 'visible';
+  // The list recycles this component, so a request in flight can belong to another post.
+  const pendingDecision = isPending && variables.post.id === post.id ? variables.decision : null;
+
+  function openPost(): void {
+    upsertPosts([post]);
+    navigation.navigate('PostDetail', { postId: post.id });
+  }
+
+  function renderDecision(decision: PostDecision, label: string): ReactElement {
+    return (
+      <Button
+        label={label}
+        variant={decision === 'hide' ? 'primary' : 'secondary'}
+        size="medium"
+        isLoading={pendingDecision === decision}
+        isDisabled={pendingDecision !== null}
+        onPress={() => sendDecision({ post, decision })}
+      />
+    );
+  }
+
+  return (
+    <QueueRow
+      member={post.author}
+      onOpenMember={onOpenMember}
+      onOpenPost={openPost}
+      heading={
+        <>
+          <ChipRow>
+            {reportCount > 0 && (
+              <Chip label={t('moderation.reportCount', { count: reportCount })} tone="error" />
+            )}
+            {post.status === 'hidden' && (
+              <Chip
+                label={t(isAutoHidden ? 'moderation.autoHidden' : 'feed.hiddenByModerator')}
+                tone="inverted"
+              />
+            )}
+            {isEditedWhileHidden && <Chip label={t('moderation.editedWhileHidden')} tone="event" />}
+          </ChipRow>
+          <AppText variant="rowTitle">{post.title}</AppText>
+          <CaptionLine parts={[post.author.displayName, postedTime]} />
+        </>
+      }
+    >
+      {post.hiddenReason !== null && (
+        <AppText variant="excerpt">
+          {t('post.hidden.reason', { reason: post.hiddenReason })}
+        </AppText>
+      )}
+      <ReportDetails postId={post.id} summary={item} />
+      <View style={styles.decisions}>
+        {hasOpenReports ? (
+          <Button
+            label={t('moderation.decisions.hide')}
+            size="medium"
+            isDisabled={pendingDecision !== null}
+            onPress={() => onHide(post)}
+          />
+        ) : (
+          isEditedWhileHidden && renderDecision('hide', t('moderation.decisions.keepHidden'))
+        )}
+        {post.status === 'hidden' && renderDecision('restore', t('moderation.decisions.restore'))}
+        {hasOpenReports && renderDecision('dismiss', t('moderation.decisions.dismiss'))}
+      </View>
+    </QueueRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  decisions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+});

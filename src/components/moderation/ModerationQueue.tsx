@@ -1,0 +1,71 @@
+import type { Post } from '@quadwire/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ModerationListName } from '../../api/services/moderation.service';
+import { sizes } from '../../theme';
+import { SegmentedControl } from '../common';
+import { DeletedPostRow } from './DeletedPostRow';
+import { HideSheet } from './HideSheet';
+import { LogRow } from './LogRow';
+import { MemberSheet } from './MemberSheet';
+import { ModerationItemRow } from './ModerationItemRow';
+import { ModerationList } from './ModerationList';
+
+const listNames: ModerationListName[] = ['reports', 'hidden', 'deleted', 'log'];
+
+/** The four moderation lists. The sheets are held here, since a refetch can unmount any row. */
+export function ModerationQueue(): ReactElement {
+  const { t } = useTranslation();
+  const [listName, setListName] = useState<ModerationListName>('reports');
+  // The subject outlives `isVisible`, so that a sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState<{ isVisible: boolean; post?: Post; memberId?: string }>({
+    isVisible: false,
+  });
+  const openHideSheet = (post: Post): void => setSheet({ isVisible: true, post });
+  const openMemberSheet = (memberId: string): void => setSheet({ isVisible: true, memberId });
+  const closeSheet = (): void => setSheet((current) => ({ ...current, isVisible: false }));
+  const sheetProps = { isVisible: sheet.isVisible, onClose: closeSheet };
+
+  return (
+    <>
+      <SegmentedControl
+        label={t('moderation.listPicker')}
+        options={listNames.map((value) => ({ value, label: t(`moderation.lists.${value}.label`) }))}
+        value={listName}
+        onChange={setListName}
+        style={styles.segments}
+      />
+      {(listName === 'reports' || listName === 'hidden') && (
+        <ModerationList
+          listName={listName}
+          keyExtractor={({ post }) => post.id}
+          renderItem={({ item }) => (
+            <ModerationItemRow item={item} onHide={openHideSheet} onOpenMember={openMemberSheet} />
+          )}
+        />
+      )}
+      {listName === 'deleted' && (
+        <ModerationList
+          listName={listName}
+          keyExtractor={({ postId }) => postId}
+          renderItem={({ item }) => <DeletedPostRow item={item} onOpenMember={openMemberSheet} />}
+        />
+      )}
+      {listName === 'log' && (
+        <ModerationList
+          listName={listName}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <LogRow action={item} onOpenMember={openMemberSheet} />}
+        />
+      )}
+      {sheet.post && <HideSheet key={sheet.post.id} {...sheetProps} post={sheet.post} />}
+      {sheet.memberId !== undefined && <MemberSheet {...sheetProps} memberId={sheet.memberId} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: sizes.screenMargin, marginTop: 2, marginBottom: 6 },
+});

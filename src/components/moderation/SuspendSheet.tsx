@@ -1,0 +1,56 @@
+import { MAX_SUSPENSION_DAYS, suspensionSchema, TEXT_LIMITS } from '@quadwire/contract';
+import { useFormik } from 'formik';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSuspendMember } from '../../hooks/useMemberTools';
+import { BottomSheet, Button, FormField, RadioGroup } from '../common';
+
+const durationChoicesDays = [1, 7, 30, MAX_SUSPENSION_DAYS];
+
+interface SuspendSheetProps {
+  memberId: string;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { mutate: suspend, isPending } = useSuspendMember(memberId);
+  const form = useFormik({
+    initialValues: { durationDays: 7, reason: '' },
+    validationSchema: suspensionSchema,
+    onSubmit: (values) => suspend(suspensionSchema.cast(values), { onSuccess: onClose }),
+  });
+  const formatDuration = (count: number): string => t('moderation.suspend.dayCount', { count });
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('moderation.suspend.title')}
+      description={t('moderation.suspend.description')}
+      onClose={onClose}
+    >
+      <RadioGroup
+        label={t('moderation.suspend.period')}
+        options={durationChoicesDays.map((value) => ({ value, label: formatDuration(value) }))}
+        value={form.values.durationDays}
+        onChange={(durationDays) => form.setFieldValue('durationDays', durationDays)}
+      />
+      <FormField
+        label={t('moderation.reason')}
+        placeholder={t('moderation.suspend.reasonPlaceholder')}
+        characterLimit={TEXT_LIMITS.moderationReason.max}
+        value={form.values.reason}
+        error={form.touched.reason ? form.errors.reason : undefined}
+        onChangeText={form.handleChange('reason')}
+      />
+      <Button
+        label={t('moderation.suspend.submit', { period: formatDuration(form.values.durationDays) })}
+        variant="destructive"
+        isLoading={isPending}
+        onPress={form.submitForm}
+      />
+    </BottomSheet>
+  );
+}
