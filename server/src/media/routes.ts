@@ -1,4 +1,80 @@
-import type { Server } from '../http/server';
-import type { Services } from '../services';
+import multipart from '@fastify/multipart';
+import { imageQuerySchema, type UploadResponse } from '@quadwire/contract';
 
-export function registerMediaRoutes(_server: Server, _services: Services): void {}
+import { hashEmail } from '../auth/keyed-hash';
+import { prepareStatement } from '../database/named-sql';
+import { createNotFoundError } from '../http/api-error';
+import type { Server } from '../http/server';
+import { idParamsSchema } from '../http/validation';
+import { IS_READABLE_SQL } from '../posts/post-sql';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
+import type { Services } from '../services';
+import { buildImagePath } from './media-storage';
+import { receiveUpload } from './receive-upload';
+import { storeImage, throwMediaUnavailable } from './store-image';
+
+const MAX_UPLOADS_PER_DAY = 40;
+const UPLOAD_LIMIT: RateLimit = {
+  name: 'uploads',
+  maxCount: MAX_UPLOADS_PER_DAY,
+  windowSeconds: 24 * 3600,
+  message: `You can upload ${MAX_UPLOADS_PER_DAY} photos in 24 hours.`,
+};
+
+/** An image's bytes never change. `private` keeps them out of shared caches. */
+const IMAGE_HEADERS = {
+  'content-type': 'image/webp',
+  'cache-control': `private, max-age=${30 * 24 * 3600}, immutable`,
+  vary: 'Authorization',
+};
+
+/** An attached image is as visible as its post; an unattached one, to its uploader only. */
+const findReadableImage = prepareStatement<
+  { imagePath: string; viewerId: string; isModerator: boolean },
+  object
+>(
+  'find-readable-image',
+  `select from images left join posts on posts.image_path = images.path
+  where images.path = $imagePath
+    and case when posts.id is null then uploader_id = $viewerId::uuid else ${IS_READABLE_SQL} end`,
+);
+
+export function registerMediaRoutes(server: Server, services: Services): void {
+  const { config, database, mediaStorage, pool } = services;
+
+  // The scope confines multipart parsing to this route.
+  void server.register(async (scope) => {
+    await scope.register(multipart);
+    scope.post(
+      '/media',
+      {
+        schema: { summary: 'Upload a JPEG or PNG image in the multipart field "file"' },
+        config: { access: 'contributor', success: [201, 'UploadResponse'] },
+      },
+      async (request, reply): Promise<UploadResponse> => {
+        const bytes = await receiveUpload(request, reply);
+        await consumeRateLimit(database, UPLOAD_LIMIT, hashEmail(config, request.viewer.email));
+        const { imagePath } = await storeImage(services, request.viewer.id, bytes);
+        reply.code(201);
+        return { imagePath };
+      },
+    );
+  });
+
+  server.get(
+    '/media/:id',
+    {
+      schema: { summary: 'Get an image', params: idParamsSchema, querystring: imageQuerySchema },
+      config: { success: [200] },
+    },
+    async ({ viewer, params, query }, reply): Promise<Buffer> => {
+      const imagePath = buildImagePath(params.id);
+      const { id: viewerId, isModerator } = viewer;
+      const [image] = await findReadableImage(pool, { imagePath, viewerId, isModerator });
+      if (!image) throw createNotFoundError('image', params.id);
+      const file = await mediaStorage.readImage(imagePath, query.size).catch(throwMediaUnavailable);
+      reply.headers(IMAGE_HEADERS);
+      return file;
+    },
+  );
+}

@@ -1,5 +1,8 @@
 import type { PushPlatform } from '@quadwire/contract';
 
+/** The most tokens that Firebase Cloud Messaging takes in one call. */
+export const MAX_BATCH_TOKEN_COUNT = 500;
+
 export interface PushBatch {
   platform: PushPlatform;
   tokens: string[];
@@ -11,6 +14,8 @@ export interface PushBatch {
 export interface PushResult {
   /** Tokens that the platform no longer knows. */
   unregisteredTokens: string[];
+  /** Tokens that failed for another reason and should be retried. */
+  failures?: { token: string; reason: string }[];
 }
 
 export interface PushSender {

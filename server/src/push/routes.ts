@@ -1,4 +1,42 @@
+import { pushTokenSchema, type PushTokenInput } from '@quadwire/contract';
+
+import type { Viewer } from '../auth/sessions';
+import { acquireTransactionLock } from '../database/advisory-lock';
+import type { Database } from '../database/connection';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
 
-export function registerPushRoutes(_server: Server, _services: Services): void {}
+/** A session has one token, and a token belongs to the last session that registered it. */
+async function registerPushToken(
+  transaction: Database,
+  { id: userId, sessionId }: Viewer,
+  { token, platform }: PushTokenInput,
+): Promise<void> {
+  await acquireTransactionLock(transaction, `push-token:${token}`);
+  await transaction
+    .deleteFrom('pushTokens')
+    .where((expression) => expression.or({ token, sessionId }))
+    .execute();
+  await transaction
+    .insertInto('pushTokens')
+    .values({ token, userId, sessionId, platform })
+    // The session may be registering another token concurrently.
+    .onConflict((conflict) => conflict.column('sessionId').doUpdateSet({ token, platform }))
+    .execute();
+}
+
+export function registerPushRoutes(server: Server, { database }: Services): void {
+  server.put(
+    '/me/push-token',
+    {
+      schema: { summary: "Register this device's push token", body: pushTokenSchema },
+      config: { success: [204] },
+    },
+    async ({ viewer, body }, reply) => {
+      await database
+        .transaction()
+        .execute((transaction) => registerPushToken(transaction, viewer, body));
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,6 +1,7 @@
 export const mediaMigration = `
 create table images (
   path text primary key,
+  -- Null marks a released image, whose files and row a job removes.
   uploader_id uuid references users on delete set null,
   width integer not null,
   height integer not null,

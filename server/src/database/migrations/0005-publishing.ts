@@ -1,4 +1,12 @@
 export const publishingMigration = `
+create table idempotency_keys (
+  author_id uuid not null,
+  key text not null,
+  content_hash bytea not null,
+  post_id uuid not null unique references posts on delete cascade,
+  primary key (author_id, key)
+);
+
 create table push_tokens (
   token text primary key,
   user_id uuid not null references users on delete cascade,

@@ -10,6 +10,7 @@ export interface PublishingTables {
     thumbhash: string;
     createdAt: Generated<Date>;
   };
+  idempotencyKeys: { authorId: string; key: string; contentHash: Buffer; postId: string };
   pushTokens: {
     token: string;
     userId: string;

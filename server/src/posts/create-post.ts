@@ -1,0 +1,93 @@
+import { hash } from 'node:crypto';
+
+import { MAX_POSTS_PER_DAY, type Post, type PostInput } from '@quadwire/contract';
+
+import { hashEmail } from '../auth/keyed-hash';
+import type { Viewer } from '../auth/sessions';
+import type { Database } from '../database/connection';
+import { ApiError } from '../http/api-error';
+import { reserveImage } from '../media/image-attachment';
+import { announceEventJob } from '../push/jobs';
+import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
+import type { Services } from '../services';
+import { parseEventTimes } from './event-columns';
+import { loadPost, selectPostJson } from './post-sql';
+
+const POST_LIMIT: RateLimit = {
+  name: 'posts',
+  maxCount: MAX_POSTS_PER_DAY,
+  windowSeconds: 24 * 3600,
+  message: `You can publish ${MAX_POSTS_PER_DAY} posts in 24 hours.`,
+};
+
+function hashContent(input: PostInput): Buffer {
+  return hash('sha256', JSON.stringify(input, Object.keys(input).sort()), 'buffer');
+}
+
+/** Returns the post that `key` created, as it is now, or undefined if `key` is new. */
+async function findRepeatedPost(
+  transaction: Database,
+  viewer: Viewer,
+  key: string,
+  input: PostInput,
+): Promise<Post | undefined> {
+  const firstRequest = await transaction
+    .selectFrom('idempotencyKeys')
+    .innerJoin('posts', 'posts.id', 'postId')
+    .select(['postId', 'contentHash', 'status'])
+    .where('idempotencyKeys.authorId', '=', viewer.id)
+    .where('key', '=', key)
+    .executeTakeFirst();
+  if (!firstRequest) return undefined;
+  const { postId, contentHash, status } = firstRequest;
+  const subject = `Idempotency-Key ${JSON.stringify(key)}`;
+  if (status === 'deleted') {
+    throw new ApiError('idempotency_conflict', `${subject} created a post that is now deleted`);
+  }
+  if (!contentHash.equals(hashContent(input))) {
+    const message = `${subject} created post ${postId} with other content`;
+    throw new ApiError('idempotency_conflict', message, { postId });
+  }
+  return loadPost(transaction, viewer, postId);
+}
+
+export function createPost(
+  { config, database, jobQueue, pushSender }: Services,
+  viewer: Viewer,
+  input: PostInput,
+  idempotencyKey: string | undefined,
+): Promise<Post> {
+  return database.transaction().execute(async (transaction) => {
+    const authorId = viewer.id;
+    // Serializes the author's requests, so a concurrent repeat finds the first one's key.
+    await transaction
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', authorId)
+      .forNoKeyUpdate()
+      .execute();
+    if (idempotencyKey) {
+      const repeatedPost = await findRepeatedPost(transaction, viewer, idempotencyKey, input);
+      if (repeatedPost) return repeatedPost;
+    }
+
+    // Keyed by address, so deleting the account and rejoining does not reset the limit.
+    await consumeRateLimit(transaction, POST_LIMIT, hashEmail(config, viewer.email));
+    const image = await reserveImage(transaction, authorId, input.imagePath);
+    const { post } = await transaction
+      .insertInto('posts')
+      .values({ ...input, ...parseEventTimes(input), ...image, authorId })
+      .returning(selectPostJson(authorId).as('post'))
+      .executeTakeFirstOrThrow();
+    if (idempotencyKey) {
+      await transaction
+        .insertInto('idempotencyKeys')
+        .values({ authorId, key: idempotencyKey, contentHash: hashContent(input), postId: post.id })
+        .execute();
+    }
+    if (post.category === 'event' && pushSender) {
+      await jobQueue.enqueueJob(transaction, announceEventJob, { postId: post.id });
+    }
+    return post;
+  });
+}

@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+import { expect, vi } from 'vitest';
+
+/** Polls until `assertion` stops throwing. */
+export function waitUntil(assertion, timeoutMs = 50_000) {
+  return vi.waitFor(assertion, { timeout: timeoutMs, interval: 50 });
+}
+
+/** Lists the jobs that are queued, running or awaiting a retry, except the recurring ones. */
+export async function listPendingJobs({ database }) {
+  const { rows } = await sql`
+    select name, state, retry_count from pgboss.job
+    where singleton_on is null and state <= 'active'`.execute(database);
+  return rows;
+}
+
+export function waitForJobs(testServer, timeoutMs = undefined) {
+  return waitUntil(async () => expect(await listPendingJobs(testServer)).toEqual([]), timeoutMs);
+}
+
+/** Makes every job that awaits a retry due now. */
+export async function skipRetryDelays({ database }) {
+  await sql`update pgboss.job set start_after = now() where state = 'retry'`.execute(database);
+}
