@@ -5,6 +5,7 @@ import fastify from 'fastify';
 
 import { addAccessControl } from './auth/access-control';
 import { registerAuthRoutes } from './auth/routes';
+import { registerBlockRoutes } from './blocks/routes';
 import { registerBookmarkRoutes } from './bookmarks/routes';
 import { registerFeedRoutes } from './feed/routes';
 import { addBodyParsers } from './http/body-parsers';
@@ -63,6 +64,7 @@ export async function createServer(services: Services): Promise<Server> {
   addAccessControl(server, services);
 
   registerAuthRoutes(server, services);
+  registerBlockRoutes(server, services);
   registerBookmarkRoutes(server, services);
   registerFeedRoutes(server, services);
   registerLikeRoutes(server, services);

@@ -6,7 +6,7 @@ import { deleteExpiredSessions } from './sessions';
 export const authJobs: JobDefinition[] = [
   {
     name: 'delete-expired-auth-data',
-    schedule: '17 * * * *',
+    intervalMinutes: 60,
     async run({ database }): Promise<void> {
       await deleteExpiredSessions(database);
       // An expired code stays for a day, so that it is reported as expired and not as wrong.

@@ -5,11 +5,11 @@ import { object, string, ValidationError, type AnyObjectSchema, type InferType }
 
 import { ApiError } from './api-error';
 
-export const idParamsSchema = object({
-  id: string()
-    .required()
-    .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, '${path} does not name a resource'),
-});
+export const idField = string()
+  .required()
+  .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/, '${path} does not name a resource');
+
+export const idParamsSchema = object({ id: idField });
 
 function describeFailure({ path = '', message, params }: ValidationError): string {
   const value = inspect(params?.originalValue, { depth: -1, maxStringLength: 40 });

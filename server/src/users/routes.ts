@@ -2,6 +2,7 @@ import { profileUpdateSchema } from '@quadwire/contract';
 
 import type { Server } from '../http/server';
 import type { Services } from '../services';
+import { exportAccount } from './export-account';
 import { getUser, updateProfile } from './profile';
 import { serializeUser } from './user-json';
 
@@ -21,5 +22,11 @@ export function registerUserRoutes(server: Server, services: Services): void {
       config: { success: [200, 'User'] },
     },
     async ({ viewer, body }) => serializeUser(await updateProfile(database, viewer, body)),
+  );
+
+  server.get(
+    '/me/export',
+    { schema: { summary: "Export the member's data" }, config: { success: [200, 'object'] } },
+    ({ viewer }) => exportAccount(database, viewer.id),
   );
 }

@@ -1,0 +1,69 @@
+import type { BlockedMember, Page, PageQuery } from '@quadwire/contract';
+import { sql, type NotNull } from 'kysely';
+
+import type { Database } from '../database/connection';
+import { ApiError, createNotFoundError } from '../http/api-error';
+import { createCursorCodec, createPage } from '../http/cursor';
+import type { Services } from '../services';
+
+type BlockPosition = [blockedAt: string, blockedId: string];
+
+export async function blockMember(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockedId === blockerId) {
+    throw new ApiError('own_account', `userId must name another member, got ${blockedId}`);
+  }
+  // Without a profile, an account is not visible to other members.
+  await database
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', blockedId)
+    .where('displayName', 'is not', null)
+    .executeTakeFirstOrThrow(() => createNotFoundError('member', blockedId));
+  await database
+    .insertInto('blocks')
+    .values({ blockerId, blockedId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function unblockMember(
+  database: Database,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await database
+    .deleteFrom('blocks')
+    .where('blockerId', '=', blockerId)
+    .where('blockedId', '=', blockedId)
+    .execute();
+}
+
+export async function listBlockedMembers(
+  { config, database }: Services,
+  blockerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<BlockedMember>> {
+  const codec = createCursorCodec<BlockPosition>(config.authSecret, ['blocks', blockerId]);
+  const position = codec.decodeCursor(cursor);
+  let query = database
+    .selectFrom('blocks')
+    .innerJoin('users', 'users.id', 'blockedId')
+    .select(['id', 'displayName', 'faculty', 'blocks.createdAt as blockedAt'])
+    .where('blockerId', '=', blockerId)
+    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('blockedId', 'desc')
+    .limit(limit + 1)
+    .$narrowType<{ displayName: NotNull }>();
+  if (position) {
+    query = query.where(sql<boolean>`(blocks.created_at, blocked_id) < (${sql.join(position)})`);
+  }
+  const members = (await query.execute()).map((row) => ({
+    ...row,
+    blockedAt: row.blockedAt.toISOString(),
+  }));
+  return createPage(members, limit, codec, ({ blockedAt, id }): BlockPosition => [blockedAt, id]);
+}

@@ -1,0 +1,74 @@
+import type { Database } from '../database/connection';
+import { getUser } from './profile';
+import { serializeUser } from './user-json';
+
+const POST_COLUMNS = [
+  'id',
+  'title',
+  'body',
+  'category',
+  'status',
+  'hiddenReason',
+  'imagePath',
+  'imageAltText',
+  'eventStart',
+  'eventEnd',
+  'eventLocation',
+  'likeCount',
+  'createdAt',
+  'editedAt',
+] as const;
+
+/**
+ * Returns what is stored about a member, ready for `JSON.stringify`. It holds no credential, and
+ * nothing that identifies a moderator, a reporter or a member who blocked them.
+ */
+export async function exportAccount(database: Database, userId: string): Promise<object> {
+  const user = await getUser(database, userId);
+  const listPostMarks = (table: 'likes' | 'bookmarks'): Promise<object[]> =>
+    database
+      .selectFrom(table)
+      .select(['postId', 'createdAt'])
+      .where('userId', '=', userId)
+      .orderBy('createdAt')
+      .execute();
+  return {
+    exportedAt: new Date(),
+    user: { ...serializeUser(user), rulesAcceptedAt: user.rulesAcceptedAt },
+    posts: await database
+      .selectFrom('posts')
+      .select(POST_COLUMNS)
+      .where('authorId', '=', userId)
+      .where('status', '<>', 'deleted')
+      .orderBy('createdAt')
+      .execute(),
+    likes: await listPostMarks('likes'),
+    bookmarks: await listPostMarks('bookmarks'),
+    reports: await database
+      .selectFrom('reports')
+      .select(['postId', 'reason', 'note', 'status', 'createdAt'])
+      .where('reporterId', '=', userId)
+      .orderBy('createdAt')
+      .execute(),
+    blocks: await database
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blockedId')
+      .select(['id', 'displayName', 'blocks.createdAt as blockedAt'])
+      .where('blockerId', '=', userId)
+      .orderBy('blockedAt')
+      .execute(),
+    sessions: await database
+      .selectFrom('sessions')
+      .leftJoin('pushTokens', 'sessionId', 'sessions.id')
+      .select(['createdAt', 'lastUsedAt', 'platform as pushPlatform'])
+      .where('sessions.userId', '=', userId)
+      .orderBy('createdAt')
+      .execute(),
+    moderationActions: await database
+      .selectFrom('moderationActions')
+      .select(['type', 'postId', 'detail', 'suspendedUntil', 'createdAt'])
+      .where('memberId', '=', userId)
+      .orderBy('id')
+      .execute(),
+  };
+}
