@@ -30,6 +30,25 @@ export type FeedQuery = InferType<typeof feedQuerySchema>;
 
 export const recentPostsQuerySchema = object({ since: createDateTimeField().required() });
 
+const MAX_EVENT_RANGE_HOURS = 48;
+
+/** `GET /events`: listed events that start before `to` and end after `from`, by start. */
+export const eventRangeQuerySchema = pageQuerySchema.shape({
+  from: createDateTimeField().required(),
+  to: createDateTimeField()
+    .required()
+    .test(
+      'event-range',
+      `\${path} must be after from by at most ${MAX_EVENT_RANGE_HOURS} hours`,
+      (to, { parent }) => {
+        // An absent or malformed time gives NaN and is reported by its own test.
+        const rangeHours = (Date.parse(to) - Date.parse(parent.from)) / 3_600_000;
+        return !(rangeHours <= 0 || rangeHours > MAX_EVENT_RANGE_HOURS);
+      },
+    ),
+});
+export type EventRangeQuery = InferType<typeof eventRangeQuerySchema>;
+
 export const searchQuerySchema = pageQuerySchema.shape({
   q: createTextField(TEXT_LIMITS.searchQuery).defined(),
   category: createEnumField(POST_CATEGORIES),

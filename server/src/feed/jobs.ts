@@ -1,3 +1,20 @@
-import type { JobDefinition } from '../jobs/job-definition';
+import { sql } from 'kysely';
 
-export const feedJobs: JobDefinition[] = [];
+import type { JobDefinition } from '../jobs/job-definition';
+import { HOME_CURSOR_LIFETIME_MINUTES } from './home-list';
+
+/** Twice a cursor's lifetime: a delta can predate a snapshot that does not see it, and clocks differ. */
+const LIKE_DELTA_RETENTION_MINUTES = 2 * HOME_CURSOR_LIFETIME_MINUTES;
+
+export const pruneLikeDeltasJob: JobDefinition = {
+  name: 'prune-like-deltas',
+  intervalMinutes: 10,
+  run: async ({ database }) => {
+    await sql`delete from like_deltas
+      where created_at < now() - make_interval(mins => ${LIKE_DELTA_RETENTION_MINUTES})`.execute(
+      database,
+    );
+  },
+};
+
+export const feedJobs: JobDefinition[] = [pruneLikeDeltasJob];

@@ -1,4 +1,22 @@
 import type { Server } from '../http/server';
+import { idParamsSchema } from '../http/validation';
+import { getPostAccess } from '../posts/post-sql';
 import type { Services } from '../services';
+import { setLike } from './set-like';
 
-export function registerLikeRoutes(_server: Server, _services: Services): void {}
+const LIKE_ROUTES = [
+  { method: 'PUT', summary: 'Like a post', isLiked: true },
+  { method: 'DELETE', summary: 'Remove a like', isLiked: false },
+] as const;
+
+export function registerLikeRoutes(server: Server, { pool }: Services): void {
+  for (const { method, summary, isLiked } of LIKE_ROUTES) {
+    server.route({
+      method,
+      url: '/posts/:id/like',
+      schema: { summary, params: idParamsSchema },
+      config: { access: 'contributor', success: [200, 'LikeState'] },
+      handler: ({ params, viewer }) => setLike(pool, getPostAccess(viewer, params.id), isLiked),
+    });
+  }
+}

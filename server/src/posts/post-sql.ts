@@ -11,6 +11,17 @@ import { createNotFoundError } from '../http/api-error';
 
 type PostViewer = Pick<Viewer, 'id' | 'isModerator'>;
 
+/** Parameters of a statement on one post that uses `IS_READABLE_SQL`. */
+export interface PostAccess {
+  postId: string;
+  viewerId: string;
+  isModerator: boolean;
+}
+
+export function getPostAccess({ id, isModerator }: PostViewer, postId: string): PostAccess {
+  return { postId, viewerId: id, isModerator };
+}
+
 /** Returns SQL that formats a timestamptz as `Date.toISOString` does. Sessions run in UTC. */
 export function formatTimeSql(timeSql: string): string {
   return `to_char(${timeSql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,4 +1,20 @@
+import { searchQuerySchema } from '@quadwire/contract';
+
+import { sendPostPage } from '../feed/page-response';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
+import { searchPosts } from './search-posts';
 
-export function registerSearchRoutes(_server: Server, _services: Services): void {}
+export function registerSearchRoutes(server: Server, services: Services): void {
+  server.get(
+    '/search',
+    {
+      schema: {
+        summary: 'Search titles, bodies and locations, title matches first',
+        querystring: searchQuerySchema,
+      },
+      config: { success: [200, 'Page<Post>'] },
+    },
+    ({ query }, reply) => sendPostPage(services, reply, 'search', query, searchPosts),
+  );
+}

@@ -1,1 +1,101 @@
-export const searchMigration = `select 1`;
+// Regular expression character ranges. Explicit ranges give the same terms in every locale.
+
+/** Combining accents, Hebrew and Arabic vowel marks, and invisible formatting characters. */
+const IGNORED = String.raw`\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u200c-\u200f\ufe00-\ufe0f`;
+/** Letters and digits of scripts that separate words with spaces, without their punctuation. */
+const SPACED = String.raw`a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff`;
+/** Thai, Lao, Tibetan, Myanmar, Khmer, Japanese, Chinese and Korean, where words run together. */
+const UNSPACED = String.raw`\u0e00-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc-\u312f\u3400-\u9fff\uac00-\ud7a3\U00020000-\U0003ffff`;
+/** Characters that are a term by themselves: the ampersand and emoji. */
+const SYMBOLS = String.raw`&\u2600-\u27bf\u2b00-\u2bff\U0001f000-\U0001faff`;
+
+export const searchMigration = String.raw`
+-- A trusted extension, which the database's owner may create.
+create extension if not exists unaccent;
+
+create function fold_search_text(content text) returns text
+  language sql stable parallel safe
+  return replace(lower(unaccent(
+    normalize(regexp_replace(normalize(content, nfkd), '[${IGNORED}]', '', 'g'), nfc)
+  ) collate "und-x-icu"), 'ς', 'σ');
+
+-- Splits folded text into words, which keep a trailing + or #, and symbols. Unspaced scripts give
+-- each character and each adjacent pair.
+create function split_search_terms(content text) returns text[]
+  language plpgsql immutable parallel safe as $$
+begin
+  return array_remove(string_to_array(regexp_replace(content,
+    '([+#]+)|[^ ${SPACED}]', '\1 ', 'g'), ' '), '')
+    || array(
+      select substr(run[1], start, size)
+      from regexp_matches(content, '[${UNSPACED}]+|[${SYMBOLS}]', 'g') run,
+        generate_series(1, length(run[1])) start, generate_series(1, 2) size);
+end $$;
+
+-- A lexeme holds at most 2 KB.
+create function truncate_search_term(term text) returns text
+  language sql immutable parallel safe return left(term, 120);
+
+-- Adds the terms without punctuation, so that "lgbtq" finds "LGBTQ+" and "womens" finds "women's",
+-- and the prefixes "x*" and "xy*", which would each match too many terms to expand in a query.
+create function create_search_vector(content text) returns tsvector
+  language plpgsql stable parallel safe as $$
+declare
+  folded text := fold_search_text(content);
+  terms text[] := split_search_terms(folded);
+begin
+  if folded ~ '[+#'']' then
+    terms := terms || split_search_terms(translate(folded, '+#''', '  '));
+  end if;
+  return array_to_tsvector(array(
+    select unnest(array[truncate_search_term(term), left(term, 1) || '*', left(term, 2) || '*'])
+    from unnest(terms) term));
+end $$;
+
+-- Requires every term, and a word that ends the text as a prefix. Null if there is no term.
+create function create_search_query(content text) returns tsquery
+  language plpgsql stable parallel safe as $$
+declare
+  folded text := fold_search_text(content);
+  prefix text := coalesce(substring(folded from '[${SPACED}]+$'), '');
+  operands text[] := array(
+    select quote_literal(truncate_search_term(term))
+    from unnest(split_search_terms(left(folded, length(folded) - length(prefix)))) term);
+begin
+  if length(prefix) > 2 then
+    operands := operands || (quote_literal(truncate_search_term(prefix)) || ':*');
+  elsif prefix <> '' then
+    operands := operands || quote_literal(prefix || '*');
+  end if;
+  return nullif(array_to_string(operands, ' & '), '')::tsquery;
+end $$;
+
+-- Apart from posts, so that a like does not copy the vectors. The columns that lists filter by
+-- have the same names as in posts.
+create table post_search (
+  id uuid primary key references posts on delete cascade,
+  author_id uuid not null,
+  created_at timestamptz(3) not null,
+  status text not null,
+  category text not null,
+  title_vector tsvector not null,
+  full_vector tsvector not null
+) with (toast_tuple_target = 8160);
+create index post_search_by_time on post_search (created_at, id);
+-- Without fastupdate, a search has no list of pending entries to scan.
+create index post_search_by_title on post_search using gin (title_vector) with (fastupdate = off);
+create index post_search_by_text on post_search using gin (full_vector) with (fastupdate = off);
+
+create function update_post_search() returns trigger language plpgsql as $$
+begin
+  delete from post_search where id = new.id;
+  insert into post_search values (
+    new.id, new.author_id, new.created_at, new.status, new.category,
+    create_search_vector(new.title),
+    create_search_vector(concat_ws(' ', new.title, new.body, new.event_location)));
+  return null;
+end $$;
+create trigger posts_search
+  after insert or update of title, body, event_location, category, status, created_at on posts
+  for each row execute function update_post_search();
+`;
