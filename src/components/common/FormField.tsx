@@ -1,3 +1,4 @@
+import { countCodePoints, normalizeText } from '@quadwire/contract';
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
@@ -39,7 +40,7 @@ export function FormField({
   function getHint(): string | undefined {
     if (isOptional && !isFocused && !error) return t('common.optional');
     if (characterLimit === undefined) return undefined;
-    const length = Array.from(inputProps.value.trim()).length;
+    const length = countCodePoints(normalizeText(inputProps.value));
     return t('common.characterCount', { length, maxLength: characterLimit });
   }
 

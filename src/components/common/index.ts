@@ -5,6 +5,7 @@ export { BottomSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Chip, type ChipTone } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { ConnectionBanner } from './ConnectionBanner';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldFrame } from './FieldFrame';

@@ -1,1 +1,49 @@
-export const profile = {} as const;
+export const profile = {
+  displayName: 'Display name',
+  faculty: 'Faculty',
+  edit: 'Edit profile',
+  saved: 'Profile saved',
+  myPosts: 'My Posts',
+  bookmarks: 'Bookmarks',
+  moderationQueue: 'Moderation queue',
+  moderationQueueWithCount: 'Moderation queue, {{count}} to review',
+  appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
+  blocks: {
+    title: 'Blocked members',
+    description: "You don't see these members' posts or get their notifications. They aren't told.",
+    emptyTitle: "You haven't blocked anyone",
+    emptyDescription:
+      'To stop seeing a member, open one of their posts and choose Block from its menu.',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock {{name}}',
+    unblocked: '{{name}} is unblocked',
+  },
+  policies: {
+    row: 'Community rules and contact',
+    rules: 'Community rules',
+    privacy: 'Privacy notice',
+    contact: 'Contact us',
+    addressCopied: 'Address copied',
+  },
+  account: {
+    title: 'Account and data',
+    signedInAs: 'Signed in as',
+    addressVisibility: 'Only you and the moderators can see this address.',
+    export: 'Export my data',
+    exportDescription: 'A file with everything Quadwire keeps about you.',
+    exportProgress: 'Preparing your file…',
+    delete: 'Delete my account',
+    deleteDescription: 'Removes your profile, posts, photos and likes for good.',
+    deleteTitle: 'Delete your account?',
+    deleteMessage:
+      "Your profile, posts, photos, likes, bookmarks and draft will be erased. This can't be undone.",
+    deleteConfirm: 'Delete account',
+    deleted: 'Your account has been deleted.',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      "Saved posts are removed from this phone, and your draft is kept. You'll need a new code to sign in again.",
+  },
+} as const;

@@ -1,11 +1,72 @@
 import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Screen, StackHeader } from '../../components/common';
+import { StepHeading } from '../../components/auth/StepHeading';
+import {
+  AppText,
+  Button,
+  ConnectionBanner,
+  Screen,
+  ScreenScrollView,
+} from '../../components/common';
+import { ProfileFields } from '../../components/profile/ProfileFields';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { useServices } from '../../platform/services';
+import { signOut } from '../../store/sessionStore';
+import { spacing } from '../../theme';
+import type { RootStackScreenProps } from '../../types/navigation';
 
-export function ProfileSetupScreen(): ReactElement {
+export function ProfileSetupScreen({
+  navigation,
+}: RootStackScreenProps<'ProfileSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const { tokenStorage } = useServices();
+  const { form } = useProfileForm();
+
+  function renderPolicyLink(routeName: 'CommunityRules' | 'PrivacyNotice'): ReactElement {
+    return (
+      <AppText
+        role="link"
+        variant="footnote"
+        weight="semibold"
+        onPress={() => navigation.navigate(routeName)}
+        style={styles.consent}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <StackHeader />
+      <ConnectionBanner />
+      <ScreenScrollView contentContainerStyle={styles.content}>
+        <StepHeading title={t('auth.setup.title')} titleVariant="detailTitle">
+          {t('auth.setup.description')}
+        </StepHeading>
+        <ProfileFields form={form} submitLabel={t('auth.setup.submit')} />
+        <AppText variant="footnote" color="textSecondary" isCentered style={styles.consent}>
+          <Trans
+            i18nKey="auth.setup.consent"
+            components={{
+              rules: renderPolicyLink('CommunityRules'),
+              privacy: renderPolicyLink('PrivacyNotice'),
+            }}
+          />
+        </AppText>
+        <Button
+          label={t('auth.setup.useAnotherAddress')}
+          variant="text"
+          size="small"
+          onPress={() => signOut(tokenStorage)}
+          style={styles.signOutButton}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingTop: spacing.xxxl },
+  consent: { lineHeight: 24 },
+  signOutButton: { marginTop: 'auto', alignSelf: 'center' },
+});

@@ -1,0 +1,27 @@
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'phosphor-react-native',
+];
+
+module.exports = {
+  // The first test of a file also pays for transforming React Native.
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    // `name.test.tsx` runs under both presets, `name.test.android.tsx` under one.
+    testMatch: [`<rootDir>/src/__tests__/**/*.test?(.${platform}).ts?(x)`],
+    setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.tsx'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};

@@ -1,0 +1,44 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(() => AsyncStorage.clear());
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Jest has no layout engine, so FlashList is given a 400x900 viewport and rows 100 high.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
+
+// Unlike the preset's mock, this one calls `onDismiss` as the native iOS modal does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal(props) {
+    const notifyDismissal = useEffectEvent(() => props.onDismiss?.());
+    useEffect(() => {
+      if (props.visible === false && process.env.EXPO_OS === 'ios') notifyDismissal();
+    }, [props.visible]);
+    return props.visible === false ? null : createElement('Modal', props);
+  }
+  return { __esModule: true, default: Modal };
+});

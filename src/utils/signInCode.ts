@@ -1,0 +1,12 @@
+import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@quadwire/contract';
+
+/**
+ * Returns the digits to keep of typed or pasted `text`. A whole code wins over other numbers, so
+ * that pasting a sentence of the e-mail works.
+ */
+export function extractSignInCode(text: string): string {
+  const digitRuns: string[] = normalizeSignInCode(text).match(/\d+/g) ?? [];
+  const wholeCode = digitRuns.find((digits) => digits.length === SIGN_IN_CODE_LENGTH);
+  // The caret is at the end, so the last digits are the ones that were just pasted.
+  return wholeCode ?? digitRuns.join('').slice(-SIGN_IN_CODE_LENGTH);
+}
