@@ -2,7 +2,7 @@ import { join, resolve } from 'node:path';
 
 import { build } from 'esbuild';
 
-import manifest from './package.json';
+import manifest from './package.json' with { type: 'json' };
 
 const outputDirectory = resolve(process.argv[2] ?? join(import.meta.dirname, 'dist'));
 

@@ -77,7 +77,7 @@ const configSchema = object({
   databasePoolSize: createNumberField(2, 500).default(10),
   maxQueuedQueries: createNumberField(1, 100_000).default(1000),
   statementTimeoutMs: createNumberField(100, 600_000).default(5000),
-  requestTimeoutMs: createNumberField(100, 600_000).default(60_000),
+  requestTimeoutMs: createNumberField(100, 600_000).default(120_000),
   // The app abandons a request after 8 s.
   smtpTimeoutMs: createNumberField(100, 7000).default(6000),
 
@@ -89,9 +89,10 @@ const configSchema = object({
   pushGatewayUrl: createUrlField('https', 'http'),
   appBundleId: string()
     .matches(/^[a-z][\w-]*(\.[\w-]+)+$/i, 'must be a reverse domain name')
-    .when(['appleTeamId', 'androidCertSha256'], {
-      is: (teamId?: string, fingerprints?: string[]) => Boolean(teamId ?? fingerprints?.length),
-      then: (field) => field.required('is required with APPLE_TEAM_ID or ANDROID_CERT_SHA256'),
+    .when(['pushGatewayUrl', 'appleTeamId', 'androidCertSha256'], {
+      is: (...values: (string | string[] | undefined)[]) => values.some((value) => value?.length),
+      then: (field) =>
+        field.required('is required with PUSH_GATEWAY_URL, APPLE_TEAM_ID or ANDROID_CERT_SHA256'),
     }),
   appleTeamId: string()
     .uppercase()

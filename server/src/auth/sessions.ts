@@ -16,7 +16,7 @@ export interface Viewer {
   isSuspended: boolean;
 }
 
-const IS_UNEXPIRED_SQL = `
+export const IS_SESSION_UNEXPIRED_SQL = `
   sessions.last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'
   and sessions.created_at > now() - interval '${SESSION_LIFETIME_DAYS} days'`;
 
@@ -26,7 +26,7 @@ const FIND_VIEWER_SQL = `
     coalesce(suspended_until > now(), false) as "isSuspended",
     last_used_at < now() - interval '1 hour' as "isLastUseStale"
   from sessions join users on users.id = sessions.user_id
-  where token_hash = $1 and ${IS_UNEXPIRED_SQL}`;
+  where token_hash = $1 and ${IS_SESSION_UNEXPIRED_SQL}`;
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -57,5 +57,5 @@ export async function findViewer(pool: pg.Pool, token: string): Promise<Viewer |
 }
 
 export async function deleteExpiredSessions(database: Database): Promise<void> {
-  await sql.raw(`delete from sessions where not (${IS_UNEXPIRED_SQL})`).execute(database);
+  await sql.raw(`delete from sessions where not (${IS_SESSION_UNEXPIRED_SQL})`).execute(database);
 }

@@ -6,7 +6,7 @@ import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { FastifyContextConfig, FastifySchema } from 'fastify';
 import { ObjectSchema } from 'yup';
 
-import { version } from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Config } from '../config';
 import type { Server } from '../http/server';
 
@@ -47,7 +47,7 @@ export async function registerOpenApi(server: Server, config: Config): Promise<v
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Quadwire API', version },
+      info: { title: 'Quadwire API', version: manifest.version },
       servers: [{ url: config.publicUrl }],
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
