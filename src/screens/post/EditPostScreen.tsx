@@ -1,11 +1,104 @@
-import type { ReactElement } from 'react';
+import type { Post, PostInput } from '@quadwire/contract';
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, StackHeader } from '../../components/common';
+import { updatePost } from '../../api/services/publishing.service';
+import {
+  AppText,
+  Button,
+  ConfirmDialog,
+  EmptyState,
+  Screen,
+  StackHeader,
+} from '../../components/common';
+import { PostForm } from '../../components/compose/PostForm';
+import { usePostForm } from '../../hooks/usePostForm';
+import { useServices } from '../../platform/services';
+import { upsertPosts, usePost } from '../../store/posts';
+import { useCurrentUser } from '../../store/sessionStore';
+import { spacing } from '../../theme';
+import type { RootStackScreenProps } from '../../types/navigation';
+import { getFormValues } from '../../utils/postFormValues';
+import { showToast } from '../../utils/toast';
 
-export function EditPostScreen(): ReactElement {
+export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): ReactElement {
+  const { t } = useTranslation();
+  // A snapshot: the member's changes must outlast a refresh or removal of the stored post.
+  const [post] = useState(usePost(route.params.postId));
+  if (post) return <PostEditor post={post} />;
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={t('compose.edit.title')} />
+      <EmptyState icon={FileDashedIcon} title={t('errors.reasons.not_found')} />
+    </Screen>
+  );
+}
+
+function PostEditor({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { draftImageStorage } = useServices();
+  const imageDirectory = `${useCurrentUser().id}/edit`;
+  const [isSaved, setIsSaved] = useState(false);
+  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
+  const form = usePostForm({
+    initialValues: getFormValues(post),
+    imageDirectory,
+    storedEventStart: post.eventStart,
+  });
+  const { dirty: hasChanges, isSubmitting } = form.formik;
+
+  usePreventRemove(hasChanges && !isSaved, ({ data }) => setDeferredAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  useEffect(
+    () => () => void draftImageStorage.removeImages(imageDirectory),
+    [draftImageStorage, imageDirectory],
+  );
+
+  async function savePost(input: PostInput): Promise<void> {
+    upsertPosts([await updatePost(post.id, input)]);
+    showToast(t('compose.edit.saved'));
+    setIsSaved(true);
+  }
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t('compose.edit.title')}
+        actions={
+          <Button
+            size="small"
+            label={t('common.save')}
+            isDisabled={!form.canSubmit || !hasChanges}
+            isLoading={isSubmitting}
+            onPress={() => form.submitForm(savePost)}
+            style={{ marginRight: spacing.sm }}
+          />
+        }
+      />
+      <PostForm form={form} editedPost={post} offlineMessage={t('compose.edit.offline')}>
+        {post.status === 'hidden' && (
+          <AppText variant="footnote" color="textSecondary">
+            {t('compose.edit.hidden')}
+          </AppText>
+        )}
+      </PostForm>
+      <ConfirmDialog
+        isVisible={deferredAction !== null}
+        isDestructive
+        title={t('compose.edit.discardTitle')}
+        message={t('compose.edit.discardMessage')}
+        confirmLabel={t('compose.edit.confirmDiscard')}
+        cancelLabel={t('compose.edit.keep')}
+        onConfirm={() => deferredAction && navigation.dispatch(deferredAction)}
+        onCancel={() => setDeferredAction(null)}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,154 @@
+import { POST_CATEGORIES, type Post } from '@quadwire/contract';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getSuspensionMessage } from '../../api/errorMessage';
+import type { PostFormState } from '../../hooks/usePostForm';
+import { useIsOffline } from '../../store/networkStore';
+import { useCurrentUser } from '../../store/sessionStore';
+import { spacing } from '../../theme';
+import type { PostFieldName } from '../../utils/postFormValues';
+import { AppText, Banner, ScreenScrollView, SegmentedControl } from '../common';
+import { EventTimeField } from './EventTimeField';
+import { PhotoField } from './PhotoField';
+import { PostTextField } from './PostTextField';
+import { UploadProgress } from './UploadProgress';
+
+const fieldOrder: PostFieldName[] = [
+  'title',
+  'body',
+  'eventStart',
+  'eventEnd',
+  'eventLocation',
+  'imagePath',
+  'imageAltText',
+];
+/** Of a taller field, only this much above its error is scrolled into view. */
+const maxRevealedFieldHeight = 200;
+
+interface PostFormProps {
+  form: PostFormState;
+  offlineMessage: string;
+  editedPost?: Post;
+  /** Shown after the last field. */
+  children?: ReactNode;
+}
+
+/** The body of Submit and Edit. */
+export function PostForm({
+  form,
+  offlineMessage,
+  editedPost,
+  children,
+}: PostFormProps): ReactElement {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isMotionReduced = useReducedMotion();
+  const { suspension } = useCurrentUser();
+  const { values, errors, isSubmitting, submitCount, setFieldValue } = form.formik;
+  const { progress, cancelUpload } = form.upload;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const fieldsRef = useRef<View>(null);
+  const firstErrorRef = useRef<View>(null);
+  const bodyInputRef = useRef<TextInput>(null);
+
+  const firstErrorName = fieldOrder.find((name) => errors[name] !== undefined);
+  const holdsFirstError = (...names: PostFieldName[]): boolean =>
+    names.some((name) => name === firstErrorName);
+
+  const scrollToFirstError = useEffectEvent(() => {
+    if (fieldsRef.current === null) return;
+    firstErrorRef.current?.measureLayout(fieldsRef.current, (_left, top, _width, height) => {
+      const y = top + Math.max(0, height - maxRevealedFieldHeight) - spacing.lg;
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    });
+  });
+
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) scrollToFirstError();
+  }, [submitCount, isSubmitting]);
+
+  return (
+    <>
+      {isOffline && <Banner icon={WifiSlashIcon} message={offlineMessage} style={styles.banner} />}
+      {progress !== null && <UploadProgress fraction={progress} onCancel={cancelUpload} />}
+      <ScreenScrollView
+        ref={scrollViewRef}
+        keyboardDismissMode="interactive"
+        contentContainerStyle={styles.content}
+      >
+        <View ref={fieldsRef} style={styles.fields}>
+          {suspension && (
+            <Banner
+              isRounded
+              tone="error"
+              icon={ProhibitIcon}
+              message={getSuspensionMessage(suspension)}
+            />
+          )}
+          <View style={styles.category}>
+            <SegmentedControl
+              label={t('compose.category.label')}
+              options={POST_CATEGORIES.map((value) => ({
+                value,
+                label: t(`compose.category.${value}`),
+              }))}
+              value={values.category}
+              onChange={(category) => {
+                if (!isSubmitting) void setFieldValue('category', category);
+              }}
+            />
+            {values.category === 'extra' && (
+              <AppText variant="caption" color="textTertiary">
+                {t('compose.category.extraHint')}
+              </AppText>
+            )}
+          </View>
+          <View ref={holdsFirstError('title') ? firstErrorRef : null}>
+            <PostTextField
+              form={form}
+              name="title"
+              returnKeyType="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => bodyInputRef.current?.focus()}
+            />
+          </View>
+          <View ref={holdsFirstError('body') ? firstErrorRef : null}>
+            <PostTextField ref={bodyInputRef} form={form} name="body" />
+          </View>
+          {values.category === 'event' && (
+            <>
+              <View
+                ref={holdsFirstError('eventStart', 'eventEnd') ? firstErrorRef : null}
+                style={styles.eventTimes}
+              >
+                <EventTimeField form={form} name="eventStart" />
+                <EventTimeField form={form} name="eventEnd" />
+              </View>
+              <View ref={holdsFirstError('eventLocation') ? firstErrorRef : null}>
+                <PostTextField form={form} name="eventLocation" />
+              </View>
+            </>
+          )}
+          <View ref={holdsFirstError('imagePath', 'imageAltText') ? firstErrorRef : null}>
+            <PhotoField form={form} editedPost={editedPost} />
+          </View>
+        </View>
+        {children}
+      </ScreenScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.sm },
+  content: { paddingTop: 2 },
+  fields: { gap: spacing.xl },
+  category: { gap: 6, marginBottom: -2 },
+  eventTimes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xl },
+});

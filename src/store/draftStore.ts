@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { i18n } from '../i18n';
+import { emptyPostValues, type PostFormValues } from '../utils/postFormValues';
+import { showToast } from '../utils/toast';
+import { createUserStore } from './userStore';
+
+interface Draft {
+  values: PostFormValues;
+  /** Sent with every attempt to publish this draft, so that the server creates one post. */
+  idempotencyKey: string;
+  savedAt: string;
+}
+
+/** Separate from the draft, since a change to a persisted store would start another write. */
+export const useDraftWriteStatus = create(() => ({ hasFailed: false }));
+
+const draftStore = createUserStore<{ draft: Draft | null }>({
+  name: 'draft',
+  version: 1,
+  retention: 'account',
+  initialState: { draft: null },
+  onWriteError: () => {
+    useDraftWriteStatus.setState({ hasFailed: true });
+    showToast(i18n.t('compose.draft.saveFailed'));
+  },
+});
+
+function setDraft(draft: Draft | null): void {
+  useDraftWriteStatus.setState({ hasFailed: false });
+  draftStore.setState({ draft });
+}
+
+function writeDraft(values: PostFormValues, idempotencyKey: string = randomUUID()): string {
+  setDraft({ values, idempotencyKey, savedAt: new Date().toISOString() });
+  return idempotencyKey;
+}
+
+export function getDraftValues(): PostFormValues {
+  return { ...emptyPostValues, ...draftStore.getState().draft?.values };
+}
+
+/** The first change also creates the idempotency key, so it is on disk before any request. */
+export function saveDraft(values: PostFormValues): void {
+  if (shallow(values, getDraftValues())) return;
+  writeDraft(values, draftStore.getState().draft?.idempotencyKey);
+}
+
+export function clearDraft(): void {
+  setDraft(null);
+}
+
+/** Detaches the draft from any post that an earlier attempt created. Returns the new key. */
+export function renewIdempotencyKey(): string {
+  return writeDraft(getDraftValues());
+}
+
+export function getIdempotencyKey(): string {
+  return draftStore.getState().draft?.idempotencyKey ?? renewIdempotencyKey();
+}

@@ -1,0 +1,81 @@
+import {
+  postInputSchema,
+  type Post,
+  type PostCategory,
+  type PostInput,
+  type PostValidationContext,
+} from '@quadwire/contract';
+import { yupToFormErrors, type FormikErrors } from 'formik';
+import { ValidationError } from 'yup';
+
+/** Stored as the draft: a change to this shape needs a migration in `draftStore`. */
+export interface PostFormValues {
+  title: string;
+  body: string;
+  category: PostCategory;
+  eventStart: string | null;
+  eventEnd: string | null;
+  eventLocation: string;
+  /** The photo's key in `DraftImageStorage`, if it was picked on this device. */
+  imageKey: string | null;
+  /** The photo's path on the server, once it is uploaded. */
+  imagePath: string | null;
+  imageAltText: string;
+}
+
+export type PostFieldName = keyof PostFormValues;
+
+export const emptyPostValues: PostFormValues = {
+  title: '',
+  body: '',
+  category: 'extra',
+  eventStart: null,
+  eventEnd: null,
+  eventLocation: '',
+  imageKey: null,
+  imagePath: null,
+  imageAltText: '',
+};
+
+/** The schema checks `imageAltText` only with an `imagePath`, which the upload yields later. */
+const pendingImagePath = '/media/pending';
+
+export function getFormValues(post: Post): PostFormValues {
+  const { title, body, category, eventStart, eventEnd, imagePath } = post;
+  return {
+    title,
+    body,
+    category,
+    eventStart,
+    eventEnd,
+    eventLocation: post.eventLocation ?? '',
+    imageKey: null,
+    imagePath,
+    imageAltText: post.imageAltText ?? '',
+  };
+}
+
+/** True if any field other than the category is filled in. */
+export function hasContent({ category, ...contentFields }: PostFormValues): boolean {
+  return Object.values(contentFields).some(Boolean);
+}
+
+/** Returns the normalized request body for valid `values`. */
+export function getPostInput(values: PostFormValues): PostInput {
+  return postInputSchema.cast(values, { stripUnknown: true });
+}
+
+/** Replaces formik's `validationSchema`, which turns '' into undefined and sets its own context. */
+export function findFormErrors(
+  values: PostFormValues,
+  context: PostValidationContext,
+): FormikErrors<PostFormValues> {
+  const imagePath = values.imageKey === null ? values.imagePath : pendingImagePath;
+  try {
+    postInputSchema.validateSync({ ...values, imagePath }, { abortEarly: false, context });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return yupToFormErrors(error);
+  }
+}
