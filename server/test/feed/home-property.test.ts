@@ -90,7 +90,7 @@ async function applyChange({ reader, members, posts, blockedIds, asOf }, { type,
   const post = posts[fields.postIndex % posts.length];
   const author = members[fields.authorIndex];
   const likerIds = getIds(members.slice(0, fields.likeCount));
-  const isPostStored = getIds(members).includes(post.authorId);
+  const isPostStored = getIds(members).includes(post?.authorId);
   if (type === 'like' && likerIds.length > 0 && isPostStored) {
     await database
       .insertInto('likes')
