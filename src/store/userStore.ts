@@ -33,6 +33,15 @@ interface Persistence {
 
 const persistenceByName = new Map<string, Persistence>();
 
+export function getUserStorageKey(userId: string, name: string): string {
+  return `quadwire:user:${userId}:${name}`;
+}
+
+/** Ties a store with a storage layout of its own to the session's life cycle. */
+export function registerPersistence(name: string, persistence: Persistence): void {
+  persistenceByName.set(name, persistence);
+}
+
 /**
  * Creates a zustand store that is persisted separately for each member. Call it at module level:
  * stores are loaded when a session starts, before its first render, and reset when it ends.
@@ -72,7 +81,7 @@ export function createUserStore<State extends object, Stored = State>(
   const persistence: Persistence = {
     retention,
     async load(userId) {
-      const key = `quadwire:user:${userId}:${name}`;
+      const key = getUserStorageKey(userId, name);
       storageKey = null;
       store.setState(await readState(key).catch(() => initialState), true);
       storageKey = key;
@@ -92,7 +101,7 @@ export function createUserStore<State extends object, Stored = State>(
     },
     reset: () => store.setState(initialState, true),
   };
-  persistenceByName.set(name, persistence);
+  registerPersistence(name, persistence);
 
   store.subscribe(() => {
     if (storageKey === null) return;

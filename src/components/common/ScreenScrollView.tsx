@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ const keyboardGap = 120;
 export function ScreenScrollView({
   contentContainerStyle,
   ...scrollViewProps
-}: ScrollViewProps): ReactElement {
+}: ComponentProps<typeof KeyboardAwareScrollView>): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
