@@ -1,1 +1,40 @@
-export function useFeedSync(): void {}
+import { useEffect } from 'react';
+
+import { updateAuthor } from '../store/posts';
+import { feedSources } from '../store/posts/listSources';
+import { usePostStore } from '../store/posts/postState';
+import { recordFeedTime, startVisit } from '../store/readingStore';
+import { useSessionStore } from '../store/sessionStore';
+import { useForegroundEffect } from './useForegroundEffect';
+import { useNewPostPolling } from './useNewPosts';
+
+/** A shorter absence, as to answer a message, continues the visit and keeps its dots. */
+const visitTimeoutMs = 10 * 60 * 1000;
+
+/** Tracks visits and new posts, and keeps the member's name current on their stored posts. */
+export function useFeedSync(): void {
+  useNewPostPolling();
+
+  useForegroundEffect((backgroundDurationMs) => {
+    if (backgroundDurationMs >= visitTimeoutMs) startVisit();
+  });
+
+  useEffect(
+    () =>
+      usePostStore.subscribe(({ lists }) => {
+        for (const { key, asOf } of Object.values(lists)) {
+          if (asOf && key in feedSources) recordFeedTime(asOf);
+        }
+      }),
+    [],
+  );
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ user }) => {
+        if (!user?.displayName) return;
+        updateAuthor({ id: user.id, displayName: user.displayName, faculty: user.faculty });
+      }),
+    [],
+  );
+}

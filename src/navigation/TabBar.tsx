@@ -1,38 +1,34 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { Icon } from 'phosphor-react-native';
-import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
-import { HouseIcon } from 'phosphor-react-native/src/icons/House';
-import { NewspaperIcon } from 'phosphor-react-native/src/icons/Newspaper';
-import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
-import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { AppText, ScalePressable } from '../components/common';
-import { barMaxFontScale, createThemedStyles, sizes, useTheme } from '../theme';
+import { useIsTabBarHidden } from '../hooks/useTabBarVisibility';
+import { createThemedStyles, sizes } from '../theme';
 import type { TabParamList } from '../types/navigation';
+import { TabBarItem } from './TabBarItem';
 
-const tabIcons: Record<keyof TabParamList, Icon> = {
-  Home: HouseIcon,
-  News: NewspaperIcon,
-  Events: CalendarBlankIcon,
-  Extra: SquaresFourIcon,
-  Submit: PlusSquareIcon,
-};
-
+/** Over a feed the bar is an overlay, so that sliding away changes no layout. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
+  const isOverFeed = state.routes[state.index]?.name !== 'Submit';
+  const offset = useIsTabBarHidden() ? sizes.tabBar + sizes.hairline + insets.bottom : 0;
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(offset, { duration: 220 }) }],
+  }));
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Animated.View
+      role="tablist"
+      style={[
+        styles.bar,
+        isOverFeed && styles.overlay,
+        { paddingBottom: insets.bottom },
+        slideStyle,
+      ]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
-        const TabIcon = tabIcons[name];
         const isActive = index === state.index;
-        const color = isActive ? 'textPrimary' : 'textTertiary';
 
         function selectTab(): void {
           const event = navigation.emit({
@@ -43,32 +39,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           if (!isActive && !event.defaultPrevented) navigation.navigate(name);
         }
 
-        return (
-          <ScalePressable
-            key={route.key}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={isActive}
-            onPress={selectTab}
-            style={styles.tab}
-          >
-            <TabIcon
-              size={sizes.icon}
-              weight={isActive ? 'fill' : 'regular'}
-              color={colors[color]}
-            />
-            <AppText
-              variant="chip"
-              weight={isActive ? 'semibold' : 'regular'}
-              color={color}
-              maxFontSizeMultiplier={barMaxFontScale}
-            >
-              {t(`common.tabs.${name}`)}
-            </AppText>
-          </ScalePressable>
-        );
+        return <TabBarItem key={route.key} name={name} isActive={isActive} onPress={selectTab} />;
       })}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -79,5 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.separator,
     backgroundColor: colors.screenBackground,
   },
-  tab: { flex: 1, height: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  overlay: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

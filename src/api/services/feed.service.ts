@@ -2,17 +2,22 @@ import type { FeedPage, LikeState, Page, Post, PostStub, RecentPosts } from '@qu
 
 import { apiClient } from '../client';
 
-/** A page of any post list. Only the four feeds report `asOf`. */
+export interface ListEndpoint {
+  path: string;
+  params?: Record<string, string | undefined>;
+}
+
+/** A page of any post list. The contract guarantees `asOf` for the four feeds only. */
 export type PostPage = Page<Post> & Partial<Pick<FeedPage, 'asOf'>>;
 
 /** An empty `cursor` selects the first page. */
 export async function fetchPostPage(
-  url: string,
+  endpoint: ListEndpoint,
   cursor: string,
   signal: AbortSignal,
 ): Promise<PostPage> {
-  const params = { cursor: cursor || undefined };
-  return (await apiClient.get<PostPage>(url, { params, signal })).data;
+  const params = { ...endpoint.params, cursor: cursor || undefined };
+  return (await apiClient.get<PostPage>(endpoint.path, { params, signal })).data;
 }
 
 export async function fetchPost(postId: string): Promise<Post> {

@@ -1,3 +1,5 @@
+import './postPersistence';
+
 export {
   addPublishedPost,
   invalidatePostLists,

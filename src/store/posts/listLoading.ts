@@ -1,8 +1,9 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { ApiError, hasErrorReason } from '../../api/apiError';
 import { fetchPostPage, type PostPage } from '../../api/services/feed.service';
-import type { ListKey, ListSource } from './listSources';
+import { hasSameParams, type ListKey, type ListSource } from './listSources';
 import {
   getList,
   mergeLists,
@@ -21,6 +22,10 @@ export interface ListRequest {
 
 /** The request of each list that is in flight or has failed. A list has at most one. */
 export const useListRequestStore = create<Partial<Record<ListKey, ListRequest>>>(() => ({}));
+
+export function useIsListRefreshing(key: ListKey): boolean {
+  return useListRequestStore(({ [key]: request }) => request?.kind === 'refresh' && !request.error);
+}
 
 /** Aborts the list's previous request and runs `send`. Returns true if it succeeded. */
 async function runListRequest(
@@ -47,20 +52,24 @@ async function runListRequest(
  * updated and the list keeps its order. Returns true on success.
  */
 export function refreshList(
-  { key, url }: ListSource,
+  source: ListSource,
   canReorder: () => boolean = () => true,
 ): Promise<boolean> {
   function storeFirstPage(state: PostState, { items, nextCursor, asOf }: PostPage): PostState {
-    const list = state.lists[key];
-    const postIds = items.map((post) => post.id);
+    const list = state.lists[source.key];
+    const postIds = replaceEqualDeep(
+      list?.postIds,
+      items.map((post) => post.id),
+    );
+    const revision = (list?.revision ?? 0) + Number(postIds !== list?.postIds);
     return mergeLists(mergePosts(state, items), [
-      list?.url === url && list.postIds.length > 0 && !canReorder()
+      list && hasSameParams(list, source) && list.postIds.length > 0 && !canReorder()
         ? { ...list, isStale: false }
-        : { key, url, postIds, nextCursor, asOf: asOf ?? null, isStale: false },
+        : { ...source, postIds, nextCursor, asOf: asOf ?? null, revision, isStale: false },
     ]);
   }
-  return runListRequest(key, 'refresh', (signal) =>
-    readIntoStore(() => fetchPostPage(url, '', signal), storeFirstPage),
+  return runListRequest(source.key, 'refresh', (signal) =>
+    readIntoStore(() => fetchPostPage(source, '', signal), storeFirstPage),
   );
 }
 
@@ -76,10 +85,10 @@ function appendPage(state: PostState, key: ListKey, { items, nextCursor }: PostP
 }
 
 /** Restarts from the first page if the server no longer accepts `cursor`. */
-function fetchNextPage(url: string, cursor: string, signal: AbortSignal): Promise<PostPage> {
-  return fetchPostPage(url, cursor, signal).catch((error: unknown) => {
+function fetchNextPage(source: ListSource, cursor: string, signal: AbortSignal): Promise<PostPage> {
+  return fetchPostPage(source, cursor, signal).catch((error: unknown) => {
     if (hasErrorReason(error, 'cursor_expired') || hasErrorReason(error, 'invalid_cursor')) {
-      return fetchPostPage(url, '', signal);
+      return fetchPostPage(source, '', signal);
     }
     throw error;
   });
@@ -97,14 +106,26 @@ export async function loadNextPage(key: ListKey): Promise<boolean> {
   return runListRequest(key, 'nextPage', async (signal) => {
     let list = getList(key);
     while (list && list.nextCursor !== null && list.postIds.length <= initialList.postIds.length) {
-      const { url, nextCursor } = list;
+      const { nextCursor } = list;
       await readIntoStore(
-        () => fetchNextPage(url, nextCursor, signal),
+        () => fetchNextPage(initialList, nextCursor, signal),
         (state, page) => appendPage(state, key, page),
       );
       list = getList(key);
     }
   });
+}
+
+/** Most pages that `loadUntilPost` adds to a list. */
+const maxLookupPageCount = 10;
+
+/** Loads pages until the list holds one of `postIds`. Returns the first such index, or -1. */
+export async function loadUntilPost(key: ListKey, postIds: readonly string[]): Promise<number> {
+  for (let pageCount = 0; ; pageCount += 1) {
+    const index = getList(key)?.postIds.findIndex((postId) => postIds.includes(postId)) ?? -1;
+    if (index !== -1 || pageCount === maxLookupPageCount || !(await loadNextPage(key)))
+      return index;
+  }
 }
 
 export function discardList(key: ListKey): void {

@@ -1,36 +1,45 @@
 import type { EventState, FeedName, PostCategory } from '@quadwire/contract';
+import { hashKey } from '@tanstack/react-query';
 import { addDays } from 'date-fns/addDays';
+
+import type { ListEndpoint } from '../../api/services/feed.service';
 
 export type FeedListKey = FeedName | EventState;
 export type ListKey = FeedListKey | 'mine' | 'bookmarks' | 'today' | 'search';
 
-/** Where a list is stored, and the URL of its pages. `search` and `today` have varying URLs. */
-export interface ListSource<Key extends ListKey = ListKey> {
-  key: Key;
-  url: string;
+/** A list's key in the store, and its endpoint. The params of `search` and `today` vary. */
+export interface ListSource extends ListEndpoint {
+  key: ListKey;
 }
 
-export const feedSources: Record<FeedListKey, ListSource<FeedListKey>> = {
-  home: { key: 'home', url: '/posts?feed=home' },
-  news: { key: 'news', url: '/posts?feed=news' },
-  event: { key: 'event', url: '/posts?feed=event' },
-  extra: { key: 'extra', url: '/posts?feed=extra' },
-  upcoming: { key: 'upcoming', url: '/posts?feed=event&eventState=upcoming' },
-  ongoing: { key: 'ongoing', url: '/posts?feed=event&eventState=ongoing' },
-  past: { key: 'past', url: '/posts?feed=event&eventState=past' },
+function createFeedSource(feed: FeedName, eventState?: EventState): ListSource {
+  return { key: eventState ?? feed, path: '/posts', params: { feed, eventState } };
+}
+
+export const feedSources: Record<FeedListKey, ListSource> = {
+  home: createFeedSource('home'),
+  news: createFeedSource('news'),
+  event: createFeedSource('event'),
+  extra: createFeedSource('extra'),
+  upcoming: createFeedSource('event', 'upcoming'),
+  ongoing: createFeedSource('event', 'ongoing'),
+  past: createFeedSource('event', 'past'),
 };
 
-export const myPostsSource: ListSource = { key: 'mine', url: '/me/posts' };
-export const bookmarksSource: ListSource = { key: 'bookmarks', url: '/me/bookmarks' };
+export const myPostsSource: ListSource = { key: 'mine', path: '/me/posts' };
+export const bookmarksSource: ListSource = { key: 'bookmarks', path: '/me/bookmarks' };
 
 export function createSearchSource(query: string, category: PostCategory | undefined): ListSource {
-  const params = new URLSearchParams({ q: query, ...(category && { category }) });
-  return { key: 'search', url: `/search?${params}` };
+  return { key: 'search', path: '/search', params: { q: query, category } };
 }
 
 /** Selects the events of the local day that starts at `dayStartMs`. */
 export function createTodaySource(dayStartMs: number): ListSource {
   const from = new Date(dayStartMs).toISOString();
   const to = addDays(dayStartMs, 1).toISOString();
-  return { key: 'today', url: `/events?${new URLSearchParams({ from, to })}` };
+  return { key: 'today', path: '/events', params: { from, to } };
+}
+
+export function hasSameParams(source: ListSource, otherSource: ListSource): boolean {
+  return hashKey([source.params]) === hashKey([otherSource.params]);
 }

@@ -8,8 +8,10 @@ export interface PostList extends ListSource {
   postIds: string[];
   /** Null at the end of the list. An empty cursor continues from the first page. */
   nextCursor: string | null;
-  /** Server time at which the order was computed. Only feeds have one. */
+  /** Server time at which the order was computed. */
   asOf: string | null;
+  /** Incremented each time that a refresh replaces `postIds`. */
+  revision: number;
   /** True if the list should be reloaded when it is next shown. */
   isStale: boolean;
 }

@@ -1,0 +1,94 @@
+import type { FeedName } from '@quadwire/contract';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import type { Icon } from 'phosphor-react-native';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { NewspaperIcon } from 'phosphor-react-native/src/icons/Newspaper';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTabBarScrollHandler } from '../../hooks/useTabBarVisibility';
+import { feedSources, type FeedListKey } from '../../store/posts/listSources';
+import { getList } from '../../store/posts/postState';
+import { markFeedSeen } from '../../store/readingStore';
+import { sizes } from '../../theme';
+import type { TabParamList } from '../../types/navigation';
+import { EmptyState } from '../common';
+import { ListFooter } from './ListFooter';
+import { NewPostsButton } from './NewPostsButton';
+import { PostList, type PostListHandle, type PostListProps } from './PostList';
+
+const emptyStateIcons: Record<FeedName, Icon> = {
+  home: NewspaperIcon,
+  news: NewspaperIcon,
+  event: CalendarBlankIcon,
+  extra: SquaresFourIcon,
+};
+
+interface FeedListProps extends Pick<PostListProps, 'header' | 'onRefresh'> {
+  feed: FeedName;
+  /** A filtered list of `feed`. */
+  listKey?: FeedListKey;
+}
+
+/** The list of a tab. It adds the new-posts button and the tab bar's behavior to `PostList`. */
+export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
+  const listRef = useRef<PostListHandle>(null);
+  const handleScroll = useTabBarScrollHandler();
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) listRef.current?.refreshFromTop();
+      }),
+    [navigation],
+  );
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        const asOf = getList(listKey)?.asOf;
+        if (asOf) markFeedSeen(feed, asOf);
+      },
+      [feed, listKey],
+    ),
+  );
+
+  const submitAction = {
+    label: t('feed.submitPost'),
+    onPress: () => navigation.navigate('Submit'),
+  };
+  const extraAction = { label: t('feed.keepReading'), onPress: () => navigation.navigate('Extra') };
+  return (
+    <PostList
+      key={listKey}
+      ref={listRef}
+      source={feedSources[listKey]}
+      emptyState={
+        <EmptyState
+          icon={emptyStateIcons[feed]}
+          title={t(`feed.empty.${listKey}`)}
+          action={submitAction}
+        />
+      }
+      footer={
+        <ListFooter
+          message={t(`feed.end.${listKey}`)}
+          action={feed === 'extra' ? submitAction : extraAction}
+        />
+      }
+      overlay={
+        <NewPostsButton
+          listKey={listKey}
+          onLocatePost={(index) => listRef.current?.scrollToIndex(index)}
+        />
+      }
+      bottomBarHeight={sizes.tabBar}
+      onScroll={handleScroll}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import type { Post } from '@quadwire/contract';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useClock } from '../../hooks/useClock';
+import { usePostRowLabel } from '../../hooks/usePostRowLabel';
+import { usePost } from '../../store/posts';
+import { isNewPost, useReadingStore } from '../../store/readingStore';
+import { useSessionStore } from '../../store/sessionStore';
+import { formatRelativeTime } from '../../utils/dateFormat';
+import { AppText, Avatar } from '../common';
+import { EventLine } from './EventLine';
+import { LikeButton } from './LikeButton';
+import { NewDot } from './NewDot';
+import { PostChips } from './PostChips';
+import { PostImage } from './PostImage';
+import { usePostRowStyles } from './postRowStyles';
+
+/** More than two lines hold. It spares the text engine the rest of a 5,000-character body. */
+const excerptPattern = /^.{0,240}/u;
+
+interface PostRowProps {
+  postId: string;
+  /** Shows the post's image, if it has one, at full width above a larger title. */
+  canBeFeatured: boolean;
+  onOpen: (postId: string) => void;
+}
+
+/** Subscribes to one post, so that a change to it renders this row and no other. */
+export const PostRow = memo(function PostRow({ postId, ...rowProps }: PostRowProps) {
+  const post = usePost(postId);
+  return post && <PostRowContent post={post} {...rowProps} />;
+});
+
+function PostRowContent({
+  post,
+  canBeFeatured,
+  onOpen,
+}: Omit<PostRowProps, 'postId'> & { post: Post }): ReactElement {
+  const styles = usePostRowStyles();
+  const isOwnPost = useSessionStore(({ user }) => user?.id === post.author.id);
+  const isNew = useReadingStore((state) => !isOwnPost && isNewPost(state, post));
+  const isOpened = useReadingStore((state) => !isOwnPost && state.openedPostIds.includes(post.id));
+  const age = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
+  const excerpt = excerptPattern.exec(post.body.replace(/\s+/g, ' '))?.[0] ?? '';
+  const label = usePostRowLabel(post, excerpt, isNew);
+  const hasImage = post.imagePath !== null;
+  const isFeatured = canBeFeatured && hasImage;
+
+  return (
+    <View role="article" testID="post-row" style={styles.row}>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => onOpen(post.id)}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
+        {isFeatured && (
+          <PostImage post={post} size="medium" priority="high" style={styles.featuredImage} />
+        )}
+        <View style={styles.summary}>
+          <View style={styles.text}>
+            <PostChips post={post}>{isNew && <NewDot />}</PostChips>
+            <AppText
+              testID="post-title"
+              variant={isFeatured ? 'featuredTitle' : 'rowTitle'}
+              color={isOpened ? 'textTertiary' : 'textPrimary'}
+            >
+              {post.title}
+            </AppText>
+            {post.eventStart !== null && (
+              <EventLine start={post.eventStart} location={post.eventLocation} />
+            )}
+            <AppText
+              variant="excerpt"
+              color={isOpened ? 'textTertiary' : 'textSecondary'}
+              numberOfLines={2}
+            >
+              {excerpt}
+            </AppText>
+          </View>
+          {hasImage && !isFeatured && (
+            <PostImage post={post} size="thumbnail" style={styles.thumbnail} />
+          )}
+        </View>
+        <View style={styles.byline}>
+          <Avatar name={post.author.displayName} size={20} />
+          <AppText variant="caption" color="textTertiary" numberOfLines={1} style={styles.author}>
+            {post.author.displayName}
+          </AppText>
+          <AppText variant="caption" color="textTertiary">{` · ${age}`}</AppText>
+        </View>
+      </Pressable>
+      {/* A sibling of the row's button, since a screen reader cannot reach a nested one. */}
+      <View style={styles.likeButton}>
+        <LikeButton post={post} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+
+import { getUserStorageKey, registerPersistence } from '../userStore';
+import { useListRequestStore } from './listLoading';
+import { usePostStore, type PostState } from './postState';
+import { parseSavedState, selectSavedState } from './savedState';
+
+// Each post and each list is one AsyncStorage row. A like then rewrites one small row, and no row
+// comes near the 2 MB that Android can read back.
+
+const storeName = 'posts';
+/** Rows of another version are not read, and the next write removes them. */
+const storageVersion = 1;
+const writeDelayMs = 300;
+
+interface RowStorage {
+  keyPrefix: string;
+  /** The value that each row is known to hold, by storage key. */
+  rows: Map<string, unknown>;
+}
+
+let storage: RowStorage | null = null;
+let writeTimer: ReturnType<typeof setTimeout> | undefined;
+let lastWrite: Promise<unknown> = Promise.resolve();
+
+function createRows(keyPrefix: string, { posts, lists }: PostState): RowStorage['rows'] {
+  return new Map<string, unknown>([
+    ...Object.values(posts).map((post) => [`${keyPrefix}post:${post.id}`, post] as const),
+    ...Object.values(lists).map((list) => [`${keyPrefix}list:${list.key}`, list] as const),
+  ]);
+}
+
+async function writeChangedRows(target: RowStorage, state: PostState): Promise<void> {
+  const rows = createRows(target.keyPrefix, selectSavedState(state));
+  const obsoleteKeys = [...target.rows.keys()].filter((key) => !rows.has(key));
+  const changedRows = [...rows].filter(([key, value]) => {
+    const storedValue = target.rows.get(key);
+    return replaceEqualDeep(storedValue, value) !== storedValue;
+  });
+
+  // Removal comes first, so that the rows never exceed their budget.
+  if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
+  for (const key of obsoleteKeys) target.rows.delete(key);
+  if (changedRows.length > 0) {
+    await AsyncStorage.multiSet(changedRows.map(([key, value]) => [key, JSON.stringify(value)]));
+  }
+  target.rows = rows;
+}
+
+/** Writes run one after another. The rows of one that fails are written by the next. */
+async function savePosts(): Promise<void> {
+  clearTimeout(writeTimer);
+  writeTimer = undefined;
+  const target = storage;
+  const state = usePostStore.getState();
+  if (target === null) return;
+  lastWrite = Promise.allSettled([lastWrite.then(() => writeChangedRows(target, state))]);
+  await lastWrite;
+}
+
+async function loadPosts(userId: string): Promise<void> {
+  storage = null;
+  resetPosts();
+  await lastWrite;
+  const storeKey = getUserStorageKey(userId, storeName);
+  const keyPrefix = `${storeKey}:v${storageVersion}:`;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${storeKey}:`));
+  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
+  const state = parseSavedState(entries.map(([, json]) => json));
+  const validRows = createRows(keyPrefix, state);
+  usePostStore.setState(state);
+  storage = { keyPrefix, rows: new Map(keys.map((key) => [key, validRows.get(key)])) };
+}
+
+function resetPosts(): void {
+  usePostStore.setState(usePostStore.getInitialState());
+  useListRequestStore.setState({}, true);
+}
+
+function erasePosts(): Promise<void> {
+  resetPosts();
+  const completion = savePosts();
+  storage = null;
+  return completion;
+}
+
+usePostStore.subscribe(() => {
+  if (storage !== null) writeTimer ??= setTimeout(() => void savePosts(), writeDelayMs);
+});
+
+registerPersistence(storeName, {
+  retention: 'session',
+  load: loadPosts,
+  unload: erasePosts,
+  flush: savePosts,
+  reset: resetPosts,
+});
