@@ -9,7 +9,7 @@ import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
 
 /** Makes the production build in a directory of its own, from which node_modules resolves. */
 export async function buildServer() {
-  const directory = resolve('node_modules/.cache', `quadwire-build-${randomUUID()}`);
+  const directory = resolve('server/dist', `test-${randomUUID()}`);
   await promisify(execFile)(process.execPath, ['--import', 'tsx', 'server/build.ts', directory]);
   return { directory, remove: () => rm(directory, { recursive: true, force: true }) };
 }

@@ -1,0 +1,74 @@
+import { hashEmail } from '../auth/keyed-hash';
+import { resetSignInLimits } from '../auth/sign-in-limits';
+import { idParamsSchema, validateInput } from '../http/validation';
+import { recordModerationAction } from '../moderation/action-log';
+import { deletePost } from '../posts/delete-post';
+import type { Services } from '../services';
+import { deleteAccount } from '../users/delete-account';
+import { exportAccount } from '../users/export-account';
+import type { UserRow } from '../users/user-json';
+
+export function getUserByEmail({ database }: Services, email: string): Promise<UserRow> {
+  return database
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow(
+      () => new Error(`no account has the address "${email}"; one is created at first sign-in`),
+    );
+}
+
+export async function setModeratorRole(
+  { database }: Services,
+  user: UserRow,
+  isModerator: boolean,
+): Promise<string> {
+  await database.transaction().execute(async (transaction) => {
+    const { numUpdatedRows } = await transaction
+      .updateTable('users')
+      .set({ isModerator })
+      .where('id', '=', user.id)
+      .where('isModerator', '<>', isModerator)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return;
+    const type = isModerator ? 'grant_moderator' : 'revoke_moderator';
+    await recordModerationAction(transaction, { type, memberId: user.id });
+  });
+  return `${user.email} is ${isModerator ? 'a' : 'not a'} moderator`;
+}
+
+export async function revokeSessions({ database }: Services, user: UserRow): Promise<string> {
+  const { numDeletedRows } = await database
+    .deleteFrom('sessions')
+    .where('userId', '=', user.id)
+    .executeTakeFirstOrThrow();
+  return `sessions revoked: ${numDeletedRows}`;
+}
+
+export async function resetAuthLimits(
+  { config, database }: Services,
+  email: string | undefined,
+): Promise<string> {
+  return `limits cleared: ${await resetSignInLimits(database, email && hashEmail(config, email))}`;
+}
+
+export async function exportUser({ database }: Services, user: UserRow): Promise<string> {
+  return JSON.stringify(await exportAccount(database, user.id), null, 2);
+}
+
+export async function deleteUser(services: Services, user: UserRow): Promise<string> {
+  await deleteAccount(services, user.id);
+  return `deleted ${user.email}`;
+}
+
+export async function deletePostAsOperator(
+  { database, jobQueue }: Services,
+  postId: string,
+): Promise<string> {
+  validateInput(idParamsSchema, { id: postId });
+  await database.transaction().execute(async (transaction) => {
+    const { authorId } = await deletePost(transaction, jobQueue, postId);
+    await recordModerationAction(transaction, { type: 'delete_post', postId, memberId: authorId });
+  });
+  return `deleted post ${postId}`;
+}

@@ -1,0 +1,166 @@
+import { sql } from 'kysely';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+
+import { verifyData } from '../../src/admin/verify-data';
+import { createMember, createMembers, insertPost } from '../support/factories';
+import { uploadImage } from '../support/images';
+import { waitForJobs, waitUntil } from '../support/jobs';
+import { NEWS_INPUT, publishPost } from '../support/publishing';
+import { signIn } from '../support/sign-in';
+import { startTestServer } from '../support/test-server';
+
+let testServer;
+beforeAll(async () => {
+  testServer = await startTestServer();
+});
+afterAll(() => testServer.close());
+
+async function sendSuccessfully(...request) {
+  const { status, body } = await testServer.sendRequest(...request);
+  expect(status, JSON.stringify(body)).toBeLessThan(300);
+  return body;
+}
+
+/** Creates a member with a row in every table that can refer to one. */
+async function createActiveMember() {
+  const member = await createMember(testServer, { displayName: 'Marker Name' });
+  const moderator = await createMember(testServer, { isModerator: true });
+  const author = await createMember(testServer);
+  const imagePath = await uploadImage(testServer, member);
+  const ownPost = await publishPost(testServer, member, { title: 'Marker title', imagePath });
+  const likedPost = await insertPost(testServer, author);
+  const dismissedPost = await insertPost(testServer, author);
+  for (const request of [
+    [member, 'PUT', `/posts/${likedPost.id}/like`],
+    [member, 'PUT', `/posts/${likedPost.id}/bookmark`],
+    [member, 'POST', `/posts/${likedPost.id}/report`, { reason: 'spam' }],
+    [member, 'POST', `/posts/${dismissedPost.id}/report`, { reason: 'other', note: 'Marker note' }],
+    [member, 'PUT', '/me/push-token', { token: `marker-${member.id}`, platform: 'ios' }],
+    [member, 'PUT', `/me/blocks/${author.id}`],
+    [moderator, 'PUT', `/posts/${ownPost.id}/like`],
+    [moderator, 'POST', `/posts/${ownPost.id}/report`, { reason: 'spam' }],
+    [moderator, 'POST', `/moderation/posts/${dismissedPost.id}/dismiss`],
+    [moderator, 'POST', `/moderation/posts/${ownPost.id}/hide`],
+    [moderator, 'POST', `/moderation/members/${member.id}/reset-name`],
+    [moderator, 'PUT', `/me/blocks/${member.id}`],
+  ]) {
+    await sendSuccessfully(...request);
+  }
+  return { member, moderator, author, likedPost, imagePath };
+}
+
+async function dumpAllTables() {
+  const { rows } = await sql`select schema_to_xml('public', false, true, '') as dump`.execute(
+    testServer.database,
+  );
+  return rows[0].dump.toLowerCase();
+}
+
+async function rejoinCommunity(member) {
+  await sendSuccessfully(member, 'DELETE', '/me');
+  const newMember = await signIn(testServer, member.email);
+  await sendSuccessfully(newMember, 'PUT', '/me', { displayName: 'New Start' });
+  return newMember;
+}
+
+test('deletion leaves nothing of the member in any table or file', async () => {
+  const { member, author, likedPost } = await createActiveMember();
+  await uploadImage(testServer, member);
+  const traces = [member.id, member.email, 'marker'];
+  const findTraces = (dump) => traces.filter((trace) => dump.includes(trace));
+  expect(findTraces(await dumpAllTables())).toEqual(traces);
+
+  await sendSuccessfully(member, 'DELETE', '/me');
+  await waitForJobs(testServer);
+
+  expect(findTraces(await dumpAllTables())).toEqual([]);
+  expect(await testServer.services.mediaStorage.listImagePaths()).toEqual([]);
+  expect((await testServer.sendRequest(member, 'GET', '/me')).status).toBe(401);
+  expect((await sendSuccessfully(author, 'GET', `/posts/${likedPost.id}`)).likeCount).toBe(0);
+  await expect(verifyData(testServer.services)).resolves.toBeDefined();
+});
+
+test("the export holds the member's data, and no credential or moderator", async () => {
+  const { member, moderator, author, likedPost, imagePath } = await createActiveMember();
+  const exportedData = await sendSuccessfully(member, 'GET', '/me/export');
+  expect(exportedData).toMatchObject({
+    user: { id: member.id, email: member.email },
+    posts: [{ title: 'Marker title', status: 'hidden', imagePath, likeCount: 1 }],
+    likes: [{ postId: likedPost.id }],
+    bookmarks: [{ postId: likedPost.id }],
+    reports: [{ status: 'open' }, { status: 'dismissed', note: 'Marker note' }],
+    blocks: [{ id: author.id }],
+    sessions: [{ pushPlatform: 'ios' }],
+    moderationActions: [{ type: 'hide' }, { type: 'reset_name', detail: 'Marker Name' }],
+  });
+  for (const secret of [member.token, 'marker-', moderator.id, author.email]) {
+    expect(JSON.stringify(exportedData)).not.toContain(secret);
+  }
+});
+
+test('a suspension survives rejoining twice', async () => {
+  const suspension = { until: '2999-01-01T00:00:00.000Z', reason: 'Spam' };
+  let member = await createMember(testServer, {
+    suspendedUntil: suspension.until,
+    suspensionReason: suspension.reason,
+  });
+  for (let round = 0; round < 2; round++) {
+    await testServer.database.deleteFrom('rateLimits').execute();
+    member = await rejoinCommunity(member);
+    expect(member.suspension).toEqual(suspension);
+    const { body } = await testServer.sendRequest(member, 'POST', '/posts', NEWS_INPUT);
+    expect(body.reason).toBe('suspended');
+  }
+});
+
+test('the daily post limit survives rejoining', async () => {
+  const member = await createMember(testServer);
+  for (let index = 0; index < 10; index++) await publishPost(testServer, member);
+  const newMember = await rejoinCommunity(member);
+  expect((await testServer.sendRequest(newMember, 'POST', '/posts', NEWS_INPUT)).status).toBe(429);
+});
+
+test('deletions among concurrent likes, reports and edits keep every count right', async () => {
+  for (let round = 0; round < 4; round++) {
+    const members = await createMembers(testServer, 4);
+    const posts = await Promise.all(members.map((member) => insertPost(testServer, member)));
+    const requests = posts.flatMap(({ id }) =>
+      members.flatMap((member) => [
+        [member, 'PUT', `/posts/${id}/like`],
+        [member, 'PUT', `/posts/${id}/bookmark`],
+        [member, 'POST', `/posts/${id}/report`, { reason: 'spam' }],
+        [member, 'PATCH', `/posts/${id}`, { title: 'Edited title' }],
+      ]),
+    );
+    requests.splice(
+      12 * (round + 1),
+      0,
+      ...members.slice(1).map((member) => [member, 'DELETE', '/me']),
+    );
+    const responses = await Promise.all(
+      requests.map((request) => testServer.sendRequest(...request)),
+    );
+    expect(responses.filter(({ status }) => status >= 500)).toEqual([]);
+    const deletions = responses.filter((_response, index) => requests[index][2] === '/me');
+    expect(deletions.map(({ status }) => status)).toEqual([204, 204, 204]);
+  }
+  await expect(verifyData(testServer.services)).resolves.toBeDefined();
+});
+
+test('a deletion yields to a transaction that locks a post before the member', async () => {
+  const member = await createMember(testServer);
+  const post = await insertPost(testServer, member);
+  let deletion;
+  await testServer.database.transaction().execute(async (transaction) => {
+    await sql`select from posts where id = ${post.id} for update`.execute(transaction);
+    deletion = testServer.sendRequest(member, 'DELETE', '/me');
+    await waitUntil(async () => {
+      const { rows } = await sql`
+        select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+      `.execute(transaction);
+      expect(rows).toHaveLength(1);
+    });
+    await transaction.insertInto('likes').values({ postId: post.id, userId: member.id }).execute();
+  });
+  expect((await deletion).status).toBe(204);
+});
