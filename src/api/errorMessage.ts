@@ -2,6 +2,7 @@ import type { Suspension } from '@quadwire/contract';
 
 import { i18n } from '../i18n';
 import { errors } from '../i18n/en/errors';
+import { formatDateTime } from '../utils/dateFormat';
 import { ApiError } from './apiError';
 
 /** Returns the text that tells a member why `error` happened and what to do next. */
@@ -16,7 +17,7 @@ export function getErrorMessage(error: unknown): string {
 }
 
 export function getSuspensionMessage({ until, reason }: Suspension): string {
-  return i18n.t('errors.suspension', { until: new Date(until).toLocaleString(), reason });
+  return i18n.t('errors.suspension', { until: formatDateTime(until), reason });
 }
 
 function hasReasonText(reason: string | undefined): reason is keyof typeof errors.reasons {

@@ -15,7 +15,7 @@ export interface ProfileValues {
 export type ProfileForm = ReturnType<typeof useFormik<ProfileValues>>;
 
 /** The form shared by Profile setup and Edit profile. */
-export function useProfileForm(): { form: ProfileForm; isSaved: boolean } {
+export function useProfileForm(onSaved?: () => void): { form: ProfileForm; isSaved: boolean } {
   const user = useCurrentUser();
   const profileUpdate = useUpdateProfile();
   const form = useFormik<ProfileValues>({
@@ -26,6 +26,7 @@ export function useProfileForm(): { form: ProfileForm; isSaved: boolean } {
     onSubmit: async (values, { setErrors }) => {
       try {
         await profileUpdate.mutateAsync(profileUpdateSchema.cast(values));
+        onSaved?.();
       } catch (error) {
         if (error instanceof ApiError && error.fieldErrors) setErrors(error.fieldErrors);
         else showToast(getErrorMessage(error));

@@ -26,3 +26,4 @@ export { StackHeader } from './StackHeader';
 export { SwitchRow } from './SwitchRow';
 export { TabHeader } from './TabHeader';
 export { ToastHost } from './ToastHost';
+export { UnsavedChangesGuard } from './UnsavedChangesGuard';

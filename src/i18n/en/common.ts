@@ -12,5 +12,11 @@ export const common = {
   openSettings: 'Open settings',
   loadFailed: "That didn't load",
   characterCount: '{{length, number}}/{{maxLength, number}}',
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: "What you changed here hasn't been saved.",
+    discard: 'Discard changes',
+    keep: 'Keep editing',
+  },
   tabs: { Home: 'Home', News: 'News', Events: 'Events', Extra: 'Extra', Submit: 'Submit' },
 } as const;

@@ -1,11 +1,28 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen, StackHeader } from '../../components/common';
+import {
+  ConnectionBanner,
+  Screen,
+  ScreenScrollView,
+  StackHeader,
+  UnsavedChangesGuard,
+} from '../../components/common';
+import { ProfileFields } from '../../components/profile/ProfileFields';
+import { useProfileForm } from '../../hooks/useProfileForm';
+import { showToast } from '../../utils/toast';
 
 export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, isSaved } = useProfileForm(() => showToast(t('profile.saved')));
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={t('profile.edit')} />
+      <ConnectionBanner />
+      <ScreenScrollView>
+        <ProfileFields form={form} submitLabel={t('common.save')} />
+      </ScreenScrollView>
+      <UnsavedChangesGuard hasChanges={form.dirty} isSaved={isSaved} />
     </Screen>
   );
 }

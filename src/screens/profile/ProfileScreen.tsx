@@ -1,11 +1,102 @@
+import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimple';
+import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
+import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Screen, StackHeader } from '../../components/common';
+import { getSuspensionMessage } from '../../api/errorMessage';
+import {
+  AppText,
+  Avatar,
+  Banner,
+  Button,
+  ConnectionBanner,
+  RowGroup,
+  Screen,
+  ScreenScrollView,
+  SettingsRow,
+  StackHeader,
+} from '../../components/common';
+import { AppearanceRow } from '../../components/profile/AppearanceRow';
+import { ModerationRow } from '../../components/profile/ModerationRow';
+import { SignOutRow } from '../../components/profile/SignOutRow';
+import { NotificationToggleRow } from '../../components/push/NotificationToggleRow';
+import { useCurrentUserRefresh } from '../../hooks/useCurrentUserRefresh';
+import { useCurrentUser } from '../../store/sessionStore';
+import { spacing } from '../../theme';
+import type { RootStackScreenProps } from '../../types/navigation';
 
-export function ProfileScreen(): ReactElement {
+export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const { displayName, faculty, isModerator, suspension } = useCurrentUser();
+  useCurrentUserRefresh();
+
   return (
     <Screen>
-      <StackHeader />
+      <StackHeader title={t('common.profile')} />
+      <ConnectionBanner />
+      <ScreenScrollView>
+        <View style={styles.identity}>
+          <View style={styles.names}>
+            <AppText variant="featuredTitle">{displayName}</AppText>
+            {faculty !== null && <AppText color="textSecondary">{faculty}</AppText>}
+          </View>
+          <Avatar name={displayName} size={72} />
+        </View>
+        {suspension ? (
+          <Banner tone="error" isRounded message={getSuspensionMessage(suspension)} />
+        ) : (
+          <Button
+            label={t('profile.edit')}
+            variant="secondary"
+            size="medium"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        )}
+        <RowGroup>
+          <SettingsRow
+            icon={NotePencilIcon}
+            label={t('profile.myPosts')}
+            onPress={() => navigation.navigate('MyPosts')}
+          />
+          <SettingsRow
+            icon={BookmarkSimpleIcon}
+            label={t('profile.bookmarks')}
+            onPress={() => navigation.navigate('Bookmarks')}
+          />
+          {isModerator && <ModerationRow />}
+        </RowGroup>
+        <RowGroup>
+          <NotificationToggleRow />
+          <AppearanceRow />
+          <SettingsRow
+            icon={ProhibitIcon}
+            label={t('profile.blocks.title')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+        </RowGroup>
+        <RowGroup>
+          <SettingsRow
+            icon={BookOpenIcon}
+            label={t('profile.policies.row')}
+            onPress={() => navigation.navigate('CommunityRules')}
+          />
+          <SettingsRow
+            icon={LockSimpleIcon}
+            label={t('profile.account.title')}
+            onPress={() => navigation.navigate('Account')}
+          />
+          <SignOutRow />
+        </RowGroup>
+      </ScreenScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1, gap: 2 },
+});

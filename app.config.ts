@@ -1,0 +1,96 @@
+import type { ExpoConfig } from 'expo/config';
+
+// Expo evaluates this file without resolving TypeScript imports, so these repeat src/theme and
+// contract/. A test holds them equal.
+const scheme = 'quadwire';
+const postPathPrefix = '/p/';
+const brandBackground = '#0C1015';
+const brandAccent = '#ED4956';
+
+if (!URL.canParse(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL must be the server's URL, got ${JSON.stringify(process.env.EXPO_PUBLIC_API_URL)}`,
+  );
+}
+
+const bundleId = process.env.APP_BUNDLE_ID || 'app.quadwire';
+const linkHost = process.env.PUBLIC_URL ? new URL(process.env.PUBLIC_URL).hostname : undefined;
+
+const config: ExpoConfig = {
+  name: 'Quadwire',
+  slug: 'quadwire',
+  scheme,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: bundleId,
+    buildNumber: '1',
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: bundleId,
+    versionCode: 1,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+    // Saved posts are for members only, so they stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: brandBackground,
+    },
+    // Libraries declare these, but the system's photo picker and event editor need none of them.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: linkHost, pathPrefix: postPathPrefix }],
+          },
+        ]
+      : undefined,
+  },
+  plugins: [
+    [
+      'expo-calendar',
+      {
+        // Only iOS 16 asks; later versions open the event editor without a permission.
+        calendarPermission:
+          'Quadwire adds the events you choose to your calendar. It never reads your calendar.',
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Quadwire uses the photo you choose for your post.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: brandAccent, defaultChannel: 'events' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: brandBackground },
+    ],
+  ],
+};
+
+export default config;
