@@ -151,6 +151,16 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     event: { start: { dayOffset: 1, time: '20:00' }, location: 'The Cellar Bar' },
   },
   {
+    title: 'Therapy dogs are coming back',
+    paragraphs: [
+      'Biscuit, Juno and four of their colleagues will be here to take your mind off revision. Drop in for fifteen minutes: no booking needed.',
+    ],
+    author: 'wellbeing',
+    ageHours: 36,
+    likeCount: 102,
+    event: { start: { dayOffset: 4, time: '12:00' }, durationHours: 3, location: 'Garden House' },
+  },
+  {
     title: 'Give blood between lectures',
     paragraphs: [
       'The donor van is back, with 120 appointments. It takes under an hour, including the biscuits.',

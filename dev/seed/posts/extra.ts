@@ -143,6 +143,24 @@ export const EXTRA_POSTS: SeedPost[] = [
     isEdited: true,
   },
   {
+    title: 'Portrait sitters wanted, no talent required',
+    paragraphs: [
+      'I need to draw fifty faces by the end of term, and have run out of friends. Sit still for twenty minutes and you keep a print.',
+    ],
+    author: 'ines',
+    ageHours: 5 * 24,
+    likeCount: 18,
+  },
+  {
+    title: 'Selling: first-year calculus textbooks',
+    paragraphs: [
+      'Three books for half the price of one. There are pencil notes in the margins, and most of them are correct.',
+    ],
+    author: 'meiLin',
+    ageHours: 24 * 24,
+    likeCount: 5,
+  },
+  {
     title: 'The community fridge needs jars',
     paragraphs: [
       'We get soup from the refectory every evening and have nothing to put it in. Clean jars with lids can go in the crate by the Union’s side door.',

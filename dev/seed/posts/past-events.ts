@@ -66,6 +66,56 @@ export const PAST_EVENT_POSTS: SeedPost[] = [
     },
   },
   {
+    title: 'Twelfth Night, in the cloisters',
+    paragraphs: [
+      'Ninety minutes, no interval, and a shipwreck staged with two bedsheets. Bring a cushion, because the seats are 600 years old.',
+      'If it rains, we carry on. It is in the script.',
+    ],
+    author: 'tomasz',
+    ageHours: 23 * 24,
+    likeCount: 66,
+    event: {
+      start: { dayOffset: -16, time: '19:00' },
+      durationHours: 1.5,
+      location: 'Old College cloisters',
+    },
+  },
+  {
+    title: 'Learn CPR in your lunch hour',
+    paragraphs: [
+      'Medical students will teach you chest compressions and show you how to use a defibrillator. There are nine on campus: do you know your nearest?',
+    ],
+    author: 'amira',
+    ageHours: 8 * 24,
+    likeCount: 39,
+    event: {
+      start: { dayOffset: -4, time: '13:00' },
+      durationHours: 1,
+      location: 'Union, Meeting Room 3',
+    },
+  },
+  {
+    title: 'Staff against students: the annual quiz',
+    paragraphs: [
+      'The staff have won three years running, mostly on the music round. Teams of up to six, and phones go in the bucket.',
+    ],
+    author: 'meiLin',
+    ageHours: 29 * 24,
+    likeCount: 54,
+    event: { start: { dayOffset: -24, time: '19:30' }, location: 'The Cellar Bar' },
+  },
+  {
+    title: 'Ask the Vice-Chancellor anything',
+    paragraphs: [
+      'An hour of open questions on rents, feedback and whatever else you bring. No questions are shared in advance.',
+      'If you can’t come, send yours to union@example.edu and we will read it out.',
+    ],
+    author: 'union',
+    ageHours: 32 * 24,
+    likeCount: 28,
+    event: { start: { dayOffset: -27, time: '17:30' }, durationHours: 1, location: 'Great Hall' },
+  },
+  {
     title: 'Clubs and societies fair',
     paragraphs: [
       'Two hundred stalls, from archery to Zumba. Most clubs run a free first session, so sign up for more than you think you should.',

@@ -1,0 +1,44 @@
+import { processImage } from '../../server/src/media/process-image';
+import type { Services } from '../../server/src/services';
+import type { RunningServer } from '../../server/src/start-server';
+import { createApiClient } from './api-client';
+import { renderIllustration } from './illustrations';
+import { insertMembers } from './members';
+import { SEED_POSTS } from './posts';
+import { publishPost } from './publish-post';
+
+/** Created last, so that an interrupted load is repeated and a finished one is not. */
+const MARKER_TABLE = 'dev_seed_loaded';
+
+async function insertSeed(server: RunningServer): Promise<void> {
+  const { services } = server;
+  const { database } = services;
+  const titles = SEED_POSTS.map(({ title }) => title);
+  await database.deleteFrom('posts').where('title', 'in', titles).execute();
+  await database.deleteFrom('rateLimits').execute();
+
+  const members = await insertMembers(database);
+  const context = { ...members, services, sendRequest: createApiClient(server), now: new Date() };
+  for (const seedPost of SEED_POSTS) await publishPost(context, seedPost);
+
+  // The posts are backdated, so they must not count against today's allowance.
+  await database.deleteFrom('rateLimits').execute();
+  await database.schema.createTable(MARKER_TABLE).execute();
+}
+
+async function restoreMissingImages({ database, mediaStorage }: Services): Promise<void> {
+  const posts = await database.selectFrom('posts').select(['imagePath', 'imageAltText']).execute();
+  for (const { imagePath, imageAltText } of posts) {
+    const image = SEED_POSTS.find((seedPost) => seedPost.image?.altText === imageAltText)?.image;
+    if (!image || !imagePath || (await mediaStorage.hasImage(imagePath))) continue;
+    const { files } = await processImage(await renderIllustration(image.name));
+    await mediaStorage.writeImage(imagePath, files);
+  }
+}
+
+/** Seeds the database once. Later calls only restore the seed's missing image files. */
+export async function loadSeed(server: RunningServer): Promise<void> {
+  const tables = await server.services.database.introspection.getTables();
+  const isLoaded = tables.some(({ name }) => name === MARKER_TABLE);
+  await (isLoaded ? restoreMissingImages(server.services) : insertSeed(server));
+}
