@@ -1,27 +1,54 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 
-import pg from 'pg';
+import { Client } from 'pg';
 
-if (existsSync('.env')) process.loadEnvFile();
+import { describeDatabaseError } from './database-diagnostics';
+import './load-environment';
+import { SetupError } from './setup-error';
+
+const CONNECTION_TIMEOUT_MS = 15_000;
 
 /** Combines the host and credentials of `DATABASE_URL` with `databaseName`. */
 export function getDatabaseUrl(databaseName: string): string {
   const defaultUrl = `postgres://${encodeURIComponent(userInfo().username)}@localhost:5432`;
-  const url = new URL(process.env.DATABASE_URL || defaultUrl);
+  const url = URL.parse(process.env.DATABASE_URL || defaultUrl);
+  if (!url?.protocol.startsWith('postgres')) {
+    throw new SetupError(
+      'DATABASE_URL is not a PostgreSQL URL: set it to postgres://role:password@host:port, with special characters percent-encoded.',
+    );
+  }
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
-async function executeMaintenanceStatement(statement: string): Promise<void> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect();
+/** Runs `statement` in the `postgres` database and returns its row count. */
+async function executeMaintenanceStatement(statement: string): Promise<number | null> {
+  const client = new Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
-    await client.query(statement);
+    await client.connect();
+    return (await client.query(statement)).rowCount;
+  } catch (error) {
+    throw new SetupError(describeDatabaseError(error as Error, client), { cause: error });
   } finally {
     await client.end();
   }
+}
+
+async function createDatabase(name: string): Promise<void> {
+  await executeMaintenanceStatement(`create database ${name} encoding 'UTF8' template template0`);
+}
+
+/** Returns the URL of the database `name`. */
+export async function createDatabaseIfAbsent(name: string): Promise<string> {
+  const isPresent = await executeMaintenanceStatement(
+    `select from pg_database where datname = '${name}'`,
+  );
+  if (!isPresent) await createDatabase(name);
+  return getDatabaseUrl(name);
 }
 
 export interface TemporaryDatabase {
@@ -31,9 +58,11 @@ export interface TemporaryDatabase {
 
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const name = `quadwire_test_${randomBytes(6).toString('hex')}`;
-  await executeMaintenanceStatement(`create database ${name} encoding 'UTF8' template template0`);
+  await createDatabase(name);
   return {
     url: getDatabaseUrl(name),
-    drop: () => executeMaintenanceStatement(`drop database ${name} with (force)`),
+    async drop() {
+      await executeMaintenanceStatement(`drop database ${name} with (force)`);
+    },
   };
 }

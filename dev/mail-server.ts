@@ -3,16 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-export interface ReceivedMail {
-  /** Envelope recipients (RCPT TO), which include Bcc addresses. */
-  recipients: string[];
-  subject: string;
-  text: string;
-  html: string | null;
-  /** The first six-digit number in the subject or the text, if there is one. */
-  signInCode: string | null;
-  receivedAt: string;
-}
+import type { ReceivedMail } from './received-mail';
 
 export interface MailServer {
   /** The value for SMTP_URL. */

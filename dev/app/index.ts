@@ -1,14 +1,9 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Each root loads modules that exist only on its platform. */
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { Platform } from 'react-native';
 
-import { App } from '../../App';
-import { browserServices } from '../fakes/app/browser-services';
-
-const services = {
-  ...browserServices,
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:3000',
-};
-
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(
+  Platform.OS === 'web' ? require('./browser-root').BrowserRoot : require('./phone-root').PhoneRoot,
+);

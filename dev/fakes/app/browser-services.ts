@@ -3,14 +3,12 @@ import { showToast } from '../../../src/utils/toast';
 import { browserCalendarService } from './calendar-service';
 import { BrowserDateTimeInput } from './date-time-input';
 import { browserDraftImageStorage } from './draft-image-storage';
-import { fakePushService } from './push-service';
 import { browserShareService } from './share-service';
 
-export const browserServices: PlatformServices = {
+export const browserServices: Omit<PlatformServices, 'pushService'> = {
   calendarService: browserCalendarService,
   DateTimeInput: BrowserDateTimeInput,
   draftImageStorage: browserDraftImageStorage,
-  pushService: fakePushService,
   shareService: browserShareService,
   settingsLauncher: {
     openAppSettings: async () => showToast('On a phone, this opens the system settings.'),

@@ -1,0 +1,25 @@
+import type { PushBatch, PushSender } from '../../../server/src/push/push-sender';
+
+export type PushMessage = Pick<PushBatch, 'title' | 'body' | 'postId'>;
+
+export interface FakePushSender extends PushSender {
+  /** Returns the messages sent to the device `token`, oldest first. */
+  getMessages(token: string): PushMessage[];
+  batches: PushBatch[];
+}
+
+/** Records batches in memory instead of handing them to a push gateway. */
+export function createFakePushSender(): FakePushSender {
+  const batches: PushBatch[] = [];
+  return {
+    batches,
+    async sendBatch(batch) {
+      batches.push(batch);
+      return { unregisteredTokens: [] };
+    },
+    getMessages: (token) =>
+      batches
+        .filter(({ tokens }) => tokens.includes(token))
+        .map(({ title, body, postId }) => ({ title, body, postId })),
+  };
+}
