@@ -1,0 +1,60 @@
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+import { startTestBackend, type Backend, type Member } from './backend';
+import { recordConsoleProblems } from './console-guard';
+import { connectContext, storeSession } from './device';
+
+interface Fixtures {
+  /** Overrides of the server's environment variables, for `test.use()`. */
+  serverEnvironment: Record<string, string>;
+  backend: Backend;
+  /** Must be empty when the test ends. A test that expects an entry removes it. */
+  consoleProblems: string[];
+  /** Opens the app in `page`, signed in as `member` if one is given. */
+  openApp(member?: Member, path?: string): Promise<Page>;
+  /** Opens the app in a new browser context, which shares no storage with the others. */
+  openAppOnNewDevice(member?: Member, contextOptions?: object): Promise<Page>;
+}
+
+async function loadApp(page: Page, backend: Backend, member?: Member, path = '/') {
+  if (member) await storeSession(page.context(), backend, member);
+  await page.goto(path);
+  return page;
+}
+
+export const test = base.extend<Fixtures>({
+  serverEnvironment: [{}, { option: true }],
+
+  backend: async ({ baseURL, serverEnvironment }, use) => {
+    const backend = await startTestBackend(baseURL!, serverEnvironment);
+    await use(backend);
+    await backend.close();
+  },
+
+  consoleProblems: async ({}, use) => {
+    const problems: string[] = [];
+    await use(problems);
+    expect(problems, 'uncaught errors, console errors and console warnings').toEqual([]);
+  },
+
+  // `backend` comes first so that it is closed last, after the pages that are connected to it.
+  context: async ({ backend, consoleProblems, context }, use) => {
+    recordConsoleProblems(context, consoleProblems);
+    await connectContext(context, backend);
+    await use(context);
+  },
+
+  openApp: ({ page, backend }, use) => use((member, path) => loadApp(page, backend, member, path)),
+
+  openAppOnNewDevice: async ({ browser, backend, consoleProblems }, use) => {
+    const contexts: BrowserContext[] = [];
+    await use(async (member, contextOptions) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      recordConsoleProblems(context, consoleProblems);
+      await connectContext(context, backend);
+      return loadApp(await context.newPage(), backend, member);
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});
