@@ -2,16 +2,17 @@ import multipart from '@fastify/multipart';
 import { imageQuerySchema, type UploadResponse } from '@quadwire/contract';
 
 import { hashEmail } from '../auth/keyed-hash';
+import type { Viewer } from '../auth/sessions';
 import { prepareStatement } from '../database/named-sql';
-import { createNotFoundError } from '../http/api-error';
+import { ApiError, createNotFoundError } from '../http/api-error';
 import type { Server } from '../http/server';
 import { idParamsSchema } from '../http/validation';
 import { IS_READABLE_SQL } from '../posts/post-sql';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
+import { consumeRateLimits, refundRateLimits, type RateLimit } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { buildImagePath } from './media-storage';
 import { receiveUpload } from './receive-upload';
-import { storeImage, throwMediaUnavailable } from './store-image';
+import { storeImage, throwMediaUnavailable, type StoredImage } from './store-image';
 
 const MAX_UPLOADS_PER_DAY = 40;
 const UPLOAD_LIMIT: RateLimit = {
@@ -39,8 +40,25 @@ const findReadableImage = prepareStatement<
     and case when posts.id is null then uploader_id = $viewerId::uuid else ${IS_READABLE_SQL} end`,
 );
 
+/** A refused image counts against the limit, since it cost a decode; a server fault does not. */
+async function storeUpload(
+  services: Services,
+  viewer: Viewer,
+  bytes: Buffer,
+): Promise<StoredImage> {
+  const hits = [{ limit: UPLOAD_LIMIT, subject: hashEmail(services.config, viewer.email) }];
+  const hitTime = await consumeRateLimits(services.database, hits);
+  try {
+    return await storeImage(services, viewer.id, bytes);
+  } catch (error) {
+    const isRefusal = error instanceof ApiError && error.statusCode < 500;
+    if (!isRefusal) await refundRateLimits(services.database, hits, hitTime);
+    throw error;
+  }
+}
+
 export function registerMediaRoutes(server: Server, services: Services): void {
-  const { config, database, mediaStorage, pool } = services;
+  const { mediaStorage, pool } = services;
 
   // The scope confines multipart parsing to this route.
   void server.register(async (scope) => {
@@ -53,8 +71,7 @@ export function registerMediaRoutes(server: Server, services: Services): void {
       },
       async (request, reply): Promise<UploadResponse> => {
         const bytes = await receiveUpload(request, reply);
-        await consumeRateLimit(database, UPLOAD_LIMIT, hashEmail(config, request.viewer.email));
-        const { imagePath } = await storeImage(services, request.viewer.id, bytes);
+        const { imagePath } = await storeUpload(services, request.viewer, bytes);
         reply.code(201);
         return { imagePath };
       },

@@ -1,6 +1,7 @@
 import type { PushPlatform } from '@quadwire/contract';
 import { sql } from 'kysely';
 
+import { IS_SESSION_UNEXPIRED_SQL } from '../auth/sessions';
 import type { Database } from '../database/connection';
 
 export function findVisibleEvent(
@@ -24,7 +25,9 @@ export function listRecipients(
   return database
     .selectFrom('pushTokens')
     .innerJoin('users', 'users.id', 'pushTokens.userId')
+    .innerJoin('sessions', 'sessions.id', 'sessionId')
     .select(['sessionId', 'token'])
+    .where(sql.raw<boolean>(IS_SESSION_UNEXPIRED_SQL))
     .where('platform', '=', platform)
     .where('notifyEvents', '=', true)
     .where('users.id', '<>', authorId)
