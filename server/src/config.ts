@@ -108,7 +108,7 @@ const configSchema = object({
 
 export type Config = InferType<typeof configSchema>;
 
-function getVariableName(key: string): string {
+export function getVariableName(key: string): string {
   return key.replace(/[A-Z]/g, '_$&').toUpperCase();
 }
 

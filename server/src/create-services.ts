@@ -46,7 +46,9 @@ export async function createServices(
     pool,
     jobQueue: await createJobQueue(pool, jobDefinitions, logger),
     mailer: createMailer(config),
-    mediaStorage: await createMediaStorage(config.mediaDirectory),
+    mediaStorage: await createMediaStorage(config.mediaDirectory).catch((cause) => {
+      throw new Error('cannot create MEDIA_DIRECTORY', { cause });
+    }),
     pushSender,
   };
 }

@@ -18,8 +18,11 @@ export interface Mailer {
   verifyConnection(): Promise<unknown>;
 }
 
-export function isTlsRequired(smtpUrl: string): boolean {
-  return !LOOPBACK_HOST_PATTERN.test(new URL(smtpUrl).hostname);
+/** Requires TLS unless the host is loopback. Options in the URL take precedence over all others. */
+export function getTransportUrl(smtpUrl: string): URL {
+  const url = new URL(smtpUrl);
+  if (!LOOPBACK_HOST_PATTERN.test(url.hostname)) url.searchParams.set('requireTLS', 'true');
+  return url;
 }
 
 /** nodemailer's timeouts apply to each step, so a server that answers slowly exceeds none. */
@@ -33,9 +36,7 @@ function applyDeadline(exchange: Promise<unknown>, timeoutMs: number): Promise<u
 }
 
 export function createMailer({ smtpUrl, mailFrom, smtpTimeoutMs }: Config): Mailer {
-  const url = new URL(smtpUrl);
-  // Options in the URL take precedence over all others.
-  if (isTlsRequired(smtpUrl)) url.searchParams.set('requireTLS', 'true');
+  const url = getTransportUrl(smtpUrl);
   const transport = createTransport(
     { url: url.href, connectionTimeout: smtpTimeoutMs, socketTimeout: smtpTimeoutMs },
     // RFC 3834: the header stops out-of-office replies.

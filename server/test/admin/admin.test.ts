@@ -5,6 +5,7 @@ import { createMember, insertPost } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
 import { uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';
+import { ageRateLimits } from '../support/rate-limits';
 import { buildServer, getSharedEnvironment, spawnScript } from '../support/server-process';
 import { createEmail, requestCode } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
@@ -66,6 +67,8 @@ test('reset-auth-limits clears one address, or every limit with --all', async ()
   const requestCodes = () =>
     Promise.all(emails.map(async (email) => (await requestCode(testServer, email)).status));
   await requestCodes();
+  // Keeps the 30 s limit in force however long the commands take.
+  await ageRateLimits(testServer, -600);
   expect((await runAdmin(['reset-auth-limits'])).exitCode).toBe(1);
   await runAdmin(['reset-auth-limits', emails[0]]);
   expect(await requestCodes()).toEqual([204, 429]);

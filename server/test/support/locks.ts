@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+
+import { waitUntil } from './jobs';
+
+/** Polls until another connection waits for a lock that `transaction` holds. */
+export function waitForBlockedQuery(transaction) {
+  return waitUntil(async () => {
+    const { rows } = await sql`
+      select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))
+    `.execute(transaction);
+    expect(rows).not.toEqual([]);
+  });
+}
