@@ -27,10 +27,13 @@ describe('postInputSchema', () => {
     });
   });
 
-  test('times are converted to UTC', () => {
-    const input = { ...event, eventStart: '2999-01-15T20:30+01:00' };
-    expect(postInputSchema.validateSync(input).eventStart).toBe(event.eventStart);
-  });
+  test.each(['2999-01-15T20:30+01:00', '2999-01-15 20:30:00+0100'])(
+    '%s is converted to UTC',
+    (eventStart) => {
+      const input = { ...event, eventStart };
+      expect(postInputSchema.validateSync(input).eventStart).toBe(event.eventStart);
+    },
+  );
 
   test.each([
     [{ eventStart: null }, 'Choose when the event starts'],

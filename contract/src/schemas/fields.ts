@@ -8,7 +8,8 @@ import { countCodePoints, findUnsupportedCharacter, normalizeSingleLineText } fr
 
 // Messages that start with the field's path are for programmers: no form can produce them.
 
-const DATE_TIME_PATTERN = /^[1-9]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const DATE_TIME_PATTERN =
+  /^[1-9]\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 
 type TextNormalizer = (text: string) => string;
 
