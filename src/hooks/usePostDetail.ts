@@ -3,6 +3,7 @@ import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-q
 
 import { hasErrorReason } from '../api/apiError';
 import { queryClient } from '../api/queryClient';
+import { queryKeys } from '../api/queryKeys';
 import { deletePost, reportPost } from '../api/services/posts.service';
 import { patchPost, refreshPost, removePost, usePost } from '../store/posts';
 
@@ -32,7 +33,7 @@ export async function trackPostAvailability<Result>(
 export function usePostDetail(postId: string): PostDetail {
   const post = usePost(postId);
   const { error, isFetching, refetch } = useQuery({
-    queryKey: ['post', postId],
+    queryKey: queryKeys.post(postId),
     // The post goes into the store, so the query holds only the state of the request.
     queryFn: () => refreshPost(postId).then(() => null),
     gcTime: 0,
@@ -60,7 +61,7 @@ export function useReportPost(postId: string): UseMutationResult<void, Error, Re
     onSuccess: () => {
       patchPost(postId, { isReportedByViewer: true });
       // This report may be the one that hides the post.
-      void queryClient.invalidateQueries({ queryKey: ['post', postId] });
+      void queryClient.invalidateQueries({ queryKey: queryKeys.post(postId) });
     },
   });
 }

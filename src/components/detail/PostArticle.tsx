@@ -22,7 +22,7 @@ export const PostArticle = memo(function PostArticle({ post }: { post: Post }): 
   const { author, eventStart } = post;
   const postedTime = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
   return (
-    <ScrollView role="article" tabIndex={0} contentContainerStyle={styles.content}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       {post.status === 'hidden' && <HiddenNotice post={post} />}
       <PostPhoto post={post} />
       <View style={styles.heading}>

@@ -2,14 +2,16 @@ import type { Post } from '@quadwire/contract';
 import { useNavigation } from '@react-navigation/native';
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePostDecision } from '../../hooks/useModeration';
 import { useSharePost } from '../../hooks/usePostExport';
+import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { listPostActions, type PostAction } from '../../utils/postActions';
 import { IconButton, StackHeader } from '../common';
+import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
 import { MemberSheet } from '../moderation/MemberSheet';
 import { PostActionBar } from './PostActionBar';
@@ -34,6 +36,8 @@ export const PostDetailContent = memo(function PostDetailContent({
   const decision = usePostDecision();
   // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
   const [visibleModal, setVisibleModal] = useState<ModalName | null>();
+
+  useEffect(() => markPostOpened(post.id), [post.id]);
 
   function getModalProps(name: ModalName): { isVisible: boolean; onClose: () => void } {
     return { isVisible: visibleModal === name, onClose: () => setVisibleModal(null) };
@@ -68,6 +72,7 @@ export const PostDetailContent = memo(function PostDetailContent({
           </>
         }
       />
+      <OfflineBanner />
       <PostArticle post={post} />
       <PostActionBar post={post} actions={actions} onAction={startAction} />
       {visibleModal !== undefined && (
