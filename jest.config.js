@@ -19,6 +19,8 @@ module.exports = {
     // `name.test.tsx` runs under both presets, `name.test.android.tsx` under one.
     testMatch: [`<rootDir>/src/__tests__/**/*.test?(.${platform}).ts?(x)`],
     setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.tsx'],
+    // React and Testing Library schedule their own work through these.
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

@@ -40,6 +40,11 @@ async function closeApp() {
   queryClient.clear();
 }
 
+// The whole app updates itself from timers and responses, which no test can wrap in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await closeApp();
   secureItems.clear();
