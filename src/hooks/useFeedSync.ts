@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 
 import { updateAuthor } from '../store/posts';
-import { feedSources } from '../store/posts/listSources';
+import { bookmarksSource, feedSources } from '../store/posts/listSources';
 import { usePostStore } from '../store/posts/postState';
 import { recordFeedTime, startVisit } from '../store/readingStore';
 import { useSessionStore } from '../store/sessionStore';
 import { useForegroundEffect } from './useForegroundEffect';
 import { useNewPostPolling } from './useNewPosts';
+import { usePostList } from './usePostList';
 
 /** A shorter absence, as to answer a message, continues the visit and keeps its dots. */
 const visitTimeoutMs = 10 * 60 * 1000;
@@ -14,6 +15,8 @@ const visitTimeoutMs = 10 * 60 * 1000;
 /** Tracks visits and new posts, and keeps the member's name current on their stored posts. */
 export function useFeedSync(): void {
   useNewPostPolling();
+  // Loaded from the start, so that a bookmark reads offline before its list is ever opened.
+  usePostList(bookmarksSource);
 
   useForegroundEffect((backgroundDurationMs) => {
     if (backgroundDurationMs >= visitTimeoutMs) startVisit();
