@@ -53,7 +53,8 @@ export const POST_JSON_SQL = `(select row_to_json(post) from (
     posts.event_location as "eventLocation",
     posts.like_count as "likeCount",
     (select true from likes
-      where likes.user_id = $viewerId::uuid and likes.post_id = posts.id) is not null as "isLiked",
+      where likes.user_id = (select $viewerId::uuid)
+      and likes.post_id = posts.id) is not null as "isLiked",
     exists (select from bookmarks where bookmarks.user_id = (select $viewerId::uuid)
       and bookmarks.post_id = posts.id) as "isBookmarked",
     exists (select from reports where reports.reporter_id = (select $viewerId::uuid)
