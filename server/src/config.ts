@@ -3,7 +3,7 @@ import { isIP } from 'node:net';
 
 import ipaddr from 'ipaddr.js';
 import { array, number, object, string, ValidationError } from 'yup';
-import type { AnyObject, Flags, InferType, NumberSchema, Schema, StringSchema } from 'yup';
+import type { AnyObject, InferType, NumberSchema, Schema, StringSchema } from 'yup';
 
 const REQUIRED_MESSAGE = 'is required';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
@@ -29,7 +29,7 @@ function createListField(
   description: string,
   isValidItem: (item: string) => boolean,
   defaultItems?: string[],
-): Schema<string[], AnyObject, string[] | undefined, Flags> {
+): Schema<string[], AnyObject, string[] | undefined, 'd' | ''> {
   return array(string().defined())
     .default(defaultItems)
     .transform((_coerced, text: string) => text.toLowerCase().match(/[^\s,]+/g) ?? undefined)

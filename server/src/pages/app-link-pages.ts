@@ -33,12 +33,12 @@ function renderAppLinkPage(config: Config, title: string, text: string, appPath 
 
 export function renderHomePage(config: Config): string {
   const text = 'Catch up on news and events from around campus, and post your own.';
-  return renderAppLinkPage(config, 'Campus news, by everyone on it', text);
+  return renderAppLinkPage(config, 'Your campus, in one feed', text);
 }
 
 /** Reads no post, so the page cannot reveal even whether `postId` exists. */
 export function renderSharePage(config: Config, postId: string): string {
-  const text = `Posts are for members of ${config.communityName}. Open this one in the app on your phone to read it.`;
+  const text = `Posts are for members of ${config.communityName}. Read this one in the app on your phone.`;
   const appPath = `${POST_LINK_SEGMENT}/${postId}`;
   return renderAppLinkPage(config, 'Someone shared a post with you', text, appPath);
 }

@@ -66,7 +66,7 @@ section { margin-top: 24px; padding-top: 24px; border-top: 1px solid var(--separ
 .button:hover, .button:active { opacity: 0.8; }
 
 footer { padding: 12px var(--margin) 20px; background: var(--control-background); }
-nav { display: flex; flex-wrap: wrap; column-gap: 20px; font-size: 0.9375rem; }
+nav { display: grid; grid-template-columns: repeat(auto-fit, minmax(9em, 1fr)); font-size: 0.9375rem; }
 nav a { padding: 11px 0; text-decoration: none; }
 nav a:hover { text-decoration: underline; }
 `;

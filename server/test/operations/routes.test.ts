@@ -73,3 +73,15 @@ test('the OpenAPI document takes bodies and parameters from the validation schem
     schema: { type: 'integer', minimum: 1, maximum: 50, default: 20 },
   });
 });
+
+test('every type in the OpenAPI document is a JSON type or a defined component', async () => {
+  const { body } = await testServer.sendRequest(null, 'GET', '/openapi.json');
+  const json = JSON.stringify([body.paths, body.components.schemas]);
+  expect(new Set(json.match(/(?<="type":\[?")[^"]+/g))).toEqual(
+    new Set(['array', 'boolean', 'integer', 'null', 'number', 'object', 'string']),
+  );
+  const components = Object.keys(body.components.schemas).map(
+    (name) => `#/components/schemas/${name}`,
+  );
+  expect(components).toEqual(expect.arrayContaining(json.match(/(?<="\$ref":")[^"]+/g)));
+});
