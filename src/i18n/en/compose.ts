@@ -56,9 +56,5 @@ export const compose = {
     saved: 'Changes saved.',
     offline: "You're offline. You can save when you're back online.",
     hidden: 'This post stays hidden until a moderator restores it.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'The post will stay as it was.',
-    confirmDiscard: 'Discard changes',
-    keep: 'Keep editing',
   },
 } as const;

@@ -1,5 +1,4 @@
 import type { Post, PostInput } from '@quadwire/contract';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +7,10 @@ import { updatePost } from '../../api/services/publishing.service';
 import {
   AppText,
   Button,
-  ConfirmDialog,
   EmptyState,
   Screen,
   StackHeader,
+  UnsavedChangesGuard,
 } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
 import { usePostForm } from '../../hooks/usePostForm';
@@ -38,23 +37,15 @@ export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): Rea
 
 function PostEditor({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { draftImageStorage } = useServices();
   const imageDirectory = `${useCurrentUser().id}/edit`;
   const [isSaved, setIsSaved] = useState(false);
-  const [deferredAction, setDeferredAction] = useState<NavigationAction | null>(null);
   const form = usePostForm({
     initialValues: getFormValues(post),
     imageDirectory,
     storedEventStart: post.eventStart,
   });
   const { dirty: hasChanges, isSubmitting } = form.formik;
-
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => setDeferredAction(data.action));
-
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
 
   useEffect(
     () => () => void draftImageStorage.removeImages(imageDirectory),
@@ -89,16 +80,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
           </AppText>
         )}
       </PostForm>
-      <ConfirmDialog
-        isVisible={deferredAction !== null}
-        isDestructive
-        title={t('compose.edit.discardTitle')}
-        message={t('compose.edit.discardMessage')}
-        confirmLabel={t('compose.edit.confirmDiscard')}
-        cancelLabel={t('compose.edit.keep')}
-        onConfirm={() => deferredAction && navigation.dispatch(deferredAction)}
-        onCancel={() => setDeferredAction(null)}
-      />
+      <UnsavedChangesGuard hasChanges={hasChanges} isSaved={isSaved} />
     </Screen>
   );
 }

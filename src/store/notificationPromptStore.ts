@@ -1,0 +1,12 @@
+import { createUserStore } from './userStore';
+
+export const useNotificationPromptStore = createUserStore({
+  name: 'notificationPrompt',
+  version: 1,
+  retention: 'account',
+  initialState: { isDismissed: false },
+});
+
+export function dismissNotificationPrompt(): void {
+  useNotificationPromptStore.setState({ isDismissed: true });
+}
