@@ -70,7 +70,7 @@ export const moderation = {
     unnamed: 'No name',
     moderator: 'Moderator',
     joined: 'Joined {{date}}',
-    suspension: 'Suspended until {{until}}. Reason: {{reason}}',
+    suspension: 'Suspended until {{until}}\nReason: {{reason}}',
     deleted: 'This member has deleted their account',
     history: 'Earlier actions',
     emptyHistory: 'No moderator has acted on this member or their posts.',
