@@ -52,22 +52,25 @@ begin
     from unnest(terms) term));
 end $$;
 
--- Requires every term, and a word that ends the text as a prefix. Null if there is no term.
-create function create_search_query(content text) returns tsquery
-  language plpgsql stable parallel safe as $$
+-- "query" requires every term, and a word that ends the text as a prefix; it is null if there is no
+-- term. "prefix_query" is that prefix alone, and "coarse_query" shortens it to two characters.
+create function create_search_queries(
+  content text, out query tsquery, out prefix_query tsquery, out coarse_query tsquery
+) language plpgsql stable parallel safe as $$
 declare
   folded text := fold_search_text(content);
-  prefix text := coalesce(substring(folded from '[${SPACED}]+$'), '');
-  operands text[] := array(
-    select quote_literal(truncate_search_term(term))
-    from unnest(split_search_terms(left(folded, length(folded) - length(prefix)))) term);
+  prefix text := substring(folded from '[${SPACED}]+$');
+  words text := (
+    select string_agg(quote_literal(truncate_search_term(term)), ' & ')
+    from unnest(split_search_terms(left(folded, length(folded) - coalesce(length(prefix), 0)))) term);
+  coarse_prefix text := quote_literal(left(prefix, 2) || '*');
 begin
-  if length(prefix) > 2 then
-    operands := operands || (quote_literal(truncate_search_term(prefix)) || ':*');
-  elsif prefix <> '' then
-    operands := operands || quote_literal(prefix || '*');
-  end if;
-  return nullif(array_to_string(operands, ' & '), '')::tsquery;
+  prefix_query := case
+    when length(prefix) > 2 then quote_literal(truncate_search_term(prefix)) || ':*'
+    else coarse_prefix
+  end;
+  query := nullif(concat_ws(' & ', words, prefix_query), '');
+  coarse_query := nullif(concat_ws(' & ', words, coarse_prefix), '');
 end $$;
 
 -- Apart from posts, so that a like does not copy the vectors. The columns that lists filter by
