@@ -14,3 +14,8 @@ async function listViolations(page: Page) {
 export async function expectNoAxeViolations(page: Page) {
   await expect.poll(() => listViolations(page), 'WCAG 2.2 AA violations').toEqual([]);
 }
+
+/** Like `page.getByText`, without the inactive screens, which stay mounted but are aria-hidden. */
+export function getScreenText(page: Page, text: string) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
+}

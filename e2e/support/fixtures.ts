@@ -17,6 +17,8 @@ interface Fixtures {
 }
 
 async function loadApp(page: Page, backend: Backend, member?: Member, path = '/') {
+  // An app that is still running could overwrite the stored session.
+  await page.goto('about:blank');
   if (member) await storeSession(page.context(), backend, member);
   await page.goto(path);
   return page;

@@ -1,6 +1,6 @@
 export { expect } from '@playwright/test';
 
-export { expectNoAxeViolations } from './accessibility';
+export { expectNoAxeViolations, getScreenText } from './accessibility';
 export { fillPostForm, openProfile, openTab, publishPost, signIn } from './actions';
 export { goOffline, goOnline } from './device';
 export { test } from './fixtures';
