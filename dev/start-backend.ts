@@ -47,7 +47,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     LOG_LEVEL: 'warn',
   });
   const server = await startServer(config, { pushSender });
-  console.log('Preparing the sample data and the app. The first start takes about a minute.');
+  console.log('Starting Quadwire. The first start takes about a minute.');
   await (isEmpty ? insertModerator(server.services.database) : loadSeed(server));
 
   const port = ports.DEV_TOOLS_PORT;

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { processImage } from '../../server/src/media/process-image';
 import type { Services } from '../../server/src/services';
 import type { RunningServer } from '../../server/src/start-server';
@@ -19,7 +21,8 @@ async function insertSeed(server: RunningServer): Promise<void> {
 
   const members = await insertMembers(database);
   const context = { ...members, services, sendRequest: createApiClient(server), now: new Date() };
-  for (const seedPost of SEED_POSTS) await publishPost(context, seedPost);
+  const limitConcurrency = pLimit(4);
+  await Promise.all(SEED_POSTS.map((seedPost) => limitConcurrency(publishPost, context, seedPost)));
 
   // The posts are backdated, so they must not count against today's allowance.
   await database.deleteFrom('rateLimits').execute();
