@@ -59,9 +59,11 @@ export const RANKED_POSITIONS_SQL = `
   changed as materialized (
     select distinct on (post_id) post_id as id, post_created_at as created_at, previous_like_count
     from like_deltas
-    where transaction_id between (select pg_snapshot_xmin($snapshot::pg_snapshot))
+    where (select $snapshot::pg_snapshot is not null)
+      -- The upper limit excludes nothing, but makes the planner expect a short index range.
+      and transaction_id between (select pg_snapshot_xmin($snapshot))
         and (select pg_snapshot_xmax(pg_current_snapshot()))
-      and not pg_visible_in_snapshot(transaction_id, (select $snapshot::pg_snapshot))
+      and not pg_visible_in_snapshot(transaction_id, (select $snapshot))
     order by post_id, like_deltas.id
   ),
   -- Any full page of candidates bounds the page's lowest score. Without one, all posts qualify.

@@ -58,6 +58,7 @@ function prepareMatchList(
         order by created_at desc, id desc limit ${SCAN_ROW_LIMIT}
       ) posts
       where ${isMatchSql}
+      order by created_at desc, id desc
       limit ${ROW_LIMIT_SQL}
     ),
     indexed as materialized (
