@@ -5,7 +5,7 @@ import {
   type PostInput,
   type PostValidationContext,
 } from '@quadwire/contract';
-import { yupToFormErrors, type FormikErrors } from 'formik';
+import type { FormikErrors } from 'formik';
 import { ValidationError } from 'yup';
 
 /** Stored as the draft: a change to this shape needs a migration in `draftStore`. */
@@ -76,6 +76,7 @@ export function findFormErrors(
     return {};
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
-    return yupToFormErrors(error);
+    // An empty field fails its length test and then `required`, whose message takes precedence.
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
   }
 }

@@ -42,7 +42,7 @@ export function FakeNotificationBanner(): ReactElement | null {
             <AppText variant="excerpt" weight="semibold" numberOfLines={2}>
               {message.title}
             </AppText>
-            <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+            <AppText variant="excerpt" numberOfLines={2}>
               {message.body}
             </AppText>
           </View>

@@ -1,9 +1,10 @@
 import { countCodePoints, TEXT_LIMITS } from '@quadwire/contract';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput, TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
 import type { PostFormState } from '../../hooks/usePostForm';
+import { spacing, typography } from '../../theme';
 import { FormField } from '../common';
 
 interface PostTextFieldProps extends Pick<
@@ -35,13 +36,20 @@ export function PostTextField({ form, name, ...fieldProps }: PostTextFieldProps)
       // The form scrolls instead of the field, which lets it keep the caret above the keyboard.
       scrollEnabled={false}
       submitBehavior={acceptsLineBreaks ? 'newline' : 'blurAndSubmit'}
+      // react-native-web reads only this predecessor of `submitBehavior`.
+      blurOnSubmit={!acceptsLineBreaks}
       returnKeyType={acceptsLineBreaks ? undefined : 'done'}
       readOnly={isSubmitting}
       onChangeText={(text) => void setFieldValue(name, text)}
       onBlur={() => {
         if (value !== '') void setFieldTouched(name);
       }}
+      style={acceptsLineBreaks && styles.twoLines}
       {...fieldProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  twoLines: { minHeight: 2 * (typography.body.lineHeight + spacing.md) },
+});
