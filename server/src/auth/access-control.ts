@@ -1,7 +1,8 @@
+import { createBatchLoader } from '../database/batch-loader';
 import { ApiError, createSessionError } from '../http/api-error';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
-import { findViewer, type Viewer } from './sessions';
+import { findViewers, type Viewer } from './sessions';
 
 /**
  * - `public`: no session.
@@ -39,12 +40,13 @@ function assertAccess(viewer: Viewer, access: AccessLevel): void {
 }
 
 export function addAccessControl(server: Server, { pool }: Services): void {
+  const findViewer = createBatchLoader((tokens: string[]) => findViewers(pool, tokens));
   server.decorateRequest('viewer');
   server.addHook('onRequest', async (request) => {
     const { access = 'member' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const viewer = token === undefined ? undefined : await findViewer(pool, token);
+    const viewer = token === undefined ? undefined : await findViewer(token);
     if (viewer === undefined) throw createSessionError();
     assertAccess(viewer, access);
     request.viewer = viewer;

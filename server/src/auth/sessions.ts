@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type pg from 'pg';
 
 import type { Database } from '../database/connection';
+import { prepareStatement } from '../database/named-sql';
 
 /** The authenticated member of a request. */
 export interface Viewer {
@@ -20,13 +21,24 @@ export const IS_SESSION_UNEXPIRED_SQL = `
   sessions.last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'
   and sessions.created_at > now() - interval '${SESSION_LIFETIME_DAYS} days'`;
 
-const FIND_VIEWER_SQL = `
-  select users.id, sessions.id as "sessionId", email, is_moderator as "isModerator",
-    display_name is not null as "isProfileComplete",
-    coalesce(suspended_until > now(), false) as "isSuspended",
-    last_used_at < now() - interval '1 hour' as "isLastUseStale"
-  from sessions join users on users.id = sessions.user_id
-  where token_hash = $1 and ${IS_SESSION_UNEXPIRED_SQL}`;
+// The subquery in unnest() hides the array's length, so that one cached plan serves every call,
+// and `limit 1` keeps that plan an index look-up per token.
+const selectViewers = prepareStatement<
+  { tokenHashes: Buffer[] },
+  Viewer & { tokenIndex: number; isLastUseStale: boolean }
+>(
+  'select-viewers',
+  `select viewer.*, ordinality::integer - 1 as "tokenIndex"
+  from unnest((select $tokenHashes::bytea[])) with ordinality tokens (hash), lateral (
+    select users.id, sessions.id as "sessionId", email, is_moderator as "isModerator",
+      display_name is not null as "isProfileComplete",
+      coalesce(suspended_until > now(), false) as "isSuspended",
+      last_used_at < now() - interval '1 hour' as "isLastUseStale"
+    from sessions join users on users.id = sessions.user_id
+    where token_hash = tokens.hash and ${IS_SESSION_UNEXPIRED_SQL}
+    limit 1
+  ) viewer`,
+);
 
 function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
@@ -42,18 +54,19 @@ export async function createSession(database: Database, userId: string): Promise
   return token;
 }
 
-/** Returns the member of an unexpired session, and records the use at most once an hour. */
-export async function findViewer(pool: pg.Pool, token: string): Promise<Viewer | undefined> {
-  const { rows } = await pool.query<Viewer & { isLastUseStale: boolean }>({
-    name: 'find-viewer',
-    text: FIND_VIEWER_SQL,
-    values: [hashToken(token)],
-  });
-  const viewer = rows[0];
-  if (viewer?.isLastUseStale) {
-    await pool.query('update sessions set last_used_at = now() where id = $1', [viewer.sessionId]);
+/** Returns the members of unexpired sessions by token, and records a use at most once an hour. */
+export async function findViewers(pool: pg.Pool, tokens: string[]): Promise<Map<string, Viewer>> {
+  const rows = await selectViewers(pool, { tokenHashes: tokens.map(hashToken) });
+  const staleIds = rows.filter((row) => row.isLastUseStale).map((row) => row.sessionId);
+  if (staleIds.length > 0) {
+    // A locked session is being updated or deleted, and must not delay the other requests.
+    await pool.query(
+      `update sessions set last_used_at = now()
+      where id in (select id from sessions where id = any($1) for no key update skip locked)`,
+      [staleIds],
+    );
   }
-  return viewer;
+  return new Map(rows.map((row) => [tokens[row.tokenIndex]!, row]));
 }
 
 export async function deleteExpiredSessions(database: Database): Promise<void> {
