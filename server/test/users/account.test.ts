@@ -7,6 +7,7 @@ import { uploadImage } from '../support/images';
 import { waitForJobs } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
 import { NEWS_INPUT, publishPost } from '../support/publishing';
+import { sendValidRequest } from '../support/requests';
 import { signIn } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 
@@ -15,12 +16,6 @@ beforeAll(async () => {
   testServer = await startTestServer();
 });
 afterAll(() => testServer.close());
-
-async function sendSuccessfully(...request) {
-  const { status, body } = await testServer.sendRequest(...request);
-  expect(status, JSON.stringify(body)).toBeLessThan(300);
-  return body;
-}
 
 /** Creates a member with a row in every table that can refer to one. */
 async function createActiveMember() {
@@ -45,7 +40,7 @@ async function createActiveMember() {
     [moderator, 'POST', `/moderation/members/${member.id}/reset-name`],
     [moderator, 'PUT', `/me/blocks/${member.id}`],
   ]) {
-    await sendSuccessfully(...request);
+    await sendValidRequest(testServer, ...request);
   }
   return { member, moderator, author, likedPost, imagePath };
 }
@@ -58,9 +53,9 @@ async function dumpAllTables() {
 }
 
 async function rejoinCommunity(member) {
-  await sendSuccessfully(member, 'DELETE', '/me');
+  await sendValidRequest(testServer, member, 'DELETE', '/me');
   const newMember = await signIn(testServer, member.email);
-  await sendSuccessfully(newMember, 'PUT', '/me', { displayName: 'New Start' });
+  await sendValidRequest(testServer, newMember, 'PUT', '/me', { displayName: 'New Start' });
   return newMember;
 }
 
@@ -71,19 +66,21 @@ test('deletion leaves nothing of the member in any table or file', async () => {
   const findTraces = (dump) => traces.filter((trace) => dump.includes(trace));
   expect(findTraces(await dumpAllTables())).toEqual(traces);
 
-  await sendSuccessfully(member, 'DELETE', '/me');
+  await sendValidRequest(testServer, member, 'DELETE', '/me');
   await waitForJobs(testServer);
 
   expect(findTraces(await dumpAllTables())).toEqual([]);
   expect(await testServer.services.mediaStorage.listImagePaths()).toEqual([]);
   expect((await testServer.sendRequest(member, 'GET', '/me')).status).toBe(401);
-  expect((await sendSuccessfully(author, 'GET', `/posts/${likedPost.id}`)).likeCount).toBe(0);
+  expect(
+    (await sendValidRequest(testServer, author, 'GET', `/posts/${likedPost.id}`)).likeCount,
+  ).toBe(0);
   await expect(verifyData(testServer.services)).resolves.toBeDefined();
 });
 
 test("the export holds the member's data, and no credential or moderator", async () => {
   const { member, moderator, author, likedPost, imagePath } = await createActiveMember();
-  const exportedData = await sendSuccessfully(member, 'GET', '/me/export');
+  const exportedData = await sendValidRequest(testServer, member, 'GET', '/me/export');
   expect(exportedData).toMatchObject({
     user: { id: member.id, email: member.email },
     posts: [{ title: 'Marker title', status: 'hidden', imagePath, likeCount: 1 }],
