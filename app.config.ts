@@ -7,7 +7,7 @@ const postPathPrefix = '/p/';
 const brandBackground = '#0C1015';
 const brandAccent = '#ED4956';
 
-if (!URL.canParse(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+if (!/^https?:\/\/./.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
   throw new Error(
     `EXPO_PUBLIC_API_URL must be the server's URL, got ${JSON.stringify(process.env.EXPO_PUBLIC_API_URL)}`,
   );
@@ -29,6 +29,9 @@ const config: ExpoConfig = {
     buildNumber: '1',
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -42,13 +45,15 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brandBackground,
     },
-    // Libraries declare these, but the system's photo picker and event editor need none of them.
+    // Libraries declare these, but no call that the app makes needs them.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
     intentFilters: linkHost
       ? [
@@ -85,6 +90,8 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: brandAccent, defaultChannel: 'events' },
     ],
+    // The interface is in English, so its layout is not mirrored on right-to-left phones.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -48,7 +48,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         aria-label={t('auth.code.label')}
         aria-invalid={isInvalid}
         value={code}
-        onChangeText={(text) => onChange(extractSignInCode(text))}
+        onChangeText={(text) => onChange(extractSignInCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus

@@ -7,6 +7,7 @@ import { hasErrorReason, isConnectionError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
 import { useCommunityConfig } from '../../hooks/useCommunityConfig';
 import type { SignInFlow } from '../../hooks/useSignIn';
+import { spacing } from '../../theme';
 import { Button, FormField } from '../common';
 import { StepHeading } from './StepHeading';
 
@@ -53,6 +54,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        containerStyle={{ marginVertical: spacing.sm }}
       />
       <Button
         label={t('auth.email.submit')}

@@ -33,7 +33,7 @@ export const profile = {
     exportDescription: 'A file with everything Quadwire keeps about you.',
     exportProgress: 'Preparing your file…',
     delete: 'Delete my account',
-    deleteDescription: 'Removes your profile, posts, photos and likes for good.',
+    deleteDescription: 'Erases your profile, posts and likes for good.',
     deleteTitle: 'Delete your account?',
     deleteMessage:
       "Your profile, posts, photos, likes, bookmarks and draft will be erased. This can't be undone.",

@@ -1,5 +1,4 @@
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,13 +14,13 @@ import {
   SettingsRow,
   StackHeader,
 } from '../../components/common';
+import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
 import { useAccountDeletion, useAccountExport } from '../../hooks/useAccountActions';
 import { useIsOffline } from '../../store/networkStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
-import type { RootStackScreenProps } from '../../types/navigation';
 
-export function AccountScreen({ navigation }: RootStackScreenProps<'Account'>): ReactElement {
+export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { email } = useCurrentUser();
   const isOffline = useIsOffline();
@@ -44,11 +43,7 @@ export function AccountScreen({ navigation }: RootStackScreenProps<'Account'>): 
           </AppText>
         </View>
         <RowGroup>
-          <SettingsRow
-            icon={LockSimpleIcon}
-            label={t('profile.policies.privacy')}
-            onPress={() => navigation.navigate('PrivacyNotice')}
-          />
+          <PrivacyNoticeRow />
           <SettingsRow
             icon={DownloadSimpleIcon}
             label={t('profile.account.export')}

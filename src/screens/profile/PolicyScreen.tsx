@@ -1,8 +1,6 @@
 import { getPolicyDocument, type CommunityConfig } from '@quadwire/contract';
-import { useNavigation } from '@react-navigation/native';
 import * as Clipboard from 'expo-clipboard';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
-import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -19,6 +17,7 @@ import {
   SkeletonBlock,
   StackHeader,
 } from '../../components/common';
+import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
 import { useCommunityConfig } from '../../hooks/useCommunityConfig';
 import { sizes, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
@@ -60,7 +59,6 @@ interface PolicyTextProps {
 
 function PolicyText({ policyName, config }: PolicyTextProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { introduction, sections } = getPolicyDocument(policyName, config);
 
   async function composeMail(): Promise<void> {
@@ -86,13 +84,7 @@ function PolicyText({ policyName, config }: PolicyTextProps): ReactElement {
           description={config.contactEmail}
           onPress={composeMail}
         />
-        {policyName === 'rules' && (
-          <SettingsRow
-            icon={LockSimpleIcon}
-            label={t('profile.policies.privacy')}
-            onPress={() => navigation.navigate('PrivacyNotice')}
-          />
-        )}
+        {policyName === 'rules' && <PrivacyNoticeRow />}
       </RowGroup>
       {sections.map(({ heading, paragraphs }) => (
         <View key={heading} style={styles.section}>

@@ -1,0 +1,90 @@
+import { json } from 'node:stream/consumers';
+
+import {
+  expect,
+  expectNoAxeViolations,
+  fillPostForm,
+  goOffline,
+  goOnline,
+  openProfile,
+  openTab,
+  test,
+} from './support';
+
+const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
+const getEmailField = (page) => page.getByRole('textbox', { name: 'University e-mail' });
+const pressDialogButton = (page, name) =>
+  page.getByRole('dialog').getByRole('button', { name }).click();
+
+test("the export is a JSON file with the member's data", async ({ backend, openApp }) => {
+  const member = await backend.createMember({ email: 'jazz@example.edu' });
+  await backend.createPost(member, { title: 'Winter jazz night' });
+  const page = await openApp(member);
+  await openProfile(page, 'Account and data');
+  await expect(page.getByText('jazz@example.edu')).toBeVisible();
+  await expectNoAxeViolations(page);
+
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Export my data/ }).click();
+  expect(await json(await (await download).createReadStream())).toMatchObject({
+    posts: [{ title: 'Winter jazz night' }],
+  });
+});
+
+test('deleting the account asks first, then erases it from server and device', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember();
+  const listUsers = () => backend.database.selectFrom('users').select('id').execute();
+  const page = await openApp(member);
+  await openTab(page, 'Submit');
+  await fillPostForm(page, { title: 'An unfinished draft' });
+  await expect.poll(() => readDeviceStorage(page)).toContain('An unfinished draft');
+  await openProfile(page, 'Account and data');
+
+  await page.getByRole('button', { name: /^Delete my account/ }).click();
+  await expectNoAxeViolations(page);
+  await pressDialogButton(page, 'Cancel');
+  expect(await listUsers()).toHaveLength(1);
+
+  await page.getByRole('button', { name: /^Delete my account/ }).click();
+  await pressDialogButton(page, 'Delete account');
+  await expect(page.getByRole('alert')).toHaveText('Your account has been deleted.');
+  await expect(getEmailField(page)).toBeVisible();
+  expect(await listUsers()).toEqual([]);
+  expect(await readDeviceStorage(page)).not.toContain(`quadwire:user:`);
+});
+
+test('signing out offline clears saved posts and revokes the session later', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember();
+  await backend.createPost(member, { title: 'Winter jazz night' });
+  const page = await openApp(member);
+  await expect.poll(() => readDeviceStorage(page)).toContain('Winter jazz night');
+  const device = {
+    ...member,
+    token: await page.evaluate(() => localStorage['quadwire:sessionToken']),
+  };
+  await backend.sendRequest(device, 'PUT', '/me/push-token', {
+    token: 'device-1',
+    platform: 'ios',
+  });
+  const listPushTokens = () => backend.database.selectFrom('pushTokens').select('token').execute();
+
+  await goOffline(page);
+  await openProfile(page, 'Sign out');
+  await pressDialogButton(page, 'Sign out');
+  await expect(getEmailField(page)).toBeVisible();
+  await expect.poll(() => readDeviceStorage(page)).not.toContain('Winter jazz night');
+  await page.reload();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+  expect(await listPushTokens()).toHaveLength(1);
+
+  await goOnline(page);
+  await expect.poll(() => readDeviceStorage(page)).not.toContain(device.token);
+  expect((await backend.sendRequest(device, 'GET', '/me')).body.reason).toBe('invalid_session');
+  expect(await listPushTokens()).toEqual([]);
+});

@@ -1,0 +1,55 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { ModalLayer } from '../../components/common/ModalLayer';
+import { ToastHost } from '../../components/common/ToastHost';
+import { showToast } from '../../utils/toast';
+
+function Modals({ visibleNames, onDismissed = jest.fn() }) {
+  const renderModal = (name, children = null) => (
+    <ModalLayer
+      label={name}
+      isVisible={visibleNames.includes(name)}
+      onClose={jest.fn()}
+      onDismissed={() => onDismissed(name)}
+    >
+      <Text testID="modal-name">{name}</Text>
+      {children}
+    </ModalLayer>
+  );
+  return (
+    <>
+      <ToastHost />
+      {renderModal('dialog')}
+      {renderModal('sheet', renderModal('nested'))}
+    </>
+  );
+}
+
+const getPresentedNames = () =>
+  screen.queryAllByTestId('modal-name').map(({ props }) => props.children);
+
+test('a sibling waits until the presented modal is dismissed', () => {
+  const onDismissed = jest.fn();
+  render(<Modals visibleNames={['sheet']} />);
+  screen.rerender(<Modals visibleNames={['sheet', 'dialog']} />);
+  expect(getPresentedNames()).toEqual(['sheet']);
+
+  screen.rerender(<Modals visibleNames={['dialog']} onDismissed={onDismissed} />);
+  expect(getPresentedNames()).toEqual(['dialog']);
+  expect(onDismissed.mock.calls).toEqual([['sheet']]);
+});
+
+test('a nested modal appears over its parent', () => {
+  render(<Modals visibleNames={['sheet', 'nested']} />);
+  expect(getPresentedNames()).toEqual(['sheet', 'nested']);
+});
+
+test('a toast shown over a modal outlasts it', () => {
+  render(<Modals visibleNames={['sheet']} />);
+  act(() => showToast('Report sent'));
+  expect(screen.getByLabelText('sheet')).toHaveTextContent(/Report sent/);
+
+  screen.rerender(<Modals visibleNames={[]} />);
+  expect(screen.getByText('Report sent')).toBeOnTheScreen();
+});

@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as fc from 'fast-check';
+
+import {
+  createUserStore,
+  getUserStorageKey,
+  loadUserStores,
+  unloadUserStores,
+} from '../../store/userStore';
+
+const initialState = { text: '' };
+const onWriteError = jest.fn();
+const keptStore = createUserStore({
+  name: 'kept',
+  version: 1,
+  retention: 'account',
+  initialState,
+  onWriteError,
+});
+const delayedStore = createUserStore({
+  name: 'delayed',
+  version: 1,
+  retention: 'account',
+  initialState,
+  writeDelayMs: 60_000,
+});
+const erasedStore = createUserStore({
+  name: 'erased',
+  version: 2,
+  retention: 'session',
+  initialState,
+  fromStored: ({ text }) => ({ text: text.normalize() }),
+});
+const stores = [keptStore, delayedStore, erasedStore];
+
+const getTexts = () => stores.map((store) => store.getState().text);
+const setTexts = (text) => stores.forEach((store) => store.setState({ text }));
+
+afterEach(() => unloadUserStores('account'));
+
+test('in any sequence of sessions, a member gets back only their own kept state', async () => {
+  const sessionArbitrary = fc.record({
+    userId: fc.constantFrom('1', '2', '12'),
+    text: fc.option(fc.string({ unit: 'binary' })),
+    endedPeriod: fc.constantFrom('session', 'account'),
+  });
+  await fc.assert(
+    fc.asyncProperty(fc.array(sessionArbitrary), async (sessions) => {
+      await AsyncStorage.clear();
+      const expectedTexts = { 1: '', 2: '', 12: '' };
+      for (const { userId, text, endedPeriod } of sessions) {
+        await loadUserStores(userId);
+        expect(getTexts()).toEqual([expectedTexts[userId], expectedTexts[userId], '']);
+        if (text !== null) setTexts((expectedTexts[userId] = text));
+
+        await unloadUserStores(endedPeriod);
+        if (endedPeriod === 'account') expectedTexts[userId] = '';
+        expect(getTexts()).toEqual(['', '', '']);
+        setTexts('written after the session ended');
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  ['truncated JSON', '{"version":2,"sta'],
+  ['null', 'null'],
+  ['another version', '{"version":1,"state":{"text":"old"}}'],
+  ['another shape', '{"version":2,"state":{"text":7}}'],
+])('a stored value that is %s is discarded, and other stores load', async (_, storedValue) => {
+  await loadUserStores('1');
+  setTexts('draft');
+  await unloadUserStores('session');
+  await AsyncStorage.setItem(getUserStorageKey('1', 'erased'), storedValue);
+
+  await loadUserStores('1');
+
+  expect(getTexts()).toEqual(['draft', 'draft', '']);
+});
+
+test('a failed write is reported and the state stays in memory', async () => {
+  await loadUserStores('1');
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
+
+  keptStore.setState({ text: 'draft' });
+  await new Promise(setImmediate);
+
+  expect(onWriteError).toHaveBeenCalledTimes(1);
+  expect(keptStore.getState().text).toBe('draft');
+});
