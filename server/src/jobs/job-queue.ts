@@ -35,6 +35,7 @@ export interface JobQueue {
 async function installQueues(pool: pg.Pool, boss: PgBoss, names: string[]): Promise<void> {
   const lockClient = await pool.connect();
   try {
+    await lockClient.query('set statement_timeout = 0');
     await lockClient.query(`select pg_advisory_lock(hashtextextended('install-job-queues', 0))`);
     await boss.start();
     for (const name of names) await boss.createQueue(name);

@@ -66,7 +66,7 @@ export function registerMediaRoutes(server: Server, services: Services): void {
     scope.post(
       '/media',
       {
-        schema: { summary: 'Upload a JPEG or PNG image in the multipart field "file"' },
+        schema: { summary: 'Upload a JPEG or PNG image', consumes: ['multipart/form-data'] },
         config: { access: 'contributor', success: [201, 'UploadResponse'] },
       },
       async (request, reply): Promise<UploadResponse> => {
@@ -82,7 +82,7 @@ export function registerMediaRoutes(server: Server, services: Services): void {
     '/media/:id',
     {
       schema: { summary: 'Get an image', params: idParamsSchema, querystring: imageQuerySchema },
-      config: { success: [200] },
+      config: { success: [200, 'image/webp'] },
     },
     async ({ viewer, params, query }, reply): Promise<Buffer> => {
       const imagePath = buildImagePath(params.id);

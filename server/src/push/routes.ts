@@ -1,7 +1,7 @@
 import { pushTokenSchema, type PushTokenInput } from '@quadwire/contract';
+import { sql } from 'kysely';
 
 import type { Viewer } from '../auth/sessions';
-import { acquireTransactionLock } from '../database/advisory-lock';
 import type { Database } from '../database/connection';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
@@ -12,7 +12,10 @@ async function registerPushToken(
   { id: userId, sessionId }: Viewer,
   { token, platform }: PushTokenInput,
 ): Promise<void> {
-  await acquireTransactionLock(transaction, `push-token:${token}`);
+  // A new token has no row to lock.
+  await sql`select pg_advisory_xact_lock(hashtextextended('push-token:' || ${token}, 0))`.execute(
+    transaction,
+  );
   await transaction
     .deleteFrom('pushTokens')
     .where((expression) => expression.or({ token, sessionId }))
