@@ -5,6 +5,7 @@ import { startFaultProxy } from '../support/fault-proxy';
 import { waitUntil } from '../support/jobs';
 import { ageRateLimits } from '../support/rate-limits';
 import { createEmail, receiveCode, requestCode, verifyCode } from '../support/sign-in';
+import { startScriptedSmtpServer } from '../support/smtp-server';
 import { startTestServer } from '../support/test-server';
 
 let testServer;
@@ -19,9 +20,9 @@ afterEach(() => vi.restoreAllMocks());
 afterAll(() => Promise.all([testServer.close(), smtpProxy.close()]));
 
 /** Sends the server's mail through a real mailer for `smtpUrl`, until mocks are restored. */
-function redirectMail(smtpUrl) {
+function redirectMail(smtpUrl, smtpTimeoutMs = 100) {
   const { config, mailer } = testServer.services;
-  const { sendMail } = createMailer({ ...config, smtpUrl, smtpTimeoutMs: 100 });
+  const { sendMail } = createMailer({ ...config, smtpUrl, smtpTimeoutMs });
   return vi.spyOn(mailer, 'sendMail').mockImplementation(sendMail);
 }
 
@@ -43,6 +44,13 @@ test.each(['refuse', 'stall'])('SMTP in mode %s gives 503 and uses nothing up', 
 
   expect((await requestCode(testServer, email)).status).toBe(204);
   expect((await verifyCode(testServer, email, firstCode)).status).toBe(200);
+});
+
+test('the SMTP deadline covers the whole exchange, not each step', async () => {
+  const delayReply = (...handlerArguments) => setTimeout(handlerArguments.at(-1), 120);
+  const handlers = { onConnect: delayReply, onMailFrom: delayReply, onRcptTo: delayReply };
+  redirectMail(await startScriptedSmtpServer(handlers), 250);
+  expect((await requestCode(testServer, createEmail())).body.reason).toBe('mail_unavailable');
 });
 
 test('requests that wait for SMTP hold no database connection', async () => {

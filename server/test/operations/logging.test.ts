@@ -1,12 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 
-import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createCodeMail } from '../../src/auth/code-mail';
 import { createMailer } from '../../src/mail/mailer';
 import { createLogger } from '../../src/operations/logging';
+import { startScriptedSmtpServer } from '../support/smtp-server';
 import { startTestServer } from '../support/test-server';
 
 const EMAIL = "private.o'name@example.edu";
@@ -38,20 +37,14 @@ test.each([
 });
 
 test('an SMTP rejection is logged without the address or the code', async () => {
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
+  const smtpUrl = await startScriptedSmtpServer({
     onRcptTo: ({ address }, _session, callback) =>
       callback(new Error(`mailbox <${address}> is full, dropped "481516 is your code"`)),
   });
-  const socketServer = smtpServer.listen(0, '127.0.0.1');
-  await once(socketServer, 'listening');
-  const smtpUrl = `smtp://127.0.0.1:${socketServer.address().port}`;
   const config = { ...testServer.services.config, smtpUrl };
   const output = await createMailer(config)
     .sendMail(createCodeMail(config, EMAIL, '481516'))
     .catch(logError);
-  await new Promise((resolve) => smtpServer.close(resolve));
   expect(output).toContain('550 mailbox <[redacted]> is full');
   expect(output).not.toMatch(/o'name|example\.edu|481516/);
 });

@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+
+import { SMTPServer } from 'smtp-server';
+import { onTestFinished } from 'vitest';
+
+/** Starts a loopback SMTP server with `handlers` for the current test, and returns its URL. */
+export async function startScriptedSmtpServer(handlers) {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    ...handlers,
+  });
+  // A client that times out resets its connection.
+  smtpServer.on('error', () => {});
+  const socketServer = smtpServer.listen(0, '127.0.0.1');
+  await once(socketServer, 'listening');
+  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
+  return `smtp://127.0.0.1:${socketServer.address().port}`;
+}
