@@ -1,0 +1,84 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  addPhoto,
+  createPostResponse,
+  enterText,
+  fillRequiredFields,
+  pressControl,
+  renderSubmit,
+  title,
+} from './composeActions';
+import { createErrorResponse } from '../support/apiStub';
+
+test('sends one request for two taps in one frame', async () => {
+  const { api } = await renderSubmit();
+  await fillRequiredFields();
+  await addPhoto();
+  const button = screen.getByRole('button', { name: 'Publish' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  expect(api.getRequests('POST /media')).toHaveLength(1);
+  expect(api.getRequests('POST /posts')).toHaveLength(1);
+});
+
+test('repeats the same request after a timeout and a restart, without a second upload', async () => {
+  const { api, restart } = await renderSubmit({ routes: { 'POST /posts': 'timeout' } });
+  await fillRequiredFields();
+  await addPhoto();
+  await pressControl('Publish');
+  await restart();
+  await pressControl('Submit', 'tab');
+  await pressControl('Publish');
+
+  const [firstRequest, secondRequest] = api.getRequests('POST /posts');
+  expect(firstRequest.headers['Idempotency-Key']).toEqual(expect.any(String));
+  expect(secondRequest).toEqual(firstRequest);
+  expect(api.getRequests('POST /media')).toHaveLength(1);
+});
+
+test('uses a new idempotency key for the next post', async () => {
+  const { api } = await renderSubmit();
+  await fillRequiredFields();
+  await pressControl('Publish');
+  await pressControl('Back');
+  await pressControl('Submit', 'tab');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+  await fillRequiredFields();
+  await pressControl('Publish');
+
+  const keys = api.getRequests('POST /posts').map(({ headers }) => headers['Idempotency-Key']);
+  expect(new Set(keys).size).toBe(2);
+});
+
+test('uploads the photo again if the earlier upload has expired', async () => {
+  const { api } = await renderSubmit({ routes: { 'POST /posts': 'timeout' } });
+  await fillRequiredFields();
+  await addPhoto();
+  await pressControl('Publish');
+  api.setRoute('POST /posts', (request) =>
+    request.body.imagePath === '/media/upload-1'
+      ? createErrorResponse('invalid_image', { fieldErrors: { imagePath: 'Expired' } })
+      : createPostResponse(request.body),
+  );
+  await pressControl('Publish');
+
+  expect(api.getRequests('POST /posts').at(-1).body.imagePath).toBe('/media/upload-2');
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+});
+
+test("keeps the server's field error on its field until the next change", async () => {
+  const refusal = createErrorResponse('invalid_request', {
+    fieldErrors: { title: 'Refused title' },
+  });
+  await renderSubmit({ routes: { 'POST /posts': refusal } });
+  await fillRequiredFields();
+  await pressControl('Publish');
+  await act(async () => fireEvent(screen.getByLabelText('Story'), 'blur'));
+  expect(screen.getByLabelText('Title')).toHaveProp('accessibilityHint', 'Refused title');
+
+  await enterText('Title', 'Another title');
+  expect(screen.queryByText('Refused title')).toBeNull();
+});

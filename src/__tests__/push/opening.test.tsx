@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
+
+import { notifications } from './notificationsMock';
+import { createPostResponse, enterText, pressControl, title } from '../compose/composeActions';
+import { testUser } from '../support/apiStub';
+import { renderApp } from '../support/renderApp';
+
+jest.mock('expo-linking', () => ({
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
+
+const routes = { 'GET /posts/post-1': createPostResponse({}) };
+let notificationCount = 0;
+
+function createTap(data = { postId: 'post-1' }) {
+  const identifier = `notification-${++notificationCount}`;
+  return { notification: { request: { identifier, content: { data } } } };
+}
+
+const emitTap = (tap) =>
+  act(async () => notifications.addNotificationResponseReceivedListener.mock.lastCall[0](tap));
+
+const emitLink = (url) =>
+  act(async () => {
+    for (const [, listener] of jest.mocked(Linking.addEventListener).mock.calls) listener({ url });
+  });
+
+async function expectPostAboveHome() {
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  await pressControl('Back');
+  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+}
+
+test('shows a notification in the foreground, and opens its post above Home from any screen', async () => {
+  await renderApp({ routes });
+  const [{ handleNotification }] = notifications.setNotificationHandler.mock.lastCall;
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+  await pressControl(/^Extra/, 'tab');
+  await pressControl('Profile');
+  await emitTap(createTap());
+  await expectPostAboveHome();
+});
+
+test('opens the post once if a cold start delivers the tap twice', async () => {
+  const tap = createTap();
+  notifications.getLastNotificationResponse.mockReturnValue(tap);
+  await renderApp({ routes });
+  await expectPostAboveHome();
+  expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+
+  await emitTap(tap);
+  expect(screen.queryByRole('heading', { name: title })).toBeNull();
+});
+
+test('opens the post after sign-in', async () => {
+  await renderApp({
+    user: null,
+    routes: {
+      ...routes,
+      'POST /auth/code': { status: 204 },
+      'POST /auth/verify': { body: { token: 'token', user: testUser } },
+    },
+  });
+  await emitTap(createTap());
+  await enterText('University e-mail', testUser.email);
+  await pressControl('Send code');
+  await enterText('Sign-in code', '123456');
+  await expectPostAboveHome();
+});
+
+test('opens the link that launched the app', async () => {
+  jest.mocked(getLinkingURL).mockReturnValueOnce('https://news.example.edu/p/post-1');
+  await renderApp({ routes });
+  await expectPostAboveHome();
+});
+
+test('opens each form of a post link while the app runs', async () => {
+  await renderApp({ routes });
+  for (const url of [
+    'quadwire://p/post-1',
+    'https://example.edu/news/p/post-1/?utm_source=chat#top',
+  ]) {
+    await pressControl(/^News/, 'tab');
+    await emitLink(url);
+    await expectPostAboveHome();
+  }
+});
+
+test('ignores other links and notifications', async () => {
+  await renderApp({ routes });
+  await emitTap(createTap({ postId: 7 }));
+  await emitTap(createTap(null));
+  for (const url of [
+    'quadwire://',
+    'quadwire://p/',
+    'quadwire://p/..%2Fme',
+    'https://example.edu/?next=/p/post-1',
+  ]) {
+    await emitLink(url);
+  }
+  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+});
