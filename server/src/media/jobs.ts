@@ -21,10 +21,15 @@ export const removeReleasedImagesJob: JobDefinition = {
       .where(isUnattached)
       .limit(REMOVAL_BATCH_SIZE)
       .execute();
+    // A file that cannot be removed must not hold up the others.
+    const errors: unknown[] = [];
     for (const { path } of images) {
-      await mediaStorage.removeImage(path);
-      await database.deleteFrom('images').where('path', '=', path).execute();
+      await mediaStorage.removeImage(path).then(
+        () => database.deleteFrom('images').where('path', '=', path).execute(),
+        (error) => errors.push(error),
+      );
     }
+    if (errors.length > 0) throw errors[0];
     if (images.length === REMOVAL_BATCH_SIZE) {
       await jobQueue.enqueueJob(database, removeReleasedImagesJob, {});
     }

@@ -65,7 +65,9 @@ export function createPost(
       .select('id')
       .where('id', '=', authorId)
       .forNoKeyUpdate()
-      .execute();
+      .executeTakeFirstOrThrow(
+        () => new ApiError('invalid_session', `user ${authorId} was deleted`),
+      );
     if (idempotencyKey) {
       const repeatedPost = await findRepeatedPost(transaction, viewer, idempotencyKey, input);
       if (repeatedPost) return repeatedPost;

@@ -6,7 +6,7 @@ import { releaseUnattachedImagesJob } from '../../src/media/jobs';
 import { createMember, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { waitForJobs } from '../support/jobs';
-import { publishPost } from '../support/publishing';
+import { NEWS_INPUT, publishPost } from '../support/publishing';
 import { startTestServer } from '../support/test-server';
 
 let testServer;
@@ -117,6 +117,16 @@ describe('removal', () => {
       await insertPost({ database: transaction }, author, imageColumns);
     });
     expect(await getImageStatus(author)).toBe(200);
+  });
+
+  test('removes the image of a member whose account is deleted while they publish it', async () => {
+    const [deletion, publication] = await Promise.all([
+      testServer.sendRequest(author, 'DELETE', '/me'),
+      testServer.sendRequest(author, 'POST', '/posts', { ...NEWS_INPUT, imagePath }),
+    ]);
+    expect(deletion.status).toBe(204);
+    expect([201, 401]).toContain(publication.status);
+    expect(await listRemainingParts()).toEqual([]);
   });
 
   test('removes a backlog that is larger than one batch', async () => {
