@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { useNetworkStore } from '../store/networkStore';
 import {
+  isListLoading,
   loadNextPage,
   refreshList,
   useListRequestStore,
@@ -59,6 +60,5 @@ export function usePostList(source: ListSource, canReorder?: () => boolean): Pos
 }
 
 function refreshIdleList(source: ListSource, canReorder?: () => boolean): void {
-  const isInFlight = useListRequestStore.getState()[source.key]?.error === null;
-  if (!isInFlight) void refreshList(source, canReorder);
+  if (!isListLoading(source.key)) void refreshList(source, canReorder);
 }

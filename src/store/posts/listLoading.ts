@@ -2,7 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 import { ApiError, hasErrorReason } from '../../api/apiError';
-import { fetchPostPage, type PostPage } from '../../api/services/feed.service';
+import { fetchPostPage, type ListEndpoint, type PostPage } from '../../api/services/feed.service';
 import { hasSameParams, type ListKey, type ListSource } from './listSources';
 import {
   getList,
@@ -10,8 +10,12 @@ import {
   mergePosts,
   readIntoStore,
   usePostStore,
+  type PostList,
   type PostState,
 } from './postState';
+
+/** List length at which `loadUntilPost` stops looking. */
+const maxLookupDepth = 200;
 
 export interface ListRequest {
   kind: 'refresh' | 'nextPage';
@@ -22,6 +26,10 @@ export interface ListRequest {
 
 /** The request of each list that is in flight or has failed. A list has at most one. */
 export const useListRequestStore = create<Partial<Record<ListKey, ListRequest>>>(() => ({}));
+
+export function isListLoading(key: ListKey): boolean {
+  return useListRequestStore.getState()[key]?.error === null;
+}
 
 export function useIsListRefreshing(key: ListKey): boolean {
   return useListRequestStore(({ [key]: request }) => request?.kind === 'refresh' && !request.error);
@@ -85,47 +93,50 @@ function appendPage(state: PostState, key: ListKey, { items, nextCursor }: PostP
 }
 
 /** Restarts from the first page if the server no longer accepts `cursor`. */
-function fetchNextPage(source: ListSource, cursor: string, signal: AbortSignal): Promise<PostPage> {
-  return fetchPostPage(source, cursor, signal).catch((error: unknown) => {
+function fetchNextPage(
+  endpoint: ListEndpoint,
+  cursor: string,
+  signal: AbortSignal,
+): Promise<PostPage> {
+  return fetchPostPage(endpoint, cursor, signal).catch((error: unknown) => {
     if (hasErrorReason(error, 'cursor_expired') || hasErrorReason(error, 'invalid_cursor')) {
-      return fetchPostPage(source, '', signal);
+      return fetchPostPage(endpoint, '', signal);
     }
     throw error;
   });
 }
 
-/**
- * Loads pages until the list has grown or ended. Returns false if that failed, if the list is
- * complete, or if another of its requests is in flight.
- */
-export async function loadNextPage(key: ListKey): Promise<boolean> {
-  const initialList = getList(key);
-  if (initialList === undefined || initialList.nextCursor === null) return false;
-  if (useListRequestStore.getState()[key]?.error === null) return false;
-
+/** Loads pages until `isSufficient` accepts the list or the list ends. Returns true on success. */
+function loadPages(key: ListKey, isSufficient: (list: PostList) => boolean): Promise<boolean> {
   return runListRequest(key, 'nextPage', async (signal) => {
-    let list = getList(key);
-    while (list && list.nextCursor !== null && list.postIds.length <= initialList.postIds.length) {
-      const { nextCursor } = list;
+    for (let list = getList(key); list && !isSufficient(list); list = getList(key)) {
+      const { nextCursor, path, params } = list;
+      if (nextCursor === null) return;
       await readIntoStore(
-        () => fetchNextPage(initialList, nextCursor, signal),
+        () => fetchNextPage({ path, params }, nextCursor, signal),
         (state, page) => appendPage(state, key, page),
       );
-      list = getList(key);
     }
   });
 }
 
-/** Most pages that `loadUntilPost` adds to a list. */
-const maxLookupPageCount = 10;
+/** Returns false if the request failed, the list is complete, or another request is in flight. */
+export async function loadNextPage(key: ListKey): Promise<boolean> {
+  const list = getList(key);
+  if (list === undefined || list.nextCursor === null || isListLoading(key)) return false;
+  // After a restart from the first page, several pages may add nothing.
+  return loadPages(key, ({ postIds }) => postIds.length > list.postIds.length);
+}
 
-/** Loads pages until the list holds one of `postIds`. Returns the first such index, or -1. */
-export async function loadUntilPost(key: ListKey, postIds: readonly string[]): Promise<number> {
-  for (let pageCount = 0; ; pageCount += 1) {
-    const index = getList(key)?.postIds.findIndex((postId) => postIds.includes(postId)) ?? -1;
-    if (index !== -1 || pageCount === maxLookupPageCount || !(await loadNextPage(key)))
-      return index;
-  }
+/** Loads pages until the list holds one of `targetIds`. Returns the first such index, or -1. */
+export async function loadUntilPost(key: ListKey, targetIds: readonly string[]): Promise<number> {
+  const findTargetIndex = (): number =>
+    getList(key)?.postIds.findIndex((postId) => targetIds.includes(postId)) ?? -1;
+  await loadPages(
+    key,
+    ({ postIds }) => findTargetIndex() !== -1 || postIds.length >= maxLookupDepth,
+  );
+  return findTargetIndex();
 }
 
 export function discardList(key: ListKey): void {
