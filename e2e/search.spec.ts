@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import {
+  expect,
+  expectNoAxeViolations,
+  expectPostTitles,
+  goOffline,
+  goOnline,
+  openPost,
+  test,
+} from './support';
+import { createStories, scrollUntilText } from './support/lists';
+
+async function openSearch(page: Page) {
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  return page.getByRole('searchbox', { name: 'Search posts' });
+}
+
+test('finds posts as the member types, titles first, within a section', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember();
+  await backend.createPost(member, { title: 'Café Europa reopens', ageHours: 5 });
+  await backend.createPost(member, {
+    title: 'C++ & Rust study group',
+    body: 'We meet in the cafeteria every Tuesday.',
+    category: 'extra',
+  });
+  const page = await openApp(member);
+  const searchField = await openSearch(page);
+  await expect(searchField).toBeFocused();
+
+  await searchField.pressSequentially(' CAFE');
+  await expectPostTitles(page, 'search', ['Café Europa reopens', 'C++ & Rust study group']);
+  await expectNoAxeViolations(page);
+  await page.getByRole('radio', { name: 'News' }).click();
+  await expectPostTitles(page, 'search', ['Café Europa reopens']);
+
+  await searchField.fill('C++ & rust');
+  await expect(page.getByText('No results for “C++ & rust”')).toBeVisible();
+  await page.getByRole('button', { name: 'Search all sections' }).click();
+  await expectPostTitles(page, 'search', ['C++ & Rust study group']);
+
+  await goOffline(page);
+  await searchField.fill('europa');
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await goOnline(page);
+  await expectPostTitles(page, 'search', ['Café Europa reopens']);
+});
+
+test('pages through results, and remembers the searches that were used', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember();
+  await createStories(backend, member, 25);
+  const page = await openApp(member);
+  const searchField = await openSearch(page);
+  await searchField.fill('chess');
+  await searchField.press('Enter');
+  await searchField.fill('story');
+  expect(await scrollUntilText(page, 'search', 'Story 25')).toHaveLength(25);
+  await openPost(page, 'Story 25');
+
+  await page.reload();
+  await openSearch(page);
+  const recentSearches = page.getByRole('button', { name: /^(story|chess)$/ });
+  await expect(recentSearches).toHaveText(['story', 'chess']);
+  await expectNoAxeViolations(page);
+  await page.getByRole('button', { name: 'Remove “story” from recent searches' }).click();
+  await recentSearches.click();
+  await expect(page.getByText('No results for “chess”')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await page.getByRole('button', { name: 'Clear all' }).click();
+  await expect(page.getByText('Find a post')).toBeVisible();
+});

@@ -1,0 +1,141 @@
+import type { Post } from '@quadwire/contract';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createErrorResponse } from '../support/apiStub';
+import { renderApp } from '../support/renderApp';
+
+/** Years away from the device's clock, which must play no part in deciding what is new. */
+const initialServerTimeMs = Date.parse('2020-06-01T12:00:00Z');
+
+/** A higher `number` is an older post. */
+export function createPost(number: number, fields: Partial<Post> = {}): Post {
+  return {
+    id: `post-${number}`,
+    title: `Post ${number}`,
+    body: 'The main library stays open until midnight this week.',
+    category: 'news',
+    status: 'visible',
+    hiddenReason: null,
+    author: { id: 'author-1', displayName: 'Library Services', faculty: null },
+    imagePath: null,
+    imageWidth: null,
+    imageHeight: null,
+    imageThumbhash: null,
+    imageAltText: null,
+    eventStart: null,
+    eventEnd: null,
+    eventLocation: null,
+    likeCount: 0,
+    isLiked: false,
+    isBookmarked: false,
+    isReportedByViewer: false,
+    createdAt: new Date(initialServerTimeMs - number * 60_000).toISOString(),
+    editedAt: null,
+    ...fields,
+  };
+}
+
+export function createPosts(postCount: number, fields: Partial<Post> = {}) {
+  return Array.from({ length: postCount }, (_, index) => createPost(index + 1, fields));
+}
+
+/** A model of the feed routes for `stubApi`. It lists `posts` in their order, paged by offset. */
+export function createFeedServer(posts: Post[]) {
+  let timeMs = initialServerTimeMs;
+  const advanceTime = () => new Date((timeMs += 1000)).toISOString();
+  const findPost = (route) => server.posts.find(({ id }) => id === route.split('/')[2]);
+  const createResponse = (body) => ({ body: JSON.parse(JSON.stringify(body)) });
+
+  function setLike({ route }) {
+    const post = findPost(route);
+    if (!post) return createErrorResponse('not_found');
+    const isLiked = route.startsWith('PUT');
+    const likeState = { isLiked, likeCount: post.likeCount - +post.isLiked + +isLiked };
+    Object.assign(post, likeState);
+    return createResponse(likeState);
+  }
+
+  const server = {
+    posts,
+    publishPost(post: Post, index = 0) {
+      server.posts.splice(index, 0, { ...post, createdAt: advanceTime() });
+    },
+    routes: {
+      'GET /posts': ({ query: { feed, cursor = 0 } }) => {
+        const feedPosts = server.posts.filter((post) => feed === 'home' || post.category === feed);
+        const endIndex = Number(cursor) + 20;
+        return createResponse({
+          items: feedPosts.slice(Number(cursor), endIndex),
+          nextCursor: endIndex < feedPosts.length ? String(endIndex) : null,
+          asOf: advanceTime(),
+        });
+      },
+      'GET /posts/:id': ({ route }) =>
+        findPost(route) ? createResponse(findPost(route)) : createErrorResponse('not_found'),
+      'GET /posts/recent': ({ query }) =>
+        createResponse({ items: server.posts.filter((post) => post.createdAt > query.since) }),
+      'PUT /posts/:id/like': setLike,
+      'DELETE /posts/:id/like': setLike,
+    },
+  };
+  return server;
+}
+
+export async function renderFeed(posts: Post[]) {
+  const server = createFeedServer(posts);
+  const app = await renderApp({ routes: server.routes });
+  await screen.findByText(posts[0].title);
+  await waitFor(() => expect(app.api.getRequests('GET /posts/recent')).toHaveLength(1));
+  await act(flushTasks);
+  return { ...app, server };
+}
+
+/** Resolves after pending promise callbacks, and the zero-delay timers that they set, have run. */
+export async function flushTasks() {
+  await new Promise((resolve) => setImmediate(resolve));
+  await new Promise((resolve) => setTimeout(resolve));
+}
+
+/** Returns the mounted titles from top to bottom. Recycled rows are not in that order in the tree. */
+export function getTitles(listKey = 'home') {
+  const getIndex = (element) => element.props.index ?? getIndex(element.parent);
+  return within(screen.getByTestId(`post-list-${listKey}`))
+    .queryAllByTestId('post-title')
+    .sort((first, second) => getIndex(first) - getIndex(second))
+    .map((title) => title.props.children);
+}
+
+export function getRow(title: string) {
+  return within(screen.getAllByTestId('post-row').find((row) => within(row).queryByText(title)));
+}
+
+export async function pressElement(element) {
+  fireEvent.press(element);
+  await act(flushTasks);
+}
+
+export function getRefreshControlProps(listKey = 'home') {
+  return screen.getByTestId(`post-list-${listKey}`).props.refreshControl.props;
+}
+
+export async function pullToRefresh(listKey = 'home') {
+  act(() => getRefreshControlProps(listKey).onRefresh());
+  await act(flushTasks);
+}
+
+/** Returns a function that sends the app to the background and back. Call it before rendering. */
+export function mockAppState() {
+  const listeners = new Set<(appState: string) => void>();
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () =>
+    act(async () => {
+      for (const appState of ['background', 'active']) {
+        [...listeners].forEach((listener) => listener(appState));
+      }
+      await flushTasks();
+    });
+}
