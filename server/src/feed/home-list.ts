@@ -30,14 +30,15 @@ function assertUnexpired({ asOf }: ScrollOrigin): void {
 
 /** Lists the ranking window by score as of the scroll's first page, then older posts by time. */
 export const listHomePosts: PostList<{ origin: ScrollOrigin | null }> = async (pool, request) => {
-  const { origin, after, viewerId } = request;
+  const { origin, after, viewerId, limit } = request;
   if (origin !== null) {
     assertUnexpired(origin);
-    if (after?.rank === undefined) return listUnrankedPosts(pool, { ...request, ...origin });
+    if (after?.rank === undefined)
+      return listUnrankedPosts(pool, { asOf: origin.asOf, ...request });
   }
-  const rankedPage = await listRankedPosts(pool, { ...request, ...origin });
+  const rankedPage = await listRankedPosts(pool, { viewerId, limit, after, ...origin });
   const { asOf } = origin ?? rankedPage;
-  return fillPage(rankedPage, request.limit, (limit) =>
-    listUnrankedPosts(pool, { viewerId, limit, asOf, after: null }),
+  return fillPage(rankedPage, limit, (remainingCount) =>
+    listUnrankedPosts(pool, { viewerId, limit: remainingCount, asOf, after: null }),
   );
 };

@@ -31,7 +31,7 @@ export async function sendPostPage<Query extends PageQuery>(
   const codec = createCursorCodec<ListCursor>(config.authSecret, scope);
   const { origin = null, after = null } = codec.decodeCursor(cursor) ?? {};
 
-  const page = await listPosts(pool, { ...query, viewerId, origin, after });
+  const page = await listPosts(pool, { viewerId, origin, after, ...query });
   const { asOf, snapshot } = origin ?? page;
   const fields: Omit<FeedPage, 'items'> = {
     nextCursor: page.hasMore

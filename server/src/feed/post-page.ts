@@ -34,6 +34,11 @@ export interface PostPage {
   snapshot: string;
 }
 
+interface PageRow {
+  itemsJson: string;
+  summary: Omit<PostPage, 'itemsJson'>;
+}
+
 export type PostList<Filter = object> = (
   pool: pg.Pool,
   request: PageRequest & Filter,
@@ -56,18 +61,20 @@ export function preparePostList<Filter = object>(
   name: string,
   positionsSql: string,
 ): PostList<Filter> {
-  const selectPage = prepareStatement<object, PostPage>(
+  const selectPage = prepareStatement<object, PageRow>(
     name,
     `select
       coalesce(
         string_agg((select ${POST_JSON_SQL}::text from posts where posts.id = page.id), ',')
           filter (where page.number <= $limit::integer),
         '') as "itemsJson",
-      least(count(*), $limit)::integer as "itemCount",
-      (min(to_json(page.position)::text) filter (where page.number = $limit))::json as "lastPosition",
-      count(*) > $limit as "hasMore",
-      ${formatTimeSql(NOW_SQL)} as "asOf",
-      pg_current_snapshot() as snapshot
+      json_build_object(
+        'itemCount', least(count(*), $limit),
+        'lastPosition', json_agg(page.position) filter (where page.number = $limit) -> 0,
+        'hasMore', count(*) > $limit,
+        'asOf', ${formatTimeSql(NOW_SQL)},
+        'snapshot', pg_current_snapshot()
+      ) as summary
     from (
       select id, positions as position, row_number() over () as number
       from (${positionsSql} limit ${MAX_ROW_LIMIT}) positions
@@ -76,8 +83,9 @@ export function preparePostList<Filter = object>(
   );
   return async (pool, request) => {
     const { rank: afterRank, time: afterTime, id: afterId } = request.after ?? {};
-    const [page] = await selectPage(pool, { ...request, afterRank, afterTime, afterId });
-    return page!;
+    const [row] = await selectPage(pool, { afterRank, afterTime, afterId, ...request });
+    const { itemsJson, summary } = row!;
+    return { itemsJson, ...summary };
   };
 }
 
