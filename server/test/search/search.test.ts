@@ -48,6 +48,8 @@ test.each([
   ['&', 'Q & A', 'Q and A'],
   ["O'Brien", 'Talk by O’Brien', 'Talk by Brian'],
   ['womens rugby', "Women's rugby", 'Mixed rugby'],
+  ['spotify night', 'Spotify™ night', 'Quiz night'],
+  ['ⴰⵣⵓⵍ', 'ⴰⵣⵓⵍ ⴼⵍⵍⴰⵡⵏ', 'ⴼⵍⵍⴰⵡⵏ'],
   ['covid 19', 'COVID-19 update', 'COVID update'],
   ['!chess | (go):*', 'Chess and go', 'Go only'],
   ['100%_\\', '100% wool', '200% wool'],
@@ -117,10 +119,10 @@ test('results follow edits, hiding, restoring and deleting', async () => {
   }
 });
 
-test('a body of one 4,000-letter word is stored and found', async () => {
-  const post = await insertText({ body: 'ж'.repeat(4000) });
+test.each(['ж', '书', '㌖'])('a body of 4,000 times %s is stored and found', async (character) => {
+  const post = await insertText({ body: character.repeat(4000) });
 
-  expect(await searchIds('ж'.repeat(120))).toEqual([post.id]);
+  expect(await searchIds(character.repeat(120))).toEqual([post.id]);
 });
 
 test.each(["'", '\\', ':*', '()', '...'])('%j has no term and finds nothing', async (query) => {

@@ -3,7 +3,7 @@
 /** Combining accents, Hebrew and Arabic vowel marks, and invisible formatting characters. */
 const IGNORED = String.raw`\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u200c-\u200f\ufe00-\ufe0f`;
 /** Letters and digits of scripts that separate words with spaces, without their punctuation. */
-const SPACED = String.raw`a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff`;
+const SPACED = String.raw`a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff`;
 /** Thai, Lao, Tibetan, Myanmar, Khmer, Japanese, Chinese and Korean, where words run together. */
 const UNSPACED = String.raw`\u0e00-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc-\u312f\u3400-\u9fff\uac00-\ud7a3\U00020000-\U0003ffff`;
 /** Characters that are a term by themselves: the ampersand and emoji. */
@@ -13,11 +13,12 @@ export const searchMigration = String.raw`
 -- A trusted extension, which the database's owner may create.
 create extension if not exists unaccent;
 
+-- Trademark signs are removed first, since they would decompose into letters of the preceding word.
 create function fold_search_text(content text) returns text
   language sql stable parallel safe
-  return replace(lower(unaccent(
-    normalize(regexp_replace(normalize(content, nfkd), '[${IGNORED}]', '', 'g'), nfc)
-  ) collate "und-x-icu"), 'ς', 'σ');
+  return replace(lower(unaccent(normalize(
+    regexp_replace(normalize(replace(content, '™', ' '), nfkd), '[${IGNORED}]', '', 'g'), nfc
+  )) collate "und-x-icu"), 'ς', 'σ');
 
 -- Splits folded text into words, which keep a trailing + or #, and symbols. Unspaced scripts give
 -- each character and each adjacent pair.
@@ -27,9 +28,9 @@ begin
   return array_remove(string_to_array(regexp_replace(content,
     '([+#]+)|[^ ${SPACED}]', '\1 ', 'g'), ' '), '')
     || array(
-      select substr(run[1], start, size)
+      select unnest(array[head, concat(head, successor)])
       from regexp_matches(content, '[${UNSPACED}]+|[${SYMBOLS}]', 'g') run,
-        generate_series(1, length(run[1])) start, generate_series(1, 2) size);
+        string_to_array(run[1], null) letters, unnest(letters, letters[2:]) pairs (head, successor));
 end $$;
 
 -- A lexeme holds at most 2 KB.

@@ -111,7 +111,7 @@ CREATE FUNCTION public.create_search_queries(content text, OUT query tsquery, OU
     AS $_$
 declare
   folded text := fold_search_text(content);
-  prefix text := substring(folded from '[a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff]+$');
+  prefix text := substring(folded from '[a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff]+$');
   words text := (
     select string_agg(quote_literal(truncate_search_term(term)), ' & ')
     from unnest(split_search_terms(left(folded, length(folded) - coalesce(length(prefix), 0)))) term);
@@ -140,17 +140,17 @@ begin
 end $$;
 CREATE FUNCTION public.fold_search_text(content text) RETURNS text
     LANGUAGE sql STABLE PARALLEL SAFE
-    RETURN replace(lower((public.unaccent(NORMALIZE(regexp_replace(NORMALIZE(content, NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u200c-\u200f\ufe00-\ufe0f]'::text, ''::text, 'g'::text), NFC)) COLLATE "und-x-icu")), 'ς'::text, 'σ'::text);
+    RETURN replace(lower((public.unaccent(NORMALIZE(regexp_replace(NORMALIZE(replace(content, '™'::text, ' '::text), NFKD), '[\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u064b-\u065f\u200c-\u200f\ufe00-\ufe0f]'::text, ''::text, 'g'::text), NFC)) COLLATE "und-x-icu")), 'ς'::text, 'σ'::text);
 CREATE FUNCTION public.split_search_terms(content text) RETURNS text[]
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
     AS $$
 begin
   return array_remove(string_to_array(regexp_replace(content,
-    '([+#]+)|[^ a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff]', '\1 ', 'g'), ' '), '')
+    '([+#]+)|[^ a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff]', '\1 ', 'g'), ' '), '')
     || array(
-      select substr(run[1], start, size)
+      select unnest(array[head, concat(head, successor)])
       from regexp_matches(content, '[\u0e00-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc-\u312f\u3400-\u9fff\uac00-\ud7a3\U00020000-\U0003ffff]+|[&\u2600-\u27bf\u2b00-\u2bff\U0001f000-\U0001faff]', 'g') run,
-        generate_series(1, length(run[1])) start, generate_series(1, 2) size);
+        string_to_array(run[1], null) letters, unnest(letters, letters[2:]) pairs (head, successor));
 end $$;
 CREATE FUNCTION public.truncate_search_term(term text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
@@ -655,62 +655,62 @@ ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j4747991a27ea74ebd3805a7c1c6
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b FOR VALUES IN ('delete-expired-auth-data');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.j6e75b96d9f02f3496274f326ce44a7b51dcd7c393e7125500e4ce4a5 FOR VALUES IN ('send-event-batch');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e FOR VALUES IN ('release-unattached-images');
-INSERT INTO pgboss.j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be VALUES ('5b0b4a4d-ba4c-4f0c-ba8b-5bb11a5b2f7c', 'prune-like-deltas', 0, '{}', 'created', 2, 0, 60, false, '2027-01-07 23:26:42.80404+00', NULL, NULL, '2027-01-07 23:10:00', '00:10:00', '2027-01-07 23:16:42.80404+00', NULL, '2027-01-21 23:26:42.80404+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614 VALUES ('abd7106b-b1e9-47b3-bf2b-992e0ab185c8', 'delete-expired-reports', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:16:42.827718+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:16:42.827718+00', NULL, '2027-01-22 00:16:42.827718+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b VALUES ('6a5ce6fb-2bb1-4b1d-ba2d-cb7f3cb119de', 'delete-expired-auth-data', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:16:42.824348+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:16:42.824348+00', NULL, '2027-01-22 00:16:42.824348+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e VALUES ('30259ec9-7b28-46e4-981b-64bf82022761', 'release-unattached-images', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:16:42.827043+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:16:42.827043+00', NULL, '2027-01-22 00:16:42.827043+00', NULL, NULL, 'standard');
-INSERT INTO pgboss.queue VALUES ('delete-expired-auth-data', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b', '2027-01-07 23:16:41.785086+00', '2027-01-07 23:16:41.785086+00');
-INSERT INTO pgboss.queue VALUES ('prune-like-deltas', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be', '2027-01-07 23:16:41.820288+00', '2027-01-07 23:16:41.820288+00');
-INSERT INTO pgboss.queue VALUES ('remove-released-images', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29baf6a3115d6a91afaeb5390f0c1aca7cc96fe50801510e48f10163', '2027-01-07 23:16:41.836668+00', '2027-01-07 23:16:41.836668+00');
-INSERT INTO pgboss.queue VALUES ('release-unattached-images', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e', '2027-01-07 23:16:41.856102+00', '2027-01-07 23:16:41.856102+00');
-INSERT INTO pgboss.queue VALUES ('send-auto-hide-mail', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4747991a27ea74ebd3805a7c1c6037fb1b7c8cdfcf476d251fbcb6b7', '2027-01-07 23:16:41.877306+00', '2027-01-07 23:16:41.877306+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-reports', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614', '2027-01-07 23:16:41.901923+00', '2027-01-07 23:16:41.901923+00');
-INSERT INTO pgboss.queue VALUES ('announce-event', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j2947d6694443a40a179c72fd040c17c4e5889789de709f33532233a0', '2027-01-07 23:16:41.919884+00', '2027-01-07 23:16:41.919884+00');
-INSERT INTO pgboss.queue VALUES ('send-event-batch', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j6e75b96d9f02f3496274f326ce44a7b51dcd7c393e7125500e4ce4a5', '2027-01-07 23:16:41.945514+00', '2027-01-07 23:16:41.945514+00');
+INSERT INTO pgboss.j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be VALUES ('003f42cb-5278-4259-9fe1-6da313a275fc', 'prune-like-deltas', 0, '{}', 'created', 2, 0, 60, false, '2027-01-07 23:32:55.951277+00', NULL, NULL, '2027-01-07 23:20:00', '00:10:00', '2027-01-07 23:22:55.951277+00', NULL, '2027-01-21 23:32:55.951277+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614 VALUES ('afc1bde8-5425-4202-bf44-ff39c9dc45b0', 'delete-expired-reports', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:22:55.965334+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:22:55.965334+00', NULL, '2027-01-22 00:22:55.965334+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b VALUES ('5fed2422-a7a6-4932-8bb9-582a2c7ed4d7', 'delete-expired-auth-data', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:22:55.925336+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:22:55.925336+00', NULL, '2027-01-22 00:22:55.925336+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e VALUES ('8302cd0a-2eb5-4ad8-b3cb-0e482b51b47b', 'release-unattached-images', 0, '{}', 'created', 2, 0, 60, false, '2027-01-08 00:22:55.955389+00', NULL, NULL, '2027-01-07 23:00:00', '01:00:00', '2027-01-07 23:22:55.955389+00', NULL, '2027-01-22 00:22:55.955389+00', NULL, NULL, 'standard');
+INSERT INTO pgboss.queue VALUES ('delete-expired-auth-data', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b', '2027-01-07 23:22:54.654993+00', '2027-01-07 23:22:54.654993+00');
+INSERT INTO pgboss.queue VALUES ('prune-like-deltas', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be', '2027-01-07 23:22:54.700156+00', '2027-01-07 23:22:54.700156+00');
+INSERT INTO pgboss.queue VALUES ('remove-released-images', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j29baf6a3115d6a91afaeb5390f0c1aca7cc96fe50801510e48f10163', '2027-01-07 23:22:54.72626+00', '2027-01-07 23:22:54.72626+00');
+INSERT INTO pgboss.queue VALUES ('release-unattached-images', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e', '2027-01-07 23:22:54.767661+00', '2027-01-07 23:22:54.767661+00');
+INSERT INTO pgboss.queue VALUES ('send-auto-hide-mail', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j4747991a27ea74ebd3805a7c1c6037fb1b7c8cdfcf476d251fbcb6b7', '2027-01-07 23:22:54.784106+00', '2027-01-07 23:22:54.784106+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-reports', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614', '2027-01-07 23:22:54.807086+00', '2027-01-07 23:22:54.807086+00');
+INSERT INTO pgboss.queue VALUES ('announce-event', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j2947d6694443a40a179c72fd040c17c4e5889789de709f33532233a0', '2027-01-07 23:22:54.82551+00', '2027-01-07 23:22:54.82551+00');
+INSERT INTO pgboss.queue VALUES ('send-event-batch', 'standard', NULL, NULL, NULL, NULL, NULL, NULL, 'j6e75b96d9f02f3496274f326ce44a7b51dcd7c393e7125500e4ce4a5', '2027-01-07 23:22:54.842975+00', '2027-01-07 23:22:54.842975+00');
 INSERT INTO pgboss.version VALUES (24, NULL, NULL, NULL);
-INSERT INTO public.blocks VALUES ('c86ae242-c522-4c77-ad54-9ea515f5a618', '7631892c-9281-45fa-a852-4debc3957c1f', '2027-01-07 23:16:43.543+00');
-INSERT INTO public.bookmarks VALUES ('8c7576bc-9515-41fb-a312-72498167239a', 'c86ae242-c522-4c77-ad54-9ea515f5a618', '2027-01-07 23:16:43.458+00');
-INSERT INTO public.idempotency_keys VALUES ('8741175a-5c7a-4d9f-b12b-900701b1d998', 'news', '\xa6168cd958f62dd766fc96677a462c02ca31229ae0b498bad6bfdeb9608d929b', '221a2eaa-06d1-4b70-98c2-aae31065129f');
-INSERT INTO public.idempotency_keys VALUES ('8741175a-5c7a-4d9f-b12b-900701b1d998', 'event', '\xf82648192f5e529339c95430cc0775dc52aa114363aa844b4a2395603e4ed960', '8c7576bc-9515-41fb-a312-72498167239a');
-INSERT INTO public.idempotency_keys VALUES ('7631892c-9281-45fa-a852-4debc3957c1f', 'extra', '\x81bdcf3adbb21c60fb909082e019be97086e4c2a4a482302702a627a40dfe213', '8d14900c-5cf4-414d-94d0-7ae2fca71864');
-INSERT INTO public.images VALUES ('/media/2aff37f4-b70c-4ecd-a1fc-b6e719f0f2ff', '8741175a-5c7a-4d9f-b12b-900701b1d998', 40, 30, 'FQYBBYBpaHuHeHh4iPeIiPCHBX9Y', '2027-01-07 23:16:43.108173+00');
-INSERT INTO public.kysely_migration VALUES ('0001-accounts', '2027-01-07T23:16:41.618Z');
-INSERT INTO public.kysely_migration VALUES ('0002-media', '2027-01-07T23:16:41.623Z');
-INSERT INTO public.kysely_migration VALUES ('0003-posts', '2027-01-07T23:16:41.644Z');
-INSERT INTO public.kysely_migration VALUES ('0004-moderation', '2027-01-07T23:16:41.661Z');
-INSERT INTO public.kysely_migration VALUES ('0005-publishing', '2027-01-07T23:16:41.668Z');
-INSERT INTO public.kysely_migration VALUES ('0006-search', '2027-01-07T23:16:41.687Z');
+INSERT INTO public.blocks VALUES ('bc30f3a8-b31f-411a-b437-111f75dea711', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', '2027-01-07 23:22:56.599+00');
+INSERT INTO public.bookmarks VALUES ('57f24c23-56da-4b49-9161-5dd187d5dc19', 'bc30f3a8-b31f-411a-b437-111f75dea711', '2027-01-07 23:22:56.451+00');
+INSERT INTO public.idempotency_keys VALUES ('c3b0bd55-3123-4783-878d-6adbe0439f75', 'news', '\xa88ad3f88ced3efca164e4dc28a74e5bbc6cf2cc6b93bdb5f8512d98834dfa33', '08d4e495-1b9e-4c3e-8a54-c6970640881c');
+INSERT INTO public.idempotency_keys VALUES ('c3b0bd55-3123-4783-878d-6adbe0439f75', 'event', '\xf82648192f5e529339c95430cc0775dc52aa114363aa844b4a2395603e4ed960', '57f24c23-56da-4b49-9161-5dd187d5dc19');
+INSERT INTO public.idempotency_keys VALUES ('33f51a36-4cf3-402c-8295-fd01ce2ffb62', 'extra', '\x81bdcf3adbb21c60fb909082e019be97086e4c2a4a482302702a627a40dfe213', 'c34eeac5-d5bd-4a6e-886f-27de225c2c91');
+INSERT INTO public.images VALUES ('/media/8d8f3987-673c-485f-8b94-83e41dc29170', 'c3b0bd55-3123-4783-878d-6adbe0439f75', 40, 30, 'FQYBBYBpaHuHeHh4iPeIiPCHBX9Y', '2027-01-07 23:22:56.155351+00');
+INSERT INTO public.kysely_migration VALUES ('0001-accounts', '2027-01-07T23:22:54.408Z');
+INSERT INTO public.kysely_migration VALUES ('0002-media', '2027-01-07T23:22:54.425Z');
+INSERT INTO public.kysely_migration VALUES ('0003-posts', '2027-01-07T23:22:54.466Z');
+INSERT INTO public.kysely_migration VALUES ('0004-moderation', '2027-01-07T23:22:54.487Z');
+INSERT INTO public.kysely_migration VALUES ('0005-publishing', '2027-01-07T23:22:54.504Z');
+INSERT INTO public.kysely_migration VALUES ('0006-search', '2027-01-07T23:22:54.543Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.likes VALUES ('221a2eaa-06d1-4b70-98c2-aae31065129f', 'c86ae242-c522-4c77-ad54-9ea515f5a618', '2027-01-07 23:16:43.442+00');
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (1, 'hide', 'c86ae242-c522-4c77-ad54-9ea515f5a618', '7631892c-9281-45fa-a852-4debc3957c1f', '8d14900c-5cf4-414d-94d0-7ae2fca71864', 'Spam', NULL, '2027-01-07 23:16:43.494+00');
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (2, 'suspend', 'c86ae242-c522-4c77-ad54-9ea515f5a618', '7631892c-9281-45fa-a852-4debc3957c1f', NULL, 'Spam', '2027-01-14 23:16:43.518+00', '2027-01-07 23:16:43.516+00');
-INSERT INTO public.post_search VALUES ('8c7576bc-9515-41fb-a312-72498167239a', '8741175a-5c7a-4d9f-b12b-900701b1d998', '2025-01-07 23:16:43.385+00', 'visible', 'event', '''a*'' ''ai*'' ''air'' ''c*'' ''ci*'' ''cinema'' ''o*'' ''op*'' ''open''', '''a*'' ''ai*'' ''air'' ''c*'' ''ci*'' ''cinema'' ''f*'' ''fi*'' ''first'' ''l*'' ''li*'' ''line'' ''o*'' ''op*'' ''open'' ''s*'' ''se*'' ''second'' ''🎉'' ''🎉*''');
-INSERT INTO public.post_search VALUES ('221a2eaa-06d1-4b70-98c2-aae31065129f', '8741175a-5c7a-4d9f-b12b-900701b1d998', '2025-01-07 23:16:43.293+00', 'visible', 'news', '''c*'' ''ca*'' ''cafe'' ''r*'' ''re*'' ''reopens''', '''c*'' ''ca*'' ''cafe'' ''f*'' ''fi*'' ''first'' ''l*'' ''li*'' ''line'' ''r*'' ''re*'' ''reopens'' ''s*'' ''se*'' ''second'' ''🎉'' ''🎉*''');
-INSERT INTO public.post_search VALUES ('8d14900c-5cf4-414d-94d0-7ae2fca71864', '7631892c-9281-45fa-a852-4debc3957c1f', '2025-01-07 23:16:43.426+00', 'hidden', 'extra', '''e*'' ''es*'' ''essays'' ''f*'' ''fo*'' ''for'' ''s*'' ''sa*'' ''sale''', '''e*'' ''es*'' ''essays'' ''f*'' ''fi*'' ''first'' ''fo*'' ''for'' ''l*'' ''li*'' ''line'' ''s*'' ''sa*'' ''sale'' ''se*'' ''second'' ''🎉'' ''🎉*''');
-INSERT INTO public.posts VALUES ('8c7576bc-9515-41fb-a312-72498167239a', '8741175a-5c7a-4d9f-b12b-900701b1d998', '2025-01-07 23:16:43.385+00', 0, DEFAULT, 'Open-air cinema', 'First line.
+INSERT INTO public.likes VALUES ('08d4e495-1b9e-4c3e-8a54-c6970640881c', 'bc30f3a8-b31f-411a-b437-111f75dea711', '2027-01-07 23:22:56.439+00');
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (1, 'hide', 'bc30f3a8-b31f-411a-b437-111f75dea711', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', 'c34eeac5-d5bd-4a6e-886f-27de225c2c91', 'Spam', NULL, '2027-01-07 23:22:56.514+00');
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (2, 'suspend', 'bc30f3a8-b31f-411a-b437-111f75dea711', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', NULL, 'Spam', '2027-01-14 23:22:56.567+00', '2027-01-07 23:22:56.558+00');
+INSERT INTO public.post_search VALUES ('57f24c23-56da-4b49-9161-5dd187d5dc19', 'c3b0bd55-3123-4783-878d-6adbe0439f75', '2025-01-07 23:22:56.369+00', 'visible', 'event', '''a*'' ''ai*'' ''air'' ''c*'' ''ci*'' ''cinema'' ''o*'' ''op*'' ''open''', '''a*'' ''ai*'' ''air'' ''c*'' ''ci*'' ''cinema'' ''f*'' ''fi*'' ''first'' ''l*'' ''li*'' ''line'' ''o*'' ''op*'' ''open'' ''s*'' ''se*'' ''second'' ''🎉'' ''🎉*''');
+INSERT INTO public.post_search VALUES ('08d4e495-1b9e-4c3e-8a54-c6970640881c', 'c3b0bd55-3123-4783-878d-6adbe0439f75', '2025-01-07 23:22:56.294+00', 'visible', 'news', '''c*'' ''ca*'' ''cafe'' ''r*'' ''re*'' ''reopens''', '''c*'' ''ca*'' ''cafe'' ''f*'' ''fi*'' ''first'' ''l*'' ''li*'' ''line'' ''r*'' ''re*'' ''reopens'' ''s*'' ''se*'' ''second'' ''🎉'' ''🎉*''');
+INSERT INTO public.post_search VALUES ('c34eeac5-d5bd-4a6e-886f-27de225c2c91', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', '2025-01-07 23:22:56.402+00', 'hidden', 'extra', '''e*'' ''es*'' ''essays'' ''f*'' ''fo*'' ''for'' ''s*'' ''sa*'' ''sale''', '''e*'' ''es*'' ''essays'' ''f*'' ''fi*'' ''first'' ''fo*'' ''for'' ''l*'' ''li*'' ''line'' ''s*'' ''sa*'' ''sale'' ''se*'' ''second'' ''🎉'' ''🎉*''');
+INSERT INTO public.posts VALUES ('57f24c23-56da-4b49-9161-5dd187d5dc19', 'c3b0bd55-3123-4783-878d-6adbe0439f75', '2025-01-07 23:22:56.369+00', 0, DEFAULT, 'Open-air cinema', 'First line.
 Second line 🎉', 'event', 'visible', NULL, NULL, NULL, NULL, NULL, '2099-06-01 19:00:00+00', NULL, NULL, DEFAULT, 0, NULL, NULL, false, false, NULL, NULL);
-INSERT INTO public.posts VALUES ('221a2eaa-06d1-4b70-98c2-aae31065129f', '8741175a-5c7a-4d9f-b12b-900701b1d998', '2025-01-07 23:16:43.293+00', 1, DEFAULT, 'Café reopens', 'First line.
-Second line 🎉', 'news', 'visible', '/media/2aff37f4-b70c-4ecd-a1fc-b6e719f0f2ff', 40, 30, 'FQYBBYBpaHuHeHh4iPeIiPCHBX9Y', NULL, NULL, NULL, NULL, DEFAULT, 1, NULL, NULL, false, false, NULL, NULL);
-INSERT INTO public.posts VALUES ('8d14900c-5cf4-414d-94d0-7ae2fca71864', '7631892c-9281-45fa-a852-4debc3957c1f', '2025-01-07 23:16:43.426+00', 0, DEFAULT, 'Essays for sale', 'First line.
-Second line 🎉', 'extra', 'hidden', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, '2027-01-07 23:16:43.503+00', 'Spam', false, false, NULL, NULL);
-INSERT INTO public.push_tokens VALUES ('device-token', 'c86ae242-c522-4c77-ad54-9ea515f5a618', 'd8920019-41d1-4cc1-ad1b-3e7e4cecab06', 'ios', '2027-01-07 23:16:43.552935+00');
-INSERT INTO public.rate_limits VALUES ('posts:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:16:43.29292+00","2027-01-07 23:16:43.385301+00"}', '2027-01-08 23:16:43.385301+00');
-INSERT INTO public.rate_limits VALUES ('posts:C_5Lqz9buRba7Az-y681qajEAm_rFN1MNIkcvxvA-a8', '{"2027-01-07 23:16:43.426263+00"}', '2027-01-08 23:16:43.426263+00');
-INSERT INTO public.rate_limits VALUES ('like:c86ae242-c522-4c77-ad54-9ea515f5a618', '{"2027-01-07 23:16:43.442152+00"}', '2027-01-07 23:17:43.442152+00');
-INSERT INTO public.rate_limits VALUES ('report:c86ae242-c522-4c77-ad54-9ea515f5a618', '{"2027-01-07 23:16:43.464803+00"}', '2027-01-08 23:16:43.464803+00');
-INSERT INTO public.rate_limits VALUES ('sign-in-code-address-30:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:16:43.571904+00"}', '2027-01-07 23:17:13.571904+00');
-INSERT INTO public.rate_limits VALUES ('sign-in-code-address-3600:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:16:43.571904+00"}', '2027-01-08 00:16:43.571904+00');
-INSERT INTO public.rate_limits VALUES ('sign-in-code-network-600:TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', '{"2027-01-07 23:16:43.571904+00"}', '2027-01-07 23:26:43.571904+00');
-INSERT INTO public.rate_limits VALUES ('sign-in-code-total-3600:', '{"2027-01-07 23:16:43.571904+00"}', '2027-01-08 00:16:43.571904+00');
-INSERT INTO public.reports VALUES ('7765f492-57ab-4cf6-a0cf-dd29a631fa86', '221a2eaa-06d1-4b70-98c2-aae31065129f', 'c86ae242-c522-4c77-ad54-9ea515f5a618', 'false_info', 'It is still closed.', 'open', 'Café reopens', 'First line.
-Second line 🎉', NULL, '2027-01-07 23:16:43.465+00');
-INSERT INTO public.sessions VALUES ('84a0cbf4-f7c0-49dc-ba22-d30bc6e166a6', '\x98b51b6c701e0b7ebe65cc565ad8b6305d6bec89a688921c92107737f04365cc', '8741175a-5c7a-4d9f-b12b-900701b1d998', '2027-01-07 23:16:42.870973+00', '2027-01-07 23:16:42.870973+00');
-INSERT INTO public.sessions VALUES ('d8920019-41d1-4cc1-ad1b-3e7e4cecab06', '\x0578df8d642abe232f78d995ebf1776f7855858f57c42433eea0ff9e2018680d', 'c86ae242-c522-4c77-ad54-9ea515f5a618', '2027-01-07 23:16:42.880007+00', '2027-01-07 23:16:42.880007+00');
-INSERT INTO public.sessions VALUES ('4b98c2da-78b2-45ed-8434-ca9817f19349', '\x7d9c93cbaa8b2a4067a03a1f950f2a82a0eb002577abe7cea199013fcaa0e9e8', '7631892c-9281-45fa-a852-4debc3957c1f', '2027-01-07 23:16:42.884942+00', '2027-01-07 23:16:42.884942+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'QeQ7fwhf6BoUmZu5RVbIIIIgmEq-qV0jPDCK63qsHek', '2027-01-07 23:26:43.571904+00');
-INSERT INTO public.users VALUES ('8741175a-5c7a-4d9f-b12b-900701b1d998', 'author@example.edu', 'Zoë', NULL, false, false, NULL, NULL, NULL, '2027-01-07 23:16:42.866+00');
-INSERT INTO public.users VALUES ('c86ae242-c522-4c77-ad54-9ea515f5a618', 'reader@example.edu', 'Test Member', NULL, true, false, NULL, NULL, NULL, '2027-01-07 23:16:42.877+00');
-INSERT INTO public.users VALUES ('7631892c-9281-45fa-a852-4debc3957c1f', 'spammer@example.edu', 'Test Member', NULL, false, false, NULL, '2027-01-14 23:16:43.518+00', 'Spam', '2027-01-07 23:16:42.882+00');
+INSERT INTO public.posts VALUES ('08d4e495-1b9e-4c3e-8a54-c6970640881c', 'c3b0bd55-3123-4783-878d-6adbe0439f75', '2025-01-07 23:22:56.294+00', 1, DEFAULT, 'Café reopens', 'First line.
+Second line 🎉', 'news', 'visible', '/media/8d8f3987-673c-485f-8b94-83e41dc29170', 40, 30, 'FQYBBYBpaHuHeHh4iPeIiPCHBX9Y', NULL, NULL, NULL, NULL, DEFAULT, 1, NULL, NULL, false, false, NULL, NULL);
+INSERT INTO public.posts VALUES ('c34eeac5-d5bd-4a6e-886f-27de225c2c91', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', '2025-01-07 23:22:56.402+00', 0, DEFAULT, 'Essays for sale', 'First line.
+Second line 🎉', 'extra', 'hidden', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, '2027-01-07 23:22:56.525+00', 'Spam', false, false, NULL, NULL);
+INSERT INTO public.push_tokens VALUES ('device-token', 'bc30f3a8-b31f-411a-b437-111f75dea711', '9e3dac36-23e6-4f72-b3f6-40021a7a76e8', 'ios', '2027-01-07 23:22:56.617311+00');
+INSERT INTO public.rate_limits VALUES ('posts:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:22:56.293918+00","2027-01-07 23:22:56.368992+00"}', '2027-01-08 23:22:56.368992+00');
+INSERT INTO public.rate_limits VALUES ('posts:C_5Lqz9buRba7Az-y681qajEAm_rFN1MNIkcvxvA-a8', '{"2027-01-07 23:22:56.402194+00"}', '2027-01-08 23:22:56.402194+00');
+INSERT INTO public.rate_limits VALUES ('like:bc30f3a8-b31f-411a-b437-111f75dea711', '{"2027-01-07 23:22:56.439309+00"}', '2027-01-07 23:23:56.439309+00');
+INSERT INTO public.rate_limits VALUES ('report:bc30f3a8-b31f-411a-b437-111f75dea711', '{"2027-01-07 23:22:56.47463+00"}', '2027-01-08 23:22:56.47463+00');
+INSERT INTO public.rate_limits VALUES ('sign-in-code-address-30:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:22:56.642737+00"}', '2027-01-07 23:23:26.642737+00');
+INSERT INTO public.rate_limits VALUES ('sign-in-code-address-3600:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-07 23:22:56.642737+00"}', '2027-01-08 00:22:56.642737+00');
+INSERT INTO public.rate_limits VALUES ('sign-in-code-network-600:TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', '{"2027-01-07 23:22:56.642737+00"}', '2027-01-07 23:32:56.642737+00');
+INSERT INTO public.rate_limits VALUES ('sign-in-code-total-3600:', '{"2027-01-07 23:22:56.642737+00"}', '2027-01-08 00:22:56.642737+00');
+INSERT INTO public.reports VALUES ('7809c3f9-95dd-41fa-b81e-40c2baf5b1a1', '08d4e495-1b9e-4c3e-8a54-c6970640881c', 'bc30f3a8-b31f-411a-b437-111f75dea711', 'false_info', 'It is still closed.', 'open', 'Café reopens', 'First line.
+Second line 🎉', NULL, '2027-01-07 23:22:56.475+00');
+INSERT INTO public.sessions VALUES ('1257b281-05a9-4725-8d01-4b5c789e118b', '\x8a6e4b5501bc641e07492d9f2b266d75fa03c609591014c3bff2b1c526866ee5', 'c3b0bd55-3123-4783-878d-6adbe0439f75', '2027-01-07 23:22:55.959629+00', '2027-01-07 23:22:55.959629+00');
+INSERT INTO public.sessions VALUES ('9e3dac36-23e6-4f72-b3f6-40021a7a76e8', '\xee9027908dd57826d8c303dda3fa05c2163ab25381aeae24728ab1a02256cfd6', 'bc30f3a8-b31f-411a-b437-111f75dea711', '2027-01-07 23:22:55.985331+00', '2027-01-07 23:22:55.985331+00');
+INSERT INTO public.sessions VALUES ('b162ef4e-f918-467f-a9e7-758103443eea', '\x496ac8cf01d8c048b39a892d0876fb259056c14c981ec5e674552a5d80d30f8d', '33f51a36-4cf3-402c-8295-fd01ce2ffb62', '2027-01-07 23:22:56.013294+00', '2027-01-07 23:22:56.013294+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'baq1gy871ZTv19CWaGW-vVYLJXgbvAMwEgMpSm5WF-Y', '2027-01-07 23:32:56.642737+00');
+INSERT INTO public.users VALUES ('c3b0bd55-3123-4783-878d-6adbe0439f75', 'author@example.edu', 'Zoë', NULL, false, false, NULL, NULL, NULL, '2027-01-07 23:22:55.951+00');
+INSERT INTO public.users VALUES ('bc30f3a8-b31f-411a-b437-111f75dea711', 'reader@example.edu', 'Test Member', NULL, true, false, NULL, NULL, NULL, '2027-01-07 23:22:55.98+00');
+INSERT INTO public.users VALUES ('33f51a36-4cf3-402c-8295-fd01ce2ffb62', 'spammer@example.edu', 'Test Member', NULL, false, false, NULL, '2027-01-14 23:22:56.567+00', 'Spam', '2027-01-07 23:22:56.005+00');
 SELECT pg_catalog.setval('public.like_deltas_id_seq', 1, true);
 SELECT pg_catalog.setval('public.moderation_actions_id_seq', 2, true);
 SELECT pg_catalog.setval('public.sign_in_codes_id_seq', 1, true);
