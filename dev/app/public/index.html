@@ -19,6 +19,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on a phone. FlashList would measure every row as 0. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>
