@@ -13,6 +13,7 @@ import { getActiveSuspension } from './user-json';
  */
 const LOCK_TIMEOUT_MS = 400;
 const MAX_ATTEMPT_COUNT = 15;
+const POST_BATCH_SIZE = 10;
 
 /** Locks every post that the deletion changes, in id order, as concurrent deletions do too. */
 async function lockAffectedPosts(transaction: Database, userId: string): Promise<void> {
@@ -22,6 +23,18 @@ async function lockAffectedPosts(transaction: Database, userId: string): Promise
       union all select post_id from likes where user_id = ${userId}
       union all select post_id from reports where reporter_id = ${userId}
     ) order by id for no key update`.execute(transaction);
+}
+
+/** Each like on a post costs a trigger call, so a single statement could exceed its timeout. */
+async function deleteOwnPosts(transaction: Database, userId: string): Promise<void> {
+  const postIds = transaction.selectFrom('posts').select('id').where('authorId', '=', userId);
+  const deletion = transaction
+    .deleteFrom('posts')
+    .where('id', 'in', postIds.limit(POST_BATCH_SIZE));
+  let result;
+  do {
+    result = await deletion.executeTakeFirstOrThrow();
+  } while (result.numDeletedRows > 0n);
 }
 
 async function deleteAccountRows(
@@ -68,6 +81,7 @@ async function deleteAccountRows(
     .where('memberId', '=', userId)
     .where('type', '=', 'reset_name')
     .execute();
+  await deleteOwnPosts(transaction, userId);
   // Limits that must outlive the account are keyed by the hash of its address instead.
   await transaction.deleteFrom('rateLimits').where('key', 'like', `%:${userId}`).execute();
   // Foreign keys remove the other rows and release the images; triggers correct the counts.
