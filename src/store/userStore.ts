@@ -6,19 +6,15 @@ import { readStoredValue, writeStoredValue } from './storedValue';
 /** `session`: erased when the session ends. `account`: kept until the account is deleted. */
 export type Retention = 'session' | 'account';
 
-interface UserStoreOptions<State, Stored> {
+interface UserStoreOptions<State> {
   /** Part of the storage key; unique in the app. */
   name: string;
   /** Stored state of another version is discarded. */
   version: number;
   retention: Retention;
   initialState: State;
-  /** Selects what is stored. Android cannot read back a value of more than 2 MB. */
-  toStored?: (state: State) => Stored;
   /** Returns the state to merge over `initialState`. Throwing discards the stored value. */
-  fromStored?: (stored: Stored) => Partial<State>;
-  /** Batches the changes of this period into one write. By default each change is written. */
-  writeDelayMs?: number;
+  fromStored?: (stored: State) => Partial<State>;
   /** Called when a write fails. */
   onWriteError?: () => void;
 }
@@ -27,7 +23,8 @@ interface Persistence {
   retention: Retention;
   load: (userId: string) => Promise<void>;
   unload: (shouldErase: boolean) => Promise<void>;
-  flush: () => Promise<void>;
+  /** For a store that delays its writes. */
+  flush?: () => Promise<void>;
   reset: () => void;
 }
 
@@ -45,41 +42,28 @@ export function registerPersistence(name: string, persistence: Persistence): voi
 /**
  * Creates a zustand store that is persisted separately for each member. Call it at module level:
  * stores are loaded when a session starts, before its first render, and reset when it ends.
- * zustand's `persist` is not used because its key is fixed and it serializes on every change.
+ * Each change is written at once. zustand's `persist` does not fit: it would store the reset too.
  */
-export function createUserStore<State extends object, Stored = State>(
-  options: UserStoreOptions<State, Stored>,
+export function createUserStore<State extends object>(
+  options: UserStoreOptions<State>,
 ): UseBoundStore<StoreApi<State>> {
-  const { name, version, retention, initialState, toStored, fromStored, writeDelayMs } = options;
+  const { name, version, retention, initialState, fromStored, onWriteError } = options;
   const store = create(() => initialState);
   let storageKey: string | null = null;
-  let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function cancelScheduledWrite(): void {
-    clearTimeout(writeTimer);
-    writeTimer = undefined;
-  }
-
-  async function writeState(): Promise<void> {
-    cancelScheduledWrite();
-    if (storageKey === null) return;
-    const state = store.getState();
-    const isWritten = await writeStoredValue(
-      storageKey,
-      version,
-      toStored ? toStored(state) : state,
-    );
-    if (!isWritten) options.onWriteError?.();
+  function resetState(): void {
+    store.setState(initialState, true);
   }
 
   async function readState(key: string): Promise<State> {
-    const stored = await readStoredValue<Stored>(key, version);
+    const stored = await readStoredValue<State>(key, version);
     if (stored === null) return initialState;
     return { ...initialState, ...(fromStored ? fromStored(stored) : stored) };
   }
 
-  const persistence: Persistence = {
+  registerPersistence(name, {
     retention,
+    reset: resetState,
     async load(userId) {
       const key = getUserStorageKey(userId, name);
       storageKey = null;
@@ -87,26 +71,17 @@ export function createUserStore<State extends object, Stored = State>(
       storageKey = key;
     },
     async unload(shouldErase) {
-      const completion =
-        shouldErase && storageKey !== null
-          ? AsyncStorage.removeItem(storageKey)
-          : persistence.flush();
-      cancelScheduledWrite();
+      const key = storageKey;
       storageKey = null;
-      persistence.reset();
-      await completion;
+      resetState();
+      if (shouldErase && key !== null) await AsyncStorage.removeItem(key);
     },
-    async flush() {
-      if (writeTimer !== undefined) await writeState();
-    },
-    reset: () => store.setState(initialState, true),
-  };
-  registerPersistence(name, persistence);
+  });
 
-  store.subscribe(() => {
+  store.subscribe(async (state) => {
     if (storageKey === null) return;
-    if (writeDelayMs === undefined) void writeState();
-    else writeTimer ??= setTimeout(() => void writeState(), writeDelayMs);
+    const isWritten = await writeStoredValue(storageKey, version, state);
+    if (!isWritten) onWriteError?.();
   });
   return store;
 }
@@ -124,7 +99,7 @@ export function loadUserStores(userId: string): Promise<void> {
 
 /** Writes pending changes at once. The system may end a backgrounded app without notice. */
 export function flushUserStores(): Promise<void> {
-  return applyToStores(({ flush }) => flush());
+  return applyToStores(async ({ flush }) => flush?.());
 }
 
 /** Resets every store synchronously, and erases those whose retention period has ended. */

@@ -1,4 +1,4 @@
-export type { ColorName, Colors } from './colors';
+export type { ColorName } from './colors';
 export { radii, sizes, spacing } from './spacing';
 export { createThemedStyles, ThemeContext, themes, useTheme } from './theme';
 export { barMaxFontScale, fontFamilies, typography, type TextVariant } from './typography';

@@ -9,6 +9,12 @@ import { stubApi, testConfig } from '../support/apiStub';
 
 const apiUrl = 'https://api.example.edu';
 
+// Loaded outside the test, whose timeout would otherwise include transforming the whole app.
+process.env.EXPO_PUBLIC_API_URL = apiUrl;
+const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../../index');
+const RootComponent = registerComponent.mock.lastCall[1]();
+
 function loadAppConfig(variables) {
   Object.assign(process.env, variables);
   let config;
@@ -21,11 +27,7 @@ function loadAppConfig(variables) {
 afterAll(() => queryClient.clear());
 
 test('the production entry renders Sign-in on the native services', async () => {
-  process.env.EXPO_PUBLIC_API_URL = apiUrl;
   stubApi({ 'GET /config': { body: testConfig } });
-  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../../index');
-  const RootComponent = registerComponent.mock.lastCall[1]();
 
   render(<RootComponent />);
 

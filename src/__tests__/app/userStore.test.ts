@@ -17,13 +17,6 @@ const keptStore = createUserStore({
   initialState,
   onWriteError,
 });
-const delayedStore = createUserStore({
-  name: 'delayed',
-  version: 1,
-  retention: 'account',
-  initialState,
-  writeDelayMs: 60_000,
-});
 const erasedStore = createUserStore({
   name: 'erased',
   version: 2,
@@ -31,7 +24,7 @@ const erasedStore = createUserStore({
   initialState,
   fromStored: ({ text }) => ({ text: text.normalize() }),
 });
-const stores = [keptStore, delayedStore, erasedStore];
+const stores = [keptStore, erasedStore];
 
 const getTexts = () => stores.map((store) => store.getState().text);
 const setTexts = (text) => stores.forEach((store) => store.setState({ text }));
@@ -50,12 +43,12 @@ test('in any sequence of sessions, a member gets back only their own kept state'
       const expectedTexts = { 1: '', 2: '', 12: '' };
       for (const { userId, text, endedPeriod } of sessions) {
         await loadUserStores(userId);
-        expect(getTexts()).toEqual([expectedTexts[userId], expectedTexts[userId], '']);
+        expect(getTexts()).toEqual([expectedTexts[userId], '']);
         if (text !== null) setTexts((expectedTexts[userId] = text));
 
         await unloadUserStores(endedPeriod);
         if (endedPeriod === 'account') expectedTexts[userId] = '';
-        expect(getTexts()).toEqual(['', '', '']);
+        expect(getTexts()).toEqual(['', '']);
         setTexts('written after the session ended');
       }
     }),
@@ -76,7 +69,7 @@ test.each([
 
   await loadUserStores('1');
 
-  expect(getTexts()).toEqual(['draft', 'draft', '']);
+  expect(getTexts()).toEqual(['draft', '']);
 });
 
 test('a failed write is reported and the state stays in memory', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createErrorResponse, testUser } from '../support/apiStub';
 import { renderApp, secureItems } from '../support/renderApp';
@@ -116,6 +117,17 @@ test('returns to the code step without a second mail if the address is unchanged
   await screen.findByLabelText('Sign-in code');
   expect(api.getRequests('POST /auth/code')).toHaveLength(1);
 });
+
+if (Platform.OS === 'android') {
+  test('Android back returns from the code to the address', async () => {
+    await renderSignIn();
+    await submitEmail();
+    await screen.findByLabelText('Sign-in code');
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByLabelText('University e-mail')).toHaveDisplayValue(testUser.email);
+  });
+}
 
 test('shows the message of a rate limit, and still accepts an earlier code', async () => {
   const message = 'Too many codes. Try again in 40 minutes.';

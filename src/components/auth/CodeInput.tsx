@@ -43,7 +43,7 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
           </View>
         ))}
       </View>
-      {/* No maxLength: it would cut off a pasted code that contains spaces. */}
+      {/* maxLength would cut a pasted code with spaces; caretHidden stops pasting on Android. */}
       <TextInput
         aria-label={t('auth.code.label')}
         aria-invalid={isInvalid}
@@ -54,7 +54,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactE
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -30,10 +30,10 @@ interface BottomSheetProps extends Omit<ModalLayerProps, 'label'> {
 }
 
 /** A sheet with a drag handle. Its content is padded, scrolls, and stays above the keyboard. */
-export function BottomSheet({ onDismissed, ...panelProps }: BottomSheetProps): ReactElement {
+export function BottomSheet(panelProps: BottomSheetProps): ReactElement {
   const { isVisible, title, onClose } = panelProps;
   return (
-    <ModalLayer isVisible={isVisible} label={title} onClose={onClose} onDismissed={onDismissed}>
+    <ModalLayer isVisible={isVisible} label={title} onClose={onClose}>
       <SheetPanel {...panelProps} />
     </ModalLayer>
   );

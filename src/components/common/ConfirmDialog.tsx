@@ -21,7 +21,6 @@ interface ConfirmDialogProps {
   alternative?: { label: string; onPress: () => void };
   onConfirm: () => void;
   onCancel: () => void;
-  onDismissed?: () => void;
 }
 
 export function ConfirmDialog({
@@ -35,7 +34,6 @@ export function ConfirmDialog({
   alternative,
   onConfirm,
   onCancel,
-  onDismissed,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -45,12 +43,7 @@ export function ConfirmDialog({
   }
 
   return (
-    <ModalLayer
-      isVisible={isVisible}
-      label={title}
-      onClose={cancelUnlessLoading}
-      onDismissed={onDismissed}
-    >
+    <ModalLayer isVisible={isVisible} label={title} onClose={cancelUnlessLoading}>
       <View style={styles.container}>
         <Backdrop onPress={cancelUnlessLoading} />
         <ScrollView

@@ -2,7 +2,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useState,
   type ReactElement,
@@ -33,8 +32,6 @@ export interface ModalLayerProps {
   label: string;
   /** The member asked to close: Android back, Escape, the backdrop or a drag. */
   onClose: () => void;
-  /** The modal has left the screen. System dialogs, such as the share sheet, can open now. */
-  onDismissed?: () => void;
   children: ReactNode;
 }
 
@@ -47,7 +44,6 @@ export function ModalLayer({
   isVisible,
   label,
   onClose,
-  onDismissed,
   children,
 }: ModalLayerProps): ReactElement | null {
   const modalId = useId();
@@ -57,20 +53,14 @@ export function ModalLayer({
   const isOwner = useStore(lock, ({ ownerId }) => ownerId === modalId);
   const canAcquire = useStore(lock, ({ ownerId }) => isVisible && ownerId === null);
 
-  function finishDismissal(): void {
-    releaseLock(lock, modalId);
-    onDismissed?.();
-  }
-  const finishAndroidDismissal = useEffectEvent(finishDismissal);
-
   useEffect(() => {
     if (canAcquire) lock.setState(({ ownerId }) => ({ ownerId: ownerId ?? modalId }));
   }, [canAcquire, lock, modalId]);
 
   useEffect(() => {
     // Android never calls the `onDismiss` of a Modal.
-    if (Platform.OS === 'android' && isOwner && !isVisible) finishAndroidDismissal();
-  }, [isOwner, isVisible]);
+    if (Platform.OS === 'android' && isOwner && !isVisible) releaseLock(lock, modalId);
+  }, [isOwner, isVisible, lock, modalId]);
 
   useEffect(() => () => releaseLock(lock, modalId), [lock, modalId]);
 
@@ -84,7 +74,7 @@ export function ModalLayer({
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
-      onDismiss={finishDismissal}
+      onDismiss={() => releaseLock(lock, modalId)}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
