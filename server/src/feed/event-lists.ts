@@ -13,6 +13,8 @@ import {
 } from './post-page';
 
 const IS_LISTED_EVENT_SQL = `category = 'event' and ${IS_LISTED_SQL}`;
+/** True for every event. It closes a range on the end, which the planner then expects to be short. */
+const HAS_END_SQL = `event_effective_end < (select timestamptz 'infinity')`;
 
 /**
  * Unfinished events are frequent among recent posts and rare among old ones, where a scan in list
@@ -33,9 +35,8 @@ function prepareUnfinishedEventList(eventState: EventState, startConditionSql: s
     ),
     unfinished as materialized (
       select created_at as time, id from posts
-      where ${IS_LISTED_SQL} and ${stateSql} and event_effective_end < (select timestamptz 'infinity')
-        -- "is true" keeps the planner from choosing an index on created_at.
-        and (created_at < ${weekStartSql}) is true
+      where ${IS_LISTED_SQL} and ${stateSql} and ${HAS_END_SQL}
+        and created_at < ${weekStartSql}
     )
     select * from week
     union all
@@ -59,7 +60,7 @@ export const listEventsInRange = preparePostList<Pick<EventRangeQuery, 'from' | 
   `select event_start as time, id from posts
   where ${IS_LISTED_SQL}
     and event_effective_end > (select $from::timestamptz)
-    and event_effective_end < (select timestamptz 'infinity')
+    and ${HAS_END_SQL}
     and event_start < (select $to::timestamptz)
     and (event_start, id) > ((select coalesce($afterTime::timestamptz, '-infinity')), ${AFTER_ID_SQL})
   order by event_start, id`,
