@@ -5,7 +5,7 @@ import { MAX_POSTS_PER_DAY, type Post, type PostInput } from '@quadwire/contract
 import { hashEmail } from '../auth/keyed-hash';
 import type { Viewer } from '../auth/sessions';
 import type { Database } from '../database/connection';
-import { ApiError } from '../http/api-error';
+import { ApiError, createSessionError } from '../http/api-error';
 import { reserveImage } from '../media/image-attachment';
 import { announceEventJob } from '../push/jobs';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
@@ -65,9 +65,7 @@ export function createPost(
       .select('id')
       .where('id', '=', authorId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(
-        () => new ApiError('invalid_session', `user ${authorId} was deleted`),
-      );
+      .executeTakeFirstOrThrow(createSessionError);
     if (idempotencyKey) {
       const repeatedPost = await findRepeatedPost(transaction, viewer, idempotencyKey, input);
       if (repeatedPost) return repeatedPost;
