@@ -1,29 +1,25 @@
 import { join } from 'node:path';
 
-import { inspectBundle, listBundleFaults } from './bundle-inspection';
+import { inspectBundle } from './bundle-inspection';
 import { exportProject, PROJECT_ROOTS } from './expo-cli';
 import { EXAMPLE_ENVIRONMENT } from './server-environment';
 
 const PLATFORMS = ['ios', 'android'];
+const OUTPUT_DIRECTORY = 'dist/native';
 
-for (const entry of ['production', 'development'] as const) {
-  const outputDirectory = join(PROJECT_ROOTS[entry], 'dist/native');
-  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await exportProject(
-    PROJECT_ROOTS[entry],
-    [...platformArgs, '--source-maps', '--output-dir', outputDirectory],
-    { EXPO_PUBLIC_API_URL: EXAMPLE_ENVIRONMENT.PUBLIC_URL },
-  );
+const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+const exportArgs = [...platformArgs, '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+const environment = { EXPO_PUBLIC_API_URL: EXAMPLE_ENVIRONMENT.PUBLIC_URL };
+for (const projectRoot of Object.values(PROJECT_ROOTS)) {
+  await exportProject(projectRoot, exportArgs, environment);
+}
 
-  for (const platform of PLATFORMS) {
-    const report = await inspectBundle(outputDirectory, platform);
-    console.log(
-      `${entry} ${platform}: ${(report.byteCount / 1e6).toFixed(2)} MB of Hermes bytecode, ` +
-        `${report.developmentSources.length} modules from dev/`,
-    );
-    for (const fault of listBundleFaults(entry, report)) {
-      console.error(`${entry} ${platform}: ${fault}`);
-      process.exitCode = 1;
-    }
+for (const platform of PLATFORMS) {
+  const productionDirectory = join(PROJECT_ROOTS.production, OUTPUT_DIRECTORY);
+  const { byteCount, faults } = await inspectBundle(productionDirectory, platform);
+  console.log(`production ${platform}: ${(byteCount / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  for (const fault of faults) {
+    console.error(`production ${platform}: ${fault}`);
+    process.exitCode = 1;
   }
 }

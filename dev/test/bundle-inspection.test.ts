@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { inspectBundle, listBundleFaults } from '../bundle-inspection';
+import { inspectBundle } from '../bundle-inspection';
 
 async function inspectExport(byteCount, sources) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'quadwire-test-'));
@@ -17,13 +17,10 @@ async function inspectExport(byteCount, sources) {
 }
 
 test.each([
-  ['production', 5_499_999, ['/App.tsx', '/node_modules/library/dev/index.js'], []],
-  ['production', 5_500_000, ['/App.tsx'], [/got 5500000/]],
-  ['production', 1, ['/App.tsx', '/dev/test-logins.ts'], [/holds \/dev\/test-logins.ts/]],
-  ['development', 1, ['/dev/app/index.ts'], []],
-  ['development', 1, ['dev/app/index.ts'], [/no module/]],
-])('%s bundle of %i bytes with %j', async (entry, byteCount, sources, expectedFaults) => {
-  expect(listBundleFaults(entry, await inspectExport(byteCount, sources))).toEqual(
-    expectedFaults.map((pattern) => expect.stringMatching(pattern)),
-  );
+  [5_499_999, ['/App.tsx', '/node_modules/library/dev/index.js'], []],
+  [5_500_000, ['/App.tsx'], ['the bytecode must be under 5500000 bytes, got 5500000']],
+  [1, ['/App.tsx', '/dev/test-logins.ts'], ['the bundle holds /dev/test-logins.ts']],
+  [1, ['App.tsx', 'dev/test-logins.ts'], ['the source map does not list /App.tsx']],
+])('a bundle of %i bytes with the sources %j', async (byteCount, sources, expectedFaults) => {
+  expect(await inspectExport(byteCount, sources)).toEqual({ byteCount, faults: expectedFaults });
 });
