@@ -1,6 +1,7 @@
-import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { i18n } from '../../i18n';
 import { splitTextAtLinks } from '../../utils/textLinks';
 import { showToast } from '../../utils/toast';
@@ -32,10 +33,10 @@ function renderLinkedText(body: string): ReactNode {
 /** The selectable text of a post, with tappable links. */
 export const PostBody = memo(function PostBody({ body }: { body: string }): ReactElement {
   // linkifyjs builds its state machines on first use, which must not delay the first frame.
-  const hasLinks = useDeferredValue(true, false);
+  const isFirstFrame = useIsFirstFrame();
   return (
     <AppText selectable variant="detailBody">
-      {hasLinks ? renderLinkedText(body) : body}
+      {isFirstFrame ? body : renderLinkedText(body)}
     </AppText>
   );
 });

@@ -5,6 +5,7 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { usePostDecision } from '../../hooks/useModeration';
 import { useSharePost } from '../../hooks/usePostExport';
 import { markPostOpened } from '../../store/readingStore';
@@ -36,8 +37,12 @@ export const PostDetailContent = memo(function PostDetailContent({
   const decision = usePostDecision();
   // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
   const [visibleModal, setVisibleModal] = useState<ModalName | null>();
+  // The first frame draws only the article, which keeps the time from tap to content short.
+  const isFirstFrame = useIsFirstFrame();
 
-  useEffect(() => markPostOpened(post.id), [post.id]);
+  useEffect(() => {
+    if (!isFirstFrame) markPostOpened(post.id);
+  }, [isFirstFrame, post.id]);
 
   function getModalProps(name: ModalName): { isVisible: boolean; onClose: () => void } {
     return { isVisible: visibleModal === name, onClose: () => setVisibleModal(null) };
@@ -55,26 +60,28 @@ export const PostDetailContent = memo(function PostDetailContent({
     <>
       <StackHeader
         actions={
-          <>
-            {post.status === 'visible' && (
+          !isFirstFrame && (
+            <>
+              {post.status === 'visible' && (
+                <IconButton
+                  icon={ExportIcon}
+                  label={t('post.share')}
+                  onPress={() => share.mutate(post)}
+                />
+              )}
               <IconButton
-                icon={ExportIcon}
-                label={t('post.share')}
-                onPress={() => share.mutate(post)}
+                icon={DotsThreeIcon}
+                weight="bold"
+                label={t('post.menu')}
+                onPress={() => setVisibleModal('menu')}
               />
-            )}
-            <IconButton
-              icon={DotsThreeIcon}
-              weight="bold"
-              label={t('post.menu')}
-              onPress={() => setVisibleModal('menu')}
-            />
-          </>
+            </>
+          )
         }
       />
       <OfflineBanner />
       <PostArticle post={post} />
-      <PostActionBar post={post} actions={actions} onAction={startAction} />
+      {!isFirstFrame && <PostActionBar post={post} actions={actions} onAction={startAction} />}
       {visibleModal !== undefined && (
         <>
           <PostMenuSheet
