@@ -1,0 +1,32 @@
+import type { Page } from '@playwright/test';
+
+import type { Backend } from './backend';
+import { openPost } from './posts';
+
+export const getPostDetail = (page: Page) => page.getByTestId('post-detail');
+
+/** Matches the whole name, since "Hide" and "Hide post" are different buttons. */
+export const getButton = (scope: Pick<Page, 'getByRole'>, name: string) =>
+  scope.getByRole('button', { name, exact: true });
+
+/** Opens a post from the list on screen and returns its detail screen. */
+export async function openPostDetail(page: Page, title: string) {
+  await openPost(page, title);
+  return getPostDetail(page);
+}
+
+export async function chooseMenuAction(page: Page, name: string) {
+  await getButton(page, 'More actions').click();
+  await getButton(page.getByRole('dialog', { name: 'More actions' }), name).click();
+}
+
+/** Creates a post, its author, and a member who has nothing to do with it. */
+export async function createPostWithReader(backend: Backend, columns = {}) {
+  const author = await backend.createMember({
+    displayName: 'Jazz Society',
+    faculty: 'Faculty of Music',
+    email: 'jazz@example.edu',
+  });
+  const post = await backend.createPost(author, { title: 'Winter jazz night', ...columns });
+  return { author, post, reader: await backend.createMember() };
+}
