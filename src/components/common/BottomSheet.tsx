@@ -110,7 +110,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.separator,
     backgroundColor: colors.screenBackground,
   },
-  handleTarget: { alignSelf: 'center', paddingVertical: 10, paddingHorizontal: spacing.lg },
+  handleTarget: { alignSelf: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
   handle: { width: 36, height: 4, borderRadius: radii.full, backgroundColor: colors.separator },
   title: { paddingHorizontal: sizes.screenMargin },
   content: { paddingHorizontal: sizes.screenMargin },

@@ -30,7 +30,7 @@ export const profile = {
     signedInAs: 'Signed in as',
     addressVisibility: 'Only you and the moderators can see this address.',
     export: 'Export my data',
-    exportDescription: 'A file with everything Quadwire keeps about you.',
+    exportDescription: 'Your profile, posts and activity in one file.',
     exportProgress: 'Preparing your file…',
     delete: 'Delete my account',
     deleteDescription: 'Erases your profile, posts and likes for good.',
