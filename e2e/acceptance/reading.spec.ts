@@ -2,13 +2,13 @@ import {
   expect,
   expectPostTitles,
   fillPostForm,
-  getPostRow,
   getScreenText,
   goOffline,
   openTab,
   signIn,
   test,
 } from '../support';
+import { getLikeButton, waitForSavedList } from '../support/lists';
 
 test('1. empty start: a new member sees the empty state of each list', async ({
   backend,
@@ -57,7 +57,7 @@ test('6. like toggle: the count rises and falls, also on another device', async 
   const page = await openApp(reader);
   const otherPage = await openAppOnNewDevice(reader);
   const [likeButton, otherLikeButton] = [page, otherPage].map((devicePage) =>
-    getPostRow(devicePage, title).getByRole('button', { name: /^(Like|Unlike),/ }),
+    getLikeButton(devicePage, title),
   );
   await expect(otherLikeButton).toHaveAccessibleName('Like, 3 likes');
 
@@ -100,6 +100,7 @@ test('10. offline: saved posts and the draft outlast a restart', async ({ backen
   for (const [tab, listKey, expectedTitles] of lists) {
     await openTab(page, tab);
     await expectPostTitles(page, listKey, expectedTitles);
+    await waitForSavedList(page, listKey, expectedTitles.length);
   }
   await openTab(page, 'Submit');
   await fillPostForm(page, draft);
