@@ -26,7 +26,6 @@ export const feedQuerySchema = pageQuerySchema.shape({
     (eventState, { parent }) => eventState === undefined || parent.feed === 'event',
   ),
 });
-export type FeedQuery = InferType<typeof feedQuerySchema>;
 
 export const recentPostsQuerySchema = object({ since: createDateTimeField().required() });
 

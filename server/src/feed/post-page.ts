@@ -15,7 +15,7 @@ export interface ListPosition {
   id: string;
 }
 
-export interface PageRequest {
+interface PageRequest {
   viewerId: string;
   limit: number;
   /** Null for the first page. */

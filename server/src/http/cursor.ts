@@ -5,7 +5,7 @@ import type { Page } from '@quadwire/contract';
 
 import { ApiError } from './api-error';
 
-export interface CursorCodec<Position> {
+interface CursorCodec<Position> {
   encodeCursor(position: Position): string;
   /** Returns null for the empty cursor, and throws `invalid_cursor` for one of another scope. */
   decodeCursor(cursor: string): Position | null;
