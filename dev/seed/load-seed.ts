@@ -41,7 +41,8 @@ async function restoreMissingImages({ database, mediaStorage }: Services): Promi
 
 /** Seeds the database once. Later calls only restore the seed's missing image files. */
 export async function loadSeed(server: RunningServer): Promise<void> {
-  const tables = await server.services.database.introspection.getTables();
-  const isLoaded = tables.some(({ name }) => name === MARKER_TABLE);
-  await (isLoaded ? restoreMissingImages(server.services) : insertSeed(server));
+  const { rows } = await server.services.pool.query('select to_regclass($1) as marker', [
+    MARKER_TABLE,
+  ]);
+  await (rows[0].marker ? restoreMissingImages(server.services) : insertSeed(server));
 }
