@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { updateAuthor } from '../store/posts';
@@ -16,7 +17,8 @@ const visitTimeoutMs = 10 * 60 * 1000;
 export function useFeedSync(): void {
   useNewPostPolling();
   // Loaded from the start, so that a bookmark reads offline before its list is ever opened.
-  usePostList(bookmarksSource);
+  // While the tabs have the focus, nobody is reading that list.
+  usePostList(bookmarksSource, useNavigation().isFocused);
 
   useForegroundEffect((backgroundDurationMs) => {
     if (backgroundDurationMs >= visitTimeoutMs) startVisit();

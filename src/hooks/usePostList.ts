@@ -22,7 +22,7 @@ export interface PostListState {
 
 /**
  * Returns the stored list at once and keeps it current: on mount, once it is stale, on return to
- * the foreground and on reconnection. None of these reorders it unless `canReorder` returns true.
+ * the foreground and on reconnection. None of these reorders it while `canReorder` returns false.
  * Both arguments must keep their identity between renders.
  */
 export function usePostList(source: ListSource, canReorder?: () => boolean): PostListState {
@@ -51,7 +51,8 @@ export function usePostList(source: ListSource, canReorder?: () => boolean): Pos
   );
 
   useForegroundEffect(() => {
-    if (navigation.isFocused()) refreshIdleList(source, () => false);
+    // The reader resumes what they were reading, even at the top.
+    if (navigation.isFocused()) refreshIdleList(source, canReorder && (() => false));
   });
 
   // The previous posts stay while changed params load, so that search does not flicker.

@@ -83,6 +83,7 @@ export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps):
       overlay={
         <NewPostsButton
           listKey={listKey}
+          onRefresh={listProps.onRefresh}
           onLocatePost={(index) => listRef.current?.scrollToIndex(index)}
         />
       }

@@ -15,6 +15,7 @@ import { Button } from '../common';
 
 interface NewPostsButtonProps {
   listKey: FeedListKey;
+  onRefresh?: () => void;
   /** Called after the refresh with the index of the highest-ranked new post, unless it is first. */
   onLocatePost: (index: number) => void;
 }
@@ -22,6 +23,7 @@ interface NewPostsButtonProps {
 /** Offers the posts published since the list was loaded. They are never inserted unasked. */
 export function NewPostsButton({
   listKey,
+  onRefresh,
   onLocatePost,
 }: NewPostsButtonProps): ReactElement | null {
   const { t } = useTranslation();
@@ -31,6 +33,7 @@ export function NewPostsButton({
   if (useIsOffline() || count === 0) return null;
 
   async function showNewPosts(): Promise<void> {
+    onRefresh?.();
     if (!(await refreshList(feedSources[listKey]))) return;
     const index = await loadUntilPost(listKey, postIds);
     if (index > 0) onLocatePost(index);

@@ -19,10 +19,12 @@ import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import type { ListSource } from '../../store/posts/listSources';
 import { useTheme } from '../../theme';
 import { FirstPageStatus, NextPageStatus, RefreshStatus } from './PostListStatus';
-import { PostRow } from './PostRow';
+import { getRowType, PostRow } from './PostRow';
 
 /** Up to this scroll offset the reader has not left the top of the list. */
 const maxTopOffset = 8;
+/** At the top, a header that loads after the rows is revealed instead of growing out of view. */
+const scrollAnchoring = { autoscrollToTopThreshold: maxTopOffset };
 /** Distance from the end, in screen heights, at which the next page is requested. */
 const prefetchScreenCount = 2;
 
@@ -92,7 +94,9 @@ export function PostList({
     refreshFromTop,
     scrollToIndex: (index) => setScrollTarget({ index }),
   }));
-  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [revision]);
+  useLayoutEffect(() => {
+    if (!isAtTop()) listRef.current?.scrollToTop({ animated: false });
+  }, [revision, isAtTop]);
   useEffect(() => {
     if (scrollTarget) void listRef.current?.scrollToIndex({ ...scrollTarget, animated: true });
   }, [scrollTarget]);
@@ -126,6 +130,8 @@ export function PostList({
           data={list?.postIds}
           renderItem={renderRow}
           keyExtractor={getRowKey}
+          getItemType={getRowType}
+          maintainVisibleContentPosition={scrollAnchoring}
           ListHeaderComponent={list && header}
           ListEmptyComponent={
             list ? emptyState : <FirstPageStatus error={refreshError} onRetry={refreshFromTop} />

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { useClock } from '../../hooks/useClock';
 import { usePostRowLabel } from '../../hooks/usePostRowLabel';
 import { usePost } from '../../store/posts';
+import { usePostStore } from '../../store/posts/postState';
 import { isNewPost, useReadingStore } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { formatRelativeTime } from '../../utils/dateFormat';
@@ -24,6 +25,12 @@ interface PostRowProps {
   /** Shows the post's image, if it has one, at full width above a larger title. */
   canBeFeatured: boolean;
   onOpen: (postId: string) => void;
+}
+
+/** Rows of one type consist of the same views, so recycling one for another mounts nothing. */
+export function getRowType(postId: string): string {
+  const post = usePostStore.getState().posts[postId];
+  return `${post?.eventStart ? 'event' : 'story'}:${post?.imagePath ? 'image' : 'text'}`;
 }
 
 /** Subscribes to one post, so that a change to it renders this row and no other. */

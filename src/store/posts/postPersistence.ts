@@ -66,7 +66,9 @@ async function loadPosts(userId: string): Promise<void> {
   const storeKey = getUserStorageKey(userId, storeName);
   const keyPrefix = `${storeKey}:v${storageVersion}:`;
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${storeKey}:`));
-  const entries = await AsyncStorage.multiGet(keys.filter((key) => key.startsWith(keyPrefix)));
+  const currentKeys = keys.filter((key) => key.startsWith(keyPrefix));
+  // Rows that cannot be read are discarded like corrupt ones.
+  const entries = await AsyncStorage.multiGet(currentKeys).catch(() => []);
   const state = parseSavedState(entries.map(([, json]) => json));
   const validRows = createRows(keyPrefix, state);
   usePostStore.setState(state);
