@@ -95,7 +95,7 @@ function PostRowContent({
           <AppText variant="caption" color="textTertiary" numberOfLines={1} style={styles.author}>
             {post.author.displayName}
           </AppText>
-          <AppText variant="caption" color="textTertiary">{` · ${age}`}</AppText>
+          <AppText variant="caption" color="textTertiary" style={styles.age}>{` · ${age}`}</AppText>
         </View>
       </Pressable>
       {/* A sibling of the row's button, since a screen reader cannot reach a nested one. */}

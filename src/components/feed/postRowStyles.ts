@@ -21,6 +21,7 @@ export const usePostRowStyles = createThemedStyles((colors) => {
       paddingRight: 88,
     },
     author: { flexShrink: 1, marginLeft: 6 },
+    age: { flexShrink: 0 },
     likeButton: { position: 'absolute', right: 0, bottom: spacing.xs },
   };
 });
