@@ -82,6 +82,19 @@ test('publishes an event once its invalid end is cleared', async ({ backend, ope
   await expect(page.getByRole('tab', { name: 'Events', selected: true })).toBeVisible();
 });
 
+test('can be filled in with the keyboard alone', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.createMember());
+  await writeDraft(page, 'Event');
+  await getField(page, 'Title').press('Enter');
+  await expect(getField(page, 'Story')).toBeFocused();
+  await expect(getField(page, 'Title')).toHaveValue(TITLE);
+
+  await page.keyboard.press('Tab');
+  // The same time in day-first and month-first locales, on a 12-hour or 24-hour clock.
+  await page.keyboard.type('050520990930A');
+  await expect(page.getByText('5 May 2099, 09:30')).toBeVisible();
+});
+
 test('disables Publish until the connection returns', async ({ backend, openApp }) => {
   const page = await openApp(await backend.createMember());
   await writeDraft(page);

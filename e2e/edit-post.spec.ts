@@ -1,4 +1,4 @@
-import { expect, expectPostDetail, openTab, test } from './support';
+import { expect, expectPostDetail, openPost, openTab, signIn, test } from './support';
 import {
   addPhoto,
   getButton,
@@ -75,6 +75,7 @@ test('asks before Back or a notification discards changes', async ({ backend, op
   await expectPostDetail(page, post.title);
 
   await getButton(page, 'Edit').click();
+  await expect(getField(page, 'Title')).toHaveValue(post.title);
   await getField(page, 'Title').fill('An unsaved title');
   await page.evaluate((postId) => globalThis.fakePush.fireOpen(postId), otherPost.id);
   await getButton(page, 'Discard changes').click();
@@ -105,4 +106,22 @@ test("shows a start beyond a daylight-saving change in each reader's zone", asyn
   await getButton(page, 'Edit').click();
   await expect(getField(page, 'Starts')).toHaveValue('2099-03-01T13:30');
   await expect(getField(page, 'Ends')).toHaveValue('2099-04-15T16:00');
+});
+
+test('restores changes that an expired session interrupted', async ({ backend, openApp }) => {
+  const member = await backend.createMember();
+  const post = await backend.createPost(member);
+  const page = await openApp(member, `/p/${post.id}`);
+  await getButton(page, 'Edit').click();
+  await getField(page, 'Title').fill(TITLE);
+  await addPhoto(page);
+  await backend.database.deleteFrom('sessions').execute();
+  await getButton(page, 'Save').click();
+
+  await signIn(page, backend, member.email);
+  await openPost(page, post.title);
+  await getButton(page, 'Edit').click();
+  await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expectPostDetail(page, TITLE);
 });

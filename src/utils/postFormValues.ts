@@ -8,7 +8,7 @@ import {
 import type { FormikErrors } from 'formik';
 import { ValidationError } from 'yup';
 
-/** Stored as the draft: a change to this shape needs a migration in `draftStore`. */
+/** Stored on the device, so drafts of earlier releases must stay readable after a change. */
 export interface PostFormValues {
   title: string;
   body: string;

@@ -3,6 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
+import { createPost } from '../feed/feedSupport';
 import { testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
 
@@ -21,30 +22,7 @@ export const title = 'Winter jazz night';
 export const body = 'Three student bands, one long evening.';
 
 export function createPostResponse(fields) {
-  const post = {
-    id: 'post-1',
-    title,
-    body,
-    category: 'news',
-    status: 'visible',
-    hiddenReason: null,
-    author: testUser,
-    imagePath: null,
-    imageWidth: null,
-    imageHeight: null,
-    imageThumbhash: null,
-    imageAltText: null,
-    eventStart: null,
-    eventEnd: null,
-    eventLocation: null,
-    likeCount: 0,
-    isLiked: false,
-    isBookmarked: false,
-    isReportedByViewer: false,
-    createdAt: new Date().toISOString(),
-    editedAt: null,
-  };
-  return { body: { ...post, ...fields } };
+  return { body: createPost(1, { title, body, author: testUser, ...fields }) };
 }
 
 export async function pressControl(name, role = 'button') {

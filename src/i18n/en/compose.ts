@@ -53,7 +53,8 @@ export const compose = {
   },
   edit: {
     title: 'Edit post',
-    saved: 'Changes saved.',
+    saved: 'Changes saved',
+    restored: 'Your unsaved changes were restored.',
     offline: "You're offline. You can save when you're back online.",
     hidden: 'This post stays hidden until a moderator restores it.',
   },

@@ -1,9 +1,8 @@
-import type { Post, PostInput } from '@quadwire/contract';
+import type { Post } from '@quadwire/contract';
 import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { updatePost } from '../../api/services/publishing.service';
 import {
   AppText,
   Button,
@@ -13,14 +12,10 @@ import {
   UnsavedChangesGuard,
 } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
-import { usePostForm } from '../../hooks/usePostForm';
-import { useServices } from '../../platform/services';
-import { upsertPosts, usePost } from '../../store/posts';
-import { useCurrentUser } from '../../store/sessionStore';
+import { useEditForm } from '../../hooks/useEditForm';
+import { usePost } from '../../store/posts';
 import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
-import { getFormValues } from '../../utils/postFormValues';
-import { showToast } from '../../utils/toast';
 
 export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): ReactElement {
   const { t } = useTranslation();
@@ -37,27 +32,7 @@ export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): Rea
 
 function PostEditor({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { draftImageStorage } = useServices();
-  const imageDirectory = `${useCurrentUser().id}/edit`;
-  const [isSaved, setIsSaved] = useState(false);
-  const form = usePostForm({
-    initialValues: getFormValues(post),
-    imageDirectory,
-    storedEventStart: post.eventStart,
-  });
-  const { dirty: hasChanges, isSubmitting } = form.formik;
-
-  useEffect(
-    () => () => void draftImageStorage.removeImages(imageDirectory),
-    [draftImageStorage, imageDirectory],
-  );
-
-  async function savePost(input: PostInput): Promise<void> {
-    upsertPosts([await updatePost(post.id, input)]);
-    showToast(t('compose.edit.saved'));
-    setIsSaved(true);
-  }
-
+  const { form, hasChanges, isSaved, saveChanges } = useEditForm(post);
   return (
     <Screen>
       <StackHeader
@@ -67,8 +42,8 @@ function PostEditor({ post }: { post: Post }): ReactElement {
             size="small"
             label={t('common.save')}
             isDisabled={!form.canSubmit || !hasChanges}
-            isLoading={isSubmitting}
-            onPress={() => form.submitForm(savePost)}
+            isLoading={form.formik.isSubmitting}
+            onPress={saveChanges}
             style={{ marginRight: spacing.sm }}
           />
         }
