@@ -50,7 +50,7 @@ test("follows the device's 12-hour clock", () => {
 });
 
 test('advances every event badge with one timer, and renders only on a change', () => {
-  jest.useFakeTimers({ now: nowMs, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  jest.useFakeTimers({ now: nowMs });
   const event = { eventStart: '2027-01-07T12:10', eventEnd: '2027-01-07T12:20' };
   const useBadges = jest.fn(() => [useEventState(event), useEventState(event)]);
   const { result, unmount } = renderHook(useBadges);

@@ -87,7 +87,7 @@ export async function renderFeed(posts: Post[]) {
   const app = await renderApp({ routes: server.routes });
   await screen.findByText(posts[0].title);
   await waitFor(() => expect(app.api.getRequests('GET /posts/recent')).toHaveLength(1));
-  await act(flushTasks);
+  await flushTasks();
   return { ...app, server };
 }
 
@@ -112,7 +112,7 @@ export function getRow(title: string) {
 
 export async function pressElement(element) {
   fireEvent.press(element);
-  await act(flushTasks);
+  await flushTasks();
 }
 
 export function getRefreshControlProps(listKey = 'home') {
@@ -121,7 +121,7 @@ export function getRefreshControlProps(listKey = 'home') {
 
 export async function pullToRefresh(listKey = 'home') {
   act(() => getRefreshControlProps(listKey).onRefresh());
-  await act(flushTasks);
+  await flushTasks();
 }
 
 /** Returns a function that sends the app to the background and back. Call it before rendering. */
@@ -131,11 +131,10 @@ export function mockAppState() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return () =>
-    act(async () => {
-      for (const appState of ['background', 'active']) {
-        [...listeners].forEach((listener) => listener(appState));
-      }
-      await flushTasks();
-    });
+  return async () => {
+    for (const appState of ['background', 'active']) {
+      [...listeners].forEach((listener) => listener(appState));
+    }
+    await flushTasks();
+  };
 }

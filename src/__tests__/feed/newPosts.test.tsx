@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '../../theme/colors';
 import {
@@ -47,7 +47,7 @@ test('marks the rows and tabs of posts published since the last visit', async ()
   expect(hasDot('Post 2')).toBe(true);
 
   await restart();
-  await act(flushTasks);
+  await screen.findByText('Post 2');
   expect(hasDot('Post 2')).toBe(false);
 });
 
@@ -55,7 +55,7 @@ test('dims the title of an opened post, also after a restart', async () => {
   const { restart } = await renderFeed(createPosts(2));
   await pressElement(screen.getByRole('button', { name: /^Post 1\./ }));
   await restart();
-  await act(flushTasks);
+  await screen.findByText('Post 2');
 
   expect(screen.getByText('Post 1')).toHaveStyle({ color: lightColors.textTertiary });
   expect(screen.getByText('Post 2')).toHaveStyle({ color: lightColors.textPrimary });

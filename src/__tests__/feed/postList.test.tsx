@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
 import { useLike } from '../../hooks/usePostToggles';
@@ -73,7 +73,7 @@ test('a failed next page waits for Retry in the footer', async () => {
 
   api.setRoute('GET /posts', server.routes['GET /posts']);
   await pressElement(getRetryButton());
-  expect(screen.getByText("You're all caught up.")).toBeOnTheScreen();
+  expect(await screen.findByText("You're all caught up.")).toBeOnTheScreen();
   const cursors = api.getRequests('GET /posts').map(({ query }) => query.cursor);
   expect(cursors).toEqual([undefined, '20', '40', '40']);
 });
@@ -84,9 +84,8 @@ test('a cold start shows the saved Home before any request answers', async () =>
     api.setRoute(route, () => new Promise(() => {}));
   }
   await restart();
-  await act(flushTasks);
 
-  expect(getTitles()).toEqual(['Post 1', 'Post 2']);
+  await waitFor(() => expect(getTitles()).toEqual(['Post 1', 'Post 2']));
 });
 
 test('a like shows at once with a haptic, and renders one row', async () => {
@@ -96,7 +95,7 @@ test('a like shows at once with a haptic, and renders one row', async () => {
   fireEvent.press(getLikeButton('Post 3'));
   expect(getLikeButton('Post 3')).toHaveAccessibleName('Unlike, 1 like');
   expect(impactAsync).toHaveBeenCalledWith('light');
-  await act(flushTasks);
+  await flushTasks();
 
   const renderedIds = jest.mocked(useLike).mock.calls.map(([post]) => post.id);
   expect(new Set(renderedIds)).toEqual(new Set(['post-3']));
