@@ -5,7 +5,7 @@ export const queryKeys = {
   pushRegistration: ['pushRegistration'],
   recentPosts: ['recentPosts'],
   /** The request state of Post detail. The post itself is in the post store. */
-  post: (...postId: [] | [string]): string[] => ['post', ...postId],
+  post: (postId: string): string[] => ['post', postId],
   /** Without arguments, the prefix that matches every moderation query. */
   moderation: (...parts: string[]): string[] => ['moderation', ...parts],
 } as const;

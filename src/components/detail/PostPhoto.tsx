@@ -8,7 +8,7 @@ import { ModalLayer } from '../common';
 import { PostImage } from '../feed/PostImage';
 import { ImageViewer } from './ImageViewer';
 
-// An image beyond these ratios is letterboxed, so it neither fills many screens nor gets too flat to tap.
+// Beyond these ratios an image is letterboxed: it would fill many screens or be too flat to tap.
 const minBoxAspectRatio = 9 / 16;
 const maxBoxAspectRatio = 6;
 
