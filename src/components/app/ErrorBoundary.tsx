@@ -1,31 +1,30 @@
 import { Component, type ReactNode } from 'react';
 
-import { i18n } from '../../i18n';
 import { resetSessionStores } from '../../store/userStore';
 import { ErrorState, Screen } from '../common';
 
 interface ErrorBoundaryState {
-  hasError: boolean;
+  error: Error | null;
 }
 
 /** Replaces a tree that failed to render. Retry drops saved lists, a likely cause; drafts stay. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
-  state = { hasError: false };
+  state: ErrorBoundaryState = { error: null };
 
-  static getDerivedStateFromError(): ErrorBoundaryState {
-    return { hasError: true };
+  static getDerivedStateFromError(error: Error): ErrorBoundaryState {
+    return { error };
   }
 
   retryRender = (): void => {
     resetSessionStores();
-    this.setState({ hasError: false });
+    this.setState({ error: null });
   };
 
   render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
+    if (this.state.error === null) return this.props.children;
     return (
       <Screen hasBottomInset>
-        <ErrorState message={i18n.t('errors.unknown')} onRetry={this.retryRender} />
+        <ErrorState error={this.state.error} onRetry={this.retryRender} />
       </Screen>
     );
   }

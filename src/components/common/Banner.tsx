@@ -5,13 +5,13 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, type ButtonAction } from './Button';
 
 interface BannerProps {
   message: string;
   icon?: Icon;
   tone?: 'neutral' | 'error';
-  action?: { label: string; onPress: () => void };
+  action?: ButtonAction;
   /** Rounds the corners, for a banner inside the screen margins. */
   isRounded?: boolean;
   style?: StyleProp<ViewStyle>;

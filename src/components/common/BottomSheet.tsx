@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -16,6 +16,7 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
+import { OpacityPressable } from './OpacityPressable';
 
 const slideDistance = 320;
 const slideTiming = { duration: 240, easing: Easing.out(Easing.cubic) };
@@ -71,15 +72,14 @@ function SheetPanel({
       <Animated.View style={[styles.panel, { marginTop: insets.top + spacing.xxl }, slideStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
-            <Pressable
-              role="button"
+            <OpacityPressable
               aria-label={t('common.close')}
-              hitSlop={spacing.md}
+
               onPress={() => onClose()}
               style={styles.handleTarget}
             >
               <View style={styles.handle} />
-            </Pressable>
+            </OpacityPressable>
             {!isTitleHidden && (
               <AppText role="heading" variant="rowTitle" style={styles.title}>
                 {title}
@@ -110,9 +110,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.separator,
     backgroundColor: colors.screenBackground,
   },
-  handleTarget: { alignSelf: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+  handleTarget: { alignSelf: 'center', height: sizes.touchTarget, padding: spacing.md },
   handle: { width: 36, height: 4, borderRadius: radii.full, backgroundColor: colors.separator },
-  title: { paddingHorizontal: sizes.screenMargin },
+  title: { marginTop: -spacing.lg, paddingHorizontal: sizes.screenMargin, pointerEvents: 'none' },
   content: { paddingHorizontal: sizes.screenMargin },
   body: { gap: spacing.lg },
   bodyBelowTitle: { marginTop: spacing.lg },

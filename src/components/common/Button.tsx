@@ -15,6 +15,12 @@ const variantColors: Record<ButtonVariant, { background?: ColorName; content: Co
   text: { content: 'textPrimary' },
 };
 
+/** The button of a component that chooses its appearance. */
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface ButtonProps extends Omit<ScalePressableProps, 'children' | 'disabled'> {
   label: string;
   variant?: ButtonVariant;

@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
-import { Button } from './Button';
+import { Button, type ButtonAction } from './Button';
 import { ModalLayer } from './ModalLayer';
 
 interface ConfirmDialogProps {
@@ -18,7 +18,7 @@ interface ConfirmDialogProps {
   /** The confirmed action is in flight; the dialog cannot be cancelled meanwhile. */
   isLoading?: boolean;
   /** A second choice between confirming and cancelling. */
-  alternative?: { label: string; onPress: () => void };
+  alternative?: ButtonAction;
   onConfirm: () => void;
   onCancel: () => void;
 }

@@ -4,30 +4,36 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, type ButtonAction } from './Button';
 
 interface EmptyStateProps {
   icon: Icon;
   title: string;
   description?: string;
-  action?: { label: string; onPress: () => void };
+  action?: ButtonAction;
+  role?: 'alert';
 }
 
-/** Fills the space of absent content with an icon, a sentence and at most one action. */
+/** Replaces absent content with an icon, a sentence and at most one action. Overflow scrolls. */
 export function EmptyState({
   icon: StateIcon,
   title,
   description,
   action,
+  role,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.circle}>
         <StateIcon size={36} color={colors.textTertiary} />
       </View>
-      <View style={styles.text}>
+      <View role={role} style={styles.text}>
         <AppText variant="rowTitle" isCentered>
           {title}
         </AppText>
@@ -38,7 +44,7 @@ export function EmptyState({
         )}
       </View>
       {action && <Button label={action.label} size="medium" onPress={() => action.onPress()} />}
-    </View>
+    </ScrollView>
   );
 }
 

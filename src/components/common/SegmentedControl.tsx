@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { barMaxFontScale, createThemedStyles, radii, sizes } from '../../theme';
 import { AppText } from './AppText';
+import { OpacityPressable } from './OpacityPressable';
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
@@ -27,13 +28,13 @@ export function SegmentedControl<Value extends string>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <OpacityPressable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -47,7 +48,7 @@ export function SegmentedControl<Value extends string>({
                 {option.label}
               </AppText>
             </View>
-          </Pressable>
+          </OpacityPressable>
         );
       })}
     </View>
@@ -67,7 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.controlBackground,
   },
   target: { flex: 1, height: sizes.touchTarget, paddingVertical: 4, paddingHorizontal: 2 },
-  pressed: { opacity: 0.6 },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.input },
   selectedSegment: { backgroundColor: colors.selectedSegment },
 }));

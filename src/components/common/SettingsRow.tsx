@@ -29,6 +29,7 @@ export function SettingsRow({
   const styles = useStyles();
   const enabledColor = isDestructive ? 'errorText' : 'textPrimary';
   const color = isDisabled ? 'textTertiary' : enabledColor;
+  const hasValue = typeof trailing === 'string';
   return (
     <Pressable
       role="button"
@@ -38,7 +39,12 @@ export function SettingsRow({
     >
       {LeadingIcon && <LeadingIcon size={sizes.smallIcon} color={colors[color]} />}
       <View style={styles.text}>
-        <AppText color={color}>{label}</AppText>
+        <View style={styles.labelLine}>
+          <AppText color={color} style={styles.label}>
+            {label}
+          </AppText>
+          {hasValue && <AppText color="textTertiary">{trailing}</AppText>}
+        </View>
         {description !== undefined && (
           <AppText variant="footnote" color="textSecondary">
             {description}
@@ -46,7 +52,7 @@ export function SettingsRow({
         )}
       </View>
       {trailing === undefined && <CaretRightIcon size={16} color={colors.textTertiary} />}
-      {typeof trailing === 'string' ? <AppText color="textTertiary">{trailing}</AppText> : trailing}
+      {!hasValue && trailing}
     </Pressable>
   );
 }
@@ -66,4 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.separator },
   text: { flex: 1 },
+  // At large text sizes the value wraps beneath the label.
+  labelLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  label: { flexGrow: 1, flexShrink: 1 },
 }));

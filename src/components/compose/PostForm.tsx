@@ -1,19 +1,20 @@
 import { POST_CATEGORIES, type Post } from '@quadwire/contract';
-import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getSuspensionMessage } from '../../api/errorMessage';
 import type { PostFormState } from '../../hooks/usePostForm';
-import { useIsOffline } from '../../store/networkStore';
-import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import type { PostFieldName } from '../../utils/postFormValues';
-import { AppText, Banner, ScreenScrollView, SegmentedControl } from '../common';
+import {
+  AppText,
+  ConnectionBanner,
+  ScreenScrollView,
+  SegmentedControl,
+  SuspensionBanner,
+} from '../common';
 import { EventTimeField } from './EventTimeField';
 import { PhotoField } from './PhotoField';
 import { PostTextField } from './PostTextField';
@@ -47,9 +48,7 @@ export function PostForm({
   children,
 }: PostFormProps): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const isMotionReduced = useReducedMotion();
-  const { suspension } = useCurrentUser();
   const { values, errors, isSubmitting, submitCount, setFieldValue } = form.formik;
   const { progress, cancelUpload } = form.upload;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -58,7 +57,7 @@ export function PostForm({
   const bodyInputRef = useRef<TextInput>(null);
 
   const firstErrorName = fieldOrder.find((name) => errors[name] !== undefined);
-  const holdsFirstError = (...names: PostFieldName[]): boolean =>
+  const hasFirstError = (...names: PostFieldName[]): boolean =>
     names.some((name) => name === firstErrorName);
 
   const scrollToFirstError = useEffectEvent(() => {
@@ -75,7 +74,7 @@ export function PostForm({
 
   return (
     <>
-      {isOffline && <Banner icon={WifiSlashIcon} message={offlineMessage} style={styles.banner} />}
+      <ConnectionBanner message={offlineMessage} style={styles.banner} />
       {progress !== null && <UploadProgress fraction={progress} onCancel={cancelUpload} />}
       <ScreenScrollView
         ref={scrollViewRef}
@@ -83,14 +82,7 @@ export function PostForm({
         contentContainerStyle={styles.content}
       >
         <View ref={fieldsRef} style={styles.fields}>
-          {suspension && (
-            <Banner
-              isRounded
-              tone="error"
-              icon={ProhibitIcon}
-              message={getSuspensionMessage(suspension)}
-            />
-          )}
+          <SuspensionBanner />
           <View style={styles.category}>
             <SegmentedControl
               label={t('compose.category.label')}
@@ -109,7 +101,7 @@ export function PostForm({
               </AppText>
             )}
           </View>
-          <View ref={holdsFirstError('title') ? firstErrorRef : null}>
+          <View ref={hasFirstError('title') ? firstErrorRef : null}>
             <PostTextField
               form={form}
               name="title"
@@ -118,24 +110,24 @@ export function PostForm({
               onSubmitEditing={() => bodyInputRef.current?.focus()}
             />
           </View>
-          <View ref={holdsFirstError('body') ? firstErrorRef : null}>
+          <View ref={hasFirstError('body') ? firstErrorRef : null}>
             <PostTextField ref={bodyInputRef} form={form} name="body" />
           </View>
           {values.category === 'event' && (
             <>
               <View
-                ref={holdsFirstError('eventStart', 'eventEnd') ? firstErrorRef : null}
+                ref={hasFirstError('eventStart', 'eventEnd') ? firstErrorRef : null}
                 style={styles.eventTimes}
               >
                 <EventTimeField form={form} name="eventStart" />
                 <EventTimeField form={form} name="eventEnd" />
               </View>
-              <View ref={holdsFirstError('eventLocation') ? firstErrorRef : null}>
+              <View ref={hasFirstError('eventLocation') ? firstErrorRef : null}>
                 <PostTextField form={form} name="eventLocation" />
               </View>
             </>
           )}
-          <View ref={holdsFirstError('imagePath', 'imageAltText') ? firstErrorRef : null}>
+          <View ref={hasFirstError('imagePath', 'imageAltText') ? firstErrorRef : null}>
             <PhotoField form={form} editedPost={editedPost} />
           </View>
         </View>

@@ -10,8 +10,7 @@ import { View } from 'react-native';
 import { useAddToCalendar } from '../../hooks/usePostExport';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
 import { formatEventRange } from '../../utils/dateFormat';
-import { AppText, Button } from '../common';
-import { DetailRow, detailRowLeadingSize } from './DetailRow';
+import { AppText, Button, DetailRow, detailRowLeadingSize } from '../common';
 
 export function EventDetails({ post }: { post: Post & EventPeriod }): ReactElement {
   const { t } = useTranslation();

@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { hasErrorReason } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessage';
 import { radii, sizes, spacing } from '../../theme';
-import { EmptyState, ErrorState, Skeleton, SkeletonBlock } from '../common';
-import { DetailRow, detailRowLeadingSize } from './DetailRow';
+import {
+  DetailRow,
+  detailRowLeadingSize,
+  EmptyState,
+  ErrorState,
+  Skeleton,
+  SkeletonBlock,
+} from '../common';
 
 interface PostDetailPlaceholderProps {
   error: Error | null;
@@ -48,7 +53,7 @@ export function PostDetailPlaceholder({
     );
   }
   if (error && !hasErrorReason(error, 'not_found')) {
-    return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+    return <ErrorState error={error} onRetry={onRetry} />;
   }
   return (
     <EmptyState

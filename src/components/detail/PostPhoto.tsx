@@ -1,10 +1,10 @@
 import type { Post } from '@quadwire/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radii } from '../../theme';
-import { ModalLayer } from '../common';
+import { ModalLayer, OpacityPressable } from '../common';
 import { PostImage } from '../feed/PostImage';
 import { ImageViewer } from './ImageViewer';
 
@@ -24,13 +24,12 @@ export function PostPhoto({ post }: { post: Post }): ReactElement | null {
   const closeViewer = (): void => setIsViewerVisible(false);
   return (
     <>
-      <Pressable
-        role="button"
+      <OpacityPressable
         aria-label={
           description ? t('post.openDescribedImage', { description }) : t('post.openImage')
         }
         onPress={() => setIsViewerVisible(true)}
-        style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+        style={styles.frame}
       >
         <PostImage
           post={post}
@@ -38,7 +37,7 @@ export function PostPhoto({ post }: { post: Post }): ReactElement | null {
           contentFit="contain"
           style={{ aspectRatio: boxAspectRatio }}
         />
-      </Pressable>
+      </OpacityPressable>
       <ModalLayer isVisible={isViewerVisible} label={t('post.image')} onClose={closeViewer}>
         <ImageViewer post={post} aspectRatio={aspectRatio} onClose={closeViewer} />
       </ModalLayer>
@@ -48,5 +47,4 @@ export function PostPhoto({ post }: { post: Post }): ReactElement | null {
 
 const styles = StyleSheet.create({
   frame: { borderRadius: radii.image, overflow: 'hidden' },
-  pressed: { opacity: 0.85 },
 });

@@ -8,12 +8,19 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, getSuspensionMessage } from '../../api/errorMessage';
+import { getErrorMessage } from '../../api/errorMessage';
 import { useReportPost } from '../../hooks/usePostDetail';
-import { useCurrentUser } from '../../store/sessionStore';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
-import { Banner, BottomSheet, Button, FieldFrame, FormField, RadioGroup } from '../common';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  FieldFrame,
+  FormField,
+  RadioGroup,
+  SuspensionBanner,
+} from '../common';
 
 const reasonIcons: Record<ReportReason, Icon> = {
   spam: MegaphoneIcon,
@@ -24,7 +31,6 @@ const reasonIcons: Record<ReportReason, Icon> = {
 
 export function ReportSheet({ post, isVisible, onClose }: PostModalProps): ReactElement {
   const { t } = useTranslation();
-  const { suspension } = useCurrentUser();
   const { mutate: sendReport, error, isPending } = useReportPost(post.id);
   const form = useFormik({
     initialValues: { reason: null as ReportReason | null, note: '' },
@@ -37,9 +43,6 @@ export function ReportSheet({ post, isVisible, onClose }: PostModalProps): React
         },
       }),
   });
-  const errorMessage = error
-    ? getErrorMessage(error)
-    : suspension && getSuspensionMessage(suspension);
 
   return (
     <BottomSheet
@@ -69,7 +72,11 @@ export function ReportSheet({ post, isVisible, onClose }: PostModalProps): React
         error={form.errors.note}
         onChangeText={form.handleChange('note')}
       />
-      {errorMessage !== null && <Banner message={errorMessage} tone="error" isRounded />}
+      {error ? (
+        <Banner message={getErrorMessage(error)} tone="error" isRounded />
+      ) : (
+        <SuspensionBanner />
+      )}
       <Button label={t('post.report.send')} isLoading={isPending} onPress={form.submitForm} />
     </BottomSheet>
   );

@@ -1,13 +1,12 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../api/errorMessage';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
-import { useTheme } from '../../theme';
-import { Banner, ErrorState, Skeleton } from '../common';
+import { Banner, ErrorState, Skeleton, ThemedRefreshControl } from '../common';
 
 const skeletonRowKeys = ['first', 'second', 'third'];
 
@@ -28,7 +27,6 @@ export function PagedQueryList<Item>({
   ...listProps
 }: PagedQueryListProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { data: items, error, hasNextPage, isFetching, isFetchNextPageError } = query;
@@ -51,7 +49,7 @@ export function PagedQueryList<Item>({
 
   if (items === undefined) {
     return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={retryRequest} />
+      <ErrorState error={error} onRetry={retryRequest} />
     ) : (
       <Skeleton>
         {skeletonRowKeys.map((key) => (
@@ -65,6 +63,7 @@ export function PagedQueryList<Item>({
     <>
       {error && !isFetching && (
         <Banner
+          icon={WarningCircleIcon}
           message={getErrorMessage(error)}
           action={{ label: t('common.retry'), onPress: retryRequest }}
         />
@@ -76,13 +75,7 @@ export function PagedQueryList<Item>({
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
         ListEmptyComponent={emptyState}
         onEndReached={hasNextPage ? loadNextPage : undefined}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshItems}
-            tintColor={colors.textTertiary}
-          />
-        }
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshItems} />}
         ListFooterComponent={
           query.isFetchingNextPage ? (
             <Skeleton>

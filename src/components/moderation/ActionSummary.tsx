@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/dateFormat';
-import { AppText } from '../common';
-import { CaptionLine } from '../detail/CaptionLine';
+import { AppText, CaptionLine } from '../common';
 import { Quotation } from './Quotation';
 
 const operatorActionTypes: ModerationAction['type'][] = [

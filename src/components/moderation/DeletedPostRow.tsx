@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../utils/dateFormat';
-import { AppText, Chip } from '../common';
-import { CaptionLine } from '../detail/CaptionLine';
-import { ChipRow, QueueRow } from './QueueRow';
+import { AppText, CaptionLine, Chip, ChipRow } from '../common';
+import { QueueRow } from './QueueRow';
 import { ReportDetails } from './ReportDetails';
 
 interface DeletedPostRowProps {

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorReason } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessage';
 import { useMemberRecord } from '../../hooks/useMemberTools';
 import { useCurrentUser } from '../../store/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
@@ -14,13 +13,13 @@ import {
   Avatar,
   Banner,
   BottomSheet,
+  CaptionLine,
+  DetailRow,
   EmptyState,
   ErrorState,
   Skeleton,
   SkeletonBlock,
 } from '../common';
-import { CaptionLine } from '../detail/CaptionLine';
-import { DetailRow } from '../detail/DetailRow';
 import { ActionSummary } from './ActionSummary';
 import { MemberTools } from './MemberTools';
 
@@ -52,7 +51,7 @@ function MemberDetails({ memberId }: { memberId: string }): ReactElement {
   }
   if (member === undefined) {
     return error ? (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      <ErrorState error={error} onRetry={refetch} />
     ) : (
       <Skeleton style={{ gap: spacing.lg }}>
         <SkeletonBlock width="70%" height={avatarSize} radius={radii.group} />

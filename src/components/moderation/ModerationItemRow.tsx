@@ -9,9 +9,8 @@ import { usePostDecision } from '../../hooks/useModeration';
 import { upsertPosts } from '../../store/posts';
 import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';
-import { AppText, Button, Chip } from '../common';
-import { CaptionLine } from '../detail/CaptionLine';
-import { ChipRow, QueueRow } from './QueueRow';
+import { AppText, Button, CaptionLine, Chip, ChipRow } from '../common';
+import { QueueRow } from './QueueRow';
 import { ReportDetails } from './ReportDetails';
 
 interface ModerationItemRowProps {

@@ -2,10 +2,10 @@ import type { Author } from '@quadwire/contract';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { IconButton, SkeletonBlock } from '../common';
+import { IconButton, OpacityPressable, SkeletonBlock } from '../common';
 
 interface QueueRowProps {
   heading: ReactNode;
@@ -30,13 +30,9 @@ export function QueueRow({
     <View testID="moderation-row" style={styles.row}>
       <View style={styles.top}>
         {onOpenPost ? (
-          <Pressable
-            role="button"
-            onPress={onOpenPost}
-            style={({ pressed }) => [styles.heading, pressed && styles.pressed]}
-          >
+          <OpacityPressable onPress={onOpenPost} style={styles.heading}>
             {heading}
-          </Pressable>
+          </OpacityPressable>
         ) : (
           <View style={styles.heading}>{heading}</View>
         )}
@@ -66,10 +62,6 @@ export function QueueSkeletonRow(): ReactElement {
   );
 }
 
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={useStyles().chips}>{children}</View>;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   row: {
     gap: spacing.sm,
@@ -81,6 +73,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   top: { flexDirection: 'row', gap: spacing.md },
   heading: { flex: 1, gap: spacing.xs },
-  pressed: { opacity: 0.6 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

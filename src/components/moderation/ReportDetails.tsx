@@ -6,8 +6,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
-import { AppText, Button, Chip } from '../common';
-import { ChipRow } from './QueueRow';
+import { AppText, Button, Chip, ChipRow } from '../common';
 import { Quotation } from './Quotation';
 
 const collapsedNoteCount = 3;

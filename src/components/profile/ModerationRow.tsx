@@ -27,7 +27,7 @@ export function ModerationRow(): ReactElement {
   return (
     <SettingsRow
       icon={ShieldCheckIcon}
-      label={t('profile.moderationQueue')}
+      label={t('moderation.title')}
       onPress={() => navigation.navigate('ModerationQueue')}
       {...countProps}
     />

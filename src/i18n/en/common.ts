@@ -11,6 +11,10 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Open settings',
   loadFailed: "That didn't load",
+  offline: {
+    title: "You're offline",
+    description: "This will load as soon as you're back online.",
+  },
   characterCount: '{{length, number}}/{{maxLength, number}}',
   unsavedChanges: {
     title: 'Discard your changes?',

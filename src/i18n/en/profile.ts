@@ -3,9 +3,6 @@ export const profile = {
   faculty: 'Faculty',
   edit: 'Edit profile',
   saved: 'Profile saved',
-  myPosts: 'My Posts',
-  bookmarks: 'Bookmarks',
-  moderationQueue: 'Moderation queue',
   moderationQueueWithCount: 'Moderation queue, {{count}} to review',
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   blocks: {

@@ -61,7 +61,7 @@ function BlockedMemberRow({ member }: { member: BlockedMember }): ReactElement {
   const unblock = useUnblockMember();
   const { id, displayName: name, faculty } = member;
 
-  async function unblockAndReport(): Promise<void> {
+  async function unblockMember(): Promise<void> {
     showToast(
       await unblock
         .mutateAsync(id)
@@ -86,7 +86,7 @@ function BlockedMemberRow({ member }: { member: BlockedMember }): ReactElement {
         variant="secondary"
         size="small"
         isLoading={unblock.isPending}
-        onPress={unblockAndReport}
+        onPress={unblockMember}
       />
     </View>
   );

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import {
   AppText,
   ErrorState,
@@ -34,7 +33,7 @@ export function PolicyScreen({
 
   function renderContent(): ReactElement {
     if (config) return <PolicyText policyName={policyName} config={config} />;
-    if (error) return <ErrorState message={getErrorMessage(error)} onRetry={refetch} />;
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
     return (
       <Skeleton style={styles.skeleton}>
         {skeletonLineWidths.map((width, index) => (

@@ -7,11 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getSuspensionMessage } from '../../api/errorMessage';
 import {
   AppText,
   Avatar,
-  Banner,
   Button,
   ConnectionBanner,
   RowGroup,
@@ -19,6 +17,7 @@ import {
   ScreenScrollView,
   SettingsRow,
   StackHeader,
+  SuspensionBanner,
 } from '../../components/common';
 import { AppearanceRow } from '../../components/profile/AppearanceRow';
 import { ModerationRow } from '../../components/profile/ModerationRow';
@@ -47,7 +46,7 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
           <Avatar name={displayName} size={72} />
         </View>
         {suspension ? (
-          <Banner tone="error" isRounded message={getSuspensionMessage(suspension)} />
+          <SuspensionBanner />
         ) : (
           <Button
             label={t('profile.edit')}
@@ -59,12 +58,12 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
         <RowGroup>
           <SettingsRow
             icon={NotePencilIcon}
-            label={t('profile.myPosts')}
+            label={t('feed.myPosts.title')}
             onPress={() => navigation.navigate('MyPosts')}
           />
           <SettingsRow
             icon={BookmarkSimpleIcon}
-            label={t('profile.bookmarks')}
+            label={t('feed.bookmarks.title')}
             onPress={() => navigation.navigate('Bookmarks')}
           />
           {isModerator && <ModerationRow />}

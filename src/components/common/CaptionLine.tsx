@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../common';
+import { AppText } from './AppText';
 
 /** Joins the non-empty `parts` with dots. Each is its own text, so none changes another's direction. */
 export function CaptionLine({ parts }: { parts: (string | null)[] }): ReactElement {
