@@ -1,4 +1,5 @@
 export type { ColorName } from './colors';
+export { barMaxFontScale, useIsLargeText } from './fontScale';
 export { radii, sizes, spacing } from './spacing';
 export { createThemedStyles, ThemeContext, themes, useTheme } from './theme';
-export { barMaxFontScale, fontFamilies, typography, type TextVariant } from './typography';
+export { fontFamilies, typography, type TextVariant } from './typography';

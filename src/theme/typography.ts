@@ -32,6 +32,3 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
-
-/** Upper bound of the font scale for text in fixed-height bars (headers, the tab bar). */
-export const barMaxFontScale = 1.3;

@@ -30,6 +30,7 @@ interface ButtonProps extends Omit<ScalePressableProps, 'children' | 'disabled'>
   isDisabled?: boolean;
   /** Shows a spinner in place of the label and ignores presses. */
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -39,6 +40,7 @@ export function Button({
   icon: LeadingIcon,
   isDisabled = false,
   isLoading = false,
+  maxFontSizeMultiplier,
   style,
   ...pressableProps
 }: ButtonProps): ReactElement {
@@ -63,6 +65,7 @@ export function Button({
             weight="semibold"
             color={contentColor}
             isCentered
+            maxFontSizeMultiplier={maxFontSizeMultiplier}
             style={styles.label}
           >
             {label}

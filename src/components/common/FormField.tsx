@@ -6,6 +6,13 @@ import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from '
 import { createThemedStyles, sizes, spacing, typography, useTheme } from '../../theme';
 import { FieldFrame } from './FieldFrame';
 
+const singleParagraphProps: TextInputProps = {
+  returnKeyType: 'done',
+  submitBehavior: 'blurAndSubmit',
+  // react-native-web reads only this predecessor of `submitBehavior`.
+  blurOnSubmit: true,
+};
+
 interface FormFieldProps extends TextInputProps {
   label: string;
   value: string;
@@ -16,6 +23,8 @@ interface FormFieldProps extends TextInputProps {
   isOptional?: boolean;
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean;
+  /** Wraps and grows like `multiline`, but Return ends the editing. */
+  isSingleParagraph?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -26,6 +35,8 @@ export function FormField({
   characterLimit,
   isOptional = false,
   isLabelHidden = false,
+  isSingleParagraph = false,
+  multiline = isSingleParagraph,
   containerStyle,
   style,
   onFocus,
@@ -58,6 +69,8 @@ export function FormField({
         accessibilityHint={error}
         placeholderTextColor={colors.textTertiary}
         cursorColor={colors.textPrimary}
+        multiline={multiline}
+        {...(isSingleParagraph && singleParagraphProps)}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -67,7 +80,7 @@ export function FormField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[styles.input, multiline && styles.multiline, style]}
       />
     </FieldFrame>
   );

@@ -35,10 +35,7 @@ export function PostTextField({ form, name, ...fieldProps }: PostTextFieldProps)
       multiline
       // The form scrolls instead of the field, which lets it keep the caret above the keyboard.
       scrollEnabled={false}
-      submitBehavior={acceptsLineBreaks ? 'newline' : 'blurAndSubmit'}
-      // react-native-web reads only this predecessor of `submitBehavior`.
-      blurOnSubmit={!acceptsLineBreaks}
-      returnKeyType={acceptsLineBreaks ? undefined : 'done'}
+      isSingleParagraph={!acceptsLineBreaks}
       readOnly={isSubmitting}
       onChangeText={(text) => void setFieldValue(name, text)}
       onBlur={() => {

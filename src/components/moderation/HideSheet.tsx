@@ -36,6 +36,7 @@ export function HideSheet({ post, isVisible, onClose }: PostModalProps): ReactEl
         label={t('moderation.reason')}
         placeholder={t('moderation.hide.reasonPlaceholder')}
         characterLimit={TEXT_LIMITS.moderationReason.max}
+        isSingleParagraph
         isOptional
         value={form.values.reason}
         error={form.errors.reason}

@@ -41,6 +41,7 @@ export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps
         label={t('moderation.reason')}
         placeholder={t('moderation.suspend.reasonPlaceholder')}
         characterLimit={TEXT_LIMITS.moderationReason.max}
+        isSingleParagraph
         value={form.values.reason}
         error={form.touched.reason ? form.errors.reason : undefined}
         onChangeText={form.handleChange('reason')}

@@ -18,7 +18,8 @@ export function ProfileFields({ form, submitLabel }: ProfileFieldsProps): ReactE
 
   function getFieldProps(name: keyof ProfileValues): ComponentProps<typeof FormField> {
     return {
-      label: t(`profile.${name}`),
+      label: t(`profile.${name}.label`),
+      placeholder: t(`profile.${name}.placeholder`),
       value: form.values[name],
       error: form.submitCount > 0 ? form.errors[name] : undefined,
       characterLimit: TEXT_LIMITS[name].max,

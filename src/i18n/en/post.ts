@@ -10,7 +10,7 @@ export const post = {
   linkFailed: 'No app on this phone can open that link.',
   hidden: {
     author: 'Only you and the moderators can see this post.',
-    moderator: 'Only its author and moderators can see this post.',
+    moderator: 'Only its author and the moderators can see this post.',
     reason: 'Reason: {{reason}}',
   },
   unavailable: {
@@ -37,7 +37,7 @@ export const post = {
   },
   delete: {
     title: 'Delete this post?',
-    message: "It will be removed for everyone. You can't undo this.",
+    message: "It will be removed for everyone. This can't be undone.",
     done: 'Post deleted',
   },
   block: {

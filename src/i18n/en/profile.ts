@@ -1,6 +1,6 @@
 export const profile = {
-  displayName: 'Display name',
-  faculty: 'Faculty',
+  displayName: { label: 'Display name', placeholder: "Your name, or your society's" },
+  faculty: { label: 'Faculty', placeholder: 'Where you study or work' },
   edit: 'Edit profile',
   saved: 'Profile saved',
   moderationQueueWithCount: 'Moderation queue, {{count}} to review',

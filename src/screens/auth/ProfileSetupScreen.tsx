@@ -31,7 +31,7 @@ export function ProfileSetupScreen({
         variant="footnote"
         weight="semibold"
         onPress={() => navigation.navigate(routeName)}
-        style={styles.consent}
+        style={[styles.consent, styles.link]}
       />
     );
   }
@@ -68,5 +68,6 @@ export function ProfileSetupScreen({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.xxl, paddingTop: spacing.xxxl },
   consent: { lineHeight: 24 },
+  link: { textDecorationLine: 'underline' },
   signOutButton: { marginTop: 'auto', alignSelf: 'center' },
 });

@@ -8,6 +8,7 @@ import { PostForm } from '../../components/compose/PostForm';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDraftWriteStatus } from '../../store/draftStore';
 import { addPublishedPost } from '../../store/posts';
+import { barMaxFontScale } from '../../theme';
 import type { TabParamList, TabScreenProps } from '../../types/navigation';
 import { hasContent } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
@@ -46,6 +47,7 @@ export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactEle
           <Button
             size="small"
             label={t('compose.submit.publish')}
+            maxFontSizeMultiplier={barMaxFontScale}
             isDisabled={!form.canSubmit}
             isLoading={isSubmitting}
             onPress={publishDraft}

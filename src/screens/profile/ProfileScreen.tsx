@@ -25,12 +25,13 @@ import { SignOutRow } from '../../components/profile/SignOutRow';
 import { NotificationToggleRow } from '../../components/push/NotificationToggleRow';
 import { useCurrentUserRefresh } from '../../hooks/useCurrentUserRefresh';
 import { useCurrentUser } from '../../store/sessionStore';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { displayName, faculty, isModerator, suspension } = useCurrentUser();
+  const isLargeText = useIsLargeText();
   useCurrentUserRefresh();
 
   return (
@@ -38,7 +39,7 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
       <StackHeader title={t('common.profile')} />
       <ConnectionBanner />
       <ScreenScrollView>
-        <View style={styles.identity}>
+        <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
           <View style={styles.names}>
             <AppText variant="featuredTitle">{displayName}</AppText>
             {faculty !== null && <AppText color="textSecondary">{faculty}</AppText>}
@@ -97,5 +98,6 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  names: { flex: 1, gap: 2 },
+  stackedIdentity: { flexDirection: 'column-reverse', gap: spacing.sm },
+  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

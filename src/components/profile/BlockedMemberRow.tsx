@@ -1,0 +1,74 @@
+import type { BlockedMember } from '@quadwire/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../api/errorMessage';
+import { useUnblockMember } from '../../hooks/useBlocks';
+import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '../../theme';
+import { showToast } from '../../utils/toast';
+import { AppText, Avatar, Button, SkeletonBlock } from '../common';
+
+const avatarSize = 44;
+
+export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const unblock = useUnblockMember();
+  const { id, displayName: name, faculty } = member;
+
+  async function unblockMember(): Promise<void> {
+    showToast(
+      await unblock
+        .mutateAsync(id)
+        .then(() => t('profile.blocks.unblocked', { name }), getErrorMessage),
+    );
+  }
+
+  return (
+    <View style={[styles.row, isLargeText && styles.stacked]}>
+      <Avatar name={name} size={avatarSize} />
+      <View style={styles.names}>
+        <AppText weight="semibold">{name}</AppText>
+        {faculty !== null && (
+          <AppText variant="caption" color="textTertiary">
+            {faculty}
+          </AppText>
+        )}
+      </View>
+      <Button
+        label={t('profile.blocks.unblock')}
+        aria-label={t('profile.blocks.unblockLabel', { name })}
+        variant="secondary"
+        size="small"
+        isLoading={unblock.isPending}
+        onPress={unblockMember}
+      />
+    </View>
+  );
+}
+
+export function BlockedMemberSkeletonRow(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <SkeletonBlock width={avatarSize} height={avatarSize} radius={radii.full} />
+      <SkeletonBlock width="45%" height={16} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.md,
+    borderBottomWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  names: { flexGrow: 1, flexShrink: 1 },
+}));
