@@ -9,9 +9,9 @@ import {
   openTab,
   test,
 } from './support';
+import { getButton } from './support/post-detail';
 import {
   addPhoto,
-  getButton,
   getField,
   listOwnPosts,
   publishDraft,

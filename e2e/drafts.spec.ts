@@ -1,15 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openTab, signIn, test } from './support';
-import {
-  addPhoto,
-  getButton,
-  getField,
-  publishDraft,
-  STORY,
-  TITLE,
-  writeDraft,
-} from './support/post-form';
+import { getButton } from './support/post-detail';
+import { addPhoto, getField, publishDraft, STORY, TITLE, writeDraft } from './support/post-form';
 import { signOut } from './support/sign-out';
 
 let member;

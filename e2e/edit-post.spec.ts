@@ -1,7 +1,7 @@
 import { expect, expectPostDetail, openPost, openTab, signIn, test } from './support';
+import { getButton } from './support/post-detail';
 import {
   addPhoto,
-  getButton,
   getField,
   listOwnPosts,
   publishDraft,

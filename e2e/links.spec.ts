@@ -1,5 +1,6 @@
 import { expect, expectPostDetail, signIn, test } from './support';
-import { getButton, getField } from './support/post-form';
+import { getButton } from './support/post-detail';
+import { getField } from './support/post-form';
 import { signOut } from './support/sign-out';
 
 test('a link opens its post above Home', async ({ backend, openApp }) => {

@@ -1,10 +1,10 @@
 import sharp from 'sharp';
 
 import { expect, test } from './support';
+import { getButton } from './support/post-detail';
 import {
   addPhoto,
   createImage,
-  getButton,
   listOwnPosts,
   pickFile,
   publishDraft,

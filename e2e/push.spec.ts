@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectNoAxeViolations, expectPostDetail, openTab, signIn, test } from './support';
-import { getButton, STORY, TITLE } from './support/post-form';
+import { getButton } from './support/post-detail';
+import { STORY, TITLE } from './support/post-form';
 import { signOut } from './support/sign-out';
 
 const getToggle = (page: Page) => page.getByRole('switch', { name: 'New event notifications' });

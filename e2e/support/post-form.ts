@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 import { fillPostForm, openTab } from './actions';
 import type { Backend, Member } from './backend';
+import { getButton } from './post-detail';
 import { expectPostDetail } from './posts';
 
 export const TITLE = 'Winter jazz night';
@@ -10,9 +11,6 @@ export const STORY = 'Three student bands, one long evening.\nEntry is free.';
 
 export const getField = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });
-
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
 
 export function createImage(width = 640, height = 480) {
   return sharp({ create: { width, height, channels: 3, background: 'orange' } });
