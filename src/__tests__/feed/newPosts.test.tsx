@@ -4,7 +4,6 @@ import { lightColors } from '../../theme/colors';
 import {
   createPost,
   createPosts,
-  flushTasks,
   getRow,
   getTitles,
   mockAppState,
