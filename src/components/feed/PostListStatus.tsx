@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { useIsOffline } from '../../store/networkStore';
 import { spacing, useTheme } from '../../theme';
 import { Banner, EmptyState, ErrorState } from '../common';
@@ -45,11 +44,7 @@ export function FirstPageStatus({ error, onRetry }: StatusProps): ReactElement {
       />
     );
   }
-  return error ? (
-    <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />
-  ) : (
-    <PostListSkeleton />
-  );
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <PostListSkeleton />;
 }
 
 /** Below a list that has more pages. */
