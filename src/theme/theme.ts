@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
-export interface Theme {
+interface Theme {
   colorScheme: ColorScheme;
   colors: Colors;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { fontFamilies, typography, useTheme, type ColorName, type TextVariant } from '../../theme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Overrides the weight of `variant`. */

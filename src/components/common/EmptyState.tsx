@@ -1,6 +1,6 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
 import { AppText } from './AppText';

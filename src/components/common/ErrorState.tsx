@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../api/errorMessage';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOffline } from '../../store/networkStore';
 import { EmptyState } from './EmptyState';
+import { OfflineState } from './OfflineState';
 
 interface ErrorStateProps {
   error: unknown;
