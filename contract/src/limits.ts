@@ -24,6 +24,8 @@ export const MAX_RECENT_POST_COUNT = 100;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const SIGN_IN_CODE_RESEND_SECONDS = 30;
+export const SESSION_IDLE_DAYS = 30;
+export const SESSION_LIFETIME_DAYS = 180;
 
 export const MAX_IMAGE_EDGE_PIXELS = 1600;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;

@@ -45,7 +45,9 @@ function createListField(
 const configSchema = object({
   databaseUrl: string()
     .required(REQUIRED_MESSAGE)
-    .matches(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://'),
+    .matches(/^postgres(ql)?:\/\//, 'must be a URL that starts with postgres://')
+    // It would replace the pool's own options, and times would no longer be formatted in UTC.
+    .matches(/^(?!.*[?&]options=)/, 'must not set options; use ALTER ROLE ... SET'),
   smtpUrl: createUrlField('smtp', 'smtps').required(REQUIRED_MESSAGE),
   mailFrom: string()
     .required(REQUIRED_MESSAGE)

@@ -6,7 +6,7 @@ export function describeRetainedData(): PolicyDocument['sections'][number] {
   return {
     heading: 'What remains after deletion',
     paragraphs: [
-      "So that rejoining doesn't reset the daily post limit or end a suspension, we keep a keyed hash of your e-mail address: a scrambled code that recognizes the address if it signs in again, but doesn't contain it. It is kept for about a day or, with the reason for a suspension, until that suspension ends.",
+      "So that rejoining doesn't reset your daily limits or end a suspension, we keep a keyed hash of your e-mail address: a scrambled code that recognizes the address if it signs in again, but doesn't contain it. It is kept for about a day or, with the reason for a suspension, until that suspension ends.",
       "Moderators' past decisions, and your reports that they have already dealt with, stay on record with no link to your name or address.",
       `If you delete a reported post but keep your account, moderators can read the reported text for ${REPORTED_TEXT_RETENTION_DAYS} more days. Deleted data can also remain in the server's backups until those are replaced.`,
     ],

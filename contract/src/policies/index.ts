@@ -4,7 +4,6 @@ import { createPrivacyNotice } from './privacy';
 import { createCommunityRules } from './rules';
 
 export type { PolicyDocument };
-export { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from './privacy';
 
 /** Also the path of each public page. */
 export const POLICY_NAMES = ['rules', 'privacy', 'delete-account'] as const;

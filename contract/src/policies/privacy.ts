@@ -1,8 +1,6 @@
+import { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from '../limits';
 import { describeRetainedData } from './delete-account';
 import type { Community, PolicyDocument } from './document';
-
-export const SESSION_IDLE_DAYS = 30;
-export const SESSION_LIFETIME_DAYS = 180;
 
 export function createPrivacyNotice({ communityName, contactEmail }: Community): PolicyDocument {
   return {
@@ -13,9 +11,9 @@ export function createPrivacyNotice({ communityName, contactEmail }: Community):
         heading: 'What we keep',
         paragraphs: [
           'Your account: your university e-mail address, display name and faculty, your notification setting, and when you joined and accepted the rules.',
-          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, and any action that a moderator takes on your posts or account. Location and camera details are removed from every photo.',
+          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, and any action that a moderator takes on your posts or account. A report keeps a copy of the post as it read at the time. Location and camera details are removed from every photo.',
           `Your sign-ins: when each phone signed in and was last used, and its notification token if you turn notifications on. A sign-in ends after ${SESSION_IDLE_DAYS} days without use, and after ${SESSION_LIFETIME_DAYS} days at the latest.`,
-          'To stop abuse, we count recent sign-in attempts, posts, uploads, likes and reports for about a day. Sign-in attempts are counted against keyed hashes of your e-mail address and your IP address, not the addresses themselves.',
+          'To stop abuse, we count recent sign-in attempts, posts, uploads, likes, reports and data exports for about a day. Sign-in attempts are counted against keyed hashes of your e-mail address and your IP address, not the addresses themselves.',
         ],
       },
       {

@@ -5,8 +5,7 @@ export const REPORT_REASONS = ['spam', 'offensive', 'false_info', 'other'] as co
 export type ReportReason = (typeof REPORT_REASONS)[number];
 
 /** Last path segment of `POST /moderation/posts/:id/...`. */
-export const POST_DECISIONS = ['hide', 'restore', 'dismiss'] as const;
-export type PostDecision = (typeof POST_DECISIONS)[number];
+export type PostDecision = 'hide' | 'restore' | 'dismiss';
 
 /** A post's text at the time of a report. */
 export interface ReportedVersion extends Pick<Post, 'title' | 'body' | 'eventLocation'> {

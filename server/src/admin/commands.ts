@@ -3,10 +3,17 @@ import { resetSignInLimits } from '../auth/sign-in-limits';
 import { idParamsSchema, validateInput } from '../http/validation';
 import { recordModerationAction } from '../moderation/action-log';
 import { deletePost } from '../posts/delete-post';
+import { lockPost } from '../posts/lock-post';
+import type { PostViewer } from '../posts/post-sql';
 import type { Services } from '../services';
 import { deleteAccount } from '../users/delete-account';
 import { exportAccount } from '../users/export-account';
 import type { UserRow } from '../users/user-json';
+
+/** Sees what a moderator sees, under an id that no member has. */
+const OPERATOR: PostViewer = { id: '00000000-0000-0000-0000-000000000000', isModerator: true };
+/** In base64, this stays below the longest string that Node can hold, 512 MB. */
+const MAX_EXPORTED_IMAGE_BYTES = 300 * 1024 * 1024;
 
 export function getUserByEmail({ database }: Services, email: string): Promise<UserRow> {
   return database
@@ -52,8 +59,8 @@ export async function resetAuthLimits(
   return `limits cleared: ${await resetSignInLimits(database, email && hashEmail(config, email))}`;
 }
 
-export async function exportUser({ database }: Services, user: UserRow): Promise<string> {
-  return JSON.stringify(await exportAccount(database, user.id), null, 2);
+export async function exportUser(services: Services, user: UserRow): Promise<string> {
+  return JSON.stringify(await exportAccount(services, user.id, MAX_EXPORTED_IMAGE_BYTES), null, 2);
 }
 
 export async function deleteUser(services: Services, user: UserRow): Promise<string> {
@@ -67,8 +74,13 @@ export async function deletePostAsOperator(
 ): Promise<string> {
   validateInput(idParamsSchema, { id: postId });
   await database.transaction().execute(async (transaction) => {
-    const { authorId } = await deletePost(transaction, jobQueue, postId);
-    await recordModerationAction(transaction, { type: 'delete_post', postId, memberId: authorId });
+    const post = await lockPost(transaction, OPERATOR, postId);
+    await deletePost(transaction, jobQueue, post);
+    await recordModerationAction(transaction, {
+      type: 'delete_post',
+      postId,
+      memberId: post.authorId,
+    });
   });
   return `deleted post ${postId}`;
 }

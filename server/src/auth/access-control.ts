@@ -1,5 +1,5 @@
 import { createBatchLoader } from '../database/batch-loader';
-import { ApiError, createSessionError } from '../http/api-error';
+import { ApiError, createSessionError, createSuspensionError } from '../http/api-error';
 import type { Server } from '../http/server';
 import type { Services } from '../services';
 import { findViewers, type Viewer } from './sessions';
@@ -22,12 +22,6 @@ declare module 'fastify' {
   }
 }
 
-export function assertNotSuspended(viewer: Viewer): void {
-  if (viewer.isSuspended) {
-    throw new ApiError('suspended', `user ${viewer.id} is suspended; see suspension in GET /me`);
-  }
-}
-
 function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (access === 'member') return;
   if (access === 'moderator' && !viewer.isModerator) {
@@ -36,7 +30,7 @@ function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (!viewer.isProfileComplete) {
     throw new ApiError('profile_incomplete', 'displayName must be set with PUT /me first');
   }
-  assertNotSuspended(viewer);
+  if (viewer.isSuspended) throw createSuspensionError(viewer.id);
 }
 
 export function addAccessControl(server: Server, { pool }: Services): void {

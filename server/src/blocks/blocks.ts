@@ -1,10 +1,12 @@
-import type { BlockedMember, Page, PageQuery } from '@quadwire/contract';
-import { sql, type NotNull } from 'kysely';
+import type { Author, BlockedMember, Page, PageQuery } from '@quadwire/contract';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import { createCursorCodec, createPage } from '../http/cursor';
+import { buildAuthorJsonSql } from '../posts/post-sql';
 import type { Services } from '../services';
+import { selectUser } from '../users/select-user';
 
 type BlockPosition = [blockedAt: string, blockedId: string];
 
@@ -17,10 +19,7 @@ export async function blockMember(
     throw new ApiError('own_account', `userId must name another member, got ${blockedId}`);
   }
   // Without a profile, an account is not visible to other members.
-  await database
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', blockedId)
+  await selectUser(database, blockedId)
     .where('displayName', 'is not', null)
     .executeTakeFirstOrThrow(() => createNotFoundError('member', blockedId));
   await database
@@ -51,19 +50,17 @@ export async function listBlockedMembers(
   const position = codec.decodeCursor(cursor);
   let query = database
     .selectFrom('blocks')
-    .innerJoin('users', 'users.id', 'blockedId')
-    .select(['id', 'displayName', 'faculty', 'blocks.createdAt as blockedAt'])
+    .select([sql.raw<Author>(buildAuthorJsonSql('blocked_id')).as('member'), 'createdAt'])
     .where('blockerId', '=', blockerId)
-    .orderBy('blocks.createdAt', 'desc')
+    .orderBy('createdAt', 'desc')
     .orderBy('blockedId', 'desc')
-    .limit(limit + 1)
-    .$narrowType<{ displayName: NotNull }>();
+    .limit(limit + 1);
   if (position) {
-    query = query.where(sql<boolean>`(blocks.created_at, blocked_id) < (${sql.join(position)})`);
+    query = query.where(sql<boolean>`(created_at, blocked_id) < (${sql.join(position)})`);
   }
-  const members = (await query.execute()).map((row) => ({
-    ...row,
-    blockedAt: row.blockedAt.toISOString(),
+  const members = (await query.execute()).map(({ member, createdAt }) => ({
+    ...member,
+    blockedAt: createdAt.toISOString(),
   }));
   return createPage(members, limit, codec, ({ blockedAt, id }): BlockPosition => [blockedAt, id]);
 }

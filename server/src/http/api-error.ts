@@ -28,3 +28,7 @@ export function createNotFoundError(resourceName: string, id: string): ApiError 
 export function createSessionError(): ApiError {
   return new ApiError('invalid_session', 'Authorization must hold an unexpired bearer token');
 }
+
+export function createSuspensionError(userId: string): ApiError {
+  return new ApiError('suspended', `user ${userId} is suspended; see suspension in GET /me`);
+}

@@ -66,10 +66,12 @@ export async function createMediaStorage(directory: string): Promise<MediaStorag
       return results.every((result) => result.status === 'fulfilled' && result.value.size > 0);
     },
     async listImagePaths(): Promise<string[]> {
-      const filePaths = await readdir(directory, { recursive: true });
-      const imageIds = filePaths.flatMap(
-        (path) => /^(.+)-\w+\.webp$/.exec(basename(path))?.[1] ?? [],
+      // A mounted volume has other directories, such as an unreadable `lost+found`.
+      const subdirectories = (await readdir(directory)).filter((name) => name.length === 2);
+      const listings = await Promise.all(
+        subdirectories.map((name) => readdir(join(directory, name))),
       );
+      const imageIds = listings.flat().flatMap((name) => /^(.+)-\w+\.webp$/.exec(name)?.[1] ?? []);
       return [...new Set(imageIds)].map(buildImagePath);
     },
     async removeImage(imagePath): Promise<void> {

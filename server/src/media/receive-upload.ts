@@ -51,7 +51,7 @@ export async function receiveUpload(request: FastifyRequest, reply: FastifyReply
         rejectUpload(createSizeError());
       } else if (bufferedByteCount > MAX_BUFFERED_BYTES) {
         const message = `uploads in progress exceed ${MAX_BUFFERED_BYTES} bytes`;
-        rejectUpload(new ApiError('overloaded', message, { retryAfterSeconds: 5 }));
+        rejectUpload(new ApiError('overloaded', message));
       }
     }
 

@@ -1,26 +1,18 @@
 import multipart from '@fastify/multipart';
 import { imageQuerySchema, type UploadResponse } from '@quadwire/contract';
 
-import { hashEmail } from '../auth/keyed-hash';
 import type { Viewer } from '../auth/sessions';
 import { prepareStatement } from '../database/named-sql';
 import { ApiError, createNotFoundError } from '../http/api-error';
 import type { Server } from '../http/server';
 import { idParamsSchema } from '../http/validation';
 import { IS_READABLE_SQL } from '../posts/post-sql';
-import { consumeRateLimits, refundRateLimits, type RateLimit } from '../rate-limits/rate-limit';
+import { listDailyLimitHits } from '../rate-limits/daily-limits';
+import { consumeRateLimits, refundRateLimits } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { buildImagePath } from './media-storage';
 import { receiveUpload } from './receive-upload';
 import { storeImage, throwMediaUnavailable, type StoredImage } from './store-image';
-
-const MAX_UPLOADS_PER_DAY = 40;
-const UPLOAD_LIMIT: RateLimit = {
-  name: 'uploads',
-  maxCount: MAX_UPLOADS_PER_DAY,
-  windowSeconds: 24 * 3600,
-  message: `You can upload ${MAX_UPLOADS_PER_DAY} photos in 24 hours.`,
-};
 
 /** An image's bytes never change. `private` keeps them out of shared caches. */
 const IMAGE_HEADERS = {
@@ -46,7 +38,7 @@ async function storeUpload(
   viewer: Viewer,
   bytes: Buffer,
 ): Promise<StoredImage> {
-  const hits = [{ limit: UPLOAD_LIMIT, subject: hashEmail(services.config, viewer.email) }];
+  const hits = listDailyLimitHits(services.config, viewer, 'uploads');
   const hitTime = await consumeRateLimits(services.database, hits);
   try {
     return await storeImage(services, viewer.id, bytes);

@@ -1,11 +1,11 @@
-import type { ModerationAction, Page, PageQuery } from '@quadwire/contract';
-import type { Insertable } from 'kysely';
+import type { Author, ModerationAction, Page, PageQuery } from '@quadwire/contract';
+import { sql, type Insertable } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { Database, Tables } from '../database/connection';
 import { createCursorCodec, createPage } from '../http/cursor';
+import { buildAuthorJsonSql } from '../posts/post-sql';
 import type { Services } from '../services';
-import { selectAuthorJson } from './author-json';
 
 /** Appends to the moderation log. Omit `moderatorId` for automatic and operator actions. */
 export async function recordModerationAction(
@@ -30,8 +30,8 @@ export async function findModerationActions(
     .selectFrom('moderationActions')
     .select(['id', 'type', 'detail', 'suspendedUntil', 'createdAt'])
     .select(({ selectFrom }) => [
-      selectAuthorJson('moderatorId').as('moderator'),
-      selectAuthorJson('memberId').as('member'),
+      sql.raw<Author | null>(buildAuthorJsonSql('moderator_id')).as('moderator'),
+      sql.raw<Author | null>(buildAuthorJsonSql('member_id')).as('member'),
       jsonObjectFrom(
         selectFrom('posts')
           .select(['posts.id', 'title'])

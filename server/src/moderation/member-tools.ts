@@ -3,6 +3,7 @@ import type { Updateable } from 'kysely';
 
 import type { Database, Tables } from '../database/connection';
 import { ApiError, createNotFoundError } from '../http/api-error';
+import { selectUser } from '../users/select-user';
 import { getActiveSuspension, serializeUser, type UserRow } from '../users/user-json';
 import { findModerationActions, recordModerationAction } from './action-log';
 
@@ -16,11 +17,9 @@ interface MemberChange {
 }
 
 export async function getMemberRecord(database: Database, memberId: string): Promise<MemberRecord> {
-  const member = await database
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('member', memberId));
+  const member = await selectUser(database, memberId).executeTakeFirstOrThrow(() =>
+    createNotFoundError('member', memberId),
+  );
   const { id, email, displayName, faculty, isModerator, createdAt, suspension } =
     serializeUser(member);
   const actions = await findModerationActions(database, { memberId, limit: MEMBER_ACTION_COUNT });
@@ -59,12 +58,7 @@ export async function changeMember(
     throw new ApiError('own_account', `id must name another member, got the caller's ${memberId}`);
   }
   return database.transaction().execute(async (transaction) => {
-    const member = await transaction
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', memberId)
-      .forNoKeyUpdate()
-      .executeTakeFirst();
+    const member = await selectUser(transaction, memberId).forNoKeyUpdate().executeTakeFirst();
     const change = member && planChange(member);
     if (change) {
       const { type, columns, detail } = change;

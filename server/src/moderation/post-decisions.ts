@@ -2,9 +2,9 @@ import type { Post, PostDecision } from '@quadwire/contract';
 
 import type { Viewer } from '../auth/sessions';
 import type { Database } from '../database/connection';
+import { lockPost, type PostRow } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
 import { recordModerationAction } from './action-log';
-import { lockPost, type PostRow } from './lock-post';
 
 interface DecisionInput {
   decision: PostDecision;

@@ -10,9 +10,9 @@ import { sql, type RawBuilder } from 'kysely';
 
 import type { ReportStatus } from '../database/tables/moderation';
 import { createCursorCodec, createPage } from '../http/cursor';
+import type { PostRow } from '../posts/lock-post';
 import { selectPostJson } from '../posts/post-sql';
 import type { Services } from '../services';
-import type { PostRow } from './lock-post';
 import { summarizeReports, type ReportRow } from './report-summary';
 
 interface Queue {

@@ -4,20 +4,12 @@ import type { Viewer } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import { ApiError } from '../http/api-error';
 import type { JobQueue } from '../jobs/job-queue';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
+import { lockPost, type PostRow } from '../posts/lock-post';
+import { listDailyLimitHits } from '../rate-limits/daily-limits';
+import { consumeRateLimits } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { recordModerationAction } from './action-log';
 import { autoHideMailJob } from './jobs';
-import { lockPost, type PostRow } from './lock-post';
-
-const MAX_REPORTS_PER_DAY = 30;
-
-const REPORT_LIMIT: RateLimit = {
-  name: 'report',
-  maxCount: MAX_REPORTS_PER_DAY,
-  windowSeconds: 24 * 3600,
-  message: `You can send ${MAX_REPORTS_PER_DAY} reports in 24 hours.`,
-};
 
 async function autoHidePost(
   transaction: Database,
@@ -45,7 +37,7 @@ async function autoHidePost(
 
 /** Stores a report with a copy of the post's text, and hides the post at the threshold. */
 export async function reportPost(
-  { database, jobQueue }: Services,
+  { config, database, jobQueue }: Services,
   viewer: Viewer,
   postId: string,
   { reason, note }: ReportInput,
@@ -71,7 +63,7 @@ export async function reportPost(
       .executeTakeFirstOrThrow(
         () => new ApiError('already_reported', `user ${viewer.id} has reported post ${postId}`),
       );
-    await consumeRateLimit(transaction, REPORT_LIMIT, viewer.id);
+    await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'reports'));
 
     const openReportCount = post.reportCount + 1;
     if (post.status === 'visible' && openReportCount >= AUTO_HIDE_REPORT_COUNT) {

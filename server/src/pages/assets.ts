@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 
 import { STYLESHEET } from './stylesheet';
 
-export interface Asset {
+interface Asset {
   contentType: string;
   content: Buffer | string;
 }

@@ -1,24 +1,17 @@
 import { hash } from 'node:crypto';
 
-import { MAX_POSTS_PER_DAY, type Post, type PostInput } from '@quadwire/contract';
+import type { Post, PostInput } from '@quadwire/contract';
 
-import { hashEmail } from '../auth/keyed-hash';
 import type { Viewer } from '../auth/sessions';
 import type { Database } from '../database/connection';
 import { ApiError, createSessionError } from '../http/api-error';
 import { reserveImage } from '../media/image-attachment';
 import { announceEventJob } from '../push/jobs';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/rate-limit';
+import { listDailyLimitHits } from '../rate-limits/daily-limits';
+import { consumeRateLimits } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
-import { parseEventTimes } from './event-columns';
+import { selectUser } from '../users/select-user';
 import { loadPost, selectPostJson } from './post-sql';
-
-const POST_LIMIT: RateLimit = {
-  name: 'posts',
-  maxCount: MAX_POSTS_PER_DAY,
-  windowSeconds: 24 * 3600,
-  message: `You can publish ${MAX_POSTS_PER_DAY} posts in 24 hours.`,
-};
 
 function hashContent(input: PostInput): Buffer {
   return hash('sha256', JSON.stringify(input, Object.keys(input).sort()), 'buffer');
@@ -60,10 +53,7 @@ export function createPost(
   return database.transaction().execute(async (transaction) => {
     const authorId = viewer.id;
     // Serializes the author's requests, so a concurrent repeat finds the first one's key.
-    await transaction
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', authorId)
+    await selectUser(transaction, authorId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createSessionError);
     if (idempotencyKey) {
@@ -71,12 +61,11 @@ export function createPost(
       if (repeatedPost) return repeatedPost;
     }
 
-    // Keyed by address, so deleting the account and rejoining does not reset the limit.
-    await consumeRateLimit(transaction, POST_LIMIT, hashEmail(config, viewer.email));
+    await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'posts'));
     const image = await reserveImage(transaction, authorId, input.imagePath);
     const { post } = await transaction
       .insertInto('posts')
-      .values({ ...input, ...parseEventTimes(input), ...image, authorId })
+      .values({ ...input, ...image, authorId })
       .returning(selectPostJson(authorId).as('post'))
       .executeTakeFirstOrThrow();
     if (idempotencyKey) {

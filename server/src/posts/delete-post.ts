@@ -1,26 +1,19 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connection';
-import { createNotFoundError } from '../http/api-error';
 import type { JobQueue } from '../jobs/job-queue';
 import { NO_IMAGE, releaseImage } from '../media/image-attachment';
+import type { PostRow } from './lock-post';
 
 /**
- * Erases a post's content and releases its image, whoever its author is. The row remains for its
- * reports, which keep their own copy of the text. Throws `not_found` if it is absent or deleted.
+ * Erases the content of a locked post and releases its image. The row remains for its reports,
+ * which keep their own copy of the text.
  */
 export async function deletePost(
   transaction: Database,
   jobQueue: JobQueue,
-  postId: string,
-): Promise<{ authorId: string }> {
-  const { authorId, imagePath } = await transaction
-    .selectFrom('posts')
-    .select(['authorId', 'imagePath'])
-    .where('id', '=', postId)
-    .where('status', '<>', 'deleted')
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => createNotFoundError('post', postId));
+  { id, imagePath }: PostRow,
+): Promise<void> {
   await transaction
     .updateTable('posts')
     .set({
@@ -34,8 +27,7 @@ export async function deletePost(
       eventEnd: null,
       eventLocation: null,
     })
-    .where('id', '=', postId)
+    .where('id', '=', id)
     .execute();
   await releaseImage(transaction, jobQueue, imagePath);
-  return { authorId };
 }

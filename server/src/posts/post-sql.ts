@@ -9,7 +9,7 @@ import { createNotFoundError } from '../http/api-error';
 // Every fragment reads a relation named `posts`. The constants are for `prepareStatement`, and
 // the functions are the same fragments for Kysely.
 
-type PostViewer = Pick<Viewer, 'id' | 'isModerator'>;
+export type PostViewer = Pick<Viewer, 'id' | 'isModerator'>;
 
 /** Parameters of a statement on one post that uses `IS_READABLE_SQL`. */
 export interface PostAccess {
@@ -36,13 +36,18 @@ export const IS_LISTED_SQL = `(posts.status = 'visible'
 export const IS_READABLE_SQL = `(posts.status = 'visible'
   or posts.status = 'hidden' and (posts.author_id = $viewerId::uuid or $isModerator::boolean))`;
 
+/** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */
+export function buildAuthorJsonSql(userIdSql: string): string {
+  return `(select row_to_json(author) from (
+    select users.id, coalesce(users.display_name, 'Member') as "displayName", users.faculty
+    from users where users.id = ${userIdSql}) author)`;
+}
+
 /** The contract's `Post` as `$viewerId` sees it, of type json. */
 export const POST_JSON_SQL = `(select row_to_json(post) from (
   select posts.id, posts.title, posts.body, posts.category, posts.status,
     case when posts.status = 'hidden' then posts.hidden_reason end as "hiddenReason",
-    (select row_to_json(author) from (
-      select users.id, coalesce(users.display_name, 'Member') as "displayName", users.faculty
-      from users where users.id = posts.author_id) author) as author,
+    ${buildAuthorJsonSql('posts.author_id')} as author,
     posts.image_path as "imagePath",
     posts.image_width as "imageWidth",
     posts.image_height as "imageHeight",

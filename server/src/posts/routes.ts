@@ -6,7 +6,7 @@ import { idParamsSchema } from '../http/validation';
 import type { Services } from '../services';
 import { createPost } from './create-post';
 import { deletePost } from './delete-post';
-import { lockOwnPost } from './lock-own-post';
+import { lockOwnPost } from './lock-post';
 import { updatePost } from './update-post';
 
 const idempotencyHeadersSchema = object({
@@ -51,8 +51,8 @@ export function registerPostRoutes(server: Server, services: Services): void {
     },
     async ({ viewer, params }, reply) => {
       await services.database.transaction().execute(async (transaction) => {
-        await lockOwnPost(transaction, viewer, params.id);
-        await deletePost(transaction, services.jobQueue, params.id);
+        const post = await lockOwnPost(transaction, viewer, params.id);
+        await deletePost(transaction, services.jobQueue, post);
       });
       return reply.code(204).send();
     },

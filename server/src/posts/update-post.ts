@@ -11,9 +11,8 @@ import type { Viewer } from '../auth/sessions';
 import { validateInput } from '../http/validation';
 import { releaseImage, reserveImage } from '../media/image-attachment';
 import type { Services } from '../services';
-import { parseEventTimes } from './event-columns';
-import { lockOwnPost } from './lock-own-post';
-import { selectPostJson } from './post-sql';
+import { lockOwnPost } from './lock-post';
+import { loadPost, selectPostJson } from './post-sql';
 
 /** Applies `patch` and validates the merged post. Status and `createdAt` never change. */
 export function updatePost(
@@ -23,7 +22,8 @@ export function updatePost(
   patch: PostPatch,
 ): Promise<Post> {
   return database.transaction().execute(async (transaction) => {
-    const storedPost = await lockOwnPost(transaction, viewer, postId);
+    await lockOwnPost(transaction, viewer, postId);
+    const storedPost = await loadPost(transaction, viewer, postId);
     const context: PostValidationContext = { storedEventStart: storedPost.eventStart };
     const input = validateInput(postInputSchema, { ...storedPost, ...patch }, context);
     const fieldNames = Object.keys(input) as (keyof PostInput)[];
@@ -35,7 +35,6 @@ export function updatePost(
       .updateTable('posts')
       .set({
         ...input,
-        ...parseEventTimes(input),
         ...image,
         editedAt: sql`now()`,
         isEditedWhileHidden: storedPost.status === 'hidden',

@@ -10,7 +10,10 @@ const REQUEST_TIMEOUT_MS = 10_000;
 const PLATFORM_CODES = { ios: 1, android: 2 };
 /** The notification channel that the app creates. */
 const ANDROID_CHANNEL_ID = 'events';
-/** gorush passes on the `reason` of APNs and the error message of FCM. */
+/**
+ * gorush passes on the `reason` of APNs, whose status 410 has `Unregistered` and `ExpiredToken`.
+ * Of FCM it passes on only the message, not the code `UNREGISTERED`.
+ */
 const UNREGISTERED_ERROR_PATTERN =
   /unregistered|not-?registered|ExpiredToken|Requested entity was not found/i;
 

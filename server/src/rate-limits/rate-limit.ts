@@ -68,15 +68,6 @@ export async function consumeRateLimits(
   return time;
 }
 
-/** Records one hit or throws `rate_limited`. In a transaction, a rollback returns the hit. */
-export async function consumeRateLimit(
-  database: Database,
-  limit: RateLimit,
-  subject: string,
-): Promise<void> {
-  await consumeRateLimits(database, [{ limit, subject }]);
-}
-
 /** Removes the `hits` that `consumeRateLimits` recorded at `hitTime`. */
 export async function refundRateLimits(
   database: Database,

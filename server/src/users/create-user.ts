@@ -21,7 +21,8 @@ export async function findOrCreateUser(
     .where('emailHash', '=', hashEmail(config, email))
     .returning(['suspendedUntil', 'suspensionReason'])
     .executeTakeFirst();
-  if (suspension)
+  if (suspension) {
     await transaction.updateTable('users').set(suspension).where('id', '=', user.id).execute();
+  }
   return { ...user, ...suspension };
 }

@@ -5,6 +5,7 @@ import type { Database } from '../database/connection';
 import { isLockConflict } from '../database/errors';
 import { removeReleasedImagesJob } from '../media/jobs';
 import type { Services } from '../services';
+import { selectUser } from './select-user';
 import { getActiveSuspension } from './user-json';
 
 /**
@@ -13,28 +14,38 @@ import { getActiveSuspension } from './user-json';
  */
 const LOCK_TIMEOUT_MS = 400;
 const MAX_ATTEMPT_COUNT = 15;
-const POST_BATCH_SIZE = 10;
+const POST_BATCH_SIZE = 100;
 
-/** Locks every post that the deletion changes, in id order, as concurrent deletions do too. */
-async function lockAffectedPosts(transaction: Database, userId: string): Promise<void> {
-  await sql`
-    select from posts where id in (
+/** Locks and lists the posts that the deletion changes, in id order, as concurrent deletions do. */
+async function lockAffectedPosts(transaction: Database, userId: string): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select id from posts where id in (
       select id from posts where author_id = ${userId}
       union all select post_id from likes where user_id = ${userId}
       union all select post_id from reports where reporter_id = ${userId}
     ) order by id for no key update`.execute(transaction);
+  return rows.map(({ id }) => id);
 }
 
-/** Each like on a post costs a trigger call, so a single statement could exceed its timeout. */
-async function deleteOwnPosts(transaction: Database, userId: string): Promise<void> {
-  const postIds = transaction.selectFrom('posts').select('id').where('authorId', '=', userId);
-  const deletion = transaction
-    .deleteFrom('posts')
-    .where('id', 'in', postIds.limit(POST_BATCH_SIZE));
-  let result;
-  do {
-    result = await deletion.executeTakeFirstOrThrow();
-  } while (result.numDeletedRows > 0n);
+/** Works in batches, so that no statement's duration grows with the member's history. */
+async function deleteLikesAndPosts(transaction: Database, userId: string): Promise<void> {
+  const postIds = await lockAffectedPosts(transaction, userId);
+  for (let offset = 0; offset < postIds.length; offset += POST_BATCH_SIZE) {
+    const batchIds = postIds.slice(offset, offset + POST_BATCH_SIZE);
+    await transaction
+      .deleteFrom('likes')
+      .where('userId', '=', userId)
+      .where('postId', 'in', batchIds)
+      .execute();
+    // A trigger call for each like that these posts received would take most of the time.
+    await sql`set local quadwire.skip_like_count = on`.execute(transaction);
+    await transaction
+      .deleteFrom('posts')
+      .where('authorId', '=', userId)
+      .where('id', 'in', batchIds)
+      .execute();
+    await sql`set local quadwire.skip_like_count = off`.execute(transaction);
+  }
 }
 
 async function deleteAccountRows(
@@ -44,14 +55,9 @@ async function deleteAccountRows(
 ): Promise<void> {
   await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(transaction);
   // Waits for the member's writes in flight, and blocks new ones at their foreign key check.
-  const user = await transaction
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forUpdate()
-    .executeTakeFirst();
+  const user = await selectUser(transaction, userId).forUpdate().executeTakeFirst();
   if (user === undefined) return;
-  await lockAffectedPosts(transaction, userId);
+  await deleteLikesAndPosts(transaction, userId);
 
   const suspension = getActiveSuspension(user);
   if (suspension) {
@@ -81,7 +87,6 @@ async function deleteAccountRows(
     .where('memberId', '=', userId)
     .where('type', '=', 'reset_name')
     .execute();
-  await deleteOwnPosts(transaction, userId);
   // Limits that must outlive the account are keyed by the hash of its address instead.
   await transaction.deleteFrom('rateLimits').where('key', 'like', `%:${userId}`).execute();
   // Foreign keys remove the other rows and release the images; triggers correct the counts.

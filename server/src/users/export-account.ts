@@ -1,5 +1,6 @@
-import type { Database } from '../database/connection';
-import { getUser } from './profile';
+import type { Services } from '../services';
+import { exportImages } from './export-images';
+import { getUser } from './select-user';
 import { serializeUser } from './user-json';
 
 const POST_COLUMNS = [
@@ -23,8 +24,21 @@ const POST_COLUMNS = [
  * Returns what is stored about a member, ready for `JSON.stringify`. It holds no credential, and
  * nothing that identifies a moderator, a reporter or a member who blocked them.
  */
-export async function exportAccount(database: Database, userId: string): Promise<object> {
+export async function exportAccount(
+  services: Services,
+  userId: string,
+  maxImageBytes: number,
+): Promise<object> {
+  const { database } = services;
   const user = await getUser(database, userId);
+  const posts = await database
+    .selectFrom('posts')
+    .select(POST_COLUMNS)
+    .where('authorId', '=', userId)
+    .where('status', '<>', 'deleted')
+    .orderBy('createdAt')
+    .execute();
+  const imagePaths = posts.flatMap(({ imagePath }) => imagePath ?? []);
   const listPostMarks = (table: 'likes' | 'bookmarks'): Promise<object[]> =>
     database
       .selectFrom(table)
@@ -35,13 +49,7 @@ export async function exportAccount(database: Database, userId: string): Promise
   return {
     exportedAt: new Date(),
     user: { ...serializeUser(user), rulesAcceptedAt: user.rulesAcceptedAt },
-    posts: await database
-      .selectFrom('posts')
-      .select(POST_COLUMNS)
-      .where('authorId', '=', userId)
-      .where('status', '<>', 'deleted')
-      .orderBy('createdAt')
-      .execute(),
+    posts,
     likes: await listPostMarks('likes'),
     bookmarks: await listPostMarks('bookmarks'),
     reports: await database
@@ -70,5 +78,6 @@ export async function exportAccount(database: Database, userId: string): Promise
       .where('memberId', '=', userId)
       .orderBy('id')
       .execute(),
+    ...(await exportImages(services, imagePaths.reverse(), maxImageBytes)),
   };
 }

@@ -1,14 +1,20 @@
-import { profileUpdateSchema } from '@quadwire/contract';
+import { exportQuerySchema, profileUpdateSchema } from '@quadwire/contract';
 
 import type { Server } from '../http/server';
+import { listDailyLimitHits } from '../rate-limits/daily-limits';
+import { consumeRateLimits } from '../rate-limits/rate-limit';
 import type { Services } from '../services';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
-import { getUser, updateProfile } from './profile';
+import { getUser } from './select-user';
+import { updateProfile } from './update-profile';
 import { serializeUser } from './user-json';
 
+/** Both the server and the phone hold the whole export in memory. */
+const MAX_EXPORTED_IMAGE_BYTES = 10 * 1024 * 1024;
+
 export function registerUserRoutes(server: Server, services: Services): void {
-  const { database } = services;
+  const { config, database } = services;
 
   server.get(
     '/me',
@@ -22,13 +28,20 @@ export function registerUserRoutes(server: Server, services: Services): void {
       schema: { summary: 'Update the profile', body: profileUpdateSchema },
       config: { success: [200, 'User'] },
     },
-    async ({ viewer, body }) => serializeUser(await updateProfile(database, viewer, body)),
+    async ({ viewer, body }) => serializeUser(await updateProfile(database, viewer.id, body)),
   );
 
   server.get(
     '/me/export',
-    { schema: { summary: "Export the member's data" }, config: { success: [200, 'object'] } },
-    ({ viewer }) => exportAccount(database, viewer.id),
+    {
+      schema: { summary: "Export the member's data", querystring: exportQuerySchema },
+      config: { success: [200, 'object'] },
+    },
+    async ({ viewer, query }) => {
+      if (query.include !== 'images') return exportAccount(services, viewer.id, 0);
+      await consumeRateLimits(database, listDailyLimitHits(config, viewer, 'exports'));
+      return exportAccount(services, viewer.id, MAX_EXPORTED_IMAGE_BYTES);
+    },
   );
 
   server.delete(

@@ -1,10 +1,12 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startPushGateway } from '../../../dev/push-gateway';
+import { createMediaStorage } from '../../src/media/media-storage';
 import { createMember, insertPost } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
 import { uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';
+import { getGatewayEnvironment } from '../support/push';
 import { ageRateLimits } from '../support/rate-limits';
 import { buildServer, getSharedEnvironment, spawnScript } from '../support/server-process';
 import { createEmail, requestCode } from '../support/sign-in';
@@ -89,7 +91,7 @@ test('check-config passes on working dependencies and names every broken one', a
   const proxy = await startFaultProxy(gateway.url);
   proxy.setMode('refuse');
   const { host } = new URL(proxy.url);
-  const environment = { PUSH_GATEWAY_URL: gateway.url, APP_BUNDLE_ID: 'edu.example.quadwire' };
+  const environment = getGatewayEnvironment(gateway.url);
   const success = await runAdmin(['check-config'], environment);
   const failure = await runAdmin(['check-config'], {
     ...environment,
@@ -104,20 +106,24 @@ test('check-config passes on working dependencies and names every broken one', a
 });
 
 test('verify-data reports wrong counts, missing files and stray files', async () => {
-  const { database, mediaStorage } = testServer.services;
+  const { config, database, mediaStorage } = testServer.services;
+  const file = Buffer.from('stray');
+  const files = { thumbnail: file, medium: file, full: file };
   const author = await createMember(testServer);
   const imagePath = await uploadImage(testServer, author);
   const { id } = await publishPost(testServer, author, { imagePath });
+  // A mounted volume has directories of its own.
+  const snapshots = await createMediaStorage(`${config.mediaDirectory}/.snapshot`);
+  await snapshots.writeImage('/media/deleted', files);
   expect((await runAdmin(['verify-data'])).exitCode).toBe(0);
 
-  const file = Buffer.from('stray');
   await database
     .updateTable('posts')
     .set({ likeCount: 3, reportCount: 2 })
     .where('id', '=', id)
     .execute();
   await mediaStorage.removeImage(imagePath);
-  await mediaStorage.writeImage('/media/stray', { thumbnail: file, medium: file, full: file });
+  await mediaStorage.writeImage('/media/stray', files);
   const { exitCode, stderr } = await runAdmin(['verify-data']);
   expect(exitCode).toBe(1);
   expect(stderr).toContain(

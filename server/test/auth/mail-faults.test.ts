@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { createMailer, getTransportUrl } from '../../src/mail/mailer';
 import { startFaultProxy } from '../support/fault-proxy';
-import { waitUntil } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { ageRateLimits } from '../support/rate-limits';
 import { createEmail, receiveCode, requestCode, verifyCode } from '../support/sign-in';
 import { startScriptedSmtpServer } from '../support/smtp-server';

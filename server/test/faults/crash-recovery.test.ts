@@ -6,7 +6,8 @@ import { createMediaStorage } from '../../src/media/media-storage';
 import { processImage } from '../../src/media/process-image';
 import { createMember, insertPost } from '../support/factories';
 import { createCanvas } from '../support/images';
-import { listPendingJobs, waitUntil } from '../support/jobs';
+import { listPendingJobs } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { NEWS_INPUT } from '../support/publishing';
 import { createSubscriber, listNotifiedTokens } from '../support/push';
 import { createDeployment } from './deployment';
@@ -19,6 +20,22 @@ let deployment;
 let processes;
 let subscribers;
 let record;
+const notificationChecks = [];
+
+/** Starts a check of an event's notification, whose deadline counts from the event's creation. */
+function watchNotification({ id, category, createdAt }) {
+  if (category !== 'event') return;
+  const expectedTokens = new Set(subscribers.map(({ pushToken }) => pushToken));
+  const check = waitUntil(
+    () => {
+      expect(new Set(listNotifiedTokens(deployment.gateway, id))).toEqual(expectedTokens);
+    },
+    Date.parse(createdAt) + NOTIFICATION_TIMEOUT_MS - Date.now(),
+  );
+  // The test reports a rejection later; until then it would count as unhandled.
+  check.catch(() => {});
+  notificationChecks.push(check);
+}
 
 function waitForMore(getCount, increase) {
   const expectedCount = getCount() + increase;
@@ -60,7 +77,7 @@ beforeAll(async () => {
     await createSubscriber(deployment, 'ios'),
     await createSubscriber(deployment, 'android'),
   ];
-  const workload = startWorkload(deployment, processes);
+  const workload = startWorkload(deployment, processes, watchNotification);
   record = workload.record;
   await injectFaults().finally(workload.stop);
 }, 600_000);
@@ -71,16 +88,14 @@ async function listPairs(statement) {
   return new Set(rows.map(({ postId, userId }) => `${postId}:${userId}`));
 }
 
-test('every event reaches every subscriber', { timeout: 2 * NOTIFICATION_TIMEOUT_MS }, async () => {
-  const events = record.posts.filter(({ category }) => category === 'event');
-  const expectedTokens = new Set(subscribers.map(({ pushToken }) => pushToken));
-  expect(events.length).toBeGreaterThan(0);
-  await waitUntil(() => {
-    for (const { id } of events) {
-      expect(new Set(listNotifiedTokens(deployment.gateway, id))).toEqual(expectedTokens);
-    }
-  }, NOTIFICATION_TIMEOUT_MS);
-});
+test(
+  'every event is notified in two minutes',
+  { timeout: 2 * NOTIFICATION_TIMEOUT_MS },
+  async () => {
+    expect(notificationChecks.length).toBeGreaterThan(0);
+    await Promise.all(notificationChecks);
+  },
+);
 
 test('both processes serve again, one of them without a restart', async () => {
   for (const { sendRequest } of processes) {

@@ -4,7 +4,8 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm, uploadImage } from '../support/images';
-import { listPendingJobs, skipRetryDelays, waitForJobs, waitUntil } from '../support/jobs';
+import { listPendingJobs, skipRetryDelays, waitForJobs } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { EVENT_INPUT, publishPost } from '../support/publishing';
 import { createSubscriber, listNotifiedTokens } from '../support/push';
 import { createDeployment } from './deployment';

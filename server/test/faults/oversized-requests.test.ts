@@ -1,13 +1,13 @@
-import { once } from 'node:events';
-import { createServer, request } from 'node:http';
+import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { MAX_IMAGE_BYTES } from '@quadwire/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
+import { findFreePort } from '../../../dev/free-port';
 import { createMember } from '../support/factories';
 import { uploadImage } from '../support/images';
-import { waitUntil } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { createDeployment } from './deployment';
 
 const MEGABYTE = 1024 * 1024;
@@ -19,14 +19,6 @@ let deployment;
 let server;
 let member;
 let metricsPort;
-
-async function findFreePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 beforeAll(async () => {
   deployment = await createDeployment();

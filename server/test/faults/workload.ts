@@ -6,7 +6,7 @@ import { expect } from 'vitest';
 
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm } from '../support/images';
-import { waitUntil } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { EVENT_INPUT, NEWS_INPUT } from '../support/publishing';
 
 const CLIENT_COUNT = 6;
@@ -23,9 +23,10 @@ const operations = fc.record({
 
 /**
  * Sends mixed writes to `processes` in turn until `stop` is called, and records what was
- * acknowledged. The caller may replace an element of `processes` at any time.
+ * acknowledged. `onPost` gets each post as it is acknowledged. The caller may replace an element
+ * of `processes` at any time.
  */
-export function startWorkload(deployment, processes) {
+export function startWorkload(deployment, processes, onPost) {
   const record = {
     posts: [],
     likes: new Map(),
@@ -61,8 +62,12 @@ export function startWorkload(deployment, processes) {
       'idempotency-key': input.title,
     });
     expect(response).toMatchObject({ status: postCount < 10 ? 201 : 429 });
-    if (response.status === 201) record.posts.push(response.body);
-    else record.refusedPostCount++;
+    if (response.status === 201) {
+      record.posts.push(response.body);
+      onPost(response.body);
+    } else {
+      record.refusedPostCount++;
+    }
   }
 
   async function setLike(member, post, isLiked) {

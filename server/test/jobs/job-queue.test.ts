@@ -6,7 +6,8 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../../dev/database';
 import { createDatabase } from '../../src/database/connection';
 import { createJobQueue } from '../../src/jobs/job-queue';
-import { listPendingJobs, waitForJobs, waitUntil } from '../support/jobs';
+import { listPendingJobs, waitForJobs } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 
 let temporaryDatabase;
 let pool;

@@ -62,6 +62,11 @@ test.each(['DATABASE_URL', 'SMTP_URL', 'AUTH_SECRET'])('an invalid %s is not ech
   );
 });
 
+test("DATABASE_URL cannot replace the sessions' options, which set UTC", () => {
+  const DATABASE_URL = `${ENVIRONMENT.DATABASE_URL}&options=-c%20work_mem%3D8MB`;
+  expect(() => parseConfig({ ...ENVIRONMENT, DATABASE_URL })).toThrow('must not set options');
+});
+
 test('push needs the bundle id', () => {
   expect(() => parseConfig({ ...ENVIRONMENT, PUSH_GATEWAY_URL: 'http://127.0.0.1:8088' })).toThrow(
     'APP_BUNDLE_ID is required',

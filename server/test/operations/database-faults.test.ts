@@ -6,8 +6,8 @@ import { createPool } from '../../src/database/connection';
 import { convertDatabaseError } from '../../src/database/errors';
 import { createMember } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
-import { waitUntil } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
+import { waitUntil } from '../support/polling';
 import { createEmail, verifyCode } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 

@@ -8,7 +8,6 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { createTemporaryDatabase } from '../../../dev/database';
 import { createMember } from '../support/factories';
-import { waitUntil } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
 import {
   buildServer,
@@ -16,6 +15,7 @@ import {
   spawnScript,
   startServerProcess,
 } from '../support/server-process';
+import { waitUntil } from '../support/polling';
 import { createEmail } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 

@@ -3,7 +3,9 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 
 import { startPushGateway } from '../../../dev/push-gateway';
 import { createMember, createMembers } from '../support/factories';
-import { listPendingJobs, skipRetryDelays, waitForJobs, waitUntil } from '../support/jobs';
+import { listPendingJobs, skipRetryDelays, waitForJobs } from '../support/jobs';
+import { waitForBlockedQuery } from '../support/locks';
+import { waitUntil } from '../support/polling';
 import { EVENT_INPUT, publishPost } from '../support/publishing';
 import { createSubscriber, getGatewayEnvironment, listNotifiedTokens } from '../support/push';
 import { startTestServer } from '../support/test-server';
@@ -142,6 +144,21 @@ describe('tokens', () => {
     const subscriber = await createSubscriber(testServer);
     await testServer.sendRequest(subscriber, 'DELETE', '/auth/session');
     expect(await announceEvent()).toEqual([]);
+  });
+
+  test('a registration in flight does not deadlock with the sign-out', async () => {
+    const subscriber = await createSubscriber(testServer);
+    let registration;
+    // The two steps of a sign-out's statement: it locks the session, then cascades to the token.
+    await testServer.database.transaction().execute(async (transaction) => {
+      await sql`select from sessions where user_id = ${subscriber.id} for update`.execute(
+        transaction,
+      );
+      registration = registerToken(subscriber, subscriber.pushToken);
+      await waitForBlockedQuery(transaction);
+      await transaction.deleteFrom('sessions').where('userId', '=', subscriber.id).execute();
+    });
+    expect((await registration).status).toBe(401);
   });
 
   test('a token ends when its session expires', async () => {

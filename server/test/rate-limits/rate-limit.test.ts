@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { consumeRateLimit, createRateLimitError } from '../../src/rate-limits/rate-limit';
+import { consumeRateLimits, createRateLimitError } from '../../src/rate-limits/rate-limit';
 import { ageRateLimits } from '../support/rate-limits';
 import { startTestServer } from '../support/test-server';
 
@@ -18,7 +18,7 @@ afterAll(() => testServer.close());
 
 /** Returns the refusal, or null if the hit was recorded. */
 function attemptHit(subject) {
-  return consumeRateLimit(testServer.database, limit, subject).then(
+  return consumeRateLimits(testServer.database, [{ limit, subject }]).then(
     () => null,
     (error) => error,
   );
@@ -34,7 +34,8 @@ test('admits exactly maxCount of many concurrent hits', async () => {
 test('a rolled-back transaction uses no allowance', async () => {
   const subject = randomUUID();
   const transactionResult = testServer.database.transaction().execute(async (transaction) => {
-    for (let index = 0; index < 4; index++) await consumeRateLimit(transaction, limit, subject);
+    for (let index = 0; index < 4; index++)
+      await consumeRateLimits(transaction, [{ limit, subject }]);
   });
   await expect(transactionResult).rejects.toThrow('Too many. Try again in 10 hours.');
   expect(await attemptHit(subject)).toBeNull();

@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
-/** Polls until `assertion` stops throwing. */
-export function waitUntil(assertion, timeoutMs = 50_000) {
-  return vi.waitFor(assertion, { timeout: timeoutMs, interval: 50 });
-}
+import { waitUntil } from './polling';
 
 /** Lists the jobs that are queued, running or awaiting a retry, except the recurring ones. */
 export async function listPendingJobs({ database }) {

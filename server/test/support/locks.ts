@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 
-import { waitUntil } from './jobs';
+import { waitUntil } from './polling';
 
 /** Polls until another connection waits for a lock that `transaction` holds. */
 export function waitForBlockedQuery(transaction) {

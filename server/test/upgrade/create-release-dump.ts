@@ -24,7 +24,7 @@ const { imagePath } = await storeImage(
   author.id,
   await canvas.png().toBuffer(),
 );
-const publish = (member, fields) =>
+const publishWithKey = (member, fields) =>
   sendValidRequest(
     testServer,
     member,
@@ -34,13 +34,13 @@ const publish = (member, fields) =>
     { 'idempotency-key': fields.category },
   );
 
-const news = await publish(author, { title: 'Café reopens', category: 'news', imagePath });
-const event = await publish(author, {
+const news = await publishWithKey(author, { title: 'Café reopens', category: 'news', imagePath });
+const event = await publishWithKey(author, {
   title: 'Open-air cinema',
   category: 'event',
   eventStart: '2099-06-01T19:00Z',
 });
-const spam = await publish(spammer, { title: 'Essays for sale', category: 'extra' });
+const spam = await publishWithKey(spammer, { title: 'Essays for sale', category: 'extra' });
 for (const request of [
   ['PUT', `/posts/${news.id}/like`],
   ['PUT', `/posts/${event.id}/bookmark`],

@@ -78,6 +78,24 @@ test('deletion leaves nothing of the member in any table or file', async () => {
   await expect(verifyData(testServer.services)).resolves.toBeDefined();
 });
 
+test('deletion removes more posts and likes than one batch holds', async () => {
+  const [member, otherMember] = await createMembers(testServer, 2);
+  await sql`
+    with new_posts as (
+      insert into posts (author_id, title, body, category)
+      select id, ${NEWS_INPUT.title}, ${NEWS_INPUT.body}, 'news' from users, generate_series(1, 120)
+      where id in (${member.id}, ${otherMember.id})
+      returning id)
+    insert into likes (post_id, user_id)
+    select new_posts.id, users.id from new_posts, users
+    where users.id in (${member.id}, ${otherMember.id})`.execute(testServer.database);
+
+  await sendValidRequest(testServer, member, 'DELETE', '/me');
+  const { posts, likes } = await sendValidRequest(testServer, otherMember, 'GET', '/me/export');
+  expect(posts.map(({ likeCount }) => likeCount)).toEqual(Array(120).fill(1));
+  expect(likes).toHaveLength(120);
+});
+
 test("the export holds the member's data, and no credential or moderator", async () => {
   const { member, moderator, author, likedPost, imagePath } = await createActiveMember();
   const exportedData = await sendValidRequest(testServer, member, 'GET', '/me/export');
@@ -96,7 +114,7 @@ test("the export holds the member's data, and no credential or moderator", async
   }
 });
 
-test('a suspension survives rejoining twice', async () => {
+test('a suspension survives rejoining twice, and admits only the first name', async () => {
   const suspension = { until: '2999-01-01T00:00:00.000Z', reason: 'Spam' };
   let member = await createMember(testServer, {
     suspendedUntil: suspension.until,
@@ -108,6 +126,8 @@ test('a suspension survives rejoining twice', async () => {
     expect(member.suspension).toEqual(suspension);
     const { body } = await testServer.sendRequest(member, 'POST', '/posts', NEWS_INPUT);
     expect(body.reason).toBe('suspended');
+    const renaming = await testServer.sendRequest(member, 'PUT', '/me', { displayName: 'Again' });
+    expect(renaming.body.reason).toBe('suspended');
   }
 });
 
@@ -116,6 +136,16 @@ test('the daily post limit survives rejoining', async () => {
   for (let index = 0; index < 10; index++) await publishPost(testServer, member);
   const newMember = await rejoinCommunity(member);
   expect((await testServer.sendRequest(newMember, 'POST', '/posts', NEWS_INPUT)).status).toBe(429);
+});
+
+test('the daily report limit survives rejoining', async () => {
+  const [member, author] = await createMembers(testServer, 2);
+  async function reportNewPost(reporter) {
+    const { id } = await insertPost(testServer, author);
+    return testServer.sendRequest(reporter, 'POST', `/posts/${id}/report`, { reason: 'spam' });
+  }
+  for (let index = 0; index < 30; index++) await reportNewPost(member);
+  expect((await reportNewPost(await rejoinCommunity(member))).status).toBe(429);
 });
 
 test('deletions among concurrent likes, reports and edits keep every count right', async () => {

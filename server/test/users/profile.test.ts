@@ -1,7 +1,9 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { getUser } from '../../src/users/profile';
-import { createMember } from '../support/factories';
+import { getUser } from '../../src/users/select-user';
+import { createMember, insertPost } from '../support/factories';
+import { waitForBlockedQuery } from '../support/locks';
+import { NEWS_INPUT } from '../support/publishing';
 import { startTestServer } from '../support/test-server';
 
 let testServer;
@@ -53,4 +55,36 @@ test.each([
 ])("a suspended member's update %j answers %i", async (update, expectedStatus) => {
   const member = await createMember(testServer, { suspendedUntil: new Date('2999-01-01') });
   expect((await updateProfile(member, update)).status).toBe(expectedStatus);
+});
+
+test('an update in flight does not undo the name reset of a suspended member', async () => {
+  const displayName = 'Library Services';
+  const member = await createMember(testServer, { displayName, suspendedUntil: '2999-01-01' });
+  let update;
+  await testServer.database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('users')
+      .set({ displayName: 'Member 1A2B' })
+      .where('id', '=', member.id)
+      .execute();
+    update = updateProfile(member, { displayName });
+    await waitForBlockedQuery(transaction);
+  });
+  expect((await update).body.reason).toBe('suspended');
+});
+
+test('a member without a profile reads, but cannot post, like or report', async () => {
+  const { id } = await insertPost(testServer, await createMember(testServer));
+  const member = await createMember(testServer, { displayName: null });
+  expect((await testServer.sendRequest(member, 'GET', `/posts/${id}`)).status).toBe(200);
+  for (const request of [
+    ['POST', '/posts', NEWS_INPUT],
+    ['PUT', `/posts/${id}/like`],
+    ['POST', `/posts/${id}/report`, { reason: 'spam' }],
+  ]) {
+    expect(await testServer.sendRequest(member, ...request)).toMatchObject({
+      status: 403,
+      body: { reason: 'profile_incomplete' },
+    });
+  }
 });

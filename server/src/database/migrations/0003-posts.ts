@@ -78,8 +78,10 @@ begin
   select id, created_at, like_count - delta from post;
   return null;
 end $$;
+-- Account deletion turns the setting on: the likes of a post that is removed have no count to keep.
 create trigger likes_count after insert or delete on likes
-  for each row execute function update_like_count();
+  for each row when (current_setting('quadwire.skip_like_count', true) is distinct from 'on')
+  execute function update_like_count();
 
 create table bookmarks (
   post_id uuid not null references posts on delete cascade,

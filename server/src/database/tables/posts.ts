@@ -1,5 +1,8 @@
 import type { Post, PostCategory } from '@quadwire/contract';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
+
+type WritableTime = Date | string | null;
+type EventTime = ColumnType<Date | null, WritableTime, WritableTime>;
 
 interface PostMarkTable {
   postId: string;
@@ -20,8 +23,8 @@ export interface PostTables {
     imageHeight: number | null;
     imageThumbhash: string | null;
     imageAltText: string | null;
-    eventStart: Date | null;
-    eventEnd: Date | null;
+    eventStart: EventTime;
+    eventEnd: EventTime;
     eventLocation: string | null;
     /** Maintained by a trigger on `likes`. */
     likeCount: Generated<number>;

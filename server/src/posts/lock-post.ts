@@ -1,16 +1,15 @@
 import type { Selectable } from 'kysely';
 
-import type { Viewer } from '../auth/sessions';
 import type { Database, Tables } from '../database/connection';
-import { createNotFoundError } from '../http/api-error';
-import { isPostReadable } from '../posts/post-sql';
+import { ApiError, createNotFoundError } from '../http/api-error';
+import { isPostReadable, type PostViewer } from './post-sql';
 
 export type PostRow = Selectable<Tables['posts']>;
 
-/** Serializes the reports and decisions on one post. Throws unless `viewer` may read it. */
+/** Locks the post until `transaction` ends. Throws `not_found` unless `viewer` may read it. */
 export async function lockPost(
   transaction: Database,
-  viewer: Viewer,
+  viewer: PostViewer,
   postId: string,
 ): Promise<PostRow> {
   // Account deletion locks the user before any post. Reports and log entries reference these two
@@ -29,4 +28,17 @@ export async function lockPost(
     .where(isPostReadable(viewer))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => createNotFoundError('post', postId));
+}
+
+/** Like `lockPost`, but also throws unless `viewer` is the author. */
+export async function lockOwnPost(
+  transaction: Database,
+  viewer: PostViewer,
+  postId: string,
+): Promise<PostRow> {
+  const post = await lockPost(transaction, viewer, postId);
+  if (post.authorId !== viewer.id) {
+    throw new ApiError('not_author', `user ${viewer.id} is not the author of post ${postId}`);
+  }
+  return post;
 }
