@@ -3,12 +3,7 @@ import { object, type InferType } from 'yup';
 import { MAX_SUSPENSION_DAYS, TEXT_LIMITS } from '../limits';
 import { normalizeText } from '../text';
 import { REPORT_REASONS } from '../types/moderation';
-import {
-  createEnumField,
-  createIntegerField,
-  createNullableTextField,
-  createTextField,
-} from './fields';
+import { createEnumField, createIntegerField, createNullableTextField } from './fields';
 
 export const reportSchema = object({
   reason: createEnumField(REPORT_REASONS).required('Choose a reason'),
