@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useClock } from '../../hooks/useClock';
-import { useTheme } from '../../theme';
+import { useIsLargeText, useTheme } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import { AppText } from '../common';
 
@@ -15,9 +15,10 @@ interface EventLineProps {
 /** Keeps the separator beside the date when the location is written right to left. */
 const leftToRightMark = '\u200E';
 
-/** An event's start and location. The location is shortened first; the start never is. */
+/** An event's start and location. The location is shortened, and left out in large text. */
 export function EventLine({ start, location }: EventLineProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const startText = useClock((nowMs) => formatDateTime(start, nowMs));
   return (
     <View style={styles.line}>
@@ -27,7 +28,7 @@ export function EventLine({ start, location }: EventLineProps): ReactElement {
       <AppText variant="footnote" weight="semibold" style={styles.start}>
         {startText}
       </AppText>
-      {location !== null && (
+      {location !== null && !isLargeText && (
         <AppText variant="footnote" weight="semibold" numberOfLines={1} style={styles.location}>
           {`${leftToRightMark} · ${location}`}
         </AppText>

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
-import { AppText, ScalePressable } from '../common';
+import { AppText, ScalePressable, type ButtonAction } from '../common';
 
 interface ListFooterProps {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: ButtonAction;
 }
 
 /** One sentence after the last row, followed by what to do next. */

@@ -1,11 +1,9 @@
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../store/networkStore';
-import { Banner } from '../common';
+import { ConnectionBanner } from '../common';
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
-  return useIsOffline() ? <Banner icon={WifiSlashIcon} message={t('feed.offline.banner')} /> : null;
+  return <ConnectionBanner message={t('feed.offline.banner')} />;
 }

@@ -1,10 +1,9 @@
 import type { EventState, Post, PostCategory } from '@quadwire/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useEventState } from '../../hooks/useEventState';
-import { Chip, type ChipTone } from '../common';
+import { Chip, ChipRow, type ChipTone } from '../common';
 
 const chipTones: Record<PostCategory | EventState, ChipTone> = {
   news: 'news',
@@ -26,17 +25,13 @@ export function PostChips({ post, children }: PostChipsProps): ReactElement {
   const { t } = useTranslation();
   const eventState = useEventState(post);
   return (
-    <View style={styles.chips}>
+    <ChipRow>
       <Chip label={t(`feed.categories.${post.category}`)} tone={chipTones[post.category]} />
       {eventState && (
         <Chip label={t(`feed.eventStates.${eventState}`)} tone={chipTones[eventState]} />
       )}
       {post.status === 'hidden' && <Chip label={t('feed.hiddenByModerator')} tone="error" />}
       {children}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-});

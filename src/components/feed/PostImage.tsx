@@ -44,7 +44,7 @@ export function PostImage({
       contentFit={contentFit}
       placeholder={imageThumbhash === null ? null : { thumbhash: imageThumbhash }}
       placeholderContentFit={contentFit}
-      transition={150}
+      // No `transition`: on the web, expo-image fades an image out for good if it loads twice.
       accessible={imageAltText !== null}
       accessibilityLabel={imageAltText ?? ''}
       onError={() => setFailedPath(imagePath)}

@@ -11,13 +11,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePostList } from '../../hooks/usePostList';
 import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import type { ListSource } from '../../store/posts/listSources';
-import { useTheme } from '../../theme';
+import { ThemedRefreshControl } from '../common';
 import { FirstPageStatus, NextPageStatus, RefreshStatus } from './PostListStatus';
 import { getRowType, PostRow } from './PostRow';
 
@@ -64,7 +64,6 @@ export function PostList({
   ref,
 }: PostListProps): ReactElement {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<string>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -143,13 +142,7 @@ export function PostList({
           onEndReachedThreshold={prefetchScreenCount}
           onScroll={onScroll}
           refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing}
-              onRefresh={refreshFromTop}
-              tintColor={colors.textTertiary}
-              colors={[colors.textPrimary]}
-              progressBackgroundColor={colors.selectedSegment}
-            />
+            <ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshFromTop} />
           }
           keyboardShouldPersistTaps="handled"
           onScrollBeginDrag={Keyboard.dismiss}

@@ -1,12 +1,11 @@
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useIsOffline } from '../../store/networkStore';
 import { spacing, useTheme } from '../../theme';
-import { Banner, EmptyState, ErrorState } from '../common';
+import { Banner, ErrorState, OfflineState } from '../common';
 import { ListFooter } from './ListFooter';
 import { OfflineBanner } from './OfflineBanner';
 import { PostListSkeleton } from './PostListSkeleton';
@@ -33,17 +32,7 @@ export function RefreshStatus({ error, onRetry }: StatusProps): ReactElement | n
 
 /** Instead of a list that has not loaded. */
 export function FirstPageStatus({ error, onRetry }: StatusProps): ReactElement {
-  const { t } = useTranslation();
-  if (useIsOffline()) {
-    return (
-      <EmptyState
-        icon={WifiSlashIcon}
-        title={t('feed.offline.title')}
-        description={t('feed.offline.description')}
-        action={{ label: t('common.retry'), onPress: onRetry }}
-      />
-    );
-  }
+  if (useIsOffline()) return <OfflineState onRetry={onRetry} />;
   return error ? <ErrorState error={error} onRetry={onRetry} /> : <PostListSkeleton />;
 }
 

@@ -8,6 +8,7 @@ import { usePost } from '../../store/posts';
 import { usePostStore } from '../../store/posts/postState';
 import { isNewPost, useReadingStore } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { useIsLargeText } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';
 import { AppText, Avatar } from '../common';
 import { EventLine } from './EventLine';
@@ -53,6 +54,7 @@ function PostRowContent({
   const label = usePostRowLabel(post, excerpt, isNew);
   const hasImage = post.imagePath !== null;
   const isFeatured = canBeFeatured && hasImage;
+  const isImageAboveText = useIsLargeText() || isFeatured;
 
   return (
     <View role="article" testID="post-row" style={styles.row}>
@@ -62,7 +64,7 @@ function PostRowContent({
         onPress={() => onOpen(post.id)}
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
-        {isFeatured && (
+        {hasImage && isImageAboveText && (
           <PostImage post={post} size="medium" priority="high" style={styles.featuredImage} />
         )}
         <View style={styles.summary}>
@@ -86,7 +88,7 @@ function PostRowContent({
               {excerpt}
             </AppText>
           </View>
-          {hasImage && !isFeatured && (
+          {hasImage && !isImageAboveText && (
             <PostImage post={post} size="thumbnail" style={styles.thumbnail} />
           )}
         </View>

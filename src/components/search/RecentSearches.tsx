@@ -3,7 +3,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -12,7 +12,7 @@ import {
   useRecentSearchStore,
 } from '../../store/recentSearchStore';
 import { sizes, spacing, useTheme } from '../../theme';
-import { AppText, Button, EmptyState, IconButton } from '../common';
+import { AppText, Button, EmptyState, IconButton, OpacityPressable } from '../common';
 
 export function RecentSearches({ onSelect }: { onSelect: (query: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -48,16 +48,12 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
       </View>
       {queries.map((query) => (
         <View key={query} style={styles.row}>
-          <Pressable
-            role="button"
-            onPress={() => onSelect(query)}
-            style={({ pressed }) => [styles.query, pressed && styles.pressed]}
-          >
+          <OpacityPressable onPress={() => onSelect(query)} style={styles.query}>
             <ClockCounterClockwiseIcon size={sizes.smallIcon} color={colors.textTertiary} />
             <AppText numberOfLines={1} style={styles.text}>
               {query}
             </AppText>
-          </Pressable>
+          </OpacityPressable>
           <IconButton
             icon={XIcon}
             iconSize={16}
@@ -74,6 +70,5 @@ export function RecentSearches({ onSelect }: { onSelect: (query: string) => void
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingLeft: sizes.screenMargin },
   query: { flex: 1, minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  pressed: { opacity: 0.6 },
   text: { flex: 1 },
 });

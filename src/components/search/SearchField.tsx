@@ -17,7 +17,7 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
+  const { colors } = useTheme();
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const isSearching = useIsListRefreshing('search');
@@ -48,7 +48,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={colorScheme}
+
         style={styles.input}
       />
       {value !== '' && (

@@ -14,7 +14,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<PostCategory>();
   const source = useMemo(() => createSearchSource(query, category), [query, category]);
-  const rememberQuery = useCallback(() => addRecentSearch(query), [query]);
+  const saveQuery = useCallback(() => addRecentSearch(query), [query]);
   useEffect(() => () => discardList('search'), []);
 
   return (
@@ -31,7 +31,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       />
       <PostList
         source={source}
-        onOpenPost={rememberQuery}
+        onOpenPost={saveQuery}
         emptyState={
           <EmptyState
             icon={MagnifyingGlassIcon}

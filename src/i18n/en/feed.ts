@@ -30,8 +30,6 @@ export const feed = {
   submitPost: 'Submit a post',
   offline: {
     banner: 'Offline — showing saved posts',
-    title: "You're offline",
-    description: "This will load as soon as you're back online.",
     nextPage: "More will load when you're back online.",
   },
   refreshFailed: "Couldn't refresh. Showing saved posts.",
