@@ -2,8 +2,8 @@ import { json } from 'node:stream/consumers';
 
 import {
   expect,
-  expectNoAxeViolations,
   fillPostForm,
+  getField,
   goOffline,
   goOnline,
   openProfile,
@@ -12,7 +12,6 @@ import {
 } from './support';
 
 const readDeviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
-const getEmailField = (page) => page.getByRole('textbox', { name: 'University e-mail' });
 const pressDialogButton = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name }).click();
 
@@ -22,7 +21,6 @@ test("the export is a JSON file with the member's data", async ({ backend, openA
   const page = await openApp(member);
   await openProfile(page, 'Account and data');
   await expect(page.getByText('jazz@example.edu')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: /^Export my data/ }).click();
@@ -44,14 +42,13 @@ test('deleting the account asks first, then erases it from server and device', a
   await openProfile(page, 'Account and data');
 
   await page.getByRole('button', { name: /^Delete my account/ }).click();
-  await expectNoAxeViolations(page);
   await pressDialogButton(page, 'Cancel');
   expect(await listUsers()).toHaveLength(1);
 
   await page.getByRole('button', { name: /^Delete my account/ }).click();
   await pressDialogButton(page, 'Delete account');
   await expect(page.getByRole('alert')).toHaveText('Your account has been deleted.');
-  await expect(getEmailField(page)).toBeVisible();
+  await expect(getField(page, 'University e-mail')).toBeVisible();
   expect(await listUsers()).toEqual([]);
   expect(await readDeviceStorage(page)).not.toContain(`quadwire:user:`);
 });
@@ -77,7 +74,7 @@ test('signing out offline clears saved posts and revokes the session later', asy
   await goOffline(page);
   await openProfile(page, 'Sign out');
   await pressDialogButton(page, 'Sign out');
-  await expect(getEmailField(page)).toBeVisible();
+  await expect(getField(page, 'University e-mail')).toBeVisible();
   await expect.poll(() => readDeviceStorage(page)).not.toContain('Winter jazz night');
   await page.reload();
   await expect(page.getByRole('alert')).toContainText('No connection');

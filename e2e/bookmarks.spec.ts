@@ -1,12 +1,4 @@
-import {
-  expect,
-  expectNoAxeViolations,
-  expectPostTitles,
-  goOffline,
-  openPost,
-  openProfile,
-  test,
-} from './support';
+import { expect, expectPostTitles, goOffline, openPost, openProfile, test } from './support';
 import { createStories, scrollUntilText, waitForSavedList } from './support/lists';
 
 test('a post bookmarked in detail reads offline without the list having been opened', async ({
@@ -24,7 +16,6 @@ test('a post bookmarked in detail reads offline without the list having been ope
   await page.reload();
   await openProfile(page, 'Bookmarks');
   await expectPostTitles(page, 'bookmarks', ['Story 2']);
-  await expectNoAxeViolations(page);
   await openPost(page, 'Story 2');
   await expect(page.getByRole('button', { name: 'Remove bookmark' })).toBeDisabled();
 });

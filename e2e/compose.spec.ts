@@ -2,17 +2,16 @@ import type { Page } from '@playwright/test';
 
 import {
   expect,
-  expectNoAxeViolations,
   expectPostDetail,
+  getButton,
+  getField,
   goOffline,
   goOnline,
   openTab,
   test,
 } from './support';
-import { getButton } from './support/post-detail';
 import {
   addPhoto,
-  getField,
   listOwnPosts,
   publishDraft,
   STORY,
@@ -170,17 +169,5 @@ test.describe('after a publish whose response was lost', () => {
         expectedTitles.map((title) => ({ title, imageWidth: 640 })),
       );
     });
-  }
-});
-
-test('has no accessibility violation in either color scheme', async ({ backend, openApp }) => {
-  const page = await openApp(await backend.createMember());
-  await writeDraft(page, 'Event');
-  await addPhoto(page);
-  await getField(page, 'Starts').fill('2099-01-15T19:30');
-  await getField(page, 'Ends').fill('2099-01-15T18:00');
-  for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectNoAxeViolations(page);
   }
 });

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, openTab, signIn, test } from './support';
-import { getButton } from './support/post-detail';
-import { addPhoto, getField, publishDraft, STORY, TITLE, writeDraft } from './support/post-form';
-import { signOut } from './support/sign-out';
+import { expect, getButton, getField, openTab, signIn, signOut, test } from './support';
+import { addPhoto, publishDraft, STORY, TITLE, writeDraft } from './support/post-form';
 
 let member;
 

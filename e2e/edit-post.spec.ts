@@ -1,13 +1,14 @@
-import { expect, expectPostDetail, openPost, openTab, signIn, test } from './support';
-import { getButton } from './support/post-detail';
 import {
-  addPhoto,
+  expect,
+  expectPostDetail,
+  getButton,
   getField,
-  listOwnPosts,
-  publishDraft,
-  TITLE,
-  writeDraft,
-} from './support/post-form';
+  openPost,
+  openTab,
+  signIn,
+  test,
+} from './support';
+import { addPhoto, listOwnPosts, publishDraft, TITLE, writeDraft } from './support/post-form';
 
 test('saves changes to an old event and leaves the new-post draft alone', async ({
   backend,

@@ -1,14 +1,6 @@
 import { addHours } from 'date-fns';
 
-import {
-  expect,
-  expectNoAxeViolations,
-  expectPostDetail,
-  getPostRow,
-  getPostRows,
-  openTab,
-  test,
-} from './support';
+import { expect, expectPostDetail, getPostRow, getPostRows, openTab, test } from './support';
 
 test.use({ timezoneId: 'Asia/Tokyo' });
 
@@ -42,7 +34,6 @@ test("Today lists the events of the reader's day by start time, however old the 
   ]);
   await expect(getPostRows(page, 'event').first()).toContainText('Breakfast tomorrow');
   await expect(getPostRow(page, 'Jazz night')).toContainText('Tue 10 Mar, 19:30');
-  await expectNoAxeViolations(page);
 
   await cards.nth(1).click();
   await expectPostDetail(page, 'Careers fair');

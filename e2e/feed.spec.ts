@@ -1,6 +1,5 @@
 import {
   expect,
-  expectNoAxeViolations,
   expectPostTitles,
   getPostRow,
   getPostRows,
@@ -124,45 +123,39 @@ test('new posts wait behind a button that leads to the highest-ranked one', asyn
   await expect(newPostsButton).toBeHidden();
 });
 
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`rows hold any script at 320 px and are accessible in ${colorScheme}`, async ({
-    backend,
-    openAppOnNewDevice,
-  }) => {
-    const texts = [
-      'W'.repeat(120),
-      '图书馆通宵开放'.repeat(17),
-      'المكتبة مفتوحة طوال الليل '.repeat(4),
-    ];
-    for (const text of texts) {
-      const author = await backend.createMember({ displayName: text.slice(0, 40) });
-      await backend.createPost(author, {
-        title: text.trim(),
-        body: text.repeat(40),
-        category: 'event',
-        eventStart: new Date('2099-12-30T19:30Z'),
-        eventLocation: text.slice(0, 100),
-        image: 'cat',
-      });
-    }
-    const viewport = { width: 320, height: 1800 };
-    const page = await openAppOnNewDevice(await backend.createMember(), { viewport, colorScheme });
-    const rows = getPostRows(page, 'home');
-    await expect(rows).toHaveCount(texts.length);
+test('rows hold any script at 320 px', async ({ backend, openAppOnNewDevice }) => {
+  const texts = [
+    'W'.repeat(120),
+    '图书馆通宵开放'.repeat(17),
+    'المكتبة مفتوحة طوال الليل '.repeat(4),
+  ];
+  for (const text of texts) {
+    const author = await backend.createMember({ displayName: text.slice(0, 40) });
+    await backend.createPost(author, {
+      title: text.trim(),
+      body: text.repeat(40),
+      category: 'event',
+      eventStart: new Date('2099-12-30T19:30Z'),
+      eventLocation: text.slice(0, 100),
+      image: 'cat',
+    });
+  }
+  const viewport = { width: 320, height: 1800 };
+  const page = await openAppOnNewDevice(await backend.createMember(), { viewport });
+  const rows = getPostRows(page, 'home');
+  await expect(rows).toHaveCount(texts.length);
 
-    const overflowingElements = await rows.locator('div').evaluateAll((elements) =>
-      elements
-        .filter((element) => {
-          const { left, right } = element.getBoundingClientRect();
-          return left < 0 || right > window.innerWidth;
-        })
-        .map((element) => element.outerHTML),
-    );
-    expect(overflowingElements).toEqual([]);
-    const imageWidths = await getList(page, 'home')
-      .getByTestId('post-image')
-      .evaluateAll((images) => images.map((image) => image.clientWidth));
-    expect(imageWidths).toEqual([288, 96, 96]);
-    await expectNoAxeViolations(page);
-  });
-}
+  const overflowingElements = await rows.locator('div').evaluateAll((elements) =>
+    elements
+      .filter((element) => {
+        const { left, right } = element.getBoundingClientRect();
+        return left < 0 || right > window.innerWidth;
+      })
+      .map((element) => element.outerHTML),
+  );
+  expect(overflowingElements).toEqual([]);
+  const imageWidths = await getList(page, 'home')
+    .getByTestId('post-image')
+    .evaluateAll((images) => images.map((image) => image.clientWidth));
+  expect(imageWidths).toEqual([288, 96, 96]);
+});

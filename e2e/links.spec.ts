@@ -1,7 +1,4 @@
-import { expect, expectPostDetail, signIn, test } from './support';
-import { getButton } from './support/post-detail';
-import { getField } from './support/post-form';
-import { signOut } from './support/sign-out';
+import { expect, expectPostDetail, getButton, getField, signIn, signOut, test } from './support';
 
 test('a link opens its post above Home', async ({ backend, openApp }) => {
   const member = await backend.createMember();

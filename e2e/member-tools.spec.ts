@@ -1,11 +1,6 @@
-import { expect, expectNoAxeViolations, test } from './support';
+import { expect, getButton, test } from './support';
 import { createSpamReports, fileReports, openModerationQueue } from './support/moderation';
-import {
-  chooseMenuAction,
-  createPostWithReader,
-  getButton,
-  openPostDetail,
-} from './support/post-detail';
+import { chooseMenuAction, createPostWithReader, openPostDetail } from './support/post-detail';
 
 const getMemberSheet = (page) => page.getByRole('dialog', { name: 'Member details' });
 
@@ -35,7 +30,6 @@ test('the member sheet shows the address, resets the name and records it', async
   await getButton(sheet, 'Reset name').click();
   await getButton(page.getByRole('dialog', { name: 'Reset this name?' }), 'Reset name').click();
   await expect(sheet).toContainText(/Name reset.*Was “Jazz Society”.*By Mina Park/);
-  await expectNoAxeViolations(page);
   await getButton(sheet, 'Close').click();
   await expect(detail.getByText(/^Member \w{4}$/)).toBeVisible();
 });

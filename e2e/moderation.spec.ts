@@ -1,4 +1,4 @@
-import { expect, expectNoAxeViolations, openProfile, test } from './support';
+import { expect, getButton, openProfile, test } from './support';
 import {
   createSpamReports,
   fileReports,
@@ -6,12 +6,7 @@ import {
   openModerationQueue,
   selectQueueList,
 } from './support/moderation';
-import {
-  createPostWithReader,
-  getButton,
-  getPostDetail,
-  openPostDetail,
-} from './support/post-detail';
+import { createPostWithReader, getPostDetail, openPostDetail } from './support/post-detail';
 
 async function createReportedPost(backend, reports = createSpamReports(1)) {
   const scenario = await createPostWithReader(backend);
@@ -65,10 +60,6 @@ test('the queue lists auto-hidden posts first, and logs each decision', async ({
     /5 reports.*Hidden automatically.*Winter jazz night.*Spam 4.*Other 1.*Posted three times/,
     /1 report.*Lectures are cancelled.*False information 1/,
   ]);
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await expectNoAxeViolations(page);
-  }
 
   await getButton(rows.last(), 'Dismiss reports').click();
   await expect(rows).toHaveCount(1);

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
-import { expect, test } from './support';
-import { getButton } from './support/post-detail';
+import { expect, getButton, test } from './support';
 import {
   addPhoto,
   createImage,

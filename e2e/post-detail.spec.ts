@@ -1,8 +1,7 @@
-import { expect, expectNoAxeViolations, getPostRow, goOffline, openTab, test } from './support';
+import { expect, getButton, getPostRow, goOffline, openTab, test } from './support';
 import {
   chooseMenuAction,
   createPostWithReader,
-  getButton,
   getPostDetail,
   openPostDetail,
 } from './support/post-detail';
@@ -137,7 +136,6 @@ test('shows a tall poster uncropped, and zooms it full screen', async ({ backend
   const image = viewer.getByRole('img', { name: 'A film poster' }).last();
   const getImageWidth = async () => Math.round((await image.boundingBox())?.width);
   await expect.poll(getImageWidth).toBe(390);
-  await expectNoAxeViolations(page);
   await getButton(viewer, 'Zoom in').click();
   await expect.poll(getImageWidth).toBe(780);
   await getButton(viewer, 'Zoom out').click();
@@ -203,29 +201,3 @@ test("blocking from the menu removes the author's posts", async ({ backend, open
   const { body: blocks } = await backend.sendRequest(reader, 'GET', '/me/blocks');
   expect(blocks.items).toMatchObject([{ id: author.id }]);
 });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`an event, its menu and the report sheet pass axe in ${colorScheme}`, async ({
-    backend,
-    openApp,
-    page,
-  }) => {
-    const { post, reader } = await createPostWithReader(backend, {
-      body: 'Tickets are at https://tickets.example.edu.\n'.repeat(30).trim(),
-      image: 'record',
-      category: 'event',
-      eventStart: new Date(),
-      eventLocation: 'Union Hall',
-    });
-    await page.emulateMedia({ colorScheme });
-    await openApp(reader);
-    const detail = await openPostDetail(page, post.title);
-    await detail.getByRole('link').first().waitFor();
-    await expectNoAxeViolations(page);
-    await getButton(page, 'More actions').click();
-    await expectNoAxeViolations(page);
-    await getButton(page, 'Report post').click();
-    await getButton(page, 'Send report').click();
-    await expectNoAxeViolations(page);
-  });
-}

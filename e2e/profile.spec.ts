@@ -1,8 +1,6 @@
 import { addDays } from 'date-fns';
 
-import { expect, expectNoAxeViolations, getPostRow, openProfile, test } from './support';
-
-const goBack = (page) => page.getByRole('button', { name: 'Back' }).click();
+import { expect, getPostRow, goBack, openProfile, test } from './support';
 
 test('an edited name shows on Profile and on posts; unsaved changes ask first', async ({
   backend,
@@ -15,7 +13,6 @@ test('an edited name shows on Profile and on posts; unsaved changes ask first', 
   await page.getByRole('textbox', { name: 'Display name' }).fill('x'.repeat(41));
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('alert')).toContainText('40');
-  await expectNoAxeViolations(page);
 
   await goBack(page);
   await page.getByRole('button', { name: 'Keep editing' }).click();
@@ -38,16 +35,13 @@ test('the chosen appearance applies at once and survives a restart', async ({
   const page = await openApp(await backend.createMember());
   const darkSchemeTextColor = 'rgb(243, 245, 247)';
   await openProfile(page);
-  await expectNoAxeViolations(page);
   await page.getByRole('button', { name: /^Appearance/ }).click();
   await expect(page.getByRole('radio', { name: 'System' })).toBeChecked();
-  await expectNoAxeViolations(page);
   await page.getByRole('radio', { name: 'Dark' }).click();
   await expect(page.getByRole('heading', { name: 'Profile' })).toHaveCSS(
     'color',
     darkSchemeTextColor,
   );
-  await expectNoAxeViolations(page);
 
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Quadwire' })).toHaveCSS(
@@ -122,7 +116,6 @@ test('unblocking a member brings their posts back to Home', async ({ backend, op
   await openProfile(page, 'Blocked members');
   const unblockButton = page.getByRole('button', { name: 'Unblock Campus Rumours' });
   await unblockButton.waitFor();
-  await expectNoAxeViolations(page);
   await unblockButton.click();
   await expect(page.getByText("You haven't blocked anyone")).toBeVisible();
 

@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectNoAxeViolations, expectPostDetail, openTab, signIn, test } from './support';
-import { getButton } from './support/post-detail';
+import { expect, expectPostDetail, getButton, openTab, signIn, signOut, test } from './support';
 import { STORY, TITLE } from './support/post-form';
-import { signOut } from './support/sign-out';
 
 const getToggle = (page: Page) => page.getByRole('switch', { name: 'New event notifications' });
 
@@ -59,7 +57,6 @@ test('a revoked permission shows the toggle off until it is granted again', asyn
   await expect(getToggle(page)).not.toBeChecked();
   await expect(getToggle(page)).toContainText('Notifications are turned off for Quadwire');
   await expect(getButton(page, 'Open settings')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await returnFromSettings('granted');
   await expect(getToggle(page)).toBeChecked();

@@ -1,6 +1,6 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 import { createSpamReports, fileReports } from './support/moderation';
-import { createPostWithReader, getButton, openPostDetail } from './support/post-detail';
+import { createPostWithReader, openPostDetail } from './support/post-detail';
 
 test('a report needs a reason, keeps its note through errors, and is filed once', async ({
   backend,

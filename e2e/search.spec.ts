@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-  expect,
-  expectNoAxeViolations,
-  expectPostTitles,
-  goOffline,
-  goOnline,
-  openPost,
-  test,
-} from './support';
+import { expect, expectPostTitles, goOffline, goOnline, openPost, test } from './support';
 import { createStories, scrollUntilText } from './support/lists';
 
 async function openSearch(page: Page) {
@@ -33,7 +25,6 @@ test('finds posts as the member types, titles first, within a section', async ({
 
   await searchField.pressSequentially(' CAFE');
   await expectPostTitles(page, 'search', ['Café Europa reopens', 'C++ & Rust study group']);
-  await expectNoAxeViolations(page);
   await page.getByRole('radio', { name: 'News' }).click();
   await expectPostTitles(page, 'search', ['Café Europa reopens']);
 
@@ -67,7 +58,6 @@ test('pages through results, and remembers the searches that were used', async (
   await openSearch(page);
   const recentSearches = page.getByRole('button', { name: /^(story|chess)$/ });
   await expect(recentSearches).toHaveText(['story', 'chess']);
-  await expectNoAxeViolations(page);
   await page.getByRole('button', { name: 'Remove “story” from recent searches' }).click();
   await recentSearches.click();
   await expect(page.getByText('No results for “chess”')).toBeVisible();

@@ -2,13 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-import {
-  createPostWithReader,
-  getButton,
-  getPostDetail,
-  openPostDetail,
-} from './support/post-detail';
+import { expect, getButton, test } from './support';
+import { createPostWithReader, getPostDetail, openPostDetail } from './support/post-detail';
 
 const PUBLIC_URL = 'https://news.example.edu';
 

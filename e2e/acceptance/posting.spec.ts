@@ -6,13 +6,12 @@ import {
   expectPostTitles,
   fillPostForm,
   getPostRow,
+  goBack,
   openProfile,
   openTab,
   publishPost,
   test,
 } from '../support';
-
-const goBack = (page) => page.getByRole('button', { name: 'Back' }).click();
 
 /** Expects a decoded image in `container` that is larger than a thumbhash placeholder. */
 async function expectLoadedImage(container) {

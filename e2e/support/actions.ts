@@ -2,6 +2,7 @@ import { expect, type FrameLocator, type Page } from '@playwright/test';
 
 import { renderIllustration } from '../../dev/seed/illustrations';
 import type { Backend } from './backend';
+import { getButton } from './controls';
 import { expectPostDetail } from './posts';
 
 interface PostFormValues {
@@ -22,6 +23,12 @@ export async function signIn(app: Page | FrameLocator, backend: Backend, email: 
   await codeField.waitFor();
   await codeField.fill(backend.mailServer.getSignInCode(email));
   await expect(codeField).toBeHidden();
+}
+
+/** Signs out from a tab. */
+export async function signOut(page: Page) {
+  await openProfile(page, 'Sign out');
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
 }
 
 export async function openTab(page: Page, name: 'Home' | 'News' | 'Events' | 'Extra' | 'Submit') {

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { Backend } from './backend';
+import { getButton } from './controls';
 import { openPost } from './posts';
 
 export const getPostDetail = (page: Page) => page.getByTestId('post-detail');
-
-/** Matches the whole name, since "Hide" and "Hide post" are different buttons. */
-export const getButton = (scope: Pick<Page, 'getByRole'>, name: string) =>
-  scope.getByRole('button', { name, exact: true });
 
 /** Opens a post from the list on screen and returns its detail screen. */
 export async function openPostDetail(page: Page, title: string) {

@@ -3,14 +3,11 @@ import sharp from 'sharp';
 
 import { fillPostForm, openTab } from './actions';
 import type { Backend, Member } from './backend';
-import { getButton } from './post-detail';
+import { getButton } from './controls';
 import { expectPostDetail } from './posts';
 
 export const TITLE = 'Winter jazz night';
 export const STORY = 'Three student bands, one long evening.\nEntry is free.';
-
-export const getField = (page: Page, name: string) =>
-  page.getByRole('textbox', { name, exact: true });
 
 export function createImage(width = 640, height = 480) {
   return sharp({ create: { width, height, channels: 3, background: 'orange' } });
