@@ -2,37 +2,42 @@ import type { ErrorReason, ErrorResponse, Suspension } from '@quadwire/contract'
 import { AxiosError } from 'axios';
 
 /**
- * `response`: the server answered with an error status. `timeout` and `unreachable`: it did not
- * answer. `cancelled`: the caller aborted the request, or its session ended while it was in flight.
+ * `response`: the API answered with an error. `gateway`: a proxy answered in its place. `timeout`
+ * and `unreachable`: nothing answered. `cancelled`: the caller aborted the request, or its session
+ * ended while it was in flight.
  */
-type ApiErrorKind = 'response' | 'timeout' | 'unreachable' | 'cancelled';
+type ApiErrorKind = 'response' | 'gateway' | 'timeout' | 'unreachable' | 'cancelled';
 
-const kindsByAxiosCode: Record<string, ApiErrorKind> = {
-  [AxiosError.ETIMEDOUT]: 'timeout',
-  [AxiosError.ERR_CANCELED]: 'cancelled',
-};
+type RequestFailure = AxiosError<Partial<ErrorResponse> | null>;
+
+function getErrorKind({ code, request, response }: RequestFailure): ApiErrorKind {
+  if (response) return response.data?.reason === undefined ? 'gateway' : 'response';
+  if (code === AxiosError.ERR_CANCELED) return 'cancelled';
+  // React Native on Android reports OkHttp's call timeout as a network error with this text.
+  const isAndroidTimeout = request?.responseText === 'timeout';
+  return code === AxiosError.ETIMEDOUT || isAndroidTimeout ? 'timeout' : 'unreachable';
+}
 
 /** The rejection value of every request made through `apiClient`. */
 export class ApiError extends Error {
   readonly kind: ApiErrorKind;
+  /** `status` and `reason` are defined for the kind `response` only. */
   readonly status: number | undefined;
-  /** Undefined when the body is not the API's, as with a proxy's error page. */
   readonly reason: ErrorReason | undefined;
   readonly fieldErrors: Record<string, string> | undefined;
   readonly postId: string | undefined;
-  readonly retryAfterSeconds: number | undefined;
   /** With reason `suspended`: the suspension in force, if it could be loaded. */
   suspension: Suspension | null = null;
 
-  constructor({ code = '', message, response }: AxiosError<Partial<ErrorResponse> | null>) {
-    super(response?.data?.message ?? message);
+  constructor(failure: RequestFailure) {
+    const { data, status } = failure.response ?? {};
+    super(data?.message ?? failure.message);
     this.name = 'ApiError';
-    this.kind = response ? 'response' : (kindsByAxiosCode[code] ?? 'unreachable');
-    this.status = response?.status;
-    this.reason = response?.data?.reason;
-    this.fieldErrors = response?.data?.fieldErrors;
-    this.postId = response?.data?.postId;
-    this.retryAfterSeconds = Number(response?.headers['retry-after']) || undefined;
+    this.kind = getErrorKind(failure);
+    this.status = this.kind === 'response' ? status : undefined;
+    this.reason = data?.reason;
+    this.fieldErrors = data?.fieldErrors;
+    this.postId = data?.postId;
   }
 }
 
@@ -43,7 +48,11 @@ export function hasErrorReason(
   return error instanceof ApiError && error.reason === reason;
 }
 
-/** True if the server did not answer. */
+export function isCancellation(error: unknown): error is ApiError & { kind: 'cancelled' } {
+  return error instanceof ApiError && error.kind === 'cancelled';
+}
+
+/** True if the API did not answer. */
 export function isConnectionError(error: unknown): boolean {
-  return error instanceof ApiError && (error.kind === 'timeout' || error.kind === 'unreachable');
+  return error instanceof ApiError && ['gateway', 'timeout', 'unreachable'].includes(error.kind);
 }

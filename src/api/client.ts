@@ -1,5 +1,5 @@
 import type { ErrorResponse, Suspension } from '@quadwire/contract';
-import { CanceledError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { AxiosError, CanceledError, create, isAxiosError, type AxiosRequestConfig } from 'axios';
 
 import { ApiError } from './apiError';
 
@@ -68,6 +68,14 @@ apiClient.interceptors.request.use(
   { synchronous: true },
 );
 
+// A proxy's maintenance page can have status 200.
+apiClient.interceptors.response.use((response) => {
+  const { config, headers, request } = response;
+  if (!String(headers['content-type']).startsWith('text/html')) return response;
+  const message = `expected JSON from ${config.url}, got HTML`;
+  throw new AxiosError(message, AxiosError.ERR_BAD_RESPONSE, config, request, response);
+});
+
 apiClient.interceptors.response.use(
   (response) => {
     listeners?.onResponse();
@@ -78,7 +86,7 @@ apiClient.interceptors.response.use(
     if (!isAxiosError<ErrorResponse>(cause)) throw cause;
     const error = new ApiError(cause);
     if (error.kind === 'response') listeners?.onResponse();
-    if (error.kind === 'unreachable') listeners?.onUnreachable();
+    if (error.kind === 'unreachable' || error.kind === 'gateway') listeners?.onUnreachable();
     assertSessionIsCurrent(cause.config);
 
     if (error.status === 401 && cause.config?.sessionToken !== undefined) {

@@ -6,16 +6,22 @@ import { AppState } from 'react-native';
 import { configureApiClient } from '../api/client';
 import { i18n } from '../i18n';
 import type { AppServices } from '../platform/services';
+import { restoreCommunityConfig } from '../store/communityConfig';
 import { checkConnection, recordApiResponse, startNetworkMonitor } from '../store/networkStore';
 import { usePreferencesStore } from '../store/preferencesStore';
-import { endSession, refreshCurrentUser, restoreSession } from '../store/sessionStore';
+import {
+  endSession,
+  refreshCurrentUser,
+  restoreSession,
+  useSessionStore,
+} from '../store/sessionStore';
 import { revokeQueuedTokens } from '../store/tokenRevocation';
 import { flushUserStores } from '../store/userStore';
 import { fontSources } from '../theme/fonts';
 import { showToast } from '../utils/toast';
 
 /** Connects the API client and the stores. Returns true once fonts and stored state are loaded. */
-export function useAppStartup({ apiUrl, tokenStorage }: AppServices): boolean {
+export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppServices): boolean {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
 
@@ -38,6 +44,7 @@ export function useAppStartup({ apiUrl, tokenStorage }: AppServices): boolean {
     // Unreadable storage must not hold the splash screen: the app then starts at Sign-in.
     void Promise.allSettled([
       usePreferencesStore.persist.rehydrate(),
+      restoreCommunityConfig(),
       restoreSession(tokenStorage),
     ]).then(() => {
       setIsStateLoaded(true);
@@ -49,6 +56,14 @@ export function useAppStartup({ apiUrl, tokenStorage }: AppServices): boolean {
       appStateSubscription.remove();
     };
   }, [apiUrl, tokenStorage]);
+
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({ token }) => {
+        if (token === null) void shareService.removeSharedFiles();
+      }),
+    [shareService],
+  );
 
   return isStateLoaded && (areFontsLoaded || fontError !== null);
 }

@@ -1,8 +1,10 @@
 import type { Post, PostInput } from '@quadwire/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { hasErrorReason } from '../api/apiError';
 import { createPost, updatePost } from '../api/services/publishing.service';
+import { i18n } from '../i18n';
 import { useServices } from '../platform/services';
 import {
   clearDraft,
@@ -13,13 +15,17 @@ import {
 } from '../store/draftStore';
 import { useCurrentUser } from '../store/sessionStore';
 import { emptyPostValues } from '../utils/postFormValues';
+import { showToast } from '../utils/toast';
 import { usePostForm, type PostFormState } from './usePostForm';
 
 interface DraftForm {
   form: PostFormState;
   publishDraft: () => void;
   discardDraft: () => void;
-  /** An earlier attempt published this draft with other content. */
+  /**
+   * An earlier attempt published this draft with other content. False while another screen has the
+   * focus: iOS cannot present the dialog then, and it would block every other modal.
+   */
   hasConflict: boolean;
   resolveConflict: (choice: 'update' | 'publishAsNew' | 'cancel') => void;
 }
@@ -27,6 +33,7 @@ interface DraftForm {
 /** The form of a new post. It starts from the stored draft and saves every change to it. */
 export function useDraftForm(onPublished: (post: Post) => void): DraftForm {
   const { draftImageStorage } = useServices();
+  const isFocused = useIsFocused();
   const imageDirectory = `${useCurrentUser().id}/draft`;
   const [initialValues] = useState(getDraftValues);
   const [conflictingPostId, setConflictingPostId] = useState<string | null>(null);
@@ -34,6 +41,10 @@ export function useDraftForm(onPublished: (post: Post) => void): DraftForm {
   const { values, resetForm } = form.formik;
 
   useEffect(() => saveDraft(values), [values]);
+
+  useEffect(() => {
+    if (conflictingPostId !== null && !isFocused) showToast(i18n.t('compose.conflict.title'));
+  }, [conflictingPostId, isFocused]);
 
   function discardDraft(): void {
     clearDraft();
@@ -65,7 +76,7 @@ export function useDraftForm(onPublished: (post: Post) => void): DraftForm {
     form,
     publishDraft: () => form.submitForm(publishInput),
     discardDraft,
-    hasConflict: conflictingPostId !== null,
+    hasConflict: conflictingPostId !== null && isFocused,
     resolveConflict(choice) {
       if (conflictingPostId === null) return;
       setConflictingPostId(null);

@@ -6,7 +6,7 @@ import { updatePost } from '../api/services/publishing.service';
 import { i18n } from '../i18n';
 import { useServices } from '../platform/services';
 import { upsertPosts } from '../store/posts';
-import { useCurrentUser, useSessionStore } from '../store/sessionStore';
+import { useCurrentUser } from '../store/sessionStore';
 import { getUnsavedEdit, storeUnsavedEdit } from '../store/unsavedEditStore';
 import { getFormValues } from '../utils/postFormValues';
 import { showToast } from '../utils/toast';
@@ -17,11 +17,13 @@ interface EditForm {
   hasChanges: boolean;
   isSaved: boolean;
   saveChanges: () => void;
+  eraseStoredChanges: () => void;
 }
 
 /**
  * The form of an existing post; `post` must not change between renders. Changes are stored until
- * the member leaves the screen, so a restart or an expired session does not lose them.
+ * they are saved or discarded. Unmounting keeps them: it also happens when the session expires and
+ * when Android destroys the activity.
  */
 export function useEditForm(post: Post): EditForm {
   const { draftImageStorage } = useServices();
@@ -41,23 +43,26 @@ export function useEditForm(post: Post): EditForm {
     if (restoredValues !== null) showToast(i18n.t('compose.edit.restored'));
   }, [restoredValues]);
 
-  useEffect(() => storeUnsavedEdit(post, hasChanges ? values : null), [post, hasChanges, values]);
+  const unsavedValues = hasChanges && !isSaved ? values : null;
+  useEffect(() => storeUnsavedEdit(post, unsavedValues), [post, unsavedValues]);
 
-  useEffect(
-    () => () => {
-      const hasSessionEnded = useSessionStore.getState().user === null;
-      if (hasSessionEnded) return;
-      storeUnsavedEdit(post, null);
-      void draftImageStorage.removeImages(imageDirectory);
-    },
-    [post, draftImageStorage, imageDirectory],
-  );
+  function eraseStoredChanges(): void {
+    storeUnsavedEdit(post, null);
+    void draftImageStorage.removeImages(imageDirectory);
+  }
 
   async function savePost(input: PostInput): Promise<void> {
     upsertPosts([await updatePost(post.id, input)]);
+    eraseStoredChanges();
     showToast(i18n.t('compose.edit.saved'));
     setIsSaved(true);
   }
 
-  return { form, hasChanges, isSaved, saveChanges: () => form.submitForm(savePost) };
+  return {
+    form,
+    hasChanges,
+    isSaved,
+    saveChanges: () => form.submitForm(savePost),
+    eraseStoredChanges,
+  };
 }

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../api/errorMessage';
-import { updateProfile } from '../api/services/account.service';
 import { useServices } from '../platform/services';
 import { dismissNotificationPrompt } from '../store/notificationPromptStore';
-import { setCurrentUser, useCurrentUser } from '../store/sessionStore';
+import { useCurrentUser } from '../store/sessionStore';
 import { showToast } from '../utils/toast';
 import { useCommunityConfig } from './useCommunityConfig';
 import { usePushRegistrationQuery } from './usePushRegistration';
+import { useUpdateProfile } from './useUpdateProfile';
 
 /** Why notifications cannot arrive on this device. Each value is a key of `push.problems`. */
 type NotificationProblem = 'unsupported' | 'denied' | 'undetermined' | 'unavailable';
@@ -27,6 +27,7 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
   const { notifyEvents } = useCurrentUser();
   const { data: config } = useCommunityConfig();
   const { data: registration, refetch } = usePushRegistrationQuery();
+  const profileUpdate = useUpdateProfile();
 
   async function savePreference(isOn: boolean): Promise<'saved' | 'denied' | 'unavailable'> {
     if (isOn) {
@@ -35,7 +36,7 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
       if (!isGranted) return 'denied';
       if (!data?.token) return 'unavailable';
     }
-    setCurrentUser(await updateProfile({ notifyEvents: isOn }));
+    await profileUpdate.mutateAsync({ notifyEvents: isOn });
     dismissNotificationPrompt();
     onSaved?.();
     return 'saved';

@@ -13,10 +13,9 @@ import {
 } from '../api/services/moderation.service';
 import { i18n } from '../i18n';
 import { trackModeratorRole } from '../store/moderatorRole';
-import { upsertPosts } from '../store/posts';
+import { trackPostAvailability, upsertPosts } from '../store/posts';
 import { showToast } from '../utils/toast';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { trackPostAvailability } from './usePostDetail';
 
 interface PostDecisionRequest extends HideInput {
   /** The post as the moderator saw it. */

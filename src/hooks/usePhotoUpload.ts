@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ApiError } from '../api/apiError';
+import { ApiError, isCancellation } from '../api/apiError';
 import { getErrorMessage } from '../api/errorMessage';
 import { uploadImage } from '../api/services/publishing.service';
 import { i18n } from '../i18n';
@@ -21,7 +21,7 @@ export interface PhotoUpload {
 }
 
 function convertUploadError(error: unknown): Error {
-  if (error instanceof ApiError && error.kind === 'cancelled') return error;
+  if (isCancellation(error)) return error;
   const isRefusal = error instanceof ApiError && refusalStatuses.includes(error.status ?? 0);
   return new PhotoUploadError(
     isRefusal ? getErrorMessage(error) : i18n.t('compose.photo.uploadFailed'),

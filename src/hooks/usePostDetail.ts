@@ -5,7 +5,7 @@ import { hasErrorReason } from '../api/apiError';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
 import { deletePost, reportPost } from '../api/services/posts.service';
-import { patchPost, refreshPost, removePost, usePost } from '../store/posts';
+import { patchPost, refreshPost, removePost, trackPostAvailability, usePost } from '../store/posts';
 import { useIsFirstFrame } from './useIsFirstFrame';
 
 interface PostDetail {
@@ -15,19 +15,6 @@ interface PostDetail {
   error: Error | null;
   isFetching: boolean;
   refetch: () => void;
-}
-
-/** Passes a request about one post through. On a `not_found` error, removes it from the store. */
-export async function trackPostAvailability<Result>(
-  postId: string,
-  request: Promise<Result>,
-): Promise<Result> {
-  try {
-    return await request;
-  } catch (error) {
-    if (hasErrorReason(error, 'not_found')) removePost(postId);
-    throw error;
-  }
 }
 
 /** Reads a post from the store, and reloads it on mount, foreground and reconnect. */

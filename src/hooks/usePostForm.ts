@@ -1,9 +1,10 @@
 import type { PostInput, PostValidationContext } from '@quadwire/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useFormik, type FormikHelpers } from 'formik';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ApiError } from '../api/apiError';
+import { ApiError, isCancellation } from '../api/apiError';
 import { getErrorMessage } from '../api/errorMessage';
 import { useIsOffline } from '../store/networkStore';
 import { useCurrentUser } from '../store/sessionStore';
@@ -31,11 +32,16 @@ export interface PostFormState {
   submitForm: (savePost: PostSaver) => void;
 }
 
-function reportError(error: unknown, { setErrors }: Helpers): void {
-  if (error instanceof PhotoUploadError) setErrors({ imagePath: error.message });
-  else if (!(error instanceof ApiError)) showToast(getErrorMessage(error));
-  else if (error.fieldErrors) setErrors(error.fieldErrors);
-  else if (error.kind !== 'cancelled') showToast(getErrorMessage(error));
+/** Shows `error` on its fields. A toast shows it if it has none, or if the form is not visible. */
+function reportError(error: unknown, { setErrors }: Helpers, isFormVisible: boolean): void {
+  if (error instanceof PhotoUploadError) {
+    setErrors({ imagePath: error.message });
+    if (!isFormVisible) showToast(error.message);
+  } else if (!isCancellation(error)) {
+    const fieldErrors = error instanceof ApiError && error.fieldErrors;
+    if (fieldErrors) setErrors(fieldErrors);
+    if (!fieldErrors || !isFormVisible) showToast(getErrorMessage(error));
+  }
 }
 
 /** The state of the form that Submit and Edit share. */
@@ -44,6 +50,7 @@ export function usePostForm({
   imageDirectory,
   storedEventStart,
 }: PostFormOptions): PostFormState {
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { suspension } = useCurrentUser();
   const upload = usePhotoUpload();
@@ -76,7 +83,9 @@ export function usePostForm({
     // Validation replaces all errors, and those from the server must last until the next change.
     validateOnBlur: false,
     onSubmit: (values, helpers) =>
-      saveValues(values, helpers).catch((error: unknown) => reportError(error, helpers)),
+      saveValues(values, helpers).catch((error: unknown) =>
+        reportError(error, helpers, navigation.isFocused()),
+      ),
   });
   const picker = usePhotoPicker(formik, imageDirectory);
 

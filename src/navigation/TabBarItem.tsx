@@ -7,7 +7,7 @@ import { PlusSquareIcon } from 'phosphor-react-native/src/icons/PlusSquare';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, ScalePressable } from '../components/common';
 import { NewDot } from '../components/feed/NewDot';
@@ -40,7 +40,8 @@ export function TabBarItem({ name, isActive, onPress }: TabBarItemProps): ReactE
 
   return (
     <ScalePressable
-      role="tab"
+      // React Native maps `tab` to no trait on iOS, so VoiceOver would announce no role.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={hasNewPosts ? t('feed.tabWithNewPosts', { tabName }) : tabName}
       aria-selected={isActive}
       onPress={onPress}

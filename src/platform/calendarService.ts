@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 /** The first iOS version whose event editor works without access to the calendar. */
 const permissionlessEditorIosVersion = 17;
 
-export interface CalendarEvent {
+interface CalendarEvent {
   title: string;
   startDate: Date;
   endDate: Date;

@@ -1,11 +1,17 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-/** Each method opens the system share sheet. Cancelling the sheet is not an error. */
+/** The system share sheet. Cancelling it is not an error. */
 export interface ShareService {
   shareLink: (link: { title: string; url: string }) => Promise<void>;
   shareFile: (file: { fileName: string; mimeType: string; content: string }) => Promise<void>;
+  /** `shareFile` keeps its files, since on Android the receiver may read one after it resolves. */
+  removeSharedFiles: () => Promise<void>;
+}
+
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
 }
 
 export const nativeShareService: ShareService = {
@@ -17,9 +23,14 @@ export const nativeShareService: ShareService = {
   },
 
   async shareFile({ fileName, mimeType, content }) {
-    // The file stays in the cache: on Android the receiver may read it after the sheet has closed.
-    const file = new File(Paths.cache, fileName);
+    const file = new File(getSharedDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  async removeSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };

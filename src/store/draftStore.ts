@@ -17,10 +17,10 @@ interface Draft {
 /** Separate from the draft, since a change to a persisted store would start another write. */
 export const useDraftWriteStatus = create(() => ({ hasFailed: false }));
 
+// A draft must open whole in every later release. drafts.test.tsx publishes one of each version.
 const draftStore = createUserStore<{ draft: Draft | null }>({
   name: 'draft',
   version: 1,
-  retention: 'account',
   initialState: { draft: null },
   onWriteError: () => {
     useDraftWriteStatus.setState({ hasFailed: true });

@@ -49,11 +49,18 @@ export function startNetworkMonitor(onReconnect: () => void): () => void {
   });
 
   let probeTimer: ReturnType<typeof setInterval> | undefined;
+  function scheduleProbes(): void {
+    clearInterval(probeTimer);
+    if (!useNetworkStore.getState().isOffline) return;
+    probeTimer = setInterval(() => void checkConnection(), offlineProbeIntervalMs);
+  }
+  // The store outlives the monitor when Android recreates the activity.
+  scheduleProbes();
+
   const removeStoreListener = useNetworkStore.subscribe(({ isOffline }) => {
     onlineManager.setOnline(!isOffline);
-    clearInterval(probeTimer);
-    if (isOffline) probeTimer = setInterval(() => void checkConnection(), offlineProbeIntervalMs);
-    else onReconnect();
+    scheduleProbes();
+    if (!isOffline) onReconnect();
   });
 
   return () => {

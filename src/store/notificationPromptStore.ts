@@ -3,7 +3,6 @@ import { createUserStore } from './userStore';
 export const useNotificationPromptStore = createUserStore({
   name: 'notificationPrompt',
   version: 1,
-  retention: 'account',
   initialState: { isDismissed: false },
 });
 

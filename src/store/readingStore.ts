@@ -19,7 +19,6 @@ interface ReadingState {
 export const useReadingStore = createUserStore<ReadingState>({
   name: 'reading',
   version: 1,
-  retention: 'account',
   initialState: { lastVisitAsOf: null, latestAsOf: null, seenAsOfByFeed: {}, openedPostIds: [] },
   fromStored: (stored) => ({ ...stored, lastVisitAsOf: stored.latestAsOf }),
 });

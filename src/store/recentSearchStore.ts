@@ -5,7 +5,6 @@ const maxRecentSearchCount = 8;
 export const useRecentSearchStore = createUserStore<{ queries: string[] }>({
   name: 'recentSearches',
   version: 1,
-  retention: 'account',
   initialState: { queries: [] },
 });
 

@@ -10,7 +10,6 @@ interface UnsavedEdit extends Pick<Post, 'id' | 'editedAt'> {
 const unsavedEditStore = createUserStore<{ edit: UnsavedEdit | null }>({
   name: 'unsavedEdit',
   version: 1,
-  retention: 'account',
   initialState: { edit: null },
 });
 

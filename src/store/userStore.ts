@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { readStoredValue, writeStoredValue } from './storedValue';
+import { readStoredEntry, writeStoredValue } from './storedValue';
 
 /** `session`: erased when the session ends. `account`: kept until the account is deleted. */
 export type Retention = 'session' | 'account';
@@ -9,12 +9,11 @@ export type Retention = 'session' | 'account';
 interface UserStoreOptions<State> {
   /** Part of the storage key; unique in the app. */
   name: string;
-  /** Stored state of another version is discarded. */
+  /** State of any version is loaded. To change its shape, raise this and convert in `fromStored`. */
   version: number;
-  retention: Retention;
   initialState: State;
   /** Returns the state to merge over `initialState`. Throwing discards the stored value. */
-  fromStored?: (stored: State) => Partial<State>;
+  fromStored?: (stored: State, storedVersion: number | undefined) => Partial<State>;
   /** Called when a write fails. */
   onWriteError?: () => void;
 }
@@ -40,14 +39,14 @@ export function registerPersistence(name: string, persistence: Persistence): voi
 }
 
 /**
- * Creates a zustand store that is persisted separately for each member. Call it at module level:
- * stores are loaded when a session starts, before its first render, and reset when it ends.
- * Each change is written at once. zustand's `persist` does not fit: it would store the reset too.
+ * Creates a zustand store that is persisted for each member until their account is deleted. Call it
+ * at module level: stores are loaded when a session starts, before its first render, and reset when
+ * it ends. Each change is written at once. zustand's `persist` would store the reset too.
  */
 export function createUserStore<State extends object>(
   options: UserStoreOptions<State>,
 ): UseBoundStore<StoreApi<State>> {
-  const { name, version, retention, initialState, fromStored, onWriteError } = options;
+  const { name, version, initialState, fromStored, onWriteError } = options;
   const store = create(() => initialState);
   let storageKey: string | null = null;
 
@@ -56,13 +55,13 @@ export function createUserStore<State extends object>(
   }
 
   async function readState(key: string): Promise<State> {
-    const stored = await readStoredValue<State>(key, version);
-    if (stored === null) return initialState;
-    return { ...initialState, ...(fromStored ? fromStored(stored) : stored) };
+    const { state, version: storedVersion } = await readStoredEntry<State>(key);
+    if (!state) return initialState;
+    return { ...initialState, ...(fromStored ? fromStored(state, storedVersion) : state) };
   }
 
   registerPersistence(name, {
-    retention,
+    retention: 'account',
     reset: resetState,
     async load(userId) {
       const key = getUserStorageKey(userId, name);

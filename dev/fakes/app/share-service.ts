@@ -9,4 +9,6 @@ export const browserShareService: ShareService = {
     showToast('Link copied');
   },
   shareFile: downloadFile,
+  // A download leaves no file in the app's storage.
+  removeSharedFiles: async () => {},
 };

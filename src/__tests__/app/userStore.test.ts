@@ -10,28 +10,22 @@ import {
 
 const initialState = { text: '' };
 const onWriteError = jest.fn();
-const keptStore = createUserStore({
-  name: 'kept',
-  version: 1,
-  retention: 'account',
-  initialState,
-  onWriteError,
-});
-const erasedStore = createUserStore({
-  name: 'erased',
+const plainStore = createUserStore({ name: 'plain', version: 2, initialState, onWriteError });
+const migratingStore = createUserStore({
+  name: 'migrating',
   version: 2,
-  retention: 'session',
   initialState,
-  fromStored: ({ text }) => ({ text: text.normalize() }),
+  fromStored: (stored, storedVersion) =>
+    storedVersion === 1 ? { text: stored.lines.join('\n') } : stored,
 });
-const stores = [keptStore, erasedStore];
+const stores = [plainStore, migratingStore];
 
 const getTexts = () => stores.map((store) => store.getState().text);
 const setTexts = (text) => stores.forEach((store) => store.setState({ text }));
 
 afterEach(() => unloadUserStores('account'));
 
-test('in any sequence of sessions, a member gets back only their own kept state', async () => {
+test('in any sequence of sessions, a member gets back only their own state', async () => {
   const sessionArbitrary = fc.record({
     userId: fc.constantFrom('1', '2', '12'),
     text: fc.option(fc.string({ unit: 'binary' })),
@@ -43,7 +37,7 @@ test('in any sequence of sessions, a member gets back only their own kept state'
       const expectedTexts = { 1: '', 2: '', 12: '' };
       for (const { userId, text, endedPeriod } of sessions) {
         await loadUserStores(userId);
-        expect(getTexts()).toEqual([expectedTexts[userId], '']);
+        expect(getTexts()).toEqual([expectedTexts[userId], expectedTexts[userId]]);
         if (text !== null) setTexts((expectedTexts[userId] = text));
 
         await unloadUserStores(endedPeriod);
@@ -59,26 +53,36 @@ test('in any sequence of sessions, a member gets back only their own kept state'
 test.each([
   ['truncated JSON', '{"version":2,"sta'],
   ['null', 'null'],
-  ['another version', '{"version":1,"state":{"text":"old"}}'],
-  ['another shape', '{"version":2,"state":{"text":7}}'],
+  ['another shape', '{"version":1,"state":{"lines":7}}'],
 ])('a stored value that is %s is discarded, and other stores load', async (_, storedValue) => {
   await loadUserStores('1');
   setTexts('draft');
   await unloadUserStores('session');
-  await AsyncStorage.setItem(getUserStorageKey('1', 'erased'), storedValue);
+  await AsyncStorage.setItem(getUserStorageKey('1', 'migrating'), storedValue);
 
   await loadUserStores('1');
 
   expect(getTexts()).toEqual(['draft', '']);
 });
 
+test('state of an earlier version is kept, and converted if the store has a migration', async () => {
+  await AsyncStorage.multiSet([
+    [getUserStorageKey('1', 'plain'), '{"version":1,"state":{"text":"draft"}}'],
+    [getUserStorageKey('1', 'migrating'), '{"version":1,"state":{"lines":["a","b"]}}'],
+  ]);
+
+  await loadUserStores('1');
+
+  expect(getTexts()).toEqual(['draft', 'a\nb']);
+});
+
 test('a failed write is reported and the state stays in memory', async () => {
   await loadUserStores('1');
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk is full'));
 
-  keptStore.setState({ text: 'draft' });
+  plainStore.setState({ text: 'draft' });
   await new Promise(setImmediate);
 
   expect(onWriteError).toHaveBeenCalledTimes(1);
-  expect(keptStore.getState().text).toBe('draft');
+  expect(plainStore.getState().text).toBe('draft');
 });

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createErrorResponse, testUser } from '../support/apiStub';
 import { renderApp, secureItems } from '../support/renderApp';
+import { enterText, findActiveTab, pressControl } from '../support/userActions';
 
 const noConnectionText = 'No connection. Check your network and try again.';
 const signInRoutes = {
@@ -14,22 +15,10 @@ function renderSignIn(routes = {}, services = {}) {
   return renderApp({ user: null, routes: { ...signInRoutes, ...routes }, services });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
-async function enterText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 async function submitEmail(email = testUser.email) {
   await enterText('University e-mail', email);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
-
-const findHomeTab = () => screen.findByRole('tab', { name: /^Home/, selected: true });
 
 afterEach(() => jest.useRealTimers());
 
@@ -41,7 +30,7 @@ test.each([
   await submitEmail(' Student@Example.EDU ');
   await enterText('Sign-in code', pastedText);
 
-  await findHomeTab();
+  await findActiveTab('Home');
   expect(api.getRequests('POST /auth/verify').map(({ body }) => body)).toEqual([
     { email: 'student@example.edu', code },
   ]);
@@ -88,8 +77,8 @@ test('keeps the code after a timeout, and Sign in sends it again', async () => {
 
   api.setRoute('POST /auth/verify', signInRoutes['POST /auth/verify']);
   await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled());
-  await pressButton('Sign in');
-  expect(await findHomeTab()).toBeOnTheScreen();
+  await pressControl('Sign in');
+  expect(await findActiveTab('Home')).toBeOnTheScreen();
 });
 
 test('offers a new code only after the countdown', async () => {
@@ -101,7 +90,7 @@ test('offers a new code only after the countdown', async () => {
   await act(async () => jest.advanceTimersByTime(24_000));
   expect(screen.getByText('Send a new code in 0:06')).toBeOnTheScreen();
   await act(async () => jest.advanceTimersByTime(6000));
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   await screen.findByText('Send a new code in 0:30');
   expect(api.getRequests('POST /auth/code')).toHaveLength(2);
@@ -111,8 +100,8 @@ test('returns to the code step without a second mail if the address is unchanged
   jest.useFakeTimers();
   const { api } = await renderSignIn();
   await submitEmail();
-  await pressButton('Change e-mail address');
-  await pressButton('Send code');
+  await pressControl('Change e-mail address');
+  await pressControl('Send code');
 
   await screen.findByLabelText('Sign-in code');
   expect(api.getRequests('POST /auth/code')).toHaveLength(1);
@@ -135,9 +124,9 @@ test('shows the message of a rate limit, and still accepts an earlier code', asy
   await submitEmail();
   await screen.findByText(message);
 
-  await pressButton('I already have a code');
+  await pressControl('I already have a code');
   await enterText('Sign-in code', '123456');
-  expect(await findHomeTab()).toBeOnTheScreen();
+  expect(await findActiveTab('Home')).toBeOnTheScreen();
 });
 
 test('starts at Sign-in, and can sign in, when secure storage throws', async () => {
@@ -149,18 +138,18 @@ test('starts at Sign-in, and can sign in, when secure storage throws', async () 
   await submitEmail();
   await enterText('Sign-in code', '123456');
 
-  expect(await findHomeTab()).toBeOnTheScreen();
+  expect(await findActiveTab('Home')).toBeOnTheScreen();
 });
 
 test('requires a display name in Profile setup, and sends normalized values', async () => {
   const { api } = await renderApp({ user: { ...testUser, displayName: null, faculty: null } });
-  await pressButton('Agree and continue');
+  await pressControl('Agree and continue');
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(api.getRequests('PUT /me')).toEqual([]);
 
   await enterText('Display name', '  Jazz Society ');
-  await pressButton('Agree and continue');
-  await findHomeTab();
+  await pressControl('Agree and continue');
+  await findActiveTab('Home');
   expect(api.getRequests('PUT /me')[0].body).toEqual({
     displayName: 'Jazz Society',
     faculty: null,

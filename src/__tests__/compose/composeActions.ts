@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
@@ -6,6 +6,7 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-i
 import { createPost } from '../feed/feedSupport';
 import { testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
+import { enterText, pressControl, pressTab } from '../support/userActions';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-image-picker', () => ({
@@ -25,16 +26,6 @@ export function createPostResponse(fields) {
   return { body: createPost(1, { title, body, author: testUser, ...fields }) };
 }
 
-export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
-}
-
-export async function enterText(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
-
 export async function fillRequiredFields() {
   await enterText('Title', title);
   await enterText('Story', body);
@@ -51,7 +42,7 @@ export async function renderSubmit({ routes = {}, ...options } = {}) {
       ...routes,
     },
   });
-  await pressControl('Submit', 'tab');
+  await pressTab('Submit');
   return app;
 }
 

@@ -2,19 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
-import {
-  addPhoto,
-  body,
-  enterText,
-  fillRequiredFields,
-  pressControl,
-  renderSubmit,
-  title,
-} from './composeActions';
+import { addPhoto, body, fillRequiredFields, renderSubmit, title } from './composeActions';
 import { testUser } from '../support/apiStub';
+import { enterText, pressControl, pressTab } from '../support/userActions';
 
 const storageKey = `quadwire:user:${testUser.id}:draft`;
 
+/** What release 1.0.0 stores. Never edit it: convert it in the store, and add the new version. */
 const version1Draft = {
   version: 1,
   state: {
@@ -45,7 +39,7 @@ test('restores text and photo after a restart with the cache cleared', async () 
 
   for (const entry of Paths.cache.list()) entry.delete();
   await restart();
-  await pressControl('Submit', 'tab');
+  await pressTab('Submit');
 
   expect(screen.getByLabelText('Title')).toHaveDisplayValue(title);
   expect(screen.getByLabelText('Story')).toHaveDisplayValue(body);

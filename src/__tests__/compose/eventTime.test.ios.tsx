@@ -1,7 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 
-import { fillRequiredFields, pressControl, renderSubmit } from './composeActions';
+import { fillRequiredFields, renderSubmit } from './composeActions';
+import { pressControl } from '../support/userActions';
 
 async function selectStart(isoTime) {
   const app = await renderSubmit();

@@ -5,9 +5,7 @@ import fc from 'fast-check';
 
 import {
   addPhoto,
-  enterText,
   fillRequiredFields,
-  pressControl,
   renderSubmit,
   stubPhotoLibrary,
   title,
@@ -15,6 +13,7 @@ import {
 import { nativeDraftImageStorage } from '../../platform/draftImageStorage';
 import { importPhoto, pickPhoto } from '../../platform/photoPicker';
 import { createErrorResponse } from '../support/apiStub';
+import { enterText, pressControl } from '../support/userActions';
 
 async function importStubbedPhoto(photo) {
   const encodings = stubPhotoLibrary(photo);

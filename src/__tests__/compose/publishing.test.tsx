@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import {
   addPhoto,
   createPostResponse,
-  enterText,
   fillRequiredFields,
-  pressControl,
   renderSubmit,
   title,
 } from './composeActions';
 import { createErrorResponse } from '../support/apiStub';
+import { enterText, pressControl, pressTab } from '../support/userActions';
 
 test('sends one request for two taps in one frame', async () => {
   const { api } = await renderSubmit();
@@ -30,7 +30,7 @@ test('repeats the same request after a timeout and a restart, without a second u
   await addPhoto();
   await pressControl('Publish');
   await restart();
-  await pressControl('Submit', 'tab');
+  await pressTab('Submit');
   await pressControl('Publish');
 
   const [firstRequest, secondRequest] = api.getRequests('POST /posts');
@@ -44,7 +44,7 @@ test('uses a new idempotency key for the next post', async () => {
   await fillRequiredFields();
   await pressControl('Publish');
   await pressControl('Back');
-  await pressControl('Submit', 'tab');
+  await pressTab('Submit');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   await fillRequiredFields();
   await pressControl('Publish');
@@ -81,4 +81,34 @@ test("keeps the server's field error on its field until the next change", async 
 
   await enterText('Title', 'Another title');
   expect(screen.queryByText('Refused title')).toBeNull();
+});
+
+describe('after the member has left for another tab', () => {
+  async function publishAndLeave(route, response) {
+    let sendResponse;
+    await renderSubmit({
+      routes: { [route]: () => new Promise((resolve) => (sendResponse = resolve)) },
+    });
+    await fillRequiredFields();
+    await addPhoto();
+    await pressControl('Publish');
+    await pressTab('Home');
+    await act(async () => sendResponse(response));
+  }
+
+  test('shows that the upload failed', async () => {
+    await publishAndLeave('POST /media', 'timeout');
+
+    expect(await screen.findByText('Image upload failed, try again')).toBeOnTheScreen();
+  });
+
+  test('defers the conflict dialog until Submit is shown again', async () => {
+    const conflict = createErrorResponse('idempotency_conflict', { postId: 'post-1' });
+    await publishAndLeave('POST /posts', conflict);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+
+    await pressTab('Submit');
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  });
 });

@@ -4,6 +4,7 @@ import { ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { createPost } from '../feed/feedSupport';
 import { renderApp } from '../support/renderApp';
+import { pressControl } from '../support/userActions';
 
 async function renderPostDetail(fields, services = {}) {
   const post = createPost(1, fields);
@@ -17,8 +18,6 @@ async function renderPostDetail(fields, services = {}) {
   fireEvent.press(await screen.findByRole('button', { name: new RegExp(post.title) }));
   await screen.findByTestId('post-detail');
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 test('says so when no app can open a link', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('no activity for the intent'));
@@ -40,16 +39,16 @@ test('explains a calendar that is denied or missing', async () => {
     { calendarService: { openEventEditor } },
   );
 
-  await pressButton('Add to calendar');
+  await pressControl('Add to calendar');
   expect(await screen.findByText(/Allow Quadwire to use Calendars/)).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByLabelText('Add to calendar')).toBeEnabled());
-  await pressButton('Add to calendar');
+  await pressControl('Add to calendar');
   expect(await screen.findByText(/Check that a calendar app is installed/)).toBeOnTheScreen();
 });
 
 test('a swipe down closes the image viewer', async () => {
   await renderPostDetail({ imagePath: '/media/1', imageWidth: 1000, imageHeight: 1600 });
-  await pressButton('View photo full screen');
+  await pressControl('View photo full screen');
   await screen.findByRole('button', { name: 'Zoom in' });
 
   await act(async () => screen.UNSAFE_getByType(ResumableZoom).props.onSwipe('down'));
@@ -60,8 +59,8 @@ test('a swipe down closes the image viewer', async () => {
 test('the menu gives way to the report sheet', async () => {
   await renderPostDetail({});
 
-  await pressButton('More actions');
-  await pressButton('Report post');
+  await pressControl('More actions');
+  await pressControl('Report post');
 
   expect(await screen.findByText('Report this post')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Report post' })).toBeNull();

@@ -31,7 +31,10 @@ test('shareFile opens the sheet on a complete file, replacing an earlier one', a
   await nativeShareService.shareFile({ ...file, content: '{}' });
 
   expect(sharedContents).toEqual(['{"name":"Zoë 李"}', '{}']);
-  expect(shareAsync).toHaveBeenLastCalledWith(new File(Paths.cache, 'export.json').uri, {
-    mimeType: 'application/json',
-  });
+  expect(shareAsync).toHaveBeenLastCalledWith(
+    new File(Paths.cache, 'shared-files', 'export.json').uri,
+    {
+      mimeType: 'application/json',
+    },
+  );
 });

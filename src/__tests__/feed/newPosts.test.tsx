@@ -10,9 +10,10 @@ import {
   pressElement,
   renderFeed,
 } from './feedSupport';
+import { tabRole } from '../support/userActions';
 
 const hasDot = (title) => getRow(title).queryByTestId('new-dot') !== null;
-const queryDottedTab = (name) => screen.queryByRole('tab', { name: `${name}, new posts` });
+const queryDottedTab = (name) => screen.queryByRole(tabRole, { name: `${name}, new posts` });
 
 test('offers the posts that arrived in the background, without moving the list', async () => {
   const returnToForeground = mockAppState();
@@ -27,7 +28,7 @@ test('offers the posts that arrived in the background, without moving the list',
 
   await pressElement(newPostsButton);
   expect(getTitles()).toEqual(['Post 5', 'Post 4', 'Post 3', 'Post 1', 'Post 2']);
-  expect(screen.queryByRole('button', { name: /new post/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^\d+ new post/ })).toBeNull();
 });
 
 test('marks the rows and tabs of posts published since the last visit', async () => {
@@ -36,12 +37,12 @@ test('marks the rows and tabs of posts published since the last visit', async ()
   server.publishPost(createPost(2, { category: 'extra' }));
   await restart();
 
-  const extraTab = await screen.findByRole('tab', { name: 'Extra, new posts' });
+  const extraTab = await screen.findByRole(tabRole, { name: 'Extra, new posts' });
   expect(['Post 2', 'Post 1'].map(hasDot)).toEqual([true, false]);
   expect(queryDottedTab('News')).toBeNull();
 
   await pressElement(extraTab);
-  await pressElement(screen.getByRole('tab', { name: 'Home' }));
+  await pressElement(screen.getByRole(tabRole, { name: 'Home' }));
   expect(queryDottedTab('Extra')).toBeNull();
   expect(hasDot('Post 2')).toBe(true);
 

@@ -3,9 +3,10 @@ import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 import { notifications } from './notificationsMock';
-import { createPostResponse, enterText, pressControl, title } from '../compose/composeActions';
+import { createPostResponse, title } from '../compose/composeActions';
 import { testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
+import { enterText, findActiveTab, pressControl, pressTab, tabRole } from '../support/userActions';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
@@ -31,14 +32,14 @@ const emitLink = (url) =>
 async function expectPostAboveHome() {
   expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
   await pressControl('Back');
-  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+  expect(await findActiveTab('Home')).toBeOnTheScreen();
 }
 
 test('shows a notification in the foreground, and opens its post above Home from any screen', async () => {
   await renderApp({ routes });
   const [{ handleNotification }] = notifications.setNotificationHandler.mock.lastCall;
   expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
-  await pressControl(/^Extra/, 'tab');
+  await pressTab('Extra');
   await pressControl('Profile');
   await emitTap(createTap());
   await expectPostAboveHome();
@@ -83,7 +84,7 @@ test('opens each form of a post link while the app runs', async () => {
     'quadwire://p/post-1',
     'https://example.edu/news/p/post-1/?utm_source=chat#top',
   ]) {
-    await pressControl(/^News/, 'tab');
+    await pressTab('News');
     await emitLink(url);
     await expectPostAboveHome();
   }
@@ -101,5 +102,5 @@ test('ignores other links and notifications', async () => {
   ]) {
     await emitLink(url);
   }
-  expect(screen.getByRole('tab', { name: /^Home/ })).toBeSelected();
+  expect(screen.getByRole(tabRole, { name: /^Home/ })).toBeSelected();
 });

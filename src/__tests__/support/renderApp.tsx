@@ -1,6 +1,6 @@
 import { addEventListener as addNetInfoListener } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { setApiToken } from '../../api/client';
@@ -31,7 +31,7 @@ queryClient.setDefaultOptions({
 });
 
 async function closeApp() {
-  cleanup();
+  await cleanupAsync();
   await flushUserStores();
   setApiToken(null);
   useSessionStore.setState(useSessionStore.getInitialState());

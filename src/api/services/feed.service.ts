@@ -1,4 +1,4 @@
-import type { FeedPage, LikeState, Page, Post, PostStub, RecentPosts } from '@quadwire/contract';
+import type { FeedPage, Page, Post, PostStub, RecentPosts } from '@quadwire/contract';
 
 import { apiClient } from '../client';
 
@@ -20,23 +20,6 @@ export async function fetchPostPage(
   return (await apiClient.get<PostPage>(endpoint.path, { params, signal })).data;
 }
 
-export async function fetchPost(postId: string): Promise<Post> {
-  return (await apiClient.get<Post>(`/posts/${encodeURIComponent(postId)}`)).data;
-}
-
 export async function fetchRecentPosts(since: string): Promise<PostStub[]> {
   return (await apiClient.get<RecentPosts>('/posts/recent', { params: { since } })).data.items;
-}
-
-export async function sendLike(postId: string, isLiked: boolean): Promise<LikeState> {
-  const method = isLiked ? 'PUT' : 'DELETE';
-  return (await apiClient<LikeState>(`/posts/${postId}/like`, { method })).data;
-}
-
-export async function sendBookmark(
-  postId: string,
-  isBookmarked: boolean,
-): Promise<Pick<Post, 'isBookmarked'>> {
-  await apiClient(`/posts/${postId}/bookmark`, { method: isBookmarked ? 'PUT' : 'DELETE' });
-  return { isBookmarked };
 }

@@ -1,30 +1,22 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useId,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { create } from 'zustand';
 
 import { ToastHost } from './ToastHost';
 
-type PresentationLock = StoreApi<{ ownerId: string | null }>;
+const usePresentationLock = create<{ ownerId: string | null }>(() => ({ ownerId: null }));
 
-function createPresentationLock(): PresentationLock {
-  return createStore<{ ownerId: string | null }>(() => ({ ownerId: null }));
+function acquireLock(modalId: string): void {
+  usePresentationLock.setState(({ ownerId }) => ({ ownerId: ownerId ?? modalId }));
 }
 
-function releaseLock(lock: PresentationLock, modalId: string): void {
-  if (lock.getState().ownerId === modalId) lock.setState({ ownerId: null });
+function releaseLock(modalId: string): void {
+  usePresentationLock.setState(({ ownerId }) => ({
+    ownerId: ownerId === modalId ? null : ownerId,
+  }));
 }
-
-const PresentationLockContext = createContext(createPresentationLock());
 
 export interface ModalLayerProps {
   isVisible: boolean;
@@ -37,8 +29,8 @@ export interface ModalLayerProps {
 
 /**
  * A full-screen modal that holds the focus. An iOS view controller presents one modal at a time,
- * so sibling modals share a lock and each waits until the previous one is dismissed. A modal
- * nested in another's children has a lock of its own and appears on top.
+ * so modals share a lock and each waits until the previous one is dismissed. They cannot be nested:
+ * iOS leaves the outer one on screen if both are unmounted together.
  */
 export function ModalLayer({
   isVisible,
@@ -48,21 +40,19 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement | null {
   const modalId = useId();
   const isMotionReduced = useReducedMotion();
-  const lock = useContext(PresentationLockContext);
-  const [nestedLock] = useState(createPresentationLock);
-  const isOwner = useStore(lock, ({ ownerId }) => ownerId === modalId);
-  const canAcquire = useStore(lock, ({ ownerId }) => isVisible && ownerId === null);
+  const isOwner = usePresentationLock(({ ownerId }) => ownerId === modalId);
+  const canAcquire = usePresentationLock(({ ownerId }) => isVisible && ownerId === null);
 
   useEffect(() => {
-    if (canAcquire) lock.setState(({ ownerId }) => ({ ownerId: ownerId ?? modalId }));
-  }, [canAcquire, lock, modalId]);
+    if (canAcquire) acquireLock(modalId);
+  }, [canAcquire, modalId]);
 
   useEffect(() => {
     // Android never calls the `onDismiss` of a Modal.
-    if (Platform.OS === 'android' && isOwner && !isVisible) releaseLock(lock, modalId);
-  }, [isOwner, isVisible, lock, modalId]);
+    if (Platform.OS === 'android' && isOwner && !isVisible) releaseLock(modalId);
+  }, [isOwner, isVisible, modalId]);
 
-  useEffect(() => () => releaseLock(lock, modalId), [lock, modalId]);
+  useEffect(() => () => releaseLock(modalId), [modalId]);
 
   if (!isOwner) return null;
   return (
@@ -74,11 +64,16 @@ export function ModalLayer({
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}
-      onDismiss={() => releaseLock(lock, modalId)}
+      onDismiss={() => releaseLock(modalId)}
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={onClose}>
-        <PresentationLockContext value={nestedLock}>{children}</PresentationLockContext>
+      <GestureHandlerRootView
+        // Without this the view is flattened, and VoiceOver's escape gesture never reaches it.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.root}
+      >
+        {children}
         {isVisible && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>

@@ -7,12 +7,14 @@ import { ConfirmDialog } from './ConfirmDialog';
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   isSaved: boolean;
+  onDiscard?: () => void;
 }
 
 /** Asks before an edit screen is left with changes, and closes the screen once they are saved. */
 export function UnsavedChangesGuard({
   hasChanges,
   isSaved,
+  onDiscard,
 }: UnsavedChangesGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,6 +26,12 @@ export function UnsavedChangesGuard({
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
+  function discardChanges(): void {
+    if (deferredAction === null) return;
+    onDiscard?.();
+    navigation.dispatch(deferredAction);
+  }
+
   return (
     <ConfirmDialog
       isVisible={deferredAction !== null}
@@ -32,7 +40,7 @@ export function UnsavedChangesGuard({
       message={t('common.unsavedChanges.message')}
       confirmLabel={t('common.unsavedChanges.discard')}
       cancelLabel={t('common.unsavedChanges.keep')}
-      onConfirm={() => deferredAction && navigation.dispatch(deferredAction)}
+      onConfirm={discardChanges}
       onCancel={() => setDeferredAction(null)}
     />
   );

@@ -1,10 +1,10 @@
 import { PauseCircleIcon } from 'phosphor-react-native/src/icons/PauseCircle';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorReason } from '../../api/apiError';
-import { useMemberRecord } from '../../hooks/useMemberTools';
+import { useMemberRecord, useResetMemberName } from '../../hooks/useMemberTools';
 import { useCurrentUser } from '../../store/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
@@ -14,6 +14,7 @@ import {
   Banner,
   BottomSheet,
   CaptionLine,
+  ConfirmDialog,
   DetailRow,
   EmptyState,
   ErrorState,
@@ -21,7 +22,8 @@ import {
   SkeletonBlock,
 } from '../common';
 import { ActionSummary } from './ActionSummary';
-import { MemberTools } from './MemberTools';
+import { MemberTools, type MemberTool } from './MemberTools';
+import { SuspendSheet } from './SuspendSheet';
 
 const avatarSize = 56;
 
@@ -32,16 +34,48 @@ interface MemberSheetProps {
 }
 
 /** What moderators alone see of a member, and what they can do to the account. */
-export function MemberSheet({ memberId, ...sheetProps }: MemberSheetProps): ReactElement {
+export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps): ReactElement {
   const { t } = useTranslation();
+  // While a tool is open, its modal replaces the sheet.
+  const [openTool, setOpenTool] = useState<MemberTool | null>(null);
+  const nameReset = useResetMemberName(memberId);
+  const closeTool = (): void => setOpenTool(null);
+
   return (
-    <BottomSheet {...sheetProps} title={t('moderation.member.title')}>
-      <MemberDetails memberId={memberId} />
-    </BottomSheet>
+    <>
+      <BottomSheet
+        isVisible={isVisible && openTool === null}
+        title={t('moderation.member.title')}
+        onClose={onClose}
+      >
+        <MemberDetails memberId={memberId} onOpenTool={setOpenTool} />
+      </BottomSheet>
+      <ConfirmDialog
+        isVisible={openTool === 'resetName'}
+        title={t('moderation.resetName.title')}
+        message={t('moderation.resetName.message')}
+        confirmLabel={t('moderation.resetName.action')}
+        isDestructive
+        isLoading={nameReset.isPending}
+        onConfirm={() => nameReset.mutate(undefined, { onSuccess: closeTool })}
+        onCancel={closeTool}
+      />
+      <SuspendSheet
+        key={memberId}
+        memberId={memberId}
+        isVisible={openTool === 'suspend'}
+        onClose={closeTool}
+      />
+    </>
   );
 }
 
-function MemberDetails({ memberId }: { memberId: string }): ReactElement {
+interface MemberDetailsProps {
+  memberId: string;
+  onOpenTool: (tool: MemberTool) => void;
+}
+
+function MemberDetails({ memberId, onOpenTool }: MemberDetailsProps): ReactElement {
   const { t } = useTranslation();
   const viewer = useCurrentUser();
   const { data: member, error, refetch } = useMemberRecord(memberId);
@@ -88,7 +122,7 @@ function MemberDetails({ memberId }: { memberId: string }): ReactElement {
           isRounded
         />
       )}
-      {member.id !== viewer.id && <MemberTools member={member} />}
+      {member.id !== viewer.id && <MemberTools member={member} onOpenTool={onOpenTool} />}
       <AppText role="heading" variant="fieldLabel">
         {t('moderation.member.history')}
       </AppText>

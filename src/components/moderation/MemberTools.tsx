@@ -2,61 +2,47 @@ import type { MemberRecord } from '@quadwire/contract';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PauseCircleIcon } from 'phosphor-react-native/src/icons/PauseCircle';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLiftSuspension, useResetMemberName } from '../../hooks/useMemberTools';
-import { ConfirmDialog, RowGroup, SettingsRow } from '../common';
-import { SuspendSheet } from './SuspendSheet';
+import { useLiftSuspension } from '../../hooks/useMemberTools';
+import { RowGroup, SettingsRow } from '../common';
 
-export function MemberTools({ member }: { member: MemberRecord }): ReactElement {
+export type MemberTool = 'resetName' | 'suspend';
+
+interface MemberToolsProps {
+  member: MemberRecord;
+  onOpenTool: (tool: MemberTool) => void;
+}
+
+export function MemberTools({ member, onOpenTool }: MemberToolsProps): ReactElement {
   const { t } = useTranslation();
-  const [visibleModal, setVisibleModal] = useState<'resetName' | 'suspend' | null>(null);
-  const nameReset = useResetMemberName(member.id);
   const suspensionLift = useLiftSuspension(member.id);
-  const closeModal = (): void => setVisibleModal(null);
 
   return (
-    <>
-      <RowGroup>
+    <RowGroup>
+      <SettingsRow
+        icon={ArrowCounterClockwiseIcon}
+        label={t('moderation.resetName.action')}
+        isDisabled={member.displayName === null}
+        onPress={() => onOpenTool('resetName')}
+      />
+      {member.suspension ? (
         <SettingsRow
-          icon={ArrowCounterClockwiseIcon}
-          label={t('moderation.resetName.action')}
-          isDisabled={member.displayName === null}
-          onPress={() => setVisibleModal('resetName')}
+          icon={PlayCircleIcon}
+          label={t('moderation.lift.action')}
+          trailing={null}
+          isDisabled={suspensionLift.isPending}
+          onPress={() => suspensionLift.mutate()}
         />
-        {member.suspension ? (
-          <SettingsRow
-            icon={PlayCircleIcon}
-            label={t('moderation.lift.action')}
-            trailing={null}
-            isDisabled={suspensionLift.isPending}
-            onPress={() => suspensionLift.mutate()}
-          />
-        ) : (
-          <SettingsRow
-            icon={PauseCircleIcon}
-            label={t('moderation.suspend.action')}
-            isDestructive
-            onPress={() => setVisibleModal('suspend')}
-          />
-        )}
-      </RowGroup>
-      <ConfirmDialog
-        isVisible={visibleModal === 'resetName'}
-        title={t('moderation.resetName.title')}
-        message={t('moderation.resetName.message')}
-        confirmLabel={t('moderation.resetName.action')}
-        isDestructive
-        isLoading={nameReset.isPending}
-        onConfirm={() => nameReset.mutate(undefined, { onSuccess: closeModal })}
-        onCancel={closeModal}
-      />
-      <SuspendSheet
-        memberId={member.id}
-        isVisible={visibleModal === 'suspend'}
-        onClose={closeModal}
-      />
-    </>
+      ) : (
+        <SettingsRow
+          icon={PauseCircleIcon}
+          label={t('moderation.suspend.action')}
+          isDestructive
+          onPress={() => onOpenTool('suspend')}
+        />
+      )}
+    </RowGroup>
   );
 }

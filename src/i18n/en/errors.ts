@@ -9,6 +9,7 @@ export const errors = {
   unreachable: 'No connection. Check your network and try again.',
   cancelled: 'That was interrupted before it finished.',
   timeout,
+  gateway: unavailable,
   suspension:
     "Your account is suspended until {{until}}. You can still read, but you can't post, edit, like or report. Reason: {{reason}}",
   reasons: {

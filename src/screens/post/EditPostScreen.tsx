@@ -32,7 +32,7 @@ export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): Rea
 
 function PostEditor({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { form, hasChanges, isSaved, saveChanges } = useEditForm(post);
+  const { form, hasChanges, isSaved, saveChanges, eraseStoredChanges } = useEditForm(post);
   return (
     <Screen>
       <StackHeader
@@ -55,7 +55,11 @@ function PostEditor({ post }: { post: Post }): ReactElement {
           </AppText>
         )}
       </PostForm>
-      <UnsavedChangesGuard hasChanges={hasChanges} isSaved={isSaved} />
+      <UnsavedChangesGuard
+        hasChanges={hasChanges}
+        isSaved={isSaved}
+        onDiscard={eraseStoredChanges}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ export {
   refreshPost,
   removeAuthorPosts,
   removePost,
+  trackPostAvailability,
   updateAuthor,
   upsertPosts,
   usePost,

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import { ApiError, hasErrorReason } from '../../api/apiError';
+import { hasErrorReason, isCancellation } from '../../api/apiError';
 import { fetchPostPage, type ListEndpoint, type PostPage } from '../../api/services/feed.service';
 import { hasSameParams, type ListKey, type ListSource } from './listSources';
 import {
@@ -50,7 +50,7 @@ async function runListRequest(
     (reason: Error) => reason,
   );
   if (useListRequestStore.getState()[key] !== request) return false;
-  const hasFailed = error !== null && !(error instanceof ApiError && error.kind === 'cancelled');
+  const hasFailed = error !== null && !isCancellation(error);
   useListRequestStore.setState({ [key]: hasFailed ? { ...request, error } : undefined });
   return error === null;
 }

@@ -1,7 +1,7 @@
 import type { Author, Post } from '@quadwire/contract';
 
 import { hasErrorReason } from '../../api/apiError';
-import { fetchPost } from '../../api/services/feed.service';
+import { fetchPost } from '../../api/services/posts.service';
 import { refreshList } from './listLoading';
 import { reconcilePost } from './listMembership';
 import { feedSources } from './listSources';
@@ -75,12 +75,22 @@ export function invalidatePostLists(): void {
   commitMutation((state) => mapLists(state, (list) => ({ ...list, isStale: true })));
 }
 
-/** Loads one post into the store. On `not_found` it removes the post, then rejects. */
-export async function refreshPost(postId: string): Promise<void> {
+/** Passes a request about one post through. On a `not_found` error, removes it from the store. */
+export async function trackPostAvailability<Result>(
+  postId: string,
+  request: Promise<Result>,
+): Promise<Result> {
   try {
-    await readIntoStore(() => fetchPost(postId), upsertPost);
+    return await request;
   } catch (error) {
     if (hasErrorReason(error, 'not_found')) removePost(postId);
     throw error;
   }
+}
+
+export async function refreshPost(postId: string): Promise<void> {
+  await trackPostAvailability(
+    postId,
+    readIntoStore(() => fetchPost(postId), upsertPost),
+  );
 }

@@ -1,9 +1,9 @@
 import type { LikeState, Post } from '@quadwire/contract';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { ApiError, hasErrorReason } from '../../api/apiError';
+import { hasErrorReason, isCancellation } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
-import { sendBookmark, sendLike } from '../../api/services/feed.service';
+import { sendBookmark, sendLike } from '../../api/services/posts.service';
 import { showToast } from '../../utils/toast';
 import { patchPost, refreshPost } from './postActions';
 import { usePostStore } from './postState';
@@ -28,7 +28,7 @@ function createPostToggle(
     try {
       patchPost(postId, await sendValue(postId, value));
     } catch (error) {
-      hasSessionEnded = error instanceof ApiError && error.kind === 'cancelled';
+      hasSessionEnded = isCancellation(error);
       if (!hasSessionEnded && !isSuperseded()) reportFailure(postId, error);
     }
     // Sent after a failure too, since a request that timed out may have been committed.
