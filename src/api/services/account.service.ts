@@ -2,6 +2,9 @@ import type { ProfileUpdate, User } from '@quadwire/contract';
 
 import { apiClient } from '../client';
 
+/** An export with its images can be 14 MB. */
+const exportTimeoutMs = 120_000;
+
 export async function fetchCurrentUser(): Promise<User> {
   return (await apiClient.get<User>('/me')).data;
 }
@@ -11,7 +14,8 @@ export async function updateProfile(update: ProfileUpdate): Promise<User> {
 }
 
 export async function fetchAccountExport(): Promise<unknown> {
-  return (await apiClient.get<unknown>('/me/export')).data;
+  const params = { include: 'images' };
+  return (await apiClient.get<unknown>('/me/export', { params, timeout: exportTimeoutMs })).data;
 }
 
 export async function deleteAccount(): Promise<void> {

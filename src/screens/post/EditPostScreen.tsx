@@ -14,7 +14,7 @@ import {
 import { PostForm } from '../../components/compose/PostForm';
 import { useEditForm } from '../../hooks/useEditForm';
 import { usePost } from '../../store/posts';
-import { spacing } from '../../theme';
+import { barMaxFontScale, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): ReactElement {
@@ -43,6 +43,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
             label={t('common.save')}
             isDisabled={!form.canSubmit || !hasChanges}
             isLoading={form.formik.isSubmitting}
+            maxFontSizeMultiplier={barMaxFontScale}
             onPress={saveChanges}
             style={{ marginRight: spacing.sm }}
           />
