@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createDatabaseIfAbsent, getDatabaseUrl } from '../database';
+import { findFreePort } from '../free-port';
 import { getLanAddress, readPorts } from '../network';
 import { SetupError } from '../setup-error';
 
@@ -16,12 +17,6 @@ async function startTcpServer(onConnection?) {
   await once(server, 'listening');
   onTestFinished(() => void server.close());
   return { server, port: server.address().port };
-}
-
-async function findFreePort() {
-  const { server, port } = await startTcpServer();
-  await once(server.close(), 'close');
-  return port;
 }
 
 function encodeMessage(type, content) {
