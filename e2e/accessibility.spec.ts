@@ -188,7 +188,12 @@ test('the moderation queue and its sheets', async ({ backend, openApp }) => {
     await expectAccessiblePage(getQueueRows(page).getByText(expectedText));
   }
 
-  await getButton(page, 'Member details: Jazz Society').click();
+  const memberButton = getButton(page, 'Member details: Jazz Society');
+  await memberButton.click();
   await expectAccessiblePage(page.getByText('Earlier actions'));
-  await expectAccessibleModal(page, 'Suspend', 'Suspend this member');
+  await getButton(page, 'Suspend').click();
+  await expectAccessiblePage(page.getByRole('dialog', { name: 'Suspend this member' }));
+  await page.keyboard.press('Escape');
+  await getButton(page.getByRole('dialog', { name: 'Member details' }), 'Close').click();
+  await expect(memberButton).toBeFocused();
 });

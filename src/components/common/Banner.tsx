@@ -1,9 +1,9 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 
@@ -28,13 +28,20 @@ export function Banner({
   const { colors } = useTheme();
   const styles = useStyles();
   const color = tone === 'error' ? 'errorText' : 'textSecondary';
+  const firstLineHeight = typography.footnote.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(message);
   return (
     <View style={[styles.banner, styles[tone], isRounded && styles.rounded, style]}>
-      {LeadingIcon && <LeadingIcon size={16} color={colors[color]} />}
-      <AppText role="alert" variant="footnote" color={color} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        {LeadingIcon && (
+          <View style={[styles.icon, { height: firstLineHeight }]}>
+            <LeadingIcon size={16} color={colors[color]} />
+          </View>
+        )}
+        <AppText role="alert" variant="footnote" color={color} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && <Button {...action} variant="text" size="small" style={styles.action} />}
     </View>
   );
@@ -50,6 +57,8 @@ const useStyles = createThemedStyles((colors) => ({
   neutral: { backgroundColor: colors.controlBackground },
   error: { backgroundColor: colors.errorBackground },
   rounded: { borderRadius: radii.group },
-  message: { flex: 1, paddingVertical: 9 },
+  content: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 9 },
+  icon: { justifyContent: 'center' },
+  message: { flex: 1 },
   action: { maxWidth: '50%', marginRight: -sizes.screenMargin },
 }));

@@ -46,17 +46,15 @@ export function ConfirmDialog({
     <ModalLayer isVisible={isVisible} label={title} onClose={cancelUnlessLoading}>
       <View style={styles.container}>
         <Backdrop onPress={cancelUnlessLoading} />
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={styles.card}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="rowTitle" isCentered>
-            {title}
-          </AppText>
-          <AppText color="textSecondary" isCentered style={styles.message}>
-            {message}
-          </AppText>
+        <View style={styles.card}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+            <AppText role="heading" variant="rowTitle" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          </ScrollView>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -74,7 +72,7 @@ export function ConfirmDialog({
             isDisabled={isLoading}
             onPress={() => onCancel()}
           />
-        </ScrollView>
+        </View>
       </View>
     </ModalLayer>
   );
@@ -83,7 +81,8 @@ export function ConfirmDialog({
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
   card: {
-    flexGrow: 0,
+    gap: spacing.sm,
+    padding: spacing.xl,
     width: '100%',
     maxWidth: 320,
     maxHeight: '85%',
@@ -92,6 +91,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.separator,
     backgroundColor: colors.screenBackground,
   },
-  content: { padding: spacing.xl, gap: spacing.sm },
-  message: { marginBottom: spacing.md },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { barMaxFontScale, createThemedStyles, radii, sizes } from '../../theme';
+import { barMaxFontScale, createThemedStyles, radii, sizes, useIsLargeText } from '../../theme';
 import { AppText } from './AppText';
 import { OpacityPressable } from './OpacityPressable';
 
@@ -22,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, style]}>
       <View style={styles.track} />
@@ -34,7 +35,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
@@ -67,7 +68,14 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.image,
     backgroundColor: colors.controlBackground,
   },
-  target: { flex: 1, height: sizes.touchTarget, paddingVertical: 4, paddingHorizontal: 2 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    height: sizes.touchTarget,
+    paddingVertical: 4,
+    paddingHorizontal: 2,
+  },
+  equalWidth: { flexBasis: 0 },
   segment: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.input },
   selectedSegment: { backgroundColor: colors.selectedSegment },
 }));

@@ -3,7 +3,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
-import { createThemedStyles, sizes, spacing, useTheme } from '../../theme';
+import { createThemedStyles, sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { AppText } from './AppText';
 
 export interface SettingsRowProps extends Omit<PressableProps, 'children' | 'style' | 'disabled'> {
@@ -27,6 +27,7 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const enabledColor = isDestructive ? 'errorText' : 'textPrimary';
   const color = isDisabled ? 'textTertiary' : enabledColor;
   const hasValue = typeof trailing === 'string';
@@ -37,7 +38,7 @@ export function SettingsRow({
       disabled={isDisabled}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
-      {LeadingIcon && <LeadingIcon size={sizes.smallIcon} color={colors[color]} />}
+      {LeadingIcon && !isLargeText && <LeadingIcon size={sizes.smallIcon} color={colors[color]} />}
       <View style={styles.text}>
         <View style={styles.labelLine}>
           <AppText color={color} style={styles.label}>
@@ -74,5 +75,5 @@ const useStyles = createThemedStyles((colors) => ({
   text: { flex: 1 },
   // At large text sizes the value wraps beneath the label.
   labelLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexGrow: 1, flexShrink: 1 },
+  label: { flexGrow: 1, maxWidth: '100%' },
 }));

@@ -67,6 +67,12 @@ const styles = StyleSheet.create({
     paddingLeft: sizes.screenMargin,
     paddingRight: spacing.sm,
   },
-  titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleGroup: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   status: { flexShrink: 1 },
 });

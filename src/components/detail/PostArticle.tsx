@@ -14,6 +14,9 @@ import { EventDetails } from './EventDetails';
 import { PostBody } from './PostBody';
 import { PostPhoto } from './PostPhoto';
 
+/** Beyond this, common words in the title are wider than a phone's screen. */
+const titleMaxFontScale = 1.5;
+
 /** The scrolling content of Post detail. */
 export const PostArticle = memo(function PostArticle({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +28,12 @@ export const PostArticle = memo(function PostArticle({ post }: { post: Post }): 
       <PostPhoto post={post} />
       <View style={styles.heading}>
         <PostChips post={post} />
-        <AppText selectable role="heading" variant="detailTitle">
+        <AppText
+          selectable
+          role="heading"
+          variant="detailTitle"
+          maxFontSizeMultiplier={titleMaxFontScale}
+        >
           {post.title}
         </AppText>
       </View>

@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useLike } from '../../hooks/usePostToggles';
-import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
+import { barMaxFontScale, createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, ScalePressable } from '../common';
 
 interface LikeButtonProps {
@@ -60,7 +60,7 @@ export function LikeButton({ post, variant = 'row' }: LikeButtonProps): ReactEle
         variant={isPill ? 'body' : 'footnote'}
         weight={isPill ? 'semibold' : 'regular'}
         color={isLiked ? 'errorText' : unlikedColor}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={isPill ? barMaxFontScale : 2}
       >
         {likeCount}
       </AppText>

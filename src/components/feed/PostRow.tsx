@@ -65,7 +65,12 @@ function PostRowContent({
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
         {hasImage && isImageAboveText && (
-          <PostImage post={post} size="medium" priority="high" style={styles.featuredImage} />
+          <PostImage
+            post={post}
+            size="medium"
+            priority={isFeatured ? 'high' : 'normal'}
+            style={styles.fullWidthImage}
+          />
         )}
         <View style={styles.summary}>
           <View style={styles.text}>

@@ -9,7 +9,7 @@ export const usePostRowStyles = createThemedStyles((colors) => {
     row: { borderBottomWidth: sizes.hairline, borderColor: colors.separator },
     content: { paddingTop: 14, paddingBottom: spacing.xs, paddingHorizontal: sizes.screenMargin },
     pressed: { backgroundColor: colors.controlBackground },
-    featuredImage: { ...image, aspectRatio: 16 / 9, marginBottom: 14 },
+    fullWidthImage: { ...image, aspectRatio: 16 / 9, marginBottom: 14 },
     summary: { flexDirection: 'row', gap: spacing.md },
     text: { flex: 1, gap: spacing.xs },
     thumbnail: { ...image, width: thumbnailSize, height: thumbnailSize },

@@ -17,6 +17,8 @@ interface PagedQueryListProps<Item> {
   /** The `SkeletonBlock`s of one row. */
   SkeletonRow: () => ReactElement;
   emptyState: ReactElement;
+  /** Shown above the rows, if there are any. */
+  header?: ReactElement;
 }
 
 /** A `usePagedQuery` list with infinite scroll, pull to refresh, and its loading and error states. */
@@ -24,6 +26,7 @@ export function PagedQueryList<Item>({
   query,
   SkeletonRow,
   emptyState,
+  header,
   ...listProps
 }: PagedQueryListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +76,7 @@ export function PagedQueryList<Item>({
         data={items}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
+        ListHeaderComponent={items.length > 0 ? header : null}
         ListEmptyComponent={emptyState}
         onEndReached={hasNextPage ? loadNextPage : undefined}
         refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshItems} />}

@@ -6,7 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { useIsListRefreshing } from '../../store/posts/listLoading';
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
+import {
+  barMaxFontScale,
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 import { IconButton } from '../common';
 
 interface SearchFieldProps {
@@ -48,6 +56,7 @@ export function SearchField({ value, onChangeText, onSubmit }: SearchFieldProps)
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={barMaxFontScale}
 
         style={styles.input}
       />

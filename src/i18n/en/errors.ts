@@ -11,7 +11,7 @@ export const errors = {
   timeout,
   gateway: unavailable,
   suspension:
-    "Your account is suspended until {{until}}. You can still read, but you can't post, edit, like or report. Reason: {{reason}}",
+    "Your account is suspended until {{until}}. You can still read, but you can't post, edit, like or report.\nReason: {{reason}}",
   reasons: {
     invalid_request: "Some of that wasn't accepted. Check it and try again.",
     invalid_cursor: staleList,

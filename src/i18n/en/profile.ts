@@ -1,6 +1,6 @@
 export const profile = {
-  displayName: { label: 'Display name', placeholder: "Your name, or your society's" },
-  faculty: { label: 'Faculty', placeholder: 'Where you study or work' },
+  displayName: { label: 'Display name', placeholder: 'You or your society' },
+  faculty: { label: 'Faculty', placeholder: 'School or faculty' },
   edit: 'Edit profile',
   saved: 'Profile saved',
   moderationQueueWithCount: 'Moderation queue, {{count}} to review',

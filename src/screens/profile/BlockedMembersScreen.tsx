@@ -21,13 +21,13 @@ export function BlockedMembersScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader title={t('profile.blocks.title')} />
-      {!!query.data?.length && (
-        <AppText variant="excerpt" color="textSecondary" style={styles.description}>
-          {t('profile.blocks.description')}
-        </AppText>
-      )}
       <PagedQueryList
         query={query}
+        header={
+          <AppText variant="excerpt" color="textSecondary" style={styles.description}>
+            {t('profile.blocks.description')}
+          </AppText>
+        }
         keyExtractor={(member) => member.id}
         // The key keeps a pending request from moving to another member with a recycled row.
         renderItem={({ item }) => <BlockedMemberRow key={item.id} member={item} />}
