@@ -51,7 +51,7 @@ export async function createDatabaseIfAbsent(name: string): Promise<string> {
   return getDatabaseUrl(name);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
 }

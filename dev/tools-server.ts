@@ -31,7 +31,7 @@ interface ToolsServerOptions {
   port: number;
 }
 
-export interface ToolsServer {
+interface ToolsServer {
   url: string;
   close(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { AUTHORS } from './authors';
 
 /** A local time of day on a day counted from today, or an offset from the current hour. */
-export type RelativeTime = { dayOffset: number; time: string } | { hourOffset: number };
+type RelativeTime = { dayOffset: number; time: string } | { hourOffset: number };
 
 export interface SeedPost {
   title: string;
