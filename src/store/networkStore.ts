@@ -2,6 +2,7 @@ import { addEventListener, configure } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
+import { isConnectionError } from '../api/apiError';
 import { getApiUrl } from '../api/client';
 import { healthPath, probeServer } from '../api/services/community.service';
 
@@ -34,9 +35,12 @@ export async function checkConnection(): Promise<void> {
   if (isProbing) return;
   isProbing = true;
   const initialResponseCount = responseCount;
-  await Promise.allSettled([probeServer()]);
+  const hasProbeFailed = await probeServer().then(() => false, isConnectionError);
   isProbing = false;
-  if (responseCount === initialResponseCount) setIsOffline(true);
+  if (!hasProbeFailed) return;
+  // The other response may predate the loss of the connection, so a second probe decides.
+  if (responseCount !== initialResponseCount) return checkConnection();
+  setIsOffline(true);
 }
 
 /** Keeps the store current until the returned function is called. */

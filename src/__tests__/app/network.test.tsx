@@ -77,3 +77,21 @@ test('a monitor that starts offline probes the server', async () => {
 
   expect(api.getRequests('GET /health')).toHaveLength(1);
 });
+
+test('goes offline although an earlier request is answered during the probe', async () => {
+  let sendResponse;
+  const { api } = await renderApp({
+    user: null,
+    routes: { 'GET /earlier': () => new Promise((resolve) => (sendResponse = resolve)) },
+  });
+  const earlierRequest = apiClient.get('/earlier');
+  api.setRoute('GET /health', async () => {
+    sendResponse({});
+    await earlierRequest;
+    return 'unreachable';
+  });
+
+  await emitNetInfoState({ isConnected: false, isInternetReachable: false });
+
+  await waitFor(() => expect(getIsOffline()).toBe(true));
+});

@@ -2,8 +2,12 @@ import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// The preset's `fontScale` of 2 would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 beforeEach(() => AsyncStorage.clear());
 
