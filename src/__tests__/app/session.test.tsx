@@ -119,7 +119,7 @@ describe('session', () => {
 
     const message = await apiClient.put('/posts/1/like').catch(getErrorMessage);
 
-    expect(message).toMatch(/suspended until .* Mar 2099.*Repeated spam$/);
+    expect(message).toMatch(/suspended until .* Mar 2099.*Repeated spam$/s);
     expect(useSessionStore.getState().user.suspension).toEqual(suspension);
   });
 });
