@@ -21,7 +21,7 @@ const THUMBHASH_EDGE_PIXELS = 48;
 /** The default effort of 4 takes over twice as long for files a few percent smaller. */
 const WEBP_OPTIONS = { quality: 80, effort: 2 };
 
-export interface ProcessedImage {
+interface ProcessedImage {
   width: number;
   height: number;
   /** Base64. */
@@ -116,9 +116,7 @@ async function convertImage(bytes: Buffer): Promise<ProcessedImage> {
 export async function processImage(bytes: Buffer): Promise<ProcessedImage> {
   assertSupportedFormat(bytes);
   if (limitDecodes.pendingCount >= MAX_QUEUED_DECODES) {
-    throw new ApiError('overloaded', `the decode queue is full (${MAX_QUEUED_DECODES} images)`, {
-      retryAfterSeconds: 5,
-    });
+    throw new ApiError('overloaded', `the decode queue is full (${MAX_QUEUED_DECODES} images)`);
   }
   return limitDecodes(convertImage, bytes);
 }
