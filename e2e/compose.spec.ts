@@ -111,7 +111,7 @@ test('tells a suspended member why and until when', async ({ backend, openApp })
     }),
   );
   await writeDraft(page);
-  await expect(page.getByRole('alert')).toHaveText(/until .*4 Mar 2099.*Repeated spam/);
+  await expect(page.getByRole('alert')).toHaveText(/until .*4 Mar 2099.*Repeated spam/s);
   await expect(getButton(page, 'Publish')).toBeDisabled();
 });
 

@@ -59,7 +59,10 @@ test('a suspended member still reads, is told why and until when, and can report
   const endDate = new Date(suspension.until);
   expect(Math.round((endDate.getTime() - Date.now()) / 86_400_000)).toBe(30);
   const endMonth = endDate.toLocaleString('en-US', { month: 'short', timeZone: 'UTC' });
-  const notice = new RegExp(`uspended until .*${endDate.getUTCDate()} ${endMonth}.*Repeated spam`);
+  const notice = new RegExp(
+    `uspended until .*${endDate.getUTCDate()} ${endMonth}.*Repeated spam`,
+    's',
+  );
   await expect(getMemberSheet(page)).toContainText(notice);
 
   const detail = await openPostDetail(authorPage, 'Pool reopens');

@@ -102,7 +102,7 @@ test('Profile shows a role and a suspension that began after launch', async ({
   await goBack(page);
   await updateMember({ suspendedUntil: addDays(new Date(), 7), suspensionReason: 'Repeated spam' });
   await openProfile(page);
-  await expect(page.getByRole('alert')).toContainText(/suspended until .*Repeated spam/);
+  await expect(page.getByRole('alert')).toContainText(/suspended until .*Repeated spam/s);
 });
 
 test('unblocking a member brings their posts back to Home', async ({ backend, openApp }) => {

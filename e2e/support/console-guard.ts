@@ -6,6 +6,8 @@ const FOREIGN_MESSAGES = [
   /^Failed to load resource/,
   // Metro's Fast Refresh sockets, while a test is offline.
   /^WebSocket connection to '.*\/(hot|message)' failed/,
+  // Reanimated's notice in a development bundle, while a test emulates reduced motion.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Appends the uncaught errors and the console errors and warnings of `context` to `problems`. */
