@@ -3,14 +3,20 @@ import { IS_LISTED_SQL } from '../posts/post-sql';
 import { buildNewestFirstSql } from './chronological-lists';
 import type { ScrollOrigin } from './page-response';
 import { fillPage, preparePostList, type PostList } from './post-page';
-import { RANKED_POSITIONS_SQL, RANKING_WINDOW_SQL } from './ranking-sql';
+import {
+  FIRST_RANKED_POSITIONS_SQL,
+  LATER_RANKED_POSITIONS_SQL,
+  RANKING_WINDOW_SQL,
+} from './ranking-sql';
 
 /** A later page reads every like since the first, so a scroll cannot last forever. */
 export const HOME_CURSOR_LIFETIME_MINUTES = 60;
 
-const listRankedPosts = preparePostList<Partial<ScrollOrigin>>(
-  'list-ranked-posts',
-  RANKED_POSITIONS_SQL,
+const listFirstRankedPosts = preparePostList('list-first-ranked-posts', FIRST_RANKED_POSITIONS_SQL);
+
+const listLaterRankedPosts = preparePostList<ScrollOrigin>(
+  'list-later-ranked-posts',
+  LATER_RANKED_POSITIONS_SQL,
 );
 
 const listUnrankedPosts = preparePostList<{ asOf: string }>(
@@ -36,7 +42,10 @@ export const listHomePosts: PostList<{ origin: ScrollOrigin | null }> = async (p
     if (after?.rank === undefined)
       return listUnrankedPosts(pool, { asOf: origin.asOf, ...request });
   }
-  const rankedPage = await listRankedPosts(pool, { viewerId, limit, after, ...origin });
+  const rankedPage =
+    origin === null
+      ? await listFirstRankedPosts(pool, { viewerId, limit, after })
+      : await listLaterRankedPosts(pool, { viewerId, limit, after, ...origin });
   const { asOf } = origin ?? rankedPage;
   return fillPage(rankedPage, limit, (remainingCount) =>
     listUnrankedPosts(pool, { viewerId, limit: remainingCount, asOf, after: null }),

@@ -1,7 +1,7 @@
 import { IS_LISTED_SQL } from '../posts/post-sql';
-import { AFTER_ID_SQL, AFTER_TIME_SQL, ROW_LIMIT_SQL } from './post-page';
+import { AFTER_ID_SQL, AFTER_TIME_SQL, NOW_SQL, ROW_LIMIT_SQL } from './post-page';
 
-// docs/ranking.md explains this query. `$asOf` and `$snapshot` are null on a first page.
+// docs/ranking.md explains these queries.
 
 export const RANKING_WINDOW_SQL = `interval '30 days'`;
 const AGE_OFFSET_HOURS = 2;
@@ -9,7 +9,8 @@ const AGE_EXPONENT = 1.5;
 /** Widens each index range, so that rounding in the inverse of the score excludes no post. */
 const ROUNDING_MARGIN_SQL = `interval '1 millisecond'`;
 
-const IS_AFTER_CURSOR_SQL = '(rank, time, scored.id) < (after_rank, after_time, after_id)';
+const WINDOW_START_SQL = `as_of - ${RANKING_WINDOW_SQL}`;
+const ORDER_SQL = 'order by rank desc, time desc, id desc';
 
 /** Columns of a post's position when it has `likeCountSql` likes. The rank is the score. */
 function buildPositionSql(likeCountSql: string): string {
@@ -23,66 +24,80 @@ function buildCreationTimeSql(likeCountSql: string, scoreSql: string): string {
   return `as_of - (${hoursSql} - ${AGE_OFFSET_HOURS}) * interval '1 hour'`;
 }
 
-/** One index range: a bucket's unchanged posts that follow the cursor, back to `minTimeSql`. */
-function buildBucketScanSql(minTimeSql: string): string {
-  return `select * from (
+/**
+ * Ends a `with` list and selects an unordered superset of the page from the like buckets.
+ * `maxTimeSql` is the newer end of a bucket's index range. `conditionSql` filters `scored`.
+ */
+function buildCandidatesSql(asOfSql: string, maxTimeSql: string, conditionSql: string): string {
+  // `offset 0` keeps the condition out of the scan, where it would compute each score again.
+  const buildBucketScanSql = (minTimeSql: string): string => `
+    select * from (
       select ${buildPositionSql('like_count')} from posts
       where like_bucket = bucket and created_at between ${minTimeSql} and max_time
-        and ${IS_LISTED_SQL} and id not in (select id from changed)
-      order by created_at desc
+        and ${IS_LISTED_SQL}
+      order by created_at desc offset 0
     ) scored
-    where ${IS_AFTER_CURSOR_SQL}`;
+    where ${conditionSql}`;
+  // An older post stays below the lower bound even with the bucket's most likes.
+  const minTimeSql = `greatest(${WINDOW_START_SQL},
+    ${buildCreationTimeSql('2 ^ (bucket + 1) - 2', '(table lower_bound)')} - ${ROUNDING_MARGIN_SQL})`;
+
+  return `
+    buckets as materialized (
+      select as_of, bucket, ${maxTimeSql} as max_time
+      from (select ${asOfSql} as as_of) origin,
+        generate_series(0, (select max(like_bucket) from posts where status = 'visible')) bucket
+    ),
+    -- Any full page of candidates bounds the page's lowest score. Without one, all posts qualify.
+    lower_bound as materialized (
+      select rank
+      from buckets, lateral (${buildBucketScanSql(WINDOW_START_SQL)} limit ${ROW_LIMIT_SQL}) newest
+      order by rank desc offset (select $limit::integer) limit 1
+    )
+    select candidates.* from buckets, lateral (${buildBucketScanSql(minTimeSql)}) candidates`;
 }
 
-/** A newer post outscores the cursor even with the bucket's fewest likes. */
-const MAX_TIME_SQL = `least(as_of,
-  ${buildCreationTimeSql('2 ^ bucket - 1', 'after_rank')} + ${ROUNDING_MARGIN_SQL})`;
+/** Selects the first positions of the ranking window, by score. */
+export const FIRST_RANKED_POSITIONS_SQL = `with ${buildCandidatesSql(NOW_SQL, 'as_of', 'true')} ${ORDER_SQL}`;
 
-/** An older post stays below the lower bound even with the bucket's most likes. */
-const MIN_TIME_SQL = `greatest(window_start,
-  ${buildCreationTimeSql('2 ^ (bucket + 1) - 2', '(table lower_bound)')} - ${ROUNDING_MARGIN_SQL})`;
+const AS_OF_SQL = '(select $asOf::timestamptz)';
+const AFTER_RANK_SQL = '(select $afterRank::float8)';
+const IS_AFTER_CURSOR_SQL = `(rank, time, scored.id) < (${AFTER_RANK_SQL}, ${AFTER_TIME_SQL}, ${AFTER_ID_SQL})`;
 
-/** Selects the positions that follow the cursor within the ranking window, by score. */
-export const RANKED_POSITIONS_SQL = `
-  with scroll as materialized (
-    select as_of, as_of - ${RANKING_WINDOW_SQL} as window_start,
-      coalesce($afterRank::float8, 'infinity') as after_rank,
-      ${AFTER_TIME_SQL} as after_time, ${AFTER_ID_SQL} as after_id
-    from (select coalesce($asOf::timestamptz, now()::timestamptz(3)) as as_of) origin
-  ),
-  buckets as materialized (
-    select scroll.*, bucket, ${MAX_TIME_SQL} as max_time
-    from scroll,
-      generate_series(0, (select max(like_bucket) from posts where status = 'visible')) bucket
-  ),
+const UNCHANGED_CANDIDATES_SQL = buildCandidatesSql(
+  AS_OF_SQL,
+  // A newer post outscores the cursor even with the bucket's fewest likes.
+  `least(as_of, ${buildCreationTimeSql('2 ^ bucket - 1', AFTER_RANK_SQL)} + ${ROUNDING_MARGIN_SQL})`,
+  `${IS_AFTER_CURSOR_SQL} and id not in (select id from changed)`,
+);
+
+/** Selects the positions that follow the cursor, by their score at `$asOf` in `$snapshot`. */
+export const LATER_RANKED_POSITIONS_SQL = `
   -- Posts liked or unliked since the snapshot, with the count that they had in it.
-  changed as materialized (
+  with changed as materialized (
     select distinct on (post_id) post_id as id, post_created_at as created_at, previous_like_count
     from like_deltas
-    where (select $snapshot::pg_snapshot is not null)
-      -- The upper limit excludes nothing, but makes the planner expect a short index range.
-      and transaction_id between (select pg_snapshot_xmin($snapshot))
+    -- The upper limit excludes nothing, but makes the planner expect a short index range.
+    where transaction_id between (select pg_snapshot_xmin($snapshot::pg_snapshot))
         and (select pg_snapshot_xmax(pg_current_snapshot()))
       and not pg_visible_in_snapshot(transaction_id, (select $snapshot))
     order by post_id, like_deltas.id
   ),
-  -- Any full page of candidates bounds the page's lowest score. Without one, all posts qualify.
-  lower_bound as materialized (
-    select rank
-    from buckets, lateral (${buildBucketScanSql('window_start')} limit ${ROW_LIMIT_SQL}) newest
-    order by rank desc offset (select $limit::integer) limit 1
-  )
-  select candidates.* from buckets, lateral (${buildBucketScanSql(MIN_TIME_SQL)}) candidates
+  ${UNCHANGED_CANDIDATES_SQL}
   union all
   (
     select * from (
-      select scored.*
-      from scroll, changed, lateral (select ${buildPositionSql('previous_like_count')}) scored
-      where time between window_start and as_of and ${IS_AFTER_CURSOR_SQL}
-      order by rank desc, time desc, id desc
+      select * from (
+        select ${buildPositionSql('previous_like_count')}
+        from (select ${AS_OF_SQL} as as_of) origin, changed
+        where created_at between (select $asOf - ${RANKING_WINDOW_SQL}) and as_of
+        offset 0
+      ) scored
+      where rank >= coalesce((table lower_bound), 0) and ${IS_AFTER_CURSOR_SQL}
+      ${ORDER_SQL}
       offset 0 -- Sorts first, so that only as many posts as the page needs are looked up.
     ) sorted
     where (select ${IS_LISTED_SQL} from posts where posts.id = sorted.id)
     limit ${ROW_LIMIT_SQL}
   )
-  order by rank desc, time desc, id desc`;
+  ${ORDER_SQL}`;

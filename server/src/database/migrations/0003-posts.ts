@@ -43,6 +43,9 @@ create index posts_by_category
 create index posts_by_event_period
   on posts (event_effective_end, event_start, created_at) include (id, author_id)
   where status = 'visible' and event_effective_end is not null;
+create index posts_by_long_event_period
+  on posts (event_effective_end, event_start) include (id, author_id, created_at)
+  where status = 'visible' and event_effective_end - event_start > interval '24 hours';
 
 create table likes (
   post_id uuid not null references posts on delete cascade,
