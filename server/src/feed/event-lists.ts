@@ -8,36 +8,26 @@ import {
   MAX_ROW_LIMIT,
   NOW_SQL,
   preparePostList,
-  ROW_LIMIT_SQL,
   type PostList,
 } from './post-page';
 
 const IS_LISTED_EVENT_SQL = `category = 'event' and ${IS_LISTED_SQL}`;
 const IS_UPCOMING_SQL = `event_start > ${NOW_SQL}`;
-const WEEK_START_SQL = `(select least(${AFTER_TIME_SQL}, now()) - interval '7 days')`;
+/** Must equal the duration in the predicate of the index `posts_by_early_announcement`. */
+const MAX_USUAL_LEAD_TIME_SQL = `interval '30 days'`;
+const RECENT_START_SQL = `(select ${NOW_SQL} - ${MAX_USUAL_LEAD_TIME_SQL})`;
 
 /**
- * Upcoming events are frequent among recent posts and rare among old ones, where a scan in list
- * order would pass every past event. So that scan covers one week, and if the page is still not
- * full, the older posts come from the index on the event's period.
+ * A scan of all events in list order would pass every past one. It covers recent posts only: an
+ * older post of an upcoming event was announced early, and those have their own index.
  */
 const UPCOMING_POSITIONS_SQL = `
-  with week as (
-    select * from (
-      ${buildNewestFirstSql(`${IS_LISTED_EVENT_SQL} and ${IS_UPCOMING_SQL} and created_at >= ${WEEK_START_SQL}`)}
-      limit ${MAX_ROW_LIMIT}
-    ) positions
-    limit ${ROW_LIMIT_SQL}
-  ),
-  older as materialized (
-    select created_at as time, id from posts
-    where ${IS_LISTED_SQL} and ${IS_UPCOMING_SQL} and created_at < ${WEEK_START_SQL}
-      -- Implied. It gives the index a closed range, which the planner expects to be short.
-      and event_effective_end between ${NOW_SQL} and (select timestamptz 'infinity')
-  )
-  select * from week
+  (${buildNewestFirstSql(`${IS_LISTED_EVENT_SQL} and ${IS_UPCOMING_SQL}
+    and created_at >= ${RECENT_START_SQL}`)} limit ${MAX_ROW_LIMIT})
   union all
-  select * from older where (select count(*) from week) < ${ROW_LIMIT_SQL}
+  (${buildNewestFirstSql(`${IS_LISTED_SQL} and ${IS_UPCOMING_SQL}
+    and created_at < ${RECENT_START_SQL}
+    and event_start - created_at > ${MAX_USUAL_LEAD_TIME_SQL}`)} limit ${MAX_ROW_LIMIT})
   order by time desc, id desc`;
 
 /** Must equal the duration in the predicate of the index `posts_by_long_event_period`. */

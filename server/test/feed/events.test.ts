@@ -41,9 +41,9 @@ async function listAllIds(client, eventState, limit, after = null) {
 }
 
 const eventOffsets = fc.record({
-  ageMs: fc.oneof(fc.constantFrom(0, 7 * DAY_MS, 7 * DAY_MS + 1, 14 * DAY_MS), fc.nat(20 * DAY_MS)),
+  ageMs: fc.oneof(fc.constantFrom(0, 30 * DAY_MS, 30 * DAY_MS + 1), fc.nat(60 * DAY_MS)),
   startMs: fc.constantFrom(-DAY_MS - 1, -DAY_MS, -HOUR_MS - 1, -HOUR_MS, -1, 0, 1, DAY_MS),
-  durationMs: fc.constantFrom(null, 1, HOUR_MS, 90 * DAY_MS),
+  durationMs: fc.constantFrom(null, 1, HOUR_MS, DAY_MS + 1, 90 * DAY_MS),
 });
 
 test('filters agree with getEventState to the millisecond, on every page', async ({

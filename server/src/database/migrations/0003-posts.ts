@@ -46,6 +46,8 @@ create index posts_by_event_period
 create index posts_by_long_event_period
   on posts (event_effective_end, event_start) include (id, author_id, created_at)
   where status = 'visible' and event_effective_end - event_start > interval '24 hours';
+create index posts_by_early_announcement on posts (created_at, id, event_start) include (author_id)
+  where status = 'visible' and event_start - created_at > interval '30 days';
 
 create table likes (
   post_id uuid not null references posts on delete cascade,
