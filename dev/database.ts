@@ -51,6 +51,16 @@ export async function createDatabaseIfAbsent(name: string): Promise<string> {
   return getDatabaseUrl(name);
 }
 
+/** `with (force)` would fail for a role that may not terminate a running autovacuum worker. */
+async function dropDatabase(name: string): Promise<void> {
+  await executeMaintenanceStatement(`alter database ${name} allow_connections false`);
+  await executeMaintenanceStatement(
+    `select pg_terminate_backend(pid, 30000) from pg_stat_activity
+    where datname = '${name}' and usename = current_user`,
+  );
+  await executeMaintenanceStatement(`drop database ${name}`);
+}
+
 interface TemporaryDatabase {
   url: string;
   drop(): Promise<void>;
@@ -62,7 +72,7 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   return {
     url: getDatabaseUrl(name),
     async drop() {
-      await executeMaintenanceStatement(`drop database ${name} with (force)`);
+      await dropDatabase(name);
     },
   };
 }
