@@ -4,8 +4,8 @@ import { IS_LISTED_SQL } from '../posts/post-sql';
 import { AFTER_ID_SQL, AFTER_TIME_SQL, preparePostList, type PostList } from './post-page';
 
 /** Selects the positions after the cursor that satisfy `conditionSql`, newest first. */
-export function buildNewestFirstSql(conditionSql: string): string {
-  return `select created_at as time, id from posts
+export function buildNewestFirstSql(conditionSql: string, relationSql = 'posts'): string {
+  return `select created_at as time, id from ${relationSql}
     where ${conditionSql} and (created_at, id) < (${AFTER_TIME_SQL}, ${AFTER_ID_SQL})
     order by created_at desc, id desc`;
 }

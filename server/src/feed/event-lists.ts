@@ -2,14 +2,7 @@ import type { EventRangeQuery, EventState } from '@quadwire/contract';
 
 import { IS_LISTED_SQL } from '../posts/post-sql';
 import { buildNewestFirstSql } from './chronological-lists';
-import {
-  AFTER_ID_SQL,
-  AFTER_TIME_SQL,
-  MAX_ROW_LIMIT,
-  NOW_SQL,
-  preparePostList,
-  type PostList,
-} from './post-page';
+import { AFTER_ID_SQL, MAX_ROW_LIMIT, NOW_SQL, preparePostList, type PostList } from './post-page';
 
 const IS_LISTED_EVENT_SQL = `category = 'event' and ${IS_LISTED_SQL}`;
 const IS_UPCOMING_SQL = `event_start > ${NOW_SQL}`;
@@ -54,9 +47,7 @@ export const eventStateLists: Record<EventState, PostList> = {
   upcoming: preparePostList('list-upcoming-events', UPCOMING_POSITIONS_SQL),
   ongoing: preparePostList(
     'list-ongoing-events',
-    `select created_at as time, id from ${buildEventsDuringSql(NOW_SQL, NOW_SQL)}
-    where (created_at, id) < (${AFTER_TIME_SQL}, ${AFTER_ID_SQL})
-    order by created_at desc, id desc`,
+    buildNewestFirstSql('true', buildEventsDuringSql(NOW_SQL, NOW_SQL)),
   ),
   past: preparePostList(
     'list-past-events',
