@@ -10,7 +10,7 @@ import { queryClient } from './src/api/queryClient';
 import { AppThemeProvider } from './src/components/app/AppThemeProvider';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
 import { ToastHost } from './src/components/common';
-import { useAppStartup } from './src/hooks/useAppStartup';
+import { useAppStartup } from './src/hooks/app/useAppStartup';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesContext, type AppServices } from './src/platform/services';

@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
-import { useCommunityConfig } from '../hooks/useCommunityConfig';
+import { useCommunityConfig } from '../hooks/app/useCommunityConfig';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SearchScreen } from '../screens/feed/SearchScreen';

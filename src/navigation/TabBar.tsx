@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useIsTabBarHidden } from '../hooks/useTabBarVisibility';
+import { useIsTabBarHidden } from '../hooks/feed/useTabBarVisibility';
 import { createThemedStyles, sizes } from '../theme';
 import type { TabParamList } from '../types/navigation';
 import { TabBarItem } from './TabBarItem';

@@ -11,8 +11,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText, ScalePressable } from '../components/common';
 import { NewDot } from '../components/feed/NewDot';
-import { useHasNewPosts } from '../hooks/useNewPosts';
-import { showTabBar } from '../hooks/useTabBarVisibility';
+import { useHasNewPosts } from '../hooks/feed/useNewPosts';
+import { showTabBar } from '../hooks/feed/useTabBarVisibility';
 import { barMaxFontScale, sizes, useTheme } from '../theme';
 import type { TabParamList } from '../types/navigation';
 

@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
-import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
-import { useFeedSync } from '../hooks/useFeedSync';
-import { usePushRegistration } from '../hooks/usePushRegistration';
+import { useCurrentUserRefresh } from '../hooks/app/useCurrentUserRefresh';
+import { useFeedSync } from '../hooks/feed/useFeedSync';
+import { usePushTokenSync } from '../hooks/push/usePushTokenSync';
 import { EventsScreen } from '../screens/feed/EventsScreen';
 import { ExtraScreen } from '../screens/feed/ExtraScreen';
 import { HomeScreen } from '../screens/feed/HomeScreen';
@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   useCurrentUserRefresh();
   useFeedSync();
-  usePushRegistration();
+  usePushTokenSync();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

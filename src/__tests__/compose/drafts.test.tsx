@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
-import { addPhoto, body, fillRequiredFields, renderSubmit, title } from './composeActions';
 import { testUser } from '../support/apiStub';
 import { enterText, pressControl, pressTab } from '../support/userActions';
+import { addPhoto, body, fillRequiredFields, renderSubmit, title } from './composeActions';
 
 const storageKey = `quadwire:user:${testUser.id}:draft`;
 

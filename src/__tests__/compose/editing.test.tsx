@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
-import { addPhoto, createPostResponse, title } from './composeActions';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressControl } from '../support/userActions';
+import { addPhoto, createPostResponse, title } from './composeActions';
 
 const changedTitle = 'Spring jazz night';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 
-import { fillRequiredFields, renderSubmit } from './composeActions';
 import { pressControl } from '../support/userActions';
+import { fillRequiredFields, renderSubmit } from './composeActions';
 
 const pickedDateMs = Date.parse('2099-06-15T09:00:00Z');
 

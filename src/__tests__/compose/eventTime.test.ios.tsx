@@ -1,8 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 
-import { fillRequiredFields, renderSubmit } from './composeActions';
 import { pressControl } from '../support/userActions';
+import { fillRequiredFields, renderSubmit } from './composeActions';
 
 async function selectStart(isoTime) {
   const app = await renderSubmit();

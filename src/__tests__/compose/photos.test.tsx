@@ -3,6 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import fc from 'fast-check';
 
+import { nativeDraftImageStorage } from '../../platform/draftImageStorage';
+import { importPhoto, pickPhoto } from '../../platform/photoPicker';
+import { createErrorResponse } from '../support/apiStub';
+import { enterText, pressControl } from '../support/userActions';
 import {
   addPhoto,
   fillRequiredFields,
@@ -10,10 +14,6 @@ import {
   stubPhotoLibrary,
   title,
 } from './composeActions';
-import { nativeDraftImageStorage } from '../../platform/draftImageStorage';
-import { importPhoto, pickPhoto } from '../../platform/photoPicker';
-import { createErrorResponse } from '../support/apiStub';
-import { enterText, pressControl } from '../support/userActions';
 
 async function importStubbedPhoto(photo) {
   const encodings = stubPhotoLibrary(photo);

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
+import { createErrorResponse } from '../support/apiStub';
+import { enterText, pressControl, pressTab } from '../support/userActions';
 import {
   addPhoto,
   createPostResponse,
@@ -8,8 +10,6 @@ import {
   renderSubmit,
   title,
 } from './composeActions';
-import { createErrorResponse } from '../support/apiStub';
-import { enterText, pressControl, pressTab } from '../support/userActions';
 
 test('sends one request for two taps in one frame', async () => {
   const { api } = await renderSubmit();

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
-import { useEventState } from '../../hooks/useEventState';
+import { useEventState } from '../../hooks/feed/useEventState';
 import {
   formatDateTime,
   formatEventRange,

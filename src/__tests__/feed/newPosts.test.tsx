@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '../../theme/colors';
+import { tabRole } from '../support/userActions';
 import {
   createPost,
   createPosts,
@@ -10,7 +11,6 @@ import {
   pressElement,
   renderFeed,
 } from './feedSupport';
-import { tabRole } from '../support/userActions';
 
 const hasDot = (title) => getRow(title).queryByTestId('new-dot') !== null;
 const queryDottedTab = (name) => screen.queryByRole(tabRole, { name: `${name}, new posts` });

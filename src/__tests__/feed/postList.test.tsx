@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
-import { useLike } from '../../hooks/usePostToggles';
+import { useLike } from '../../hooks/feed/usePostToggles';
 import { createErrorResponse } from '../support/apiStub';
 import {
   createPost,
@@ -20,8 +20,8 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(),
 }));
 // Every render of a row calls useLike, so its calls count the renders.
-jest.mock('../../hooks/usePostToggles', () => {
-  const hooks = jest.requireActual('../../hooks/usePostToggles');
+jest.mock('../../hooks/feed/usePostToggles', () => {
+  const hooks = jest.requireActual('../../hooks/feed/usePostToggles');
   return { ...hooks, useLike: jest.fn(hooks.useLike) };
 });
 

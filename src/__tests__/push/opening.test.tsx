@@ -2,11 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
-import { notifications } from './notificationsMock';
 import { createPostResponse, title } from '../compose/composeActions';
 import { testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
 import { enterText, findActiveTab, pressControl, pressTab, tabRole } from '../support/userActions';
+import { notifications } from './notificationsMock';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),

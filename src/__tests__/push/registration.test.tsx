@@ -2,10 +2,10 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { emitToken, notifications, setDeviceToken, setPermission } from './notificationsMock';
 import { nativePushService } from '../../platform/pushService';
 import { testConfig, testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
+import { emitToken, notifications, setDeviceToken, setPermission } from './notificationsMock';
 
 const subscribedUser = { ...testUser, notifyEvents: true };
 const findToggle = (state = {}) =>

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasErrorReason, isConnectionError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
-import { useCountdown } from '../../hooks/useCountdown';
-import type { SignInFlow } from '../../hooks/useSignIn';
+import { useCountdown } from '../../hooks/auth/useCountdown';
+import type { SignInFlow } from '../../hooks/auth/useSignIn';
+import { useAndroidBack } from '../../hooks/common/useAndroidBack';
 import { spacing } from '../../theme';
 import { AppText, Button, InlineError, ScalePressable } from '../common';
 import { CodeInput } from './CodeInput';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorReason, isConnectionError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
-import { useCommunityConfig } from '../../hooks/useCommunityConfig';
-import type { SignInFlow } from '../../hooks/useSignIn';
+import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
+import type { SignInFlow } from '../../hooks/auth/useSignIn';
 import { spacing } from '../../theme';
 import { Button, FormField } from '../common';
 import { StepHeading } from './StepHeading';

@@ -2,7 +2,7 @@ import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isConnectionError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useIsOffline } from '../../store/networkStore';
 import { EmptyState } from './EmptyState';
 import { OfflineState } from './OfflineState';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { AppText } from './AppText';
 
 export function InlineError({ message }: { message: string }): ReactElement {

@@ -2,7 +2,7 @@ import { WifiSlashIcon } from 'phosphor-react-native/src/icons/WifiSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { EmptyState } from './EmptyState';
 
 /** Replaces content that is not saved on the device. Its owner reloads it on reconnection. */

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { PostFormState } from '../../hooks/usePostForm';
+import type { PostFormState } from '../../hooks/compose/usePostForm';
 import { useServices } from '../../platform/services';
 import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';

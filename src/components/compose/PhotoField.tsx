@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import type { PostFormState } from '../../hooks/usePostForm';
+import type { PostFormState } from '../../hooks/compose/usePostForm';
 import { useServices } from '../../platform/services';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, Banner, FieldFrame, ScalePressable } from '../common';

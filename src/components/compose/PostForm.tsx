@@ -5,7 +5,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { PostFormState } from '../../hooks/usePostForm';
+import type { PostFormState } from '../../hooks/compose/usePostForm';
 import { spacing } from '../../theme';
 import type { PostFieldName } from '../../utils/postFormValues';
 import {

@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
-import type { PostFormState } from '../../hooks/usePostForm';
+import type { PostFormState } from '../../hooks/compose/usePostForm';
 import { spacing, typography } from '../../theme';
 import { FormField } from '../common';
 

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAddToCalendar } from '../../hooks/usePostExport';
+import { useAddToCalendar } from '../../hooks/detail/usePostExport';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
 import { formatEventRange } from '../../utils/dateFormat';
 import { AppText, Button, DetailRow, detailRowLeadingSize } from '../common';

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../hooks/useClock';
+import { useClock } from '../../hooks/common/useClock';
 import { useCurrentUser } from '../../store/sessionStore';
 import { sizes, spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
+import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
 import { i18n } from '../../i18n';
 import { splitTextAtLinks } from '../../utils/textLinks';
 import { showToast } from '../../utils/toast';

@@ -5,9 +5,9 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
-import { usePostDecision } from '../../hooks/useModeration';
-import { useSharePost } from '../../hooks/usePostExport';
+import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
+import { useSharePost } from '../../hooks/detail/usePostExport';
+import { usePostDecision } from '../../hooks/moderation/useModeration';
 import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { listPostActions, type PostAction } from '../../utils/postActions';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errorMessage';
-import { useBlockMember } from '../../hooks/useBlocks';
-import { useDeletePost } from '../../hooks/usePostDetail';
+import { useDeletePost } from '../../hooks/detail/usePostDetail';
+import { useBlockMember } from '../../hooks/profile/useBlocks';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
 import { ConfirmDialog } from '../common';

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../api/errorMessage';
-import { useReportPost } from '../../hooks/usePostDetail';
+import { useReportPost } from '../../hooks/detail/usePostDetail';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
 import {

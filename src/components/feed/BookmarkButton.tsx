@@ -4,7 +4,7 @@ import { BookmarkSimpleIcon } from 'phosphor-react-native/src/icons/BookmarkSimp
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBookmark } from '../../hooks/usePostToggles';
+import { useBookmark } from '../../hooks/feed/usePostToggles';
 import { IconButton } from '../common';
 
 export function BookmarkButton({ post }: { post: Post }): ReactElement {

@@ -2,7 +2,7 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../hooks/useClock';
+import { useClock } from '../../hooks/common/useClock';
 import { useIsLargeText, useTheme } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import { AppText } from '../common';

@@ -8,7 +8,7 @@ import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useTabBarScrollHandler } from '../../hooks/useTabBarVisibility';
+import { useTabBarScrollHandler } from '../../hooks/feed/useTabBarVisibility';
 import { feedSources, type FeedListKey } from '../../store/posts/listSources';
 import { getList } from '../../store/posts/postState';
 import { markFeedSeen } from '../../store/readingStore';

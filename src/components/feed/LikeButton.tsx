@@ -11,7 +11,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useLike } from '../../hooks/usePostToggles';
+import { useLike } from '../../hooks/feed/usePostToggles';
 import { barMaxFontScale, createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, ScalePressable } from '../common';
 

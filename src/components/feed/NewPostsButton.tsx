@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useUnloadedPostIds } from '../../hooks/useNewPosts';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import { useUnloadedPostIds } from '../../hooks/feed/useNewPosts';
 import { useIsOffline } from '../../store/networkStore';
 import { loadUntilPost, refreshList, useIsListRefreshing } from '../../store/posts/listLoading';
 import { feedSources, type FeedListKey } from '../../store/posts/listSources';

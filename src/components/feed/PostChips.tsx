@@ -2,7 +2,7 @@ import type { EventState, Post, PostCategory } from '@quadwire/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEventState } from '../../hooks/useEventState';
+import { useEventState } from '../../hooks/feed/useEventState';
 import { Chip, ChipRow, type ChipTone } from '../common';
 
 const chipTones: Record<PostCategory | EventState, ChipTone> = {

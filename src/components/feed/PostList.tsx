@@ -14,7 +14,7 @@ import {
 import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePostList } from '../../hooks/usePostList';
+import { usePostList } from '../../hooks/feed/usePostList';
 import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import type { ListSource } from '../../store/posts/listSources';
 import { ThemedRefreshControl } from '../common';

@@ -2,8 +2,8 @@ import type { Post } from '@quadwire/contract';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useClock } from '../../hooks/useClock';
-import { usePostRowLabel } from '../../hooks/usePostRowLabel';
+import { useClock } from '../../hooks/common/useClock';
+import { usePostRowLabel } from '../../hooks/feed/usePostRowLabel';
 import { usePost } from '../../store/posts';
 import { usePostStore } from '../../store/posts/postState';
 import { isNewPost, useReadingStore } from '../../store/readingStore';

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { useClock } from '../../hooks/useClock';
-import { useEventState } from '../../hooks/useEventState';
-import type { EventPost } from '../../hooks/useTodayEvents';
+import { useClock } from '../../hooks/common/useClock';
+import { useEventState } from '../../hooks/feed/useEventState';
+import type { EventPost } from '../../hooks/feed/useTodayEvents';
 import { loadNextPage } from '../../store/posts/listLoading';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/dateFormat';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../api/errorMessage';
-import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { PagedQuery } from '../../hooks/list/usePagedQuery';
 import { Banner, ErrorState, Skeleton, ThemedRefreshControl } from '../common';
 
 const skeletonRowKeys = ['first', 'second', 'third'];

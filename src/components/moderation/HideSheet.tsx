@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorReason } from '../../api/apiError';
-import { usePostDecision } from '../../hooks/useModeration';
+import { usePostDecision } from '../../hooks/moderation/useModeration';
 import type { PostModalProps } from '../../types/postModal';
 import { BottomSheet, Button, FormField } from '../common';
 

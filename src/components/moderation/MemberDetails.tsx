@@ -4,7 +4,7 @@ import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorReason } from '../../api/apiError';
-import { useMemberRecord } from '../../hooks/useMemberTools';
+import { useMemberRecord } from '../../hooks/moderation/useMemberTools';
 import { useCurrentUser } from '../../store/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResetMemberName } from '../../hooks/useMemberTools';
+import { useResetMemberName } from '../../hooks/moderation/useMemberTools';
 import { BottomSheet, ConfirmDialog } from '../common';
 import { MemberDetails } from './MemberDetails';
 import type { MemberTool } from './MemberTools';

@@ -5,7 +5,7 @@ import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLiftSuspension } from '../../hooks/useMemberTools';
+import { useLiftSuspension } from '../../hooks/moderation/useMemberTools';
 import { RowGroup, SettingsRow } from '../common';
 
 export type MemberTool = 'resetName' | 'suspend';

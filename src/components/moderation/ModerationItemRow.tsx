@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../hooks/useClock';
-import { usePostDecision } from '../../hooks/useModeration';
+import { useClock } from '../../hooks/common/useClock';
+import { usePostDecision } from '../../hooks/moderation/useModeration';
 import { upsertPosts } from '../../store/posts';
 import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';

@@ -12,7 +12,7 @@ import type {
   ModerationListItems,
   ModerationListName,
 } from '../../api/services/moderation.service';
-import { useModerationList } from '../../hooks/useModeration';
+import { useModerationList } from '../../hooks/moderation/useModeration';
 import { EmptyState } from '../common';
 import { PagedQueryList } from '../list/PagedQueryList';
 import { QueueSkeletonRow } from './QueueRow';

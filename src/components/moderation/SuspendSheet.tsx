@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSuspendMember } from '../../hooks/useMemberTools';
+import { useSuspendMember } from '../../hooks/moderation/useMemberTools';
 import { BottomSheet, Button, FormField, RadioGroup } from '../common';
 
 const durationChoicesDays = [1, 7, 30, MAX_SUSPENSION_DAYS];

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessage';
-import { useUnblockMember } from '../../hooks/useBlocks';
+import { useUnblockMember } from '../../hooks/profile/useBlocks';
 import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '../../theme';
 import { showToast } from '../../utils/toast';
 import { AppText, Avatar, Button, SkeletonBlock } from '../common';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useModerationCount } from '../../hooks/useModerationCount';
+import { useModerationCount } from '../../hooks/moderation/useModerationCount';
 import { createThemedStyles, radii } from '../../theme';
 import { AppText, SettingsRow } from '../common';
 

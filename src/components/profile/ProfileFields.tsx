@@ -3,7 +3,7 @@ import { useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import type { ProfileForm, ProfileValues } from '../../hooks/useProfileForm';
+import type { ProfileForm, ProfileValues } from '../../hooks/profile/useProfileForm';
 import { spacing } from '../../theme';
 import { Avatar, Button, FormField } from '../common';
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useCommunityConfig } from '../../hooks/useCommunityConfig';
-import { useEventNotifications } from '../../hooks/useEventNotifications';
+import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
+import { useEventNotifications } from '../../hooks/push/useEventNotifications';
 import { useServices } from '../../platform/services';
 import {
   dismissNotificationPrompt,

@@ -3,7 +3,7 @@ import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useEventNotifications } from '../../hooks/useEventNotifications';
+import { useEventNotifications } from '../../hooks/push/useEventNotifications';
 import { useServices } from '../../platform/services';
 import { SettingsRow, SwitchRow } from '../common';
 

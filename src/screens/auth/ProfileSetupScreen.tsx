@@ -11,7 +11,7 @@ import {
   ScreenScrollView,
 } from '../../components/common';
 import { ProfileFields } from '../../components/profile/ProfileFields';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { useServices } from '../../platform/services';
 import { signOut } from '../../store/sessionStore';
 import { spacing } from '../../theme';

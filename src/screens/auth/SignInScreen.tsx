@@ -9,8 +9,8 @@ import { isConnectionError } from '../../api/apiError';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { EmailStep } from '../../components/auth/EmailStep';
 import { AppText, Button, ConnectionBanner, Logo, ScreenScrollView } from '../../components/common';
-import { useCommunityConfig } from '../../hooks/useCommunityConfig';
-import { useSignIn } from '../../hooks/useSignIn';
+import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
+import { useSignIn } from '../../hooks/auth/useSignIn';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 

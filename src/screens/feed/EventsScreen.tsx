@@ -7,8 +7,8 @@ import { FeedList } from '../../components/feed/FeedList';
 import { ListFilter } from '../../components/feed/ListFilter';
 import { TodayEvents } from '../../components/feed/TodayEvents';
 import { NotificationPromptRow } from '../../components/push/NotificationPromptRow';
-import { showTabBar } from '../../hooks/useTabBarVisibility';
-import { useTodayEvents } from '../../hooks/useTodayEvents';
+import { showTabBar } from '../../hooks/feed/useTabBarVisibility';
+import { useTodayEvents } from '../../hooks/feed/useTodayEvents';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Screen, StackHeader } from '../../components/common';
 import { RecentSearches } from '../../components/search/RecentSearches';
 import { SearchField } from '../../components/search/SearchField';
 import { SearchResults } from '../../components/search/SearchResults';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/common/useDebouncedValue';
 import { addRecentSearch } from '../../store/recentSearchStore';
 
 const debounceDelayMs = 200;

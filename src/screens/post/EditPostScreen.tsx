@@ -12,7 +12,7 @@ import {
   UnsavedChangesGuard,
 } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
-import { useEditForm } from '../../hooks/useEditForm';
+import { useEditForm } from '../../hooks/compose/useEditForm';
 import { usePost } from '../../store/posts';
 import { barMaxFontScale, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen, StackHeader } from '../../components/common';
 import { PostDetailContent } from '../../components/detail/PostDetailContent';
 import { PostDetailPlaceholder } from '../../components/detail/PostDetailPlaceholder';
-import { usePostDetail } from '../../hooks/usePostDetail';
+import { usePostDetail } from '../../hooks/detail/usePostDetail';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function PostDetailScreen({

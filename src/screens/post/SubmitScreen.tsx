@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Screen, TabHeader } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
-import { useDraftForm } from '../../hooks/useDraftForm';
+import { useDraftForm } from '../../hooks/compose/useDraftForm';
 import { useDraftWriteStatus } from '../../store/draftStore';
 import { addPublishedPost } from '../../store/posts';
 import { barMaxFontScale } from '../../theme';

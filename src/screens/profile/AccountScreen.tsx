@@ -15,7 +15,7 @@ import {
   StackHeader,
 } from '../../components/common';
 import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
-import { useAccountDeletion, useAccountExport } from '../../hooks/useAccountActions';
+import { useAccountDeletion, useAccountExport } from '../../hooks/profile/useAccountActions';
 import { useIsOffline } from '../../store/networkStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';

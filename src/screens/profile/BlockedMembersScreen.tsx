@@ -11,7 +11,7 @@ import {
   BlockedMemberRow,
   BlockedMemberSkeletonRow,
 } from '../../components/profile/BlockedMemberRow';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { usePagedQuery } from '../../hooks/list/usePagedQuery';
 import { sizes, spacing } from '../../theme';
 
 export function BlockedMembersScreen(): ReactElement {

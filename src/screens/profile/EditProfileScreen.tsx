@@ -9,7 +9,7 @@ import {
   UnsavedChangesGuard,
 } from '../../components/common';
 import { ProfileFields } from '../../components/profile/ProfileFields';
-import { useProfileForm } from '../../hooks/useProfileForm';
+import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { showToast } from '../../utils/toast';
 
 export function EditProfileScreen(): ReactElement {

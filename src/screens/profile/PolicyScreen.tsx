@@ -17,7 +17,7 @@ import {
   StackHeader,
 } from '../../components/common';
 import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
-import { useCommunityConfig } from '../../hooks/useCommunityConfig';
+import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
 import { sizes, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { showToast } from '../../utils/toast';

@@ -23,7 +23,7 @@ import { AppearanceRow } from '../../components/profile/AppearanceRow';
 import { ModerationRow } from '../../components/profile/ModerationRow';
 import { SignOutRow } from '../../components/profile/SignOutRow';
 import { NotificationToggleRow } from '../../components/push/NotificationToggleRow';
-import { useCurrentUserRefresh } from '../../hooks/useCurrentUserRefresh';
+import { useCurrentUserRefresh } from '../../hooks/app/useCurrentUserRefresh';
 import { useCurrentUser } from '../../store/sessionStore';
 import { spacing, useIsLargeText } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';

@@ -1,0 +1,44 @@
+import { buildPostLink, type EventPeriod, type Post } from '@quadwire/contract';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { addHours } from 'date-fns/addHours';
+
+import { getErrorMessage } from '../../api/errorMessage';
+import { i18n } from '../../i18n';
+import { useServices } from '../../platform/services';
+import { showToast } from '../../utils/toast';
+import { useCommunityConfig } from '../app/useCommunityConfig';
+
+/** Length of the calendar entry for an event without an end: the default of calendar apps. */
+const defaultEntryDurationHours = 1;
+
+/** Opens the share sheet with a post's title and link. */
+export function useSharePost(): UseMutationResult<void, Error, Post> {
+  const { shareService } = useServices();
+  const { data: loadedConfig, refetch } = useCommunityConfig();
+  return useMutation({
+    mutationFn: async ({ id, title }) => {
+      const config = loadedConfig ?? (await refetch({ throwOnError: true })).data;
+      if (config) await shareService.shareLink({ title, url: buildPostLink(config.publicUrl, id) });
+    },
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+}
+
+/** Opens the calendar's editor for an event post. Offline, the notes may lack the post's link. */
+export function useAddToCalendar(): UseMutationResult<void, Error, Post & EventPeriod> {
+  const { calendarService } = useServices();
+  const { data: config } = useCommunityConfig();
+  return useMutation({
+    mutationFn: async ({ id, title, body, eventStart, eventEnd, eventLocation }) => {
+      const result = await calendarService.openEventEditor({
+        title,
+        startDate: new Date(eventStart),
+        endDate: eventEnd ? new Date(eventEnd) : addHours(eventStart, defaultEntryDurationHours),
+        location: eventLocation ?? '',
+        notes: config ? `${body}\n\n${buildPostLink(config.publicUrl, id)}` : body,
+      });
+      if (result === 'denied') showToast(i18n.t('post.event.calendarDenied'));
+    },
+    onError: () => showToast(i18n.t('post.event.calendarFailed')),
+  });
+}

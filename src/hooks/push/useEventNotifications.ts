@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getErrorMessage } from '../../api/errorMessage';
+import { useServices } from '../../platform/services';
+import { dismissNotificationPrompt } from '../../store/notificationPromptStore';
+import { useCurrentUser } from '../../store/sessionStore';
+import { showToast } from '../../utils/toast';
+import { useCommunityConfig } from '../app/useCommunityConfig';
+import { useUpdateProfile } from '../profile/useUpdateProfile';
+import { usePushTokenSyncQuery } from './usePushTokenSync';
+
+/** Why notifications cannot arrive on this device. Each value is a key of `push.problems`. */
+type NotificationProblem = 'unsupported' | 'denied' | 'undetermined' | 'unavailable';
+
+interface EventNotifications {
+  /** The member wants notifications, and this device can receive them. */
+  isOn: boolean;
+  isUpdating: boolean;
+  problem: NotificationProblem | null;
+  /** Turning on asks for permission first. */
+  setIsOn: (isOn: boolean) => void;
+}
+
+/** `onSaved` is called once the server has stored a new preference. */
+export function useEventNotifications(onSaved?: () => void): EventNotifications {
+  const { pushService } = useServices();
+  const { notifyEvents } = useCurrentUser();
+  const { data: config } = useCommunityConfig();
+  const { data: registration, refetch } = usePushTokenSyncQuery();
+  const profileUpdate = useUpdateProfile();
+
+  async function savePreference(isOn: boolean): Promise<'saved' | 'denied' | 'unavailable'> {
+    if (isOn) {
+      const isGranted = await pushService.requestPermission();
+      const { data } = await refetch({ throwOnError: true });
+      if (!isGranted) return 'denied';
+      if (!data?.token) return 'unavailable';
+    }
+    await profileUpdate.mutateAsync({ notifyEvents: isOn });
+    dismissNotificationPrompt();
+    onSaved?.();
+    return 'saved';
+  }
+
+  const mutation = useMutation({
+    mutationFn: savePreference,
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+
+  function findProblem(): NotificationProblem | null {
+    if (config?.isPushEnabled === false) return 'unsupported';
+    if (registration === undefined) return null;
+    const { permission, token } = registration;
+    if (permission === 'granted') return token === null ? 'unavailable' : null;
+    // After a first refusal, Android can prompt again and so still reports `undetermined`.
+    if (permission === 'denied' || mutation.data === 'denied') return 'denied';
+    return notifyEvents ? 'undetermined' : null;
+  }
+
+  const problem = findProblem();
+  return {
+    isOn: notifyEvents && problem === null,
+    isUpdating: mutation.isPending,
+    problem,
+    setIsOn: mutation.mutate,
+  };
+}
