@@ -1,5 +1,7 @@
-import expoConfig from 'eslint-config-expo/flat.js';
+import { readdirSync } from 'node:fs';
+
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const TYPESCRIPT_FILES = ['**/*.{ts,tsx,mts}'];
@@ -9,6 +11,73 @@ const TEST_FILES = ['**/__tests__/**', '{contract,server,dev}/test/**', 'e2e/**'
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'api'];
 /** Directories of src/ that every layer may import, and that import no layer. */
 const APP_BASE_DIRECTORIES = ['i18n', 'theme', 'types', 'utils'];
+
+/** Entries of server/src, highest first. */
+const SERVER_LAYERS = [
+  'main.ts',
+  'admin',
+  'start-server.ts',
+  'app.ts',
+  'create-services.ts',
+  'features',
+  'infrastructure',
+];
+/** Directories of server/src/features, highest first. */
+const FEATURE_LAYERS = [
+  'account',
+  'pages',
+  'sync',
+  'sources',
+  'moderation',
+  'search',
+  'authors',
+  'bookmarks',
+  'blocks',
+  'likes',
+  'feed',
+  'publishing',
+  'notices',
+  'attendance',
+  'events',
+  'notifications',
+  'push',
+  'media',
+  'posts',
+  'auth',
+  'users',
+];
+/** Entries of server/src/infrastructure, highest first. */
+const INFRASTRUCTURE_LAYERS = [
+  'operations',
+  'services.ts',
+  'jobs',
+  'rate-limits',
+  'http',
+  'database',
+  'mail',
+  'push',
+  'storage',
+  'identity',
+  'html.ts',
+  'config.ts',
+];
+
+/** Lets each entry of `root` import only those after it. An entry missing from `layers` is first. */
+function createLayerZones(root, layers) {
+  const unlistedEntries = readdirSync(new URL(root, import.meta.url)).filter(
+    (entry) => !layers.includes(entry),
+  );
+  return createOrderZones(root, [...unlistedEntries, ...layers]);
+}
+
+function createOrderZones(root, layers) {
+  const paths = layers.map((layer) => `${root}/${layer}`);
+  return paths.slice(1).map((target, index) => ({
+    target,
+    from: paths.slice(0, index + 1),
+    message: `Imports run one way: ${layers.join(', ')}.`,
+  }));
+}
 
 const toAppPaths = (directories) => directories.map((directory) => `./src/${directory}`);
 
@@ -20,11 +89,10 @@ const importZones = [
   },
   { target: ['./src', './contract'], from: './server', message: 'Share code through contract/.' },
   { target: ['./server', './contract'], from: './src', message: 'Share code through contract/.' },
-  ...APP_LAYERS.slice(1).map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: toAppPaths(APP_LAYERS.slice(0, index + 1)),
-    message: `Imports run one way: ${APP_LAYERS.join(', ')}.`,
-  })),
+  ...createOrderZones('./src', APP_LAYERS),
+  ...createLayerZones('./server/src', SERVER_LAYERS),
+  ...createLayerZones('./server/src/features', FEATURE_LAYERS),
+  ...createLayerZones('./server/src/infrastructure', INFRASTRUCTURE_LAYERS),
   {
     target: toAppPaths(APP_BASE_DIRECTORIES),
     from: toAppPaths(APP_LAYERS),
@@ -49,6 +117,13 @@ export default defineConfig([
     // Dependencies are not parsed: tsc already checks the names that are imported from them.
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-imports': [
         'error',

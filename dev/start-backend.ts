@@ -2,15 +2,15 @@ import { hash } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { parseConfig } from '../server/src/config';
+import { parseConfig } from '../server/src/infrastructure/config';
 import { startServer } from '../server/src/start-server';
 import { createDatabaseIfAbsent } from './database';
 import { createFakePushSender } from './fakes/server/push-sender';
 import { startMailServer } from './mail-server';
 import type { Ports } from './network';
 import type { ReceivedMail } from './received-mail';
-import { insertModerator } from './seed/members';
 import { loadSeed } from './seed/load-seed';
+import { insertModerator } from './seed/members';
 import { EXAMPLE_ENVIRONMENT } from './server-environment';
 import { createPushRelay, startToolsServer } from './tools-server';
 

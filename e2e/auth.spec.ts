@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns';
 
-import { resetSignInLimits } from '../server/src/auth/sign-in-limits';
+import { resetSignInLimits } from '../server/src/features/auth/sign-in-limits';
 import { expect, getField, goOffline, goOnline, signIn, test } from './support';
 
 const email = 'student@example.edu';

@@ -1,4 +1,4 @@
-import { createSession } from '../../server/src/auth/sessions';
+import { createSession } from '../../server/src/features/auth/sessions';
 import type { RunningServer } from '../../server/src/start-server';
 
 export type SendRequest = <Body>(

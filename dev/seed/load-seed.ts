@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
-import { processImage } from '../../server/src/media/process-image';
-import type { Services } from '../../server/src/services';
+import { processImage } from '../../server/src/features/media/process-image';
+import type { Services } from '../../server/src/infrastructure/services';
 import type { RunningServer } from '../../server/src/start-server';
 import { createApiClient } from './api-client';
 import { renderIllustration } from './illustrations';

@@ -1,4 +1,4 @@
-import type { Database } from '../../server/src/database/connection';
+import type { Database } from '../../server/src/infrastructure/database/connection';
 import { AUTHORS, type SeedAuthor } from './authors';
 
 /** Members who only like and report. No seed post has more likes than this. */

@@ -1,8 +1,8 @@
 import type { Post } from '@quadwire/contract';
 import { subHours } from 'date-fns';
 
-import { storeImage } from '../../server/src/media/store-image';
-import type { Services } from '../../server/src/services';
+import { storeImage } from '../../server/src/features/media/store-image';
+import type { Services } from '../../server/src/infrastructure/services';
 import type { SendRequest } from './api-client';
 import { getEventFields } from './event-fields';
 import { renderIllustration } from './illustrations';

@@ -1,4 +1,4 @@
-import { createSession } from '../../server/src/auth/sessions';
+import { createSession } from '../../server/src/features/auth/sessions';
 import { TEST_LOGINS } from '../test-logins';
 
 async function signInMember(database, email) {

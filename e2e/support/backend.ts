@@ -5,7 +5,7 @@ import { renderIllustration } from '../../dev/seed/illustrations';
 import { loadSeed } from '../../dev/seed/load-seed';
 import { signInTestLogins } from '../../dev/test/test-login-sessions';
 import { startToolsServer } from '../../dev/tools-server';
-import { storeImage } from '../../server/src/media/store-image';
+import { storeImage } from '../../server/src/features/media/store-image';
 import { createMember, createMembers, insertPost } from '../../server/test/support/factories';
 import { startTestServer } from '../../server/test/support/test-server';
 

@@ -1,6 +1,6 @@
 import type { BrowserContext, Page, Route } from '@playwright/test';
 
-import { createSession } from '../../server/src/auth/sessions';
+import { createSession } from '../../server/src/features/auth/sessions';
 import type { Backend, Member } from './backend';
 
 /** Points every page of `context` at `backend`; dev/app/server-urls.ts reads the value. */

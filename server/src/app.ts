@@ -3,29 +3,34 @@ import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import fastify from 'fastify';
 
-import { addAccessControl } from './auth/access-control';
-import { registerAuthRoutes } from './auth/routes';
-import { registerBlockRoutes } from './blocks/routes';
-import { registerBookmarkRoutes } from './bookmarks/routes';
-import { registerFeedRoutes } from './feed/routes';
-import { addBodyParsers } from './http/body-parsers';
-import { addErrorHandlers, sendConnectionError, sendError } from './http/error-handler';
-import { addResponseHeaders } from './http/response-headers';
-import type { Server, YupTypeProvider } from './http/server';
-import { compileValidator } from './http/validation';
-import { registerLikeRoutes } from './likes/routes';
-import { registerMediaRoutes } from './media/routes';
-import { registerModerationRoutes } from './moderation/routes';
-import { addLoadShedding } from './operations/load-shedding';
-import { RequestLogController } from './operations/logging';
-import { registerOpenApi } from './operations/openapi';
-import { registerOperationsRoutes } from './operations/routes';
-import { registerPageRoutes } from './pages/routes';
-import { registerPostRoutes } from './posts/routes';
-import { registerPushRoutes } from './push/routes';
-import { registerSearchRoutes } from './search/routes';
-import type { Services } from './services';
-import { registerUserRoutes } from './users/routes';
+import { registerAccountRoutes } from './features/account/routes';
+import { addAccessControl } from './features/auth/access-control';
+import { registerAuthRoutes } from './features/auth/routes';
+import { registerBlockRoutes } from './features/blocks/routes';
+import { registerBookmarkRoutes } from './features/bookmarks/routes';
+import { registerFeedRoutes } from './features/feed/routes';
+import { registerLikeRoutes } from './features/likes/routes';
+import { registerMediaRoutes } from './features/media/routes';
+import { registerModerationRoutes } from './features/moderation/routes';
+import { registerPageRoutes } from './features/pages/routes';
+import { registerPostRoutes } from './features/publishing/routes';
+import { registerPushRoutes } from './features/push/routes';
+import { registerSearchRoutes } from './features/search/routes';
+import { registerUserRoutes } from './features/users/routes';
+import { addBodyParsers } from './infrastructure/http/body-parsers';
+import {
+  addErrorHandlers,
+  sendConnectionError,
+  sendError,
+} from './infrastructure/http/error-handler';
+import { addResponseHeaders } from './infrastructure/http/response-headers';
+import type { Server, YupTypeProvider } from './infrastructure/http/server';
+import { compileValidator } from './infrastructure/http/validation';
+import { addLoadShedding } from './infrastructure/operations/load-shedding';
+import { RequestLogController } from './infrastructure/operations/logging';
+import { registerOpenApi } from './infrastructure/operations/openapi';
+import { registerOperationsRoutes } from './infrastructure/operations/routes';
+import type { Services } from './infrastructure/services';
 
 /** Four times the longest post with every character written as a JSON surrogate escape. */
 const MAX_JSON_BODY_BYTES = 256 * 1024;
@@ -63,6 +68,7 @@ export async function createServer(services: Services): Promise<Server> {
   addLoadShedding(server, services);
   addAccessControl(server, services);
 
+  registerAccountRoutes(server, services);
   registerAuthRoutes(server, services);
   registerBlockRoutes(server, services);
   registerBookmarkRoutes(server, services);

@@ -1,17 +1,17 @@
-import { authJobs } from './auth/jobs';
-import type { Config } from './config';
-import { createDatabase, createPool } from './database/connection';
-import { migrateDatabase } from './database/migrate';
-import { feedJobs } from './feed/jobs';
-import { createJobQueue } from './jobs/job-queue';
-import { createMailer } from './mail/mailer';
-import { mediaJobs } from './media/jobs';
-import { createMediaStorage } from './media/media-storage';
-import { moderationJobs } from './moderation/jobs';
-import { createLogger } from './operations/logging';
-import { pushJobs } from './push/jobs';
-import type { PushSender } from './push/push-sender';
-import type { Services } from './services';
+import { authJobs } from './features/auth/jobs';
+import { feedJobs } from './features/feed/jobs';
+import { mediaJobs } from './features/media/jobs';
+import { moderationJobs } from './features/moderation/jobs';
+import { pushJobs } from './features/push/jobs';
+import type { Config } from './infrastructure/config';
+import { createDatabase, createPool } from './infrastructure/database/connection';
+import { migrateDatabase } from './infrastructure/database/migrate';
+import { createJobQueue } from './infrastructure/jobs/job-queue';
+import { createMailer } from './infrastructure/mail/mailer';
+import { createLogger } from './infrastructure/operations/logging';
+import type { PushSender } from './infrastructure/push/push-sender';
+import type { Services } from './infrastructure/services';
+import { createMediaStorage } from './infrastructure/storage/media-storage';
 
 const jobDefinitions = [...authJobs, ...feedJobs, ...mediaJobs, ...moderationJobs, ...pushJobs];
 

@@ -1,8 +1,8 @@
 import closeWithGrace from 'close-with-grace';
 
-import { loadConfig } from './config';
-import { describeError } from './operations/describe-error';
-import { createGatewaySender } from './push/gateway-sender';
+import { loadConfig } from './infrastructure/config';
+import { describeError } from './infrastructure/operations/describe-error';
+import { createGatewaySender } from './infrastructure/push/gateway-sender';
 import { startServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;

@@ -1,9 +1,9 @@
 import { createServer } from './app';
-import type { Config } from './config';
 import { createServices } from './create-services';
-import type { Server } from './http/server';
-import { createMetricsServer } from './operations/metrics';
-import type { Services } from './services';
+import type { Config } from './infrastructure/config';
+import type { Server } from './infrastructure/http/server';
+import { createMetricsServer } from './infrastructure/operations/metrics';
+import type { Services } from './infrastructure/services';
 
 const IDLE_CONNECTION_CHECK_INTERVAL_MS = 50;
 

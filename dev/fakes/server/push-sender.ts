@@ -1,4 +1,4 @@
-import type { PushBatch, PushSender } from '../../../server/src/push/push-sender';
+import type { PushBatch, PushSender } from '../../../server/src/infrastructure/push/push-sender';
 
 export type PushMessage = Pick<PushBatch, 'title' | 'body' | 'postId'>;
 

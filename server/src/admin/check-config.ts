@@ -1,9 +1,9 @@
-import type { Config } from '../config';
-import { createPool } from '../database/connection';
-import { createMailer } from '../mail/mailer';
-import { checkMediaDirectory } from '../media/media-storage';
-import { describeError } from '../operations/describe-error';
-import { checkGateway } from '../push/gateway-sender';
+import type { Config } from '../infrastructure/config';
+import { createPool } from '../infrastructure/database/connection';
+import { createMailer } from '../infrastructure/mail/mailer';
+import { describeError } from '../infrastructure/operations/describe-error';
+import { checkGateway } from '../infrastructure/push/gateway-sender';
+import { checkMediaDirectory } from '../infrastructure/storage/media-storage';
 
 /** Rejects unless the role can connect and migrate. It changes nothing. */
 async function checkDatabase(databaseUrl: string): Promise<void> {

@@ -1,14 +1,14 @@
-import { hashEmail } from '../auth/keyed-hash';
-import { resetSignInLimits } from '../auth/sign-in-limits';
-import { idParamsSchema, validateInput } from '../http/validation';
-import { recordModerationAction } from '../moderation/action-log';
-import { deletePost } from '../posts/delete-post';
-import { lockPost } from '../posts/lock-post';
-import type { PostViewer } from '../posts/post-sql';
-import type { Services } from '../services';
-import { deleteAccount } from '../users/delete-account';
-import { exportAccount } from '../users/export-account';
-import type { UserRow } from '../users/user-json';
+import { deleteAccount } from '../features/account/delete-account';
+import { exportAccount } from '../features/account/export-account';
+import { resetSignInLimits } from '../features/auth/sign-in-limits';
+import { recordModerationAction } from '../features/moderation/action-log';
+import { lockPost } from '../features/posts/lock-post';
+import type { PostViewer } from '../features/posts/post-sql';
+import { deletePost } from '../features/publishing/delete-post';
+import type { UserRow } from '../features/users/user-json';
+import { idParamsSchema, validateInput } from '../infrastructure/http/validation';
+import { hashEmail } from '../infrastructure/identity/keyed-hash';
+import type { Services } from '../infrastructure/services';
 
 /** Sees what a moderator sees, under an id that no member has. */
 const OPERATOR: PostViewer = { id: '00000000-0000-0000-0000-000000000000', isModerator: true };

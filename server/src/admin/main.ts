@@ -1,11 +1,11 @@
 import { normalizeEmail } from '@quadwire/contract';
 import { Command } from 'commander';
 
-import { loadConfig } from '../config';
 import { createServices } from '../create-services';
-import { describeError } from '../operations/describe-error';
-import type { Services } from '../services';
-import type { UserRow } from '../users/user-json';
+import type { UserRow } from '../features/users/user-json';
+import { loadConfig } from '../infrastructure/config';
+import { describeError } from '../infrastructure/operations/describe-error';
+import type { Services } from '../infrastructure/services';
 import { checkConfig } from './check-config';
 import {
   deletePostAsOperator,

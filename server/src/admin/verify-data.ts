@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../database/connection';
-import type { Services } from '../services';
+import type { Database } from '../infrastructure/database/connection';
+import type { Services } from '../infrastructure/services';
 
 /** One statement, so that the counts and the rows come from one snapshot of a live database. */
 async function listCountProblems(database: Database): Promise<string[]> {

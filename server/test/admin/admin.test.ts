@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startPushGateway } from '../../../dev/push-gateway';
-import { createMediaStorage } from '../../src/media/media-storage';
+import { createMediaStorage } from '../../src/infrastructure/storage/media-storage';
 import { createMember, insertPost } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
 import { uploadImage } from '../support/images';

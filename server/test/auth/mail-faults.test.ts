@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
-import { createMailer, getTransportUrl } from '../../src/mail/mailer';
+import { createMailer, getTransportUrl } from '../../src/infrastructure/mail/mailer';
 import { startFaultProxy } from '../support/fault-proxy';
 import { waitUntil } from '../support/polling';
 import { ageRateLimits } from '../support/rate-limits';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, test } from 'vitest';
 
-import { createMailer, getTransportUrl } from '../../src/mail/mailer';
+import { createMailer, getTransportUrl } from '../../src/infrastructure/mail/mailer';
 import { startScriptedSmtpServer } from '../support/smtp-server';
 
 const CERTIFICATE = readFileSync(new URL('loopback-certificate.pem', import.meta.url), 'utf8');

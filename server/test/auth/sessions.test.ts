@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { authJobs } from '../../src/auth/jobs';
-import { createSession } from '../../src/auth/sessions';
+import { authJobs } from '../../src/features/auth/jobs';
+import { createSession } from '../../src/features/auth/sessions';
 import { createMember } from '../support/factories';
 import { ageRateLimits } from '../support/rate-limits';
 import { createEmail, requestCode } from '../support/sign-in';

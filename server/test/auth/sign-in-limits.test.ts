@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
-import { resetSignInLimits } from '../../src/auth/sign-in-limits';
+import { resetSignInLimits } from '../../src/features/auth/sign-in-limits';
 import { createMember } from '../support/factories';
 import { ageRateLimits } from '../support/rate-limits';
 import { createEmail, receiveCode, requestCode, signIn, verifyCode } from '../support/sign-in';

@@ -2,8 +2,8 @@ import { IMAGE_SIZES } from '@quadwire/contract';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { createMediaStorage } from '../../src/media/media-storage';
-import { processImage } from '../../src/media/process-image';
+import { processImage } from '../../src/features/media/process-image';
+import { createMediaStorage } from '../../src/infrastructure/storage/media-storage';
 import { createMember, insertPost } from '../support/factories';
 import { createCanvas } from '../support/images';
 import { listPendingJobs } from '../support/jobs';

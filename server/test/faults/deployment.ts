@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../../dev/database';
 import { startMailServer } from '../../../dev/mail-server';
 import { startPushGateway } from '../../../dev/push-gateway';
-import { createDatabase, createPool } from '../../src/database/connection';
+import { createDatabase, createPool } from '../../src/infrastructure/database/connection';
 import { startFaultProxy } from '../support/fault-proxy';
 import { getGatewayEnvironment } from '../support/push';
 import { buildServer, startServerProcess } from '../support/server-process';

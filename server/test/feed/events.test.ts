@@ -2,7 +2,7 @@ import { EVENT_STATES, getEventState } from '@quadwire/contract';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { eventStateLists } from '../../src/feed/event-lists';
+import { eventStateLists } from '../../src/features/feed/event-lists';
 import { insertPost } from '../support/factories';
 import { fetchAllIds, getIds, getTimeHoursAgo, HOUR_MS, setUpCommunity } from './list-helpers';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { pruneLikeDeltasJob } from '../../src/feed/jobs';
+import { pruneLikeDeltasJob } from '../../src/features/feed/jobs';
 import { insertPost } from '../support/factories';
 import {
   addLikes,

@@ -4,8 +4,8 @@ import { pino } from 'pino';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 
 import { createTemporaryDatabase } from '../../../dev/database';
-import { createDatabase } from '../../src/database/connection';
-import { createJobQueue } from '../../src/jobs/job-queue';
+import { createDatabase } from '../../src/infrastructure/database/connection';
+import { createJobQueue } from '../../src/infrastructure/jobs/job-queue';
 import { listPendingJobs, waitForJobs } from '../support/jobs';
 import { waitUntil } from '../support/polling';
 

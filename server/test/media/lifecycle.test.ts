@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { reserveImage } from '../../src/media/image-attachment';
-import { releaseUnattachedImagesJob } from '../../src/media/jobs';
+import { reserveImage } from '../../src/features/media/image-attachment';
+import { releaseUnattachedImagesJob } from '../../src/features/media/jobs';
 import { createMember, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { waitForJobs } from '../support/jobs';

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { processImage } from '../../src/media/process-image';
+import { processImage } from '../../src/features/media/process-image';
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm, uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';

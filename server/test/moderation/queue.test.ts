@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
-import { reportExpiryJob } from '../../src/moderation/jobs';
+import { reportExpiryJob } from '../../src/features/moderation/jobs';
 import { createMember } from '../support/factories';
 import { startTestServer } from '../support/test-server';
 import { createModerationCase } from './support';

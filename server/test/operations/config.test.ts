@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
-import { getVariableName, parseConfig } from '../../src/config';
+import { getVariableName, parseConfig } from '../../src/infrastructure/config';
 
 const ENVIRONMENT = {
   ...EXAMPLE_ENVIRONMENT,

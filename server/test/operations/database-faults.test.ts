@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createTemporaryDatabase } from '../../../dev/database';
-import { createPool } from '../../src/database/connection';
-import { convertDatabaseError } from '../../src/database/errors';
+import { createPool } from '../../src/infrastructure/database/connection';
+import { convertDatabaseError } from '../../src/infrastructure/http/database-errors';
 import { createMember } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
 import { waitForBlockedQuery } from '../support/locks';

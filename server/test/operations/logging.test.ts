@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { createCodeMail } from '../../src/auth/code-mail';
-import { createMailer } from '../../src/mail/mailer';
-import { createLogger } from '../../src/operations/logging';
+import { createCodeMail } from '../../src/features/auth/code-mail';
+import { createMailer } from '../../src/infrastructure/mail/mailer';
+import { createLogger } from '../../src/infrastructure/operations/logging';
 import { startScriptedSmtpServer } from '../support/smtp-server';
 import { startTestServer } from '../support/test-server';
 

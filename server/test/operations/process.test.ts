@@ -9,13 +9,13 @@ import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createTemporaryDatabase } from '../../../dev/database';
 import { createMember } from '../support/factories';
 import { waitForBlockedQuery } from '../support/locks';
+import { waitUntil } from '../support/polling';
 import {
   buildServer,
   getSharedEnvironment,
   spawnScript,
   startServerProcess,
 } from '../support/server-process';
-import { waitUntil } from '../support/polling';
 import { createEmail } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 

@@ -5,7 +5,7 @@ import ts from 'typescript';
 import { expect, test } from 'vitest';
 
 const ENTRY_PATH = 'contract/src/index.ts';
-const OUTPUT_PATH = resolve('server/src/operations/response-schemas.json');
+const OUTPUT_PATH = resolve('server/src/infrastructure/operations/response-schemas.json');
 
 /** Converts every non-generic interface in contract/src/types to JSON Schema. */
 function generateResponseSchemas() {

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 
 import { startPushGateway } from '../../../dev/push-gateway';
-import { checkGateway, createGatewaySender } from '../../src/push/gateway-sender';
+import { checkGateway, createGatewaySender } from '../../src/infrastructure/push/gateway-sender';
 
 let gateway;
 

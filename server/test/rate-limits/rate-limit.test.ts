@@ -3,7 +3,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { consumeRateLimits, createRateLimitError } from '../../src/rate-limits/rate-limit';
+import {
+  consumeRateLimits,
+  createRateLimitError,
+} from '../../src/infrastructure/rate-limits/rate-limit';
 import { ageRateLimits } from '../support/rate-limits';
 import { startTestServer } from '../support/test-server';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createSession } from '../../src/auth/sessions';
+import { createSession } from '../../src/features/auth/sessions';
 
 /** Inserts a member with a complete profile and a session. */
 export async function createMember({ database }, columns = {}) {

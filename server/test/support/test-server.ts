@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../../dev/database';
 import { startMailServer } from '../../../dev/mail-server';
 import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
-import { parseConfig } from '../../src/config';
-import { createGatewaySender } from '../../src/push/gateway-sender';
+import { parseConfig } from '../../src/infrastructure/config';
+import { createGatewaySender } from '../../src/infrastructure/push/gateway-sender';
 import { startServer } from '../../src/start-server';
 
 /** Starts the real server on a new database, media directory and loopback SMTP server. */

@@ -7,7 +7,7 @@ import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 
 import manifest from '../../package.json' with { type: 'json' };
-import { storeImage } from '../../src/media/store-image';
+import { storeImage } from '../../src/features/media/store-image';
 import { createMember } from '../support/factories';
 import { sendValidRequest } from '../support/requests';
 import { requestCode } from '../support/sign-in';

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { exportAccount } from '../../src/users/export-account';
+import { exportAccount } from '../../src/features/account/export-account';
 import { createMember } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';

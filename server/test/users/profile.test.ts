@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
-import { getUser } from '../../src/users/select-user';
+import { getUser } from '../../src/features/users/select-user';
 import { createMember, insertPost } from '../support/factories';
 import { waitForBlockedQuery } from '../support/locks';
 import { NEWS_INPUT } from '../support/publishing';

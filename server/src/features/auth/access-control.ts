@@ -1,0 +1,53 @@
+import { createBatchLoader } from '../../infrastructure/database/batch-loader';
+import {
+  ApiError,
+  createSessionError,
+  createSuspensionError,
+} from '../../infrastructure/http/api-error';
+import type { Server } from '../../infrastructure/http/server';
+import type { Viewer } from '../../infrastructure/identity/viewer';
+import type { Services } from '../../infrastructure/services';
+import { findViewers } from './sessions';
+
+/**
+ * - `public`: no session.
+ * - `member`, the default: any session.
+ * - `contributor`: a member with a complete profile who is not suspended.
+ * - `moderator`: a contributor who is a moderator.
+ */
+type AccessLevel = 'public' | 'member' | 'contributor' | 'moderator';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: AccessLevel;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    viewer: Viewer;
+  }
+}
+
+function assertAccess(viewer: Viewer, access: AccessLevel): void {
+  if (access === 'member') return;
+  if (access === 'moderator' && !viewer.isModerator) {
+    throw new ApiError('not_moderator', `user ${viewer.id} is not a moderator`);
+  }
+  if (!viewer.isProfileComplete) {
+    throw new ApiError('profile_incomplete', 'displayName must be set with PUT /me first');
+  }
+  if (viewer.isSuspended) throw createSuspensionError(viewer.id);
+}
+
+export function addAccessControl(server: Server, { pool }: Services): void {
+  const findViewer = createBatchLoader((tokens: string[]) => findViewers(pool, tokens));
+  server.decorateRequest('viewer');
+  server.addHook('onRequest', async (request) => {
+    const { access = 'member' } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const viewer = token === undefined ? undefined : await findViewer(token);
+    if (viewer === undefined) throw createSessionError();
+    assertAccess(viewer, access);
+    request.viewer = viewer;
+  });
+}

@@ -1,0 +1,24 @@
+import { sql } from 'kysely';
+
+import type { Job } from '../../infrastructure/services';
+import { deleteExpiredSessions } from './sessions';
+
+export const authJobs: Job[] = [
+  {
+    name: 'delete-expired-auth-data',
+    intervalMinutes: 60,
+    async run({ database }): Promise<void> {
+      await deleteExpiredSessions(database);
+      // An expired code stays for a day, so that it is reported as expired and not as wrong.
+      await sql`delete from sign_in_codes where expires_at < now() - interval '1 day'`.execute(
+        database,
+      );
+      await sql`delete from retained_suspensions where suspended_until < now()`.execute(database);
+      // Requests lock several limits in their own order; skipping locked rows avoids a deadlock.
+      await sql`
+        delete from rate_limits where key in (
+          select key from rate_limits where expires_at < now() for update skip locked
+        )`.execute(database);
+    },
+  },
+];

@@ -1,0 +1,44 @@
+import { suspensionSchema } from '@quadwire/contract';
+import type { FastifyContextConfig } from 'fastify';
+
+import type { Server } from '../../infrastructure/http/server';
+import { idParamsSchema as params } from '../../infrastructure/http/validation';
+import type { Services } from '../../infrastructure/services';
+import {
+  changeMember,
+  getMemberRecord,
+  planNameReset,
+  planSuspension,
+  planSuspensionLift,
+} from './member-tools';
+
+export function registerMemberToolRoutes(server: Server, { database }: Services): void {
+  const config: FastifyContextConfig = { access: 'moderator', success: [200, 'MemberRecord'] };
+
+  server.get(
+    '/moderation/members/:id',
+    { config, schema: { summary: "Read a member's address and moderation history", params } },
+    (request) => getMemberRecord(database, request.params.id),
+  );
+
+  server.post(
+    '/moderation/members/:id/reset-name',
+    { config, schema: { summary: "Replace a member's name with a neutral one", params } },
+    (request) => changeMember(database, request.viewer.id, request.params.id, planNameReset),
+  );
+
+  server.put(
+    '/moderation/members/:id/suspension',
+    { config, schema: { summary: 'Suspend a member', params, body: suspensionSchema } },
+    (request) =>
+      changeMember(database, request.viewer.id, request.params.id, () =>
+        planSuspension(request.body),
+      ),
+  );
+
+  server.delete(
+    '/moderation/members/:id/suspension',
+    { config, schema: { summary: 'Lift a suspension', params } },
+    (request) => changeMember(database, request.viewer.id, request.params.id, planSuspensionLift),
+  );
+}

@@ -1,0 +1,76 @@
+import type { MemberRecord, ModerationActionType, SuspensionInput } from '@quadwire/contract';
+import type { Updateable } from 'kysely';
+
+import type { Database, Tables } from '../../infrastructure/database/connection';
+import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error';
+import { selectUser } from '../users/select-user';
+import { getActiveSuspension, serializeUser, type UserRow } from '../users/user-json';
+import { findModerationActions, recordModerationAction } from './action-log';
+
+const MEMBER_ACTION_COUNT = 50;
+const DAY_MS = 24 * 3_600_000;
+
+interface MemberChange {
+  type: ModerationActionType;
+  columns: Updateable<Tables['users']>;
+  detail?: string;
+}
+
+export async function getMemberRecord(database: Database, memberId: string): Promise<MemberRecord> {
+  const member = await selectUser(database, memberId).executeTakeFirstOrThrow(() =>
+    createNotFoundError('member', memberId),
+  );
+  const { id, email, displayName, faculty, isModerator, createdAt, suspension } =
+    serializeUser(member);
+  const actions = await findModerationActions(database, { memberId, limit: MEMBER_ACTION_COUNT });
+  return { id, email, displayName, faculty, isModerator, createdAt, suspension, actions };
+}
+
+/** Replaces the name with a neutral one and clears the faculty, which can impersonate too. */
+export function planNameReset({ id, displayName, faculty }: UserRow): MemberChange | null {
+  const neutralName = `Member ${id.slice(0, 4).toUpperCase()}`;
+  if (displayName === null || (displayName === neutralName && faculty === null)) return null;
+  return {
+    type: 'reset_name',
+    columns: { displayName: neutralName, faculty: null },
+    detail: displayName,
+  };
+}
+
+export function planSuspension({ durationDays, reason }: SuspensionInput): MemberChange {
+  const suspendedUntil = new Date(Date.now() + durationDays * DAY_MS);
+  return { type: 'suspend', columns: { suspendedUntil, suspensionReason: reason }, detail: reason };
+}
+
+export function planSuspensionLift(member: UserRow): MemberChange | null {
+  if (getActiveSuspension(member) === null) return null;
+  return { type: 'lift_suspension', columns: { suspendedUntil: null, suspensionReason: null } };
+}
+
+/** Applies and logs the change that `planChange` returns for the locked row; null is a no-op. */
+export async function changeMember(
+  database: Database,
+  moderatorId: string,
+  memberId: string,
+  planChange: (member: UserRow) => MemberChange | null,
+): Promise<MemberRecord> {
+  if (memberId === moderatorId) {
+    throw new ApiError('own_account', `id must name another member, got the caller's ${memberId}`);
+  }
+  return database.transaction().execute(async (transaction) => {
+    const member = await selectUser(transaction, memberId).forNoKeyUpdate().executeTakeFirst();
+    const change = member && planChange(member);
+    if (change) {
+      const { type, columns, detail } = change;
+      await transaction.updateTable('users').set(columns).where('id', '=', memberId).execute();
+      await recordModerationAction(transaction, {
+        type,
+        moderatorId,
+        memberId,
+        detail,
+        suspendedUntil: columns.suspendedUntil,
+      });
+    }
+    return getMemberRecord(transaction, memberId);
+  });
+}

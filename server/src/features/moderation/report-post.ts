@@ -1,0 +1,72 @@
+import { AUTO_HIDE_REPORT_COUNT, type ReportInput } from '@quadwire/contract';
+
+import type { Database } from '../../infrastructure/database/connection';
+import { ApiError } from '../../infrastructure/http/api-error';
+import type { Viewer } from '../../infrastructure/identity/viewer';
+import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
+import { consumeRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import type { Services } from '../../infrastructure/services';
+import { lockPost, type PostRow } from '../posts/lock-post';
+import { recordModerationAction } from './action-log';
+import { autoHideMailJob } from './jobs';
+
+async function autoHidePost(
+  transaction: Database,
+  jobQueue: Services['jobQueue'],
+  post: PostRow,
+): Promise<void> {
+  const postId = post.id;
+  await transaction
+    .updateTable('posts')
+    .set({ status: 'hidden', isAutoHidden: true, hiddenAt: new Date() })
+    .where('id', '=', postId)
+    .execute();
+  await recordModerationAction(transaction, { type: 'auto_hide', postId, memberId: post.authorId });
+
+  const moderators = await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('isModerator', '=', true)
+    .execute();
+  // One job each, so that a refused address does not repeat the mail to the others.
+  for (const { id: moderatorId } of moderators) {
+    await jobQueue.enqueueJob(transaction, autoHideMailJob, { postId, moderatorId });
+  }
+}
+
+/** Stores a report with a copy of the post's text, and hides the post at the threshold. */
+export async function reportPost(
+  { config, database, jobQueue }: Services,
+  viewer: Viewer,
+  postId: string,
+  { reason, note }: ReportInput,
+): Promise<void> {
+  await database.transaction().execute(async (transaction) => {
+    const post = await lockPost(transaction, viewer, postId);
+    if (post.authorId === viewer.id) {
+      throw new ApiError('own_post', `user ${viewer.id} is the author of post ${postId}`);
+    }
+    await transaction
+      .insertInto('reports')
+      .values({
+        postId,
+        reporterId: viewer.id,
+        reason,
+        note,
+        reportedTitle: post.title,
+        reportedBody: post.body,
+        reportedEventLocation: post.eventLocation,
+      })
+      .onConflict((conflict) => conflict.columns(['reporterId', 'postId']).doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(
+        () => new ApiError('already_reported', `user ${viewer.id} has reported post ${postId}`),
+      );
+    await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'reports'));
+
+    const openReportCount = post.reportCount + 1;
+    if (post.status === 'visible' && openReportCount >= AUTO_HIDE_REPORT_COUNT) {
+      await autoHidePost(transaction, jobQueue, post);
+    }
+  });
+}

@@ -1,0 +1,91 @@
+import type { Post } from '@quadwire/contract';
+import type { RawBuilder } from 'kysely';
+
+import type { Database } from '../../infrastructure/database/connection';
+import { bindParameters } from '../../infrastructure/database/named-sql';
+import { createNotFoundError } from '../../infrastructure/http/api-error';
+import type { Viewer } from '../../infrastructure/identity/viewer';
+
+// Every fragment reads a relation named `posts`. The constants are for `prepareStatement`, and
+// the functions are the same fragments for Kysely.
+
+export type PostViewer = Pick<Viewer, 'id' | 'isModerator'>;
+
+/** Parameters of a statement on one post that uses `IS_READABLE_SQL`. */
+export interface PostAccess {
+  postId: string;
+  viewerId: string;
+  isModerator: boolean;
+}
+
+export function getPostAccess({ id, isModerator }: PostViewer, postId: string): PostAccess {
+  return { postId, viewerId: id, isModerator };
+}
+
+/** Returns SQL that formats a timestamptz as `Date.toISOString` does. Sessions run in UTC. */
+export function formatTimeSql(timeSql: string): string {
+  return `to_char(${timeSql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+/** True if feeds, search and bookmarks show the post to `$viewerId`. */
+export const IS_LISTED_SQL = `(posts.status = 'visible'
+  and posts.author_id not in (
+    select blocked_id from blocks where blocker_id = (select $viewerId::uuid)))`;
+
+/** True if `$viewerId` may open the post and its image. A block affects lists only. */
+export const IS_READABLE_SQL = `(posts.status = 'visible'
+  or posts.status = 'hidden' and (posts.author_id = $viewerId::uuid or $isModerator::boolean))`;
+
+/** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */
+export function buildAuthorJsonSql(userIdSql: string): string {
+  return `(select row_to_json(author) from (
+    select users.id, coalesce(users.display_name, 'Member') as "displayName", users.faculty
+    from users where users.id = ${userIdSql}) author)`;
+}
+
+/** The contract's `Post` as `$viewerId` sees it, of type json. */
+export const POST_JSON_SQL = `(select row_to_json(post) from (
+  select posts.id, posts.title, posts.body, posts.category, posts.status,
+    case when posts.status = 'hidden' then posts.hidden_reason end as "hiddenReason",
+    ${buildAuthorJsonSql('posts.author_id')} as author,
+    posts.image_path as "imagePath",
+    posts.image_width as "imageWidth",
+    posts.image_height as "imageHeight",
+    posts.image_thumbhash as "imageThumbhash",
+    posts.image_alt_text as "imageAltText",
+    ${formatTimeSql('posts.event_start')} as "eventStart",
+    ${formatTimeSql('posts.event_end')} as "eventEnd",
+    posts.event_location as "eventLocation",
+    posts.like_count as "likeCount",
+    (select true from likes
+      where likes.user_id = (select $viewerId::uuid)
+      and likes.post_id = posts.id) is not null as "isLiked",
+    exists (select from bookmarks where bookmarks.user_id = (select $viewerId::uuid)
+      and bookmarks.post_id = posts.id) as "isBookmarked",
+    exists (select from reports where reports.reporter_id = (select $viewerId::uuid)
+      and reports.post_id = posts.id) as "isReportedByViewer",
+    ${formatTimeSql('posts.created_at')} as "createdAt",
+    ${formatTimeSql('posts.edited_at')} as "editedAt") post)`;
+
+export function selectPostJson(viewerId: string): RawBuilder<Post> {
+  return bindParameters(POST_JSON_SQL, { viewerId });
+}
+
+export function isPostReadable({ id, isModerator }: PostViewer): RawBuilder<boolean> {
+  return bindParameters(IS_READABLE_SQL, { viewerId: id, isModerator });
+}
+
+/** Throws `not_found` unless `viewer` may read the post. `database` may be a transaction. */
+export async function loadPost(
+  database: Database,
+  viewer: PostViewer,
+  postId: string,
+): Promise<Post> {
+  const { post } = await database
+    .selectFrom('posts')
+    .select(selectPostJson(viewer.id).as('post'))
+    .where('posts.id', '=', postId)
+    .where(isPostReadable(viewer))
+    .executeTakeFirstOrThrow(() => createNotFoundError('post', postId));
+  return post;
+}

@@ -1,0 +1,36 @@
+import type { ProfileUpdate } from '@quadwire/contract';
+
+import type { Database } from '../../infrastructure/database/connection';
+import { createSessionError, createSuspensionError } from '../../infrastructure/http/api-error';
+import { selectUser } from './select-user';
+import { getActiveSuspension, type UserRow } from './user-json';
+
+/**
+ * The first display name completes profile setup, and with it accepts the community rules. Name
+ * and faculty appear on posts, so a suspension freezes both. It still admits profile setup: a
+ * member who rejoins while suspended has no posts, and the app needs a profile before it opens.
+ */
+export function updateProfile(
+  database: Database,
+  userId: string,
+  update: ProfileUpdate,
+): Promise<UserRow> {
+  return database.transaction().execute(async (transaction) => {
+    // The lock keeps an unchanged name in `update` from overwriting a concurrent name reset.
+    const user = await selectUser(transaction, userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(createSessionError);
+    const { displayName = user.displayName, faculty = user.faculty } = update;
+    const isAuthorChanged = displayName !== user.displayName || faculty !== user.faculty;
+    if (isAuthorChanged && user.displayName !== null && getActiveSuspension(user)) {
+      throw createSuspensionError(userId);
+    }
+    const rulesAcceptedAt = user.rulesAcceptedAt ?? (displayName === null ? null : new Date());
+    return transaction
+      .updateTable('users')
+      .set({ ...update, rulesAcceptedAt })
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}

@@ -1,0 +1,25 @@
+import { MAX_POSTS_PER_DAY } from '@quadwire/contract';
+
+import type { Config } from '../config';
+import { hashEmail } from '../identity/keyed-hash';
+import type { Viewer } from '../identity/viewer';
+import type { RateLimitHit } from './rate-limit';
+
+const DAILY_LIMITS = {
+  posts: { maxCount: MAX_POSTS_PER_DAY, verb: 'publish', noun: 'posts' },
+  uploads: { maxCount: 40, verb: 'upload', noun: 'photos' },
+  reports: { maxCount: 30, verb: 'send', noun: 'reports' },
+  exports: { maxCount: 5, verb: 'export your data', noun: 'times' },
+};
+
+/** The subject is the address, so deleting the account and rejoining resets no daily limit. */
+export function listDailyLimitHits(
+  config: Config,
+  viewer: Viewer,
+  name: keyof typeof DAILY_LIMITS,
+): RateLimitHit[] {
+  const { maxCount, verb, noun } = DAILY_LIMITS[name];
+  const message = `You can ${verb} ${maxCount} ${noun} in 24 hours.`;
+  const limit = { name, maxCount, windowSeconds: 24 * 3600, message };
+  return [{ limit, subject: hashEmail(config, viewer.email) }];
+}
