@@ -1,82 +1,103 @@
-import { hash } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import type { Post, PostInput } from '@quadwire/contract';
 
-import type { Database } from '../../infrastructure/database/connection';
-import { ApiError, createSessionError } from '../../infrastructure/http/api-error';
+import { isDatabaseUnavailable } from '../../infrastructure/database/errors';
+import { prepareStatement, type Executor } from '../../infrastructure/database/named-sql';
+import { createSessionError } from '../../infrastructure/http/api-error';
+import { hashEmail } from '../../infrastructure/identity/keyed-hash';
 import type { Viewer } from '../../infrastructure/identity/viewer';
-import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
-import { consumeRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import { getDailyLimit } from '../../infrastructure/rate-limits/daily-limits';
+import {
+  buildRateLimitSql,
+  createRateLimitError,
+} from '../../infrastructure/rate-limits/rate-limit';
 import type { Services } from '../../infrastructure/services';
-import { reserveImage } from '../media/image-attachment';
-import { loadPost, selectPostJson } from '../posts/post-sql';
+import { NO_IMAGE, reserveImage } from '../media/image-attachment';
+import type { StoredImage } from '../media/store-image';
+import { POST_JSON_SQL } from '../posts/post-sql';
 import { announceEventJob } from '../push/jobs';
 import { selectUser } from '../users/select-user';
+import { findRepeatedPost, hashContent } from './idempotency';
+import { INSERT_POSTS_SQL, serializePosts } from './insert-posts';
 
-function hashContent(input: PostInput): Buffer {
-  return hash('sha256', JSON.stringify(input, Object.keys(input).sort()), 'buffer');
-}
+const POST_LIMIT = getDailyLimit('posts');
 
-/** Returns the post that `key` created, as it is now, or undefined if `key` is new. */
-async function findRepeatedPost(
-  transaction: Database,
-  viewer: Viewer,
-  key: string,
-  input: PostInput,
-): Promise<Post | undefined> {
-  const firstRequest = await transaction
-    .selectFrom('idempotencyKeys')
-    .innerJoin('posts', 'posts.id', 'postId')
-    .select(['postId', 'contentHash', 'status'])
-    .where('idempotencyKeys.authorId', '=', viewer.id)
-    .where('key', '=', key)
-    .executeTakeFirst();
-  if (!firstRequest) return undefined;
-  const { postId, contentHash, status } = firstRequest;
-  const subject = `Idempotency-Key ${JSON.stringify(key)}`;
-  if (status === 'deleted') {
-    throw new ApiError('idempotency_conflict', `${subject} created a post that is now deleted`);
-  }
-  if (!contentHash.equals(hashContent(input))) {
-    const message = `${subject} created post ${postId} with other content`;
-    throw new ApiError('idempotency_conflict', message, { postId });
-  }
-  return loadPost(transaction, viewer, postId);
-}
+/**
+ * Writes the daily limit's hit, the post and its key in one statement. Returns no row if the member
+ * is deleted or the key is used. A concurrent use of the key violates its primary key instead.
+ */
+const insertMemberPost = prepareStatement<
+  { viewerId: string; emailHash: string; posts: string; key: string | null; contentHash: Buffer },
+  { retryAfterSeconds: number; post: Post | null }
+>(
+  'insert-member-post',
+  `with rate_limit as (
+    select ${buildRateLimitSql(POST_LIMIT, '$emailHash')} as retry_after_seconds
+    from (select from users where id = $viewerId for key share) member
+    where not exists (select from idempotency_keys where author_id = $viewerId and key = $key)
+  ),
+  new_post as (
+    ${INSERT_POSTS_SQL} where (select retry_after_seconds from rate_limit) = 0
+    returning id, ${POST_JSON_SQL} as post
+  ),
+  new_key as (
+    insert into idempotency_keys (author_id, key, content_hash, post_id)
+    select $viewerId, $key, $contentHash, id from new_post where $key is not null
+  )
+  select retry_after_seconds as "retryAfterSeconds", (select post from new_post) from rate_limit`,
+);
 
-export function createPost(
-  { config, database, jobQueue, pushSender }: Services,
+function publishPost(
+  { config, database, pool, jobQueue, pushSender }: Services,
   viewer: Viewer,
   input: PostInput,
-  idempotencyKey: string | undefined,
+  key: string | null,
 ): Promise<Post> {
-  return database.transaction().execute(async (transaction) => {
-    const authorId = viewer.id;
-    // Serializes the author's requests, so a concurrent repeat finds the first one's key.
-    await selectUser(transaction, authorId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(createSessionError);
-    if (idempotencyKey) {
-      const repeatedPost = await findRepeatedPost(transaction, viewer, idempotencyKey, input);
-      if (repeatedPost) return repeatedPost;
-    }
+  async function insertPost(
+    executor: Executor,
+    image: StoredImage | typeof NO_IMAGE,
+  ): Promise<Post> {
+    const [result] = await insertMemberPost(executor, {
+      viewerId: viewer.id,
+      emailHash: hashEmail(config, viewer.email),
+      posts: serializePosts([{ ...input, ...image, id: randomUUID(), authorId: viewer.id }]),
+      key,
+      contentHash: hashContent(input),
+    });
+    if (!result) throw createSessionError();
+    if (!result.post) throw createRateLimitError(POST_LIMIT, result.retryAfterSeconds);
+    return result.post;
+  }
 
-    await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'posts'));
-    const image = await reserveImage(transaction, authorId, input.imagePath);
-    const { post } = await transaction
-      .insertInto('posts')
-      .values({ ...input, ...image, authorId })
-      .returning(selectPostJson(authorId).as('post'))
-      .executeTakeFirstOrThrow();
-    if (idempotencyKey) {
-      await transaction
-        .insertInto('idempotencyKeys')
-        .values({ authorId, key: idempotencyKey, contentHash: hashContent(input), postId: post.id })
-        .execute();
-    }
-    if (post.category === 'event' && pushSender) {
+  const shouldAnnounce = input.category === 'event' && pushSender !== null;
+  if (input.imagePath === null && !shouldAnnounce) return insertPost(pool, NO_IMAGE);
+  return database.transaction().execute(async (transaction) => {
+    // Account deletion also locks the member before the image.
+    await selectUser(transaction, viewer.id)
+      .forKeyShare()
+      .executeTakeFirstOrThrow(createSessionError);
+    const image = await reserveImage(transaction, viewer.id, input.imagePath);
+    const post = await insertPost(transaction, image);
+    if (shouldAnnounce) {
       await jobQueue.enqueueJob(transaction, announceEventJob, { postId: post.id });
     }
     return post;
+  });
+}
+
+/** Publishes a member's post within the daily limit, once for each `idempotencyKey`. */
+export function createPost(
+  services: Services,
+  viewer: Viewer,
+  input: PostInput,
+  idempotencyKey: string | null = null,
+): Promise<Post> {
+  return publishPost(services, viewer, input, idempotencyKey).catch(async (error: Error) => {
+    // A repeated request fails on the key, the image or the limit, once the first has committed.
+    if (idempotencyKey === null || isDatabaseUnavailable(error)) throw error;
+    const repeatedPost = await findRepeatedPost(services.database, viewer, idempotencyKey, input);
+    if (!repeatedPost) throw error;
+    return repeatedPost;
   });
 }

@@ -7,7 +7,7 @@ import type { Services } from '../../infrastructure/services';
 import { lockOwnPost } from '../posts/lock-post';
 import { createPost } from './create-post';
 import { deletePost } from './delete-post';
-import { updatePost } from './update-post';
+import { editPost } from './edit-post';
 
 const idempotencyHeadersSchema = object({
   'idempotency-key': string().matches(
@@ -39,7 +39,7 @@ export function registerPostRoutes(server: Server, services: Services): void {
       schema: { summary: "Edit one's own post", params: idParamsSchema, body: postPatchSchema },
       config: { access: 'contributor', success: [200, 'Post'] },
     },
-    ({ viewer, params, body }) => updatePost(services, viewer, params.id, body),
+    ({ viewer, params, body }) => editPost(services, viewer, params.id, body),
   );
 
   // Open to suspended members, who can always take their own content down.

@@ -1,48 +1,46 @@
-import {
-  postInputSchema,
-  type Post,
-  type PostInput,
-  type PostPatch,
-  type PostValidationContext,
-} from '@quadwire/contract';
+import type { PostInput } from '@quadwire/contract';
 import { sql } from 'kysely';
 
-import { validateInput } from '../../infrastructure/http/validation';
-import type { Viewer } from '../../infrastructure/identity/viewer';
+import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
 import { releaseImage, reserveImage } from '../media/image-attachment';
-import { lockOwnPost } from '../posts/lock-post';
-import { loadPost, selectPostJson } from '../posts/post-sql';
+import type { PostRow } from '../posts/lock-post';
 
-/** Applies `patch` and validates the merged post. Status and `createdAt` never change. */
-export function updatePost(
-  { database, jobQueue }: Services,
-  viewer: Viewer,
-  postId: string,
-  patch: PostPatch,
-): Promise<Post> {
-  return database.transaction().execute(async (transaction) => {
-    await lockOwnPost(transaction, viewer, postId);
-    const storedPost = await loadPost(transaction, viewer, postId);
-    const context: PostValidationContext = { storedEventStart: storedPost.eventStart };
-    const input = validateInput(postInputSchema, { ...storedPost, ...patch }, context);
-    const fieldNames = Object.keys(input) as (keyof PostInput)[];
-    if (fieldNames.every((name) => input[name] === storedPost[name])) return storedPost;
+/** Returns `post` with its event times as `PostInput` has them. */
+export function formatEventTimes(post: PostRow): Omit<PostRow, keyof PostInput> & PostInput {
+  return {
+    ...post,
+    eventStart: post.eventStart?.toISOString() ?? null,
+    eventEnd: post.eventEnd?.toISOString() ?? null,
+  };
+}
 
-    const isImageChanged = input.imagePath !== storedPost.imagePath;
-    const image = isImageChanged && (await reserveImage(transaction, viewer.id, input.imagePath));
-    const { post } = await transaction
-      .updateTable('posts')
-      .set({
-        ...input,
-        ...image,
-        editedAt: sql`now()`,
-        isEditedWhileHidden: storedPost.status === 'hidden',
-      })
-      .where('id', '=', postId)
-      .returning(selectPostJson(viewer.id).as('post'))
-      .executeTakeFirstOrThrow();
-    if (isImageChanged) await releaseImage(transaction, jobQueue, storedPost.imagePath);
-    return post;
-  });
+/**
+ * Writes valid `content` to a locked post of any author, unless it is the stored content. Status
+ * and `createdAt` never change.
+ */
+export async function updatePost(
+  transaction: Database,
+  { jobQueue }: Services,
+  storedPost: PostRow,
+  content: PostInput,
+): Promise<void> {
+  const storedContent = formatEventTimes(storedPost);
+  const fieldNames = Object.keys(content) as (keyof PostInput)[];
+  if (fieldNames.every((name) => content[name] === storedContent[name])) return;
+
+  const isImageChanged = content.imagePath !== storedPost.imagePath;
+  const image =
+    isImageChanged && (await reserveImage(transaction, storedPost.authorId, content.imagePath));
+  await transaction
+    .updateTable('posts')
+    .set({
+      ...content,
+      ...image,
+      editedAt: sql`now()`,
+      isEditedWhileHidden: storedPost.status === 'hidden',
+    })
+    .where('id', '=', storedPost.id)
+    .execute();
+  if (isImageChanged) await releaseImage(transaction, jobQueue, storedPost.imagePath);
 }

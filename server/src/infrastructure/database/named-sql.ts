@@ -1,24 +1,32 @@
-import { sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, Kysely, sql, type RawBuilder } from 'kysely';
 import type pg from 'pg';
+
+import type { Database } from './connection';
 
 /** Matches a named parameter such as `$viewerId`. */
 const PARAMETER_PATTERN = /\$([a-z]\w*)/gi;
 
-export type PreparedStatement<Values, Row> = (pool: pg.Pool, values: Values) => Promise<Row[]>;
+/** The pool, or a Kysely transaction, which parses the statement on every call. */
+export type Executor = pg.Pool | Database;
+
+export type PreparedStatement<Values, Row> = (executor: Executor, values: Values) => Promise<Row[]>;
 
 /** Defines a statement with named parameters, which each connection parses once under `name`. */
 export function prepareStatement<Values extends object, Row extends pg.QueryResultRow>(
   name: string,
   namedSql: string,
 ): PreparedStatement<Values, Row> {
-  const parameterNames: (keyof Values)[] = [];
-  const text = namedSql.replace(PARAMETER_PATTERN, (_match, parameterName: keyof Values) => {
+  const parameterNames: string[] = [];
+  const text = namedSql.replace(PARAMETER_PATTERN, (_match, parameterName: string) => {
     if (!parameterNames.includes(parameterName)) parameterNames.push(parameterName);
     return `$${parameterNames.indexOf(parameterName) + 1}`;
   });
-  return async (pool, namedValues) => {
-    const values = parameterNames.map((parameterName) => namedValues[parameterName]);
-    return (await pool.query<Row>({ name, text, values })).rows;
+  return async (executor, namedValues) => {
+    const values = parameterNames.map((parameter) => Reflect.get(namedValues, parameter));
+    const { rows } = await (executor instanceof Kysely
+      ? executor.executeQuery<Row>(CompiledQuery.raw(text, values))
+      : executor.query<Row>({ name, text, values }));
+    return rows;
   };
 }
 
@@ -29,6 +37,6 @@ export function bindParameters<Result>(
 ): RawBuilder<Result> {
   const parts = namedSql
     .split(PARAMETER_PATTERN)
-    .map((part, index) => (index % 2 === 0 ? sql.raw(part) : sql.val(values[part])));
+    .map((part, index) => (index % 2 === 0 ? sql.raw(part) : sql.val(Reflect.get(values, part))));
   return sql<Result>`${sql.join(parts, sql``)}`;
 }
