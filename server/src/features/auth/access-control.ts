@@ -1,4 +1,5 @@
-import { createBatchLoader } from '../../infrastructure/database/batch-loader';
+import DataLoader from 'dataloader';
+
 import {
   ApiError,
   createSessionError,
@@ -39,13 +40,20 @@ function assertAccess(viewer: Viewer, access: AccessLevel): void {
 }
 
 export function addAccessControl(server: Server, { pool }: Services): void {
-  const findViewer = createBatchLoader((tokens: string[]) => findViewers(pool, tokens));
+  // The requests of one turn of the event loop share a query, which starts after all of them.
+  const viewerLoader = new DataLoader(
+    async (tokens: readonly string[]) => {
+      const viewers = await findViewers(pool, [...tokens]);
+      return tokens.map((token) => viewers.get(token));
+    },
+    { cache: false, batchScheduleFn: setImmediate },
+  );
   server.decorateRequest('viewer');
   server.addHook('onRequest', async (request) => {
     const { access = 'member' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const viewer = token === undefined ? undefined : await findViewer(token);
+    const viewer = token === undefined ? undefined : await viewerLoader.load(token);
     if (viewer === undefined) throw createSessionError();
     assertAccess(viewer, access);
     request.viewer = viewer;
