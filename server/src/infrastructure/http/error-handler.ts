@@ -23,7 +23,7 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
   if (statusCode === 415) return new ApiError('unsupported_media_type', message);
   if (statusCode < 500) return new ApiError('invalid_request', message);
   return (
-    convertDatabaseError(error) ??
+    convertDatabaseError(error, request.viewer) ??
     new ApiError('internal_error', `unexpected error in request ${request.id}`)
   );
 }
