@@ -1,7 +1,15 @@
 import { inspect } from 'node:util';
 
 import type { FastifySchemaCompiler } from 'fastify';
-import { object, string, ValidationError, type AnyObjectSchema, type InferType } from 'yup';
+import {
+  ArraySchema,
+  object,
+  ObjectSchema,
+  string,
+  ValidationError,
+  type AnyObjectSchema,
+  type InferType,
+} from 'yup';
 
 import { ApiError } from './api-error';
 
@@ -18,6 +26,28 @@ function describeFailure({ path = '', message, params }: ValidationError): strin
     : `${path} is invalid (${message}), got ${value}`;
 }
 
+/**
+ * Reduces `value` to the shape of `schema`, since yup throws a TypeError on unknown keys such as
+ * `constructor` and on values such as `{"toString": 1}`. An array or object in the wrong position
+ * becomes an empty one, which fails the same type test.
+ */
+function pruneInput(schema: unknown, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) {
+    if (!(schema instanceof ArraySchema)) return [];
+    // yup validates every element even of an over-long array.
+    const lengthTest = schema.describe().tests.find(({ name }) => name === 'max');
+    const elements = value.slice(0, Number(lengthTest?.params?.max ?? Infinity) + 1);
+    return elements.map((element) => pruneInput(schema.innerType, element));
+  }
+  if (!(schema instanceof ObjectSchema)) return {};
+  return Object.fromEntries(
+    Object.entries(value)
+      .filter(([key]) => Object.hasOwn(schema.fields, key))
+      .map(([key, fieldValue]) => [key, pruneInput(schema.fields[key], fieldValue)]),
+  );
+}
+
 /** Returns the normalized known fields of `input`, or throws `invalid_request`. */
 export function validateInput<Schema extends AnyObjectSchema>(
   schema: Schema,
@@ -28,13 +58,8 @@ export function validateInput<Schema extends AnyObjectSchema>(
     const typeName = Array.isArray(input) ? 'array' : typeof input;
     throw new ApiError('invalid_request', `body must be a JSON object, got ${typeName}`);
   }
-  // yup throws a TypeError on unknown keys such as `constructor` and on values such as
-  // `{"toString": 1}`. Every field is a scalar, so `{}` fails the same type test as any object.
-  const knownEntries = Object.entries(input)
-    .filter(([key]) => Object.hasOwn(schema.fields, key))
-    .map(([key, value]) => [key, typeof value === 'object' && value !== null ? {} : value]);
   try {
-    return schema.validateSync(Object.fromEntries(knownEntries), {
+    return schema.validateSync(pruneInput(schema, input), {
       abortEarly: false,
       disableStackTrace: true,
       context,
