@@ -5,7 +5,7 @@ export const POST_CATEGORIES = ['news', 'event', 'extra'] as const;
 export type PostCategory = (typeof POST_CATEGORIES)[number];
 
 export const FEED_NAMES = ['home', ...POST_CATEGORIES] as const;
-export type FeedName = (typeof FEED_NAMES)[number];
+export type FeedName = 'home' | PostCategory;
 
 /** `PUT` and `DELETE /posts/:id/like` */
 export interface LikeState {
@@ -37,7 +37,7 @@ export interface Post extends LikeState {
   editedAt: string | null;
 }
 
-/** `GET /posts` */
+/** A page of any list of posts. */
 export interface FeedPage extends Page<Post> {
   /** Server time of the first page of this scroll. */
   asOf: string;

@@ -1,59 +1,39 @@
-import { resolve } from 'node:path';
+import { execFile } from 'node:child_process';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
 
-import { format, resolveConfig } from 'prettier';
-import ts from 'typescript';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
-const ENTRY_PATH = 'contract/src/index.ts';
-const OUTPUT_PATH = resolve('server/src/infrastructure/operations/response-schemas.json');
+import responseSchemas from '../../src/infrastructure/operations/response-schemas.json';
+import { findSchemaViolation } from '../support/response-validation';
+import { startTestServer } from '../support/test-server';
 
-/** Converts every non-generic interface in contract/src/types to JSON Schema. */
-function generateResponseSchemas() {
-  const program = ts.createProgram([ENTRY_PATH], { strict: true, lib: ['lib.es2023.d.ts'] });
-  const checker = program.getTypeChecker();
-  const namedTypes = checker
-    .getExportsOfModule(checker.getSymbolAtLocation(program.getSourceFile(ENTRY_PATH)))
-    .filter(({ declarations: [node] }) => node.getSourceFile().fileName.includes('/src/types/'))
-    .map((symbol) => checker.getDeclaredTypeOfSymbol(symbol))
-    .filter((type) => type.isClassOrInterface() && !type.typeParameters);
+test('response-schemas.json is the output of `npm run schemas`', async () => {
+  const outputDirectory = await mkdtemp(join(tmpdir(), 'quadwire-test-'));
+  onTestFinished(() => rm(outputDirectory, { recursive: true }));
+  const outputPath = join(outputDirectory, 'schemas.json');
+  await promisify(execFile)('npm', ['run', 'schemas', outputPath]);
+  expect(responseSchemas).toEqual(JSON.parse(await readFile(outputPath, 'utf8')));
+});
 
-  function convertObject(type) {
-    const symbols = type.getProperties();
-    return {
-      type: 'object',
-      required: symbols
-        .filter(({ flags }) => !(flags & ts.SymbolFlags.Optional))
-        .map(({ name }) => name),
-      properties: Object.fromEntries(
-        symbols.map((symbol) => [symbol.name, convertType(checker.getTypeOfSymbol(symbol))]),
-      ),
-    };
-  }
+test('missing fields, undeclared fields and undeclared statuses are violations', async () => {
+  const { server, close } = await startTestServer();
+  onTestFinished(close);
+  const findViolation = (statusCode, body) =>
+    findSchemaViolation(server, { method: 'PUT', url: '/posts/:id/like', statusCode, body });
 
-  function convertNonNullableType(type) {
-    if (namedTypes.includes(type)) return { $ref: `${type.symbol.name}#` };
-    if (checker.isArrayType(type))
-      return { type: 'array', items: convertType(type.getNumberIndexType()) };
-    if (type.flags & ts.TypeFlags.Object) return convertObject(type);
-    if (type.types?.every((member) => member.isStringLiteral())) {
-      return { type: 'string', enum: type.types.map(({ value }) => value).sort() };
-    }
-    return { type: checker.typeToString(type) };
-  }
+  expect(findViolation(200, { likeCount: 1, isLiked: true })).toBeUndefined();
+  expect(findViolation(200, { likeCount: 1 })).toContain('isLiked');
+  expect(findViolation(200, { likeCount: 1, isLiked: true, email: '' })).toContain('email');
+  expect(findViolation(201, { likeCount: 1, isLiked: true })).toContain('is declared');
+  expect(findViolation(404, { reason: 'unknown', message: '' })).toContain('/reason');
+});
 
-  function convertType(type) {
-    const schema = convertNonNullableType(type.getNonNullableType());
-    if (!type.types?.includes(checker.getNullType())) return schema;
-    return schema.$ref || schema.enum
-      ? { anyOf: [schema, { type: 'null' }] }
-      : { ...schema, type: [schema.type, 'null'] };
-  }
-
-  return Object.fromEntries(namedTypes.map((type) => [type.symbol.name, convertObject(type)]));
-}
-
-test("response-schemas.json matches the contract's types (--update regenerates it)", async () => {
-  const options = { ...(await resolveConfig(OUTPUT_PATH)), parser: 'json' };
-  const json = await format(JSON.stringify(generateResponseSchemas()), options);
-  await expect(json).toMatchFileSnapshot(OUTPUT_PATH);
+test('a test server that sent an invalid response throws on close', async () => {
+  const testServer = await startTestServer();
+  testServer.services.config.communityName = 1;
+  await testServer.sendRequest(null, 'GET', '/config');
+  await expect(testServer.close()).rejects.toThrow('GET /config 200: body/communityName');
 });

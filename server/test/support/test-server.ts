@@ -8,6 +8,7 @@ import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
 import { parseConfig } from '../../src/infrastructure/config';
 import { createGatewaySender } from '../../src/infrastructure/push/gateway-sender';
 import { startServer } from '../../src/start-server';
+import { assertValidResponses } from './response-validation';
 
 /** Starts the real server on a new database, media directory and loopback SMTP server. */
 export async function startTestServer({ environment = {}, pushSender = undefined } = {}) {
@@ -51,6 +52,7 @@ export async function startTestServer({ environment = {}, pushSender = undefined
       await mailServer.close();
       await temporaryDatabase.drop();
       await rm(mediaDirectory, { recursive: true, force: true });
+      assertValidResponses(running.server);
     },
   };
 }

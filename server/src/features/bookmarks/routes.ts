@@ -13,7 +13,7 @@ export function registerBookmarkRoutes(server: Server, services: Services): void
     '/me/bookmarks',
     {
       schema: { summary: "List the caller's bookmarked posts", querystring: pageQuerySchema },
-      config: { success: [200, 'Page<Post>'] },
+      config: { success: [200, 'FeedPage'] },
     },
     ({ query }, reply) => sendPostPage(services, reply, 'bookmarks', query, listBookmarkedPosts),
   );

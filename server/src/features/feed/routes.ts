@@ -72,7 +72,7 @@ export function registerFeedRoutes(server: Server, services: Services): void {
         summary: 'List the events that overlap a time range, by start',
         querystring: eventRangeQuerySchema,
       },
-      config: { success: [200, 'Page<Post>'] },
+      config: { success: [200, 'FeedPage'] },
     },
     ({ query }, reply) => sendPostPage(services, reply, 'events', query, listEventsInRange),
   );
@@ -84,7 +84,7 @@ export function registerFeedRoutes(server: Server, services: Services): void {
         summary: "List the caller's posts, hidden ones included",
         querystring: pageQuerySchema,
       },
-      config: { success: [200, 'Page<Post>'] },
+      config: { success: [200, 'FeedPage'] },
     },
     ({ query }, reply) => sendPostPage(services, reply, 'own-posts', query, listOwnPosts),
   );

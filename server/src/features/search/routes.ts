@@ -13,7 +13,7 @@ export function registerSearchRoutes(server: Server, services: Services): void {
         summary: 'Search titles, bodies and locations, title matches first',
         querystring: searchQuerySchema,
       },
-      config: { success: [200, 'Page<Post>'] },
+      config: { success: [200, 'FeedPage'] },
     },
     ({ query }, reply) => sendPostPage(services, reply, 'search', query, searchPosts),
   );

@@ -8,7 +8,7 @@ import { ObjectSchema } from 'yup';
 import manifest from '../../../package.json' with { type: 'json' };
 import type { Config } from '../config';
 import type { Server } from '../http/server';
-// Generated from the contract's types by `npx vitest run response-schemas --update`.
+// Generated from the contract's types by `npm run schemas`.
 import responseSchemas from './response-schemas.json' with { type: 'json' };
 
 const UPLOAD_BODY_SCHEMA = {
