@@ -27,14 +27,24 @@ export function formatTimeSql(timeSql: string): string {
   return `to_char(${timeSql}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
-/** True if feeds, search and bookmarks show the post to `$viewerId`. */
-export const IS_LISTED_SQL = `(posts.status = 'visible'
-  and posts.author_id not in (
-    select blocked_id from blocks where blocker_id = (select $viewerId::uuid)))`;
+/** Returns SQL that is true unless the user `viewerIdSql` blocks the post's author. */
+export function buildIsUnblockedSql(viewerIdSql: string): string {
+  return `posts.author_id not in (select blocked_id from blocks where blocker_id = ${viewerIdSql})`;
+}
 
-/** True if `$viewerId` may open the post and its image. A block affects lists only. */
-export const IS_READABLE_SQL = `(posts.status = 'visible'
-  or posts.status = 'hidden' and (posts.author_id = $viewerId::uuid or $isModerator::boolean))`;
+/** Returns SQL that is true if lists and announcements show the post to the user `viewerIdSql`. */
+export function buildIsListedSql(viewerIdSql: string): string {
+  return `(posts.status = 'visible' and ${buildIsUnblockedSql(viewerIdSql)})`;
+}
+
+/** Returns SQL that is true if the user may open the post and its image, despite any block. */
+export function buildIsReadableSql(viewerIdSql: string, isModeratorSql: string): string {
+  return `(posts.status = 'visible'
+    or posts.status = 'hidden' and (posts.author_id = ${viewerIdSql} or ${isModeratorSql}))`;
+}
+
+export const IS_LISTED_SQL = buildIsListedSql('(select $viewerId::uuid)');
+export const IS_READABLE_SQL = buildIsReadableSql('$viewerId::uuid', '$isModerator::boolean');
 
 /** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */
 export function buildAuthorJsonSql(userIdSql: string): string {

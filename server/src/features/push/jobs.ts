@@ -2,7 +2,7 @@ import { PUSH_PLATFORMS, type PushPlatform } from '@quadwire/contract';
 
 import { MAX_BATCH_TOKEN_COUNT } from '../../infrastructure/push/push-sender';
 import type { Job } from '../../infrastructure/services';
-import { findVisibleEvent, listRecipients } from './recipients';
+import { listRecipients } from './recipients';
 
 /** Names sessions, not tokens, so that a retry never reaches a device that has changed hands. */
 interface BatchPayload {
@@ -15,16 +15,14 @@ const sendEventBatchJob: Job<BatchPayload> = {
   name: 'send-event-batch',
   async run({ config, database, jobQueue, pushSender }, payload): Promise<void> {
     const { postId, platform, sessionIds } = payload;
-    const event = await findVisibleEvent(database, postId);
-    if (!event || !pushSender) return;
-    const recipients = await listRecipients(database, event.authorId, platform, sessionIds);
-    if (recipients.length === 0) return;
+    const recipients = await listRecipients(database, postId, platform, sessionIds);
+    if (!recipients[0] || !pushSender) return;
 
     const { unregisteredTokens, failures = [] } = await pushSender.sendBatch({
       platform,
       tokens: recipients.map(({ token }) => token),
       title: config.communityName,
-      body: `New event: ${event.title}`,
+      body: `New event: ${recipients[0].title}`,
       postId,
     });
     if (failures.length === recipients.length) {
@@ -50,10 +48,8 @@ export const announceEventJob: Job<{ postId: string }> = {
   name: 'announce-event',
   run: ({ database, jobQueue }, { postId }) =>
     database.transaction().execute(async (transaction) => {
-      const event = await findVisibleEvent(transaction, postId);
-      if (!event) return;
       for (const platform of PUSH_PLATFORMS) {
-        const recipients = await listRecipients(transaction, event.authorId, platform);
+        const recipients = await listRecipients(transaction, postId, platform);
         const sessionIds = recipients.map(({ sessionId }) => sessionId);
         for (let offset = 0; offset < sessionIds.length; offset += MAX_BATCH_TOKEN_COUNT) {
           await jobQueue.enqueueJob(transaction, sendEventBatchJob, {

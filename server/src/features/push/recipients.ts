@@ -3,38 +3,27 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
 import { IS_SESSION_UNEXPIRED_SQL } from '../auth/sessions';
+import { buildIsListedSql } from '../posts/post-sql';
 
-export function findVisibleEvent(
-  database: Database,
-  postId: string,
-): Promise<{ authorId: string; title: string } | undefined> {
-  return database
-    .selectFrom('posts')
-    .select(['authorId', 'title'])
-    .where((expression) => expression.and({ id: postId, status: 'visible', category: 'event' }))
-    .executeTakeFirst();
-}
-
-/** Lists the devices to notify of an event by `authorId`, among `sessionIds` if it is given. */
+/** Lists the devices to notify of the event `postId`, among `sessionIds` if it is given. */
 export function listRecipients(
   database: Database,
-  authorId: string,
+  postId: string,
   platform: PushPlatform,
   sessionIds?: string[],
-): Promise<{ sessionId: string; token: string }[]> {
+): Promise<{ sessionId: string; token: string; title: string }[]> {
   return database
     .selectFrom('pushTokens')
     .innerJoin('users', 'users.id', 'pushTokens.userId')
     .innerJoin('sessions', 'sessions.id', 'sessionId')
-    .select(['sessionId', 'token'])
+    .innerJoin('posts', (join) => join.on('posts.id', '=', postId))
+    .select(['sessionId', 'token', 'title'])
     .where(sql.raw<boolean>(IS_SESSION_UNEXPIRED_SQL))
+    .where(sql.raw<boolean>(buildIsListedSql('users.id')))
+    .where('category', '=', 'event')
     .where('platform', '=', platform)
     .where('notifyEvents', '=', true)
-    .where('users.id', '<>', authorId)
-    .where(
-      sql<boolean>`not exists (
-        select from blocks where blocker_id = users.id and blocked_id = ${authorId})`,
-    )
+    .whereRef('users.id', '<>', 'authorId')
     .$if(sessionIds !== undefined, (query) =>
       query.where(sql<boolean>`session_id = any(${sessionIds})`),
     )
