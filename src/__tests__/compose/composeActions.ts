@@ -8,17 +8,6 @@ import { testUser } from '../support/apiStub';
 import { renderApp } from '../support/renderApp';
 import { enterText, pressControl, pressTab } from '../support/userActions';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('expo-image-picker', () => ({
-  PermissionStatus: { DENIED: 'denied' },
-  getMediaLibraryPermissionsAsync: jest.fn(),
-  launchImageLibraryAsync: jest.fn(),
-}));
-jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
-  ImageManipulator: { manipulate: jest.fn() },
-}));
-
 export const title = 'Winter jazz night';
 export const body = 'Three student bands, one long evening.';
 
