@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './dev/chromium';
@@ -6,8 +8,9 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  // Each worker runs a server and a browser, and opens its own database connections.
-  workers: 2,
+  // Each worker runs a server and a browser, and opens its own database connections, of which
+  // PostgreSQL allows 100 by default.
+  workers: Math.min(availableParallelism(), 6),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
