@@ -38,8 +38,10 @@ async function executeMaintenanceStatement(statement: string): Promise<number | 
   }
 }
 
-async function createDatabase(name: string): Promise<void> {
-  await executeMaintenanceStatement(`create database ${name} encoding 'UTF8' template template0`);
+async function createDatabase(name: string, templateName = 'template0'): Promise<void> {
+  await executeMaintenanceStatement(
+    `create database ${name} encoding 'UTF8' template ${templateName}`,
+  );
 }
 
 /** Returns the URL of the database `name`. */
@@ -62,14 +64,17 @@ async function dropDatabase(name: string): Promise<void> {
 }
 
 interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates an empty database, or a copy of `templateName`, which must have no connections. */
+export async function createTemporaryDatabase(templateName?: string): Promise<TemporaryDatabase> {
   const name = `quadwire_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(name);
+  await createDatabase(name, templateName);
   return {
+    name,
     url: getDatabaseUrl(name),
     async drop() {
       await dropDatabase(name);

@@ -13,9 +13,9 @@ export type Backend = Awaited<ReturnType<typeof startTestBackend>>;
 export type Member = Awaited<ReturnType<typeof createMember>>;
 
 /** Starts the real server on a new database, with the mail server and the push fake. */
-export async function startTestBackend(appUrl: string, environment = {}) {
+export async function startTestBackend(appUrl: string, serverOptions = {}) {
   const pushSender = createFakePushSender();
-  const testServer = await startTestServer({ environment, pushSender });
+  const testServer = await startTestServer({ ...serverOptions, pushSender });
   const { database, mailServer, sendRequest, services } = testServer;
   const appPort = Number(new URL(appUrl).port);
   const toolsServer = await startToolsServer({ mailServer, pushSender, appPort, port: 0 });

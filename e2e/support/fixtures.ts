@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { createTemplateDatabase } from '../../server/test/support/test-server';
 import { startTestBackend, type Backend, type Member } from './backend';
 import { recordConsoleProblems } from './console-guard';
 import { connectContext, storeSession } from './device';
@@ -24,11 +25,20 @@ async function loadApp(page: Page, backend: Backend, member?: Member, path = '/'
   return page;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { templateName: string }>({
+  templateName: [
+    async ({}, use) => {
+      const { name, drop } = await createTemplateDatabase();
+      await use(name);
+      await drop();
+    },
+    { scope: 'worker' },
+  ],
+
   serverEnvironment: [{}, { option: true }],
 
-  backend: async ({ baseURL, serverEnvironment }, use) => {
-    const backend = await startTestBackend(baseURL!, serverEnvironment);
+  backend: async ({ baseURL, serverEnvironment: environment, templateName }, use) => {
+    const backend = await startTestBackend(baseURL!, { environment, templateName });
     await use(backend);
     await backend.close();
   },

@@ -5,14 +5,35 @@ import { join } from 'node:path';
 import { createTemporaryDatabase } from '../../../dev/database';
 import { startMailServer } from '../../../dev/mail-server';
 import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
+import { createServices } from '../../src/create-services';
 import { parseConfig } from '../../src/infrastructure/config';
 import { createGatewaySender } from '../../src/infrastructure/push/gateway-sender';
 import { startServer } from '../../src/start-server';
 import { assertValidResponses } from './response-validation';
 
+/** Creates a migrated database, of which a copy is several times faster than a migration. */
+export async function createTemplateDatabase() {
+  const templateDatabase = await createTemporaryDatabase();
+  const config = parseConfig({
+    ...EXAMPLE_ENVIRONMENT,
+    DATABASE_URL: templateDatabase.url,
+    SMTP_URL: 'smtp://unused.invalid',
+    MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'quadwire-test-')),
+    LOG_LEVEL: 'error',
+  });
+  const { pool } = await createServices(config, null);
+  await pool.end();
+  await rm(config.mediaDirectory, { recursive: true });
+  return templateDatabase;
+}
+
 /** Starts the real server on a new database, media directory and loopback SMTP server. */
-export async function startTestServer({ environment = {}, pushSender = undefined } = {}) {
-  const temporaryDatabase = await createTemporaryDatabase();
+export async function startTestServer({
+  environment = {},
+  pushSender = undefined,
+  templateName = undefined,
+} = {}) {
+  const temporaryDatabase = await createTemporaryDatabase(templateName);
   const mailServer = await startMailServer();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'quadwire-test-'));
   const config = parseConfig({
