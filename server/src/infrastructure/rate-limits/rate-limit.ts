@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { CompiledQuery, sql } from 'kysely';
 import pg from 'pg';
 
@@ -10,9 +11,9 @@ export interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
-  /** A full sentence for the member. The refusal appends when to retry. */
+  /** A full sentence for the member. The rejection appends when to retry. */
   message: string;
-  /** If set, the refusal also says whom to contact. */
+  /** If set, the rejection also says whom to contact. */
   contactEmail?: string;
 }
 
@@ -23,13 +24,8 @@ export interface RateLimitHit {
 
 /** Rounds up, so that a retry at the stated time succeeds. */
 function formatDelay(seconds: number): string {
-  const [count, unit] =
-    seconds <= 90
-      ? [seconds, 'second']
-      : seconds <= 90 * 60
-        ? [Math.ceil(seconds / 60), 'minute']
-        : [Math.ceil(seconds / 3600), 'hour'];
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
+  const unit = seconds <= 90 ? 'second' : seconds <= 90 * 60 ? 'minute' : 'hour';
+  return formatDistanceStrict(seconds * 1000, 0, { unit, roundingMethod: 'ceil' });
 }
 
 export function createRateLimitError(limit: RateLimit, retryAfterSeconds: number): ApiError {
@@ -48,7 +44,7 @@ export function buildRateLimitSql(limit: RateLimit, subjectSql: string): string 
 }
 
 /**
- * Records all `hits` or throws the refusal with the longest delay, after which `transaction` must
+ * Records all `hits` or throws the rejection with the longest delay, after which `transaction` must
  * roll back. Rows are locked in the order of `hits` until it ends. Returns the time of the hits.
  */
 export async function consumeRateLimits(
