@@ -7,6 +7,8 @@ const untranspiledPackages = [
   'standard-navigation',
   '@shopify/flash-list',
   'phosphor-react-native',
+  'p-limit',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { i18n } from '../i18n';
 import { emptyPostValues, type PostFormValues } from '../utils/postFormValues';
 import { showToast } from '../utils/toast';
-import { createUserStore } from './userStore';
+import { createUserStore } from './persistedStore';
 
 interface Draft {
   values: PostFormValues;
@@ -18,9 +18,10 @@ interface Draft {
 export const useDraftWriteStatus = create(() => ({ hasFailed: false }));
 
 // A draft must open whole in every later release. drafts.test.tsx publishes one of each version.
-const draftStore = createUserStore<{ draft: Draft | null }>({
+export const draftStore = createUserStore<{ draft: Draft | null }>({
   name: 'draft',
   version: 1,
+  retention: 'account',
   initialState: { draft: null },
   onWriteError: () => {
     useDraftWriteStatus.setState({ hasFailed: true });

@@ -1,8 +1,9 @@
-import { createUserStore } from './userStore';
+import { createUserStore } from './persistedStore';
 
 export const useNotificationPromptStore = createUserStore({
   name: 'notificationPrompt',
   version: 1,
+  retention: 'account',
   initialState: { isDismissed: false },
 });
 

@@ -1,6 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createDeviceStore } from './persistedStore';
 
 export const appearances = ['system', 'light', 'dark'] as const;
 export type AppearancePreference = (typeof appearances)[number];
@@ -9,15 +7,11 @@ interface Preferences {
   appearance: AppearancePreference;
 }
 
-/** Settings of the device, which outlast a session. */
-export const usePreferencesStore = create(
-  persist<Preferences>(() => ({ appearance: 'system' }), {
-    name: 'quadwire:preferences',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+export const usePreferencesStore = createDeviceStore<Preferences>({
+  name: 'preferences',
+  version: 1,
+  initialState: { appearance: 'system' },
+});
 
 export function setAppearance(appearance: AppearancePreference): void {
   usePreferencesStore.setState({ appearance });

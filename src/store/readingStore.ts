@@ -1,6 +1,6 @@
 import type { FeedName, PostStub } from '@quadwire/contract';
 
-import { createUserStore } from './userStore';
+import { createUserStore } from './persistedStore';
 
 const maxOpenedPostCount = 500;
 
@@ -19,6 +19,7 @@ interface ReadingState {
 export const useReadingStore = createUserStore<ReadingState>({
   name: 'reading',
   version: 1,
+  retention: 'account',
   initialState: { lastVisitAsOf: null, latestAsOf: null, seenAsOfByFeed: {}, openedPostIds: [] },
   fromStored: (stored) => ({ ...stored, lastVisitAsOf: stored.latestAsOf }),
 });

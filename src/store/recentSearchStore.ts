@@ -1,10 +1,11 @@
-import { createUserStore } from './userStore';
+import { createUserStore } from './persistedStore';
 
 const maxRecentSearchCount = 8;
 
 export const useRecentSearchStore = createUserStore<{ queries: string[] }>({
   name: 'recentSearches',
   version: 1,
+  retention: 'account',
   initialState: { queries: [] },
 });
 

@@ -1,27 +1,27 @@
+import pLimit from 'p-limit';
+
 import { hasErrorReason } from '../api/apiError';
 import { revokeSession } from '../api/services/auth.service';
 import type { TokenStorage } from '../platform/tokenStorage';
 
 // Signing out works offline: the token waits in secure storage until the server has revoked it.
 
-let lastQueueUpdate: Promise<void> = Promise.resolve();
+/** Each update reads and rewrites the whole queue. */
+const runExclusively = pLimit(1);
 
 async function readQueuedTokens(tokenStorage: TokenStorage): Promise<string[]> {
   return JSON.parse((await tokenStorage.getItem('revocationQueue')) ?? '[]');
 }
 
-/** Updates run one after another, since each reads and rewrites the whole queue. */
 function updateQueue(
   tokenStorage: TokenStorage,
   update: (tokens: string[]) => string[],
 ): Promise<void> {
-  async function applyUpdate(): Promise<void> {
+  return runExclusively(async () => {
     const tokens = update(await readQueuedTokens(tokenStorage));
     if (tokens.length === 0) await tokenStorage.removeItem('revocationQueue');
     else await tokenStorage.setItem('revocationQueue', JSON.stringify(tokens));
-  }
-  lastQueueUpdate = lastQueueUpdate.then(applyUpdate, applyUpdate);
-  return lastQueueUpdate;
+  });
 }
 
 async function revokeToken(tokenStorage: TokenStorage, token: string): Promise<void> {

@@ -1,15 +1,16 @@
 import type { Post } from '@quadwire/contract';
 
 import type { PostFormValues } from '../utils/postFormValues';
-import { createUserStore } from './userStore';
+import { createUserStore } from './persistedStore';
 
 interface UnsavedEdit extends Pick<Post, 'id' | 'editedAt'> {
   values: PostFormValues;
 }
 
-const unsavedEditStore = createUserStore<{ edit: UnsavedEdit | null }>({
+export const unsavedEditStore = createUserStore<{ edit: UnsavedEdit | null }>({
   name: 'unsavedEdit',
   version: 1,
+  retention: 'account',
   initialState: { edit: null },
 });
 

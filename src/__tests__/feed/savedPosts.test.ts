@@ -5,7 +5,7 @@ import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import { feedSources } from '../../store/posts/listSources';
 import { getList, usePostStore } from '../../store/posts/postState';
 import { addRecentSearch, useRecentSearchStore } from '../../store/recentSearchStore';
-import { flushUserStores, loadUserStores, unloadUserStores } from '../../store/userStore';
+import { flushUserStores, loadUserStores, unloadUserStores } from '../../store/userStores';
 import { stubApi } from '../support/apiStub';
 import { createFeedServer, createPosts } from './feedSupport';
 

@@ -7,8 +7,9 @@ import { setApiToken } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
 import { nativeServices } from '../../platform/nativeServices';
 import { useNetworkStore } from '../../store/networkStore';
-import { startSession, useSessionStore } from '../../store/sessionStore';
-import { flushUserStores } from '../../store/userStore';
+import { startSession } from '../../store/sessionLifecycle';
+import { useSessionStore } from '../../store/sessionStore';
+import { flushUserStores } from '../../store/userStores';
 import { stubApi, testConfig, testUser } from './apiStub';
 
 export const testToken = 'test-token';

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { resetSessionStores } from '../../store/userStore';
+import { resetSessionStores } from '../../store/userStores';
 import { ErrorState, Screen } from '../common';
 
 interface ErrorBoundaryState {

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../platform/services';
-import { signOut } from '../../store/sessionStore';
+import { signOut } from '../../store/sessionLifecycle';
 import { ConfirmDialog, SettingsRow } from '../common';
 
 export function SignOutRow(): ReactElement {

@@ -9,14 +9,10 @@ import type { AppServices } from '../../platform/services';
 import { restoreCommunityConfig } from '../../store/communityConfig';
 import { checkConnection, recordApiResponse, startNetworkMonitor } from '../../store/networkStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
-import {
-  endSession,
-  refreshCurrentUser,
-  restoreSession,
-  useSessionStore,
-} from '../../store/sessionStore';
+import { endSession, restoreSession } from '../../store/sessionLifecycle';
+import { refreshCurrentUser, useSessionStore } from '../../store/sessionStore';
 import { revokeQueuedTokens } from '../../store/tokenRevocation';
-import { flushUserStores } from '../../store/userStore';
+import { flushUserStores } from '../../store/userStores';
 import { fontSources } from '../../theme/fonts';
 import { showToast } from '../../utils/toast';
 
@@ -43,7 +39,7 @@ export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppService
 
     // Unreadable storage must not hold the splash screen: the app then starts at Sign-in.
     void Promise.allSettled([
-      usePreferencesStore.persist.rehydrate(),
+      usePreferencesStore.load(),
       restoreCommunityConfig(),
       restoreSession(tokenStorage),
     ]).then(() => {

@@ -7,7 +7,7 @@ import { requestSignInCode, verifySignInCode } from '../../api/services/auth.ser
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { useNetworkStore } from '../../store/networkStore';
-import { startSession } from '../../store/sessionStore';
+import { startSession } from '../../store/sessionLifecycle';
 import { showToast } from '../../utils/toast';
 
 export interface SignInFlow {

@@ -4,7 +4,8 @@ import { getErrorMessage } from '../../api/errorMessage';
 import { deleteAccount, fetchAccountExport } from '../../api/services/account.service';
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
-import { endSession, useCurrentUser } from '../../store/sessionStore';
+import { endSession } from '../../store/sessionLifecycle';
+import { useCurrentUser } from '../../store/sessionStore';
 import { showToast } from '../../utils/toast';
 
 /** Downloads the member's data and offers it as a file in the share sheet. */

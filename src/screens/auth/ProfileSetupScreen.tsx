@@ -13,7 +13,7 @@ import {
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { useServices } from '../../platform/services';
-import { signOut } from '../../store/sessionStore';
+import { signOut } from '../../store/sessionLifecycle';
 import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 

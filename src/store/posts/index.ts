@@ -1,5 +1,3 @@
-import './postPersistence';
-
 export {
   addPublishedPost,
   invalidatePostLists,

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { getUserStorageKey, registerPersistence } from '../userStore';
+import { getUserStorageKey, type UserPersistence } from '../persistedStore';
 import { useListRequestStore } from './listLoading';
 import { usePostStore, type PostState } from './postState';
 import { parseSavedState, selectSavedState } from './savedState';
@@ -22,6 +22,7 @@ interface RowStorage {
 
 let storage: RowStorage | null = null;
 let writeTimer: ReturnType<typeof setTimeout> | undefined;
+let unsubscribe: (() => void) | undefined;
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 function createRows(keyPrefix: string, { posts, lists }: PostState): RowStorage['rows'] {
@@ -59,7 +60,12 @@ async function savePosts(): Promise<void> {
   await lastWrite;
 }
 
+function scheduleWrite(): void {
+  writeTimer ??= setTimeout(() => void savePosts(), writeDelayMs);
+}
+
 async function loadPosts(userId: string): Promise<void> {
+  unsubscribe?.();
   storage = null;
   resetPosts();
   await lastWrite;
@@ -73,6 +79,7 @@ async function loadPosts(userId: string): Promise<void> {
   const validRows = createRows(keyPrefix, state);
   usePostStore.setState(state);
   storage = { keyPrefix, rows: new Map(keys.map((key) => [key, validRows.get(key)])) };
+  unsubscribe = usePostStore.subscribe(scheduleWrite);
 }
 
 function resetPosts(): void {
@@ -81,20 +88,17 @@ function resetPosts(): void {
 }
 
 function erasePosts(): Promise<void> {
+  unsubscribe?.();
   resetPosts();
   const completion = savePosts();
   storage = null;
   return completion;
 }
 
-usePostStore.subscribe(() => {
-  if (storage !== null) writeTimer ??= setTimeout(() => void savePosts(), writeDelayMs);
-});
-
-registerPersistence(storeName, {
+export const postPersistence: UserPersistence = {
   retention: 'session',
   load: loadPosts,
   unload: erasePosts,
   flush: savePosts,
   reset: resetPosts,
-});
+};

@@ -1,12 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as fc from 'fast-check';
 
-import {
-  createUserStore,
-  getUserStorageKey,
-  loadUserStores,
-  unloadUserStores,
-} from '../../store/userStore';
+import { createDeviceStore, createUserStore, getUserStorageKey } from '../../store/persistedStore';
 
 const initialState = { text: '' };
 const onWriteError = jest.fn();
@@ -22,6 +17,11 @@ const stores = [plainStore, migratingStore];
 
 const getTexts = () => stores.map((store) => store.getState().text);
 const setTexts = (text) => stores.forEach((store) => store.setState({ text }));
+
+const loadUserStores = (userId) =>
+  Promise.all(stores.map(({ persistence }) => persistence.load(userId)));
+const unloadUserStores = (endedPeriod) =>
+  Promise.all(stores.map(({ persistence }) => persistence.unload(endedPeriod === 'account')));
 
 afterEach(() => unloadUserStores('account'));
 
@@ -85,4 +85,16 @@ test('a failed write is reported and the state stays in memory', async () => {
 
   expect(onWriteError).toHaveBeenCalledTimes(1);
   expect(plainStore.getState().text).toBe('draft');
+});
+
+test('a device store loads without a write, and writes each change', async () => {
+  const store = createDeviceStore({ name: 'device', version: 1, initialState });
+  await AsyncStorage.setItem('quadwire:device', '{"state":{"text":"stored"},"version":1}');
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  expect(await store.load()).toEqual({ text: 'stored' });
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+
+  store.setState({ text: 'changed' });
+  expect(await store.load()).toEqual({ text: 'changed' });
 });

@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
+import { restoreCommunityConfig } from '../../store/communityConfig';
+import { useNotificationPromptStore } from '../../store/notificationPromptStore';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import { useReadingStore } from '../../store/readingStore';
+import { useRecentSearchStore } from '../../store/recentSearchStore';
+import { restoreSession } from '../../store/sessionLifecycle';
+import { useSessionStore } from '../../store/sessionStore';
+
+const user = { id: '7', email: 'ada@example.edu', displayName: 'Ada', isModerator: false };
+const config = { communityName: 'Example University', allowedEmailDomains: ['example.edu'] };
+
+afterAll(() => queryClient.clear());
+
+test('what release 1.0.0 stored on the device opens whole', async () => {
+  const storedStates = {
+    'quadwire:preferences': { appearance: 'dark' },
+    'quadwire:communityConfig': config,
+    'quadwire:currentUser': user,
+    'quadwire:user:7:notificationPrompt': { isDismissed: true },
+    'quadwire:user:7:reading': { latestAsOf: null, seenAsOfByFeed: {}, openedPostIds: ['3'] },
+    'quadwire:user:7:recentSearches': { queries: ['library'] },
+  };
+  await AsyncStorage.multiSet(
+    Object.entries(storedStates).map(([key, state]) => [
+      key,
+      JSON.stringify({ version: 1, state }),
+    ]),
+  );
+
+  await usePreferencesStore.load();
+  await restoreCommunityConfig();
+  await restoreSession({ getItem: async () => 'stored-token' });
+
+  expect(usePreferencesStore.getState()).toEqual({ appearance: 'dark' });
+  expect(queryClient.getQueryData(queryKeys.config)).toMatchObject(config);
+  expect(useSessionStore.getState()).toMatchObject({ token: 'stored-token', user });
+  expect(useNotificationPromptStore.getState().isDismissed).toBe(true);
+  expect(useReadingStore.getState().openedPostIds).toEqual(['3']);
+  expect(useRecentSearchStore.getState().queries).toEqual(['library']);
+});
