@@ -4,7 +4,7 @@ import { MAX_BATCH_TOKEN_COUNT } from '../../infrastructure/push/push-sender';
 import type { Job } from '../../infrastructure/services';
 import { listRecipients } from './recipients';
 
-/** Names sessions, not tokens, so that a retry never reaches a device that has changed hands. */
+/** Names sessions, not tokens, so that a retry never reaches a device that another member now uses. */
 interface BatchPayload {
   postId: string;
   platform: PushPlatform;
@@ -30,7 +30,7 @@ const sendEventBatchJob: Job<BatchPayload> = {
     }
     if (failures.length > 0) {
       const failedTokens = new Set(failures.map(({ token }) => token));
-      await jobQueue.enqueueJob(database, sendEventBatchJob, {
+      await jobQueue.enqueueJob(database, BATCH_JOBS[platform], {
         ...payload,
         sessionIds: recipients
           .filter(({ token }) => failedTokens.has(token))
@@ -43,6 +43,12 @@ const sendEventBatchJob: Job<BatchPayload> = {
   },
 };
 
+/** A queue per platform, so that an outage of one never delays the other. */
+const BATCH_JOBS: Record<PushPlatform, Job<BatchPayload>> = {
+  ios: sendEventBatchJob,
+  android: { ...sendEventBatchJob, name: 'send-event-batch-android' },
+};
+
 /** Splits an event's recipients into batches, each a job with its own retries. */
 export const announceEventJob: Job<{ postId: string }> = {
   name: 'announce-event',
@@ -52,7 +58,7 @@ export const announceEventJob: Job<{ postId: string }> = {
         const recipients = await listRecipients(transaction, postId, platform);
         const sessionIds = recipients.map(({ sessionId }) => sessionId);
         for (let offset = 0; offset < sessionIds.length; offset += MAX_BATCH_TOKEN_COUNT) {
-          await jobQueue.enqueueJob(transaction, sendEventBatchJob, {
+          await jobQueue.enqueueJob(transaction, BATCH_JOBS[platform], {
             postId,
             platform,
             sessionIds: sessionIds.slice(offset, offset + MAX_BATCH_TOKEN_COUNT),
@@ -62,4 +68,4 @@ export const announceEventJob: Job<{ postId: string }> = {
     }),
 };
 
-export const pushJobs: Job[] = [announceEventJob, sendEventBatchJob];
+export const pushJobs: Job[] = [announceEventJob, ...Object.values(BATCH_JOBS)];

@@ -1,22 +1,12 @@
-import { setMaxListeners } from 'node:events';
-
+import { addMinutes } from 'date-fns';
 import type { FastifyBaseLogger } from 'fastify';
-import { CompiledQuery } from 'kysely';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
-import type { Database } from '../database/connection';
-import type { JobDefinition } from './job-definition';
-import { runWorkers } from './job-workers';
-
-const JOB_OPTIONS = {
-  // A job that is still active after this long is taken to belong to a dead process.
-  expireInSeconds: 30,
-  // The delay doubles from 2 seconds, with jitter, so the retries span 2 to 5 hours.
-  retryLimit: 12,
-  retryDelay: 2,
-  retryBackoff: true,
-};
+import { createDatabase, type Database } from '../database/connection';
+import { insertJob } from './insert-job';
+import type { JobDefinition, JobOptions } from './job-definition';
+import { startWorkers, type JobHandler } from './job-workers';
 
 export interface JobQueue<Services> {
   /** The job exists only if `transaction` commits. */
@@ -24,6 +14,7 @@ export interface JobQueue<Services> {
     transaction: Database,
     definition: JobDefinition<Services, Payload>,
     payload: Payload,
+    options?: JobOptions,
   ): Promise<void>;
   startWorkers(services: Services): Promise<void>;
   /** Resolves once the jobs in flight have finished. */
@@ -37,7 +28,11 @@ async function installQueues(pool: pg.Pool, boss: PgBoss, names: string[]): Prom
     await lockClient.query('set statement_timeout = 0');
     await lockClient.query(`select pg_advisory_lock(hashtextextended('install-job-queues', 0))`);
     await boss.start();
-    for (const name of names) await boss.createQueue(name);
+    for (const name of names) {
+      await boss.createQueue(name);
+      // `short` admits one waiting job per key. `createQueue` leaves an existing queue as it is.
+      await boss.updateQueue(name, { name, policy: 'short' });
+    }
   } finally {
     // Closing the connection releases the lock.
     lockClient.release(true);
@@ -55,30 +50,38 @@ export async function createJobQueue<Services>(
     schedule: false,
     supervise: false,
   });
+  const database = createDatabase(pool);
   const queueNames = definitions.map(({ name }) => name);
   await installQueues(pool, boss, queueNames);
+  let stopWorkers: (() => Promise<void>) | undefined;
 
-  const stopController = new AbortController();
-  // Every idle worker listens to the signal.
-  setMaxListeners(Infinity, stopController.signal);
-  let workers: Promise<void> | undefined;
+  async function scheduleNextRun(definition: JobDefinition<Services>): Promise<void> {
+    if (definition.intervalMinutes === undefined) return;
+    const startTime = addMinutes(Date.now(), definition.intervalMinutes);
+    await insertJob(boss, database, definition, {}, { startTime, deduplicationKey: 'recurring' });
+  }
 
   return {
-    async enqueueJob(transaction, { name }, payload): Promise<void> {
+    async enqueueJob(transaction, definition, payload, options): Promise<void> {
+      const { name } = definition;
       // pg-boss silently discards a job whose queue does not exist.
       if (!queueNames.includes(name)) throw new Error(`job "${name}" is not in definitions`);
-      await boss.insert([{ name, data: payload, ...JOB_OPTIONS }], {
-        db: {
-          executeSql: (text, values) => transaction.executeQuery(CompiledQuery.raw(text, values)),
-        },
-      });
+      await insertJob(boss, transaction, definition, payload, options);
     },
     async startWorkers(services): Promise<void> {
-      workers = runWorkers({ boss, services, logger, signal: stopController.signal }, definitions);
+      for (const definition of definitions) await scheduleNextRun(definition);
+      const handlers = definitions.map((definition): JobHandler => ({
+        name: definition.name,
+        isRecurring: definition.intervalMinutes !== undefined,
+        async runJob(payload, shutdownSignal): Promise<void> {
+          await scheduleNextRun(definition);
+          await definition.run(services, payload, shutdownSignal);
+        },
+      }));
+      stopWorkers = await startWorkers(pool, handlers, logger);
     },
     async stopWorkers(): Promise<void> {
-      stopController.abort();
-      await workers;
+      await stopWorkers?.();
     },
   };
 }

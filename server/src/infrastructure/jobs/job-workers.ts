@@ -1,101 +1,65 @@
-// pg-boss 10's `work` and its cron scheduler do not await the statement that records a job's
-// result, so a lost connection would end the process with an unhandled rejection. These workers
-// use `fetch` instead.
-
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import type { FastifyBaseLogger } from 'fastify';
-import type PgBoss from 'pg-boss';
+import type pg from 'pg';
+import PgBoss from 'pg-boss';
 
-import type { JobDefinition } from './job-definition';
-
-const POLL_INTERVAL_MS = 500;
-const RECURRING_POLL_INTERVAL_MS = 30_000;
+/** One entry per worker of a queue. A worker that finds a job also wakes the others. */
+const POLL_INTERVALS_SECONDS = [0.5, 2, 5, 5];
+const RECURRING_POLL_INTERVALS_SECONDS = [30];
 /** Maintenance returns the expired jobs of dead processes to their queues. */
-const MAINTENANCE_INTERVAL_MS = 5000;
-const CONCURRENT_JOBS_PER_QUEUE = 4;
+const MAINTENANCE_INTERVAL_SECONDS = 3;
 
-interface WorkerContext<Services> {
-  boss: PgBoss;
-  services: Services;
-  logger: FastifyBaseLogger;
-  signal: AbortSignal;
+export interface JobHandler {
+  name: string;
+  isRecurring: boolean;
+  runJob(payload: object, shutdownSignal: AbortSignal): Promise<void>;
 }
 
-async function repeatUntilAborted<Services>(
-  { logger, signal }: WorkerContext<Services>,
-  intervalMs: number,
-  runIteration: () => Promise<unknown>,
-): Promise<void> {
-  while (!signal.aborted) {
-    await runIteration().catch((error) => logger.warn({ err: error }, 'job queue is unreachable'));
-    // Rejects only on abort, which the loop condition handles.
-    await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
-  }
-}
-
-async function runJob<Services>(
-  { boss, services, logger }: WorkerContext<Services>,
-  definition: JobDefinition<Services>,
-  job: PgBoss.Job,
-): Promise<void> {
-  try {
-    await definition.run(services, job.data);
-  } catch (error) {
-    logger.warn({ err: error, jobName: job.name, jobId: job.id }, 'job attempt failed');
-    await boss.fail(job.name, job.id);
-    return;
-  }
-  await boss.deleteJob(job.name, job.id);
-}
-
-async function drainQueue<Services>(
-  context: WorkerContext<Services>,
-  definition: JobDefinition<Services>,
-): Promise<void> {
-  while (!context.signal.aborted) {
-    const jobs = await context.boss.fetch<object>(definition.name, {
-      batchSize: CONCURRENT_JOBS_PER_QUEUE,
+function createWorkerBoss(pool: pg.Pool, logger: FastifyBaseLogger): PgBoss {
+  const logError = (error: Error): void => logger.warn({ err: error }, 'job queue is unreachable');
+  // A worker of pg-boss 10 does not await the statement that records a job's result, so a rejection
+  // would end the process. It accepts a result without rows; the job then expires and is retried.
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
+    pool.query(text, values).catch((error) => {
+      logError(error);
+      return {} as pg.QueryResult;
     });
-    if (jobs.length === 0) return;
-    const attempts = jobs.map((job) => runJob(context, definition, job));
-    // A rejection propagates only after every attempt has settled.
-    await Promise.allSettled(attempts);
-    await Promise.all(attempts);
-  }
+  return new PgBoss({
+    db: { executeSql },
+    migrate: false,
+    schedule: false,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+  }).on('error', logError);
 }
 
-function runWorker<Services>(
-  context: WorkerContext<Services>,
-  definition: JobDefinition<Services>,
-): Promise<void> {
-  const { name, intervalMinutes } = definition;
-  if (intervalMinutes === undefined) {
-    return repeatUntilAborted(context, POLL_INTERVAL_MS, () => drainQueue(context, definition));
+/** Starts pg-boss's workers. The returned function resolves once the jobs in flight have ended. */
+export async function startWorkers(
+  pool: pg.Pool,
+  handlers: JobHandler[],
+  logger: FastifyBaseLogger,
+): Promise<() => Promise<void>> {
+  const boss = await createWorkerBoss(pool, logger).start();
+  const shutdownController = new AbortController();
+  for (const { name, isRecurring, runJob } of handlers) {
+    const workerIds: string[] = [];
+    const runJobs: PgBoss.WorkHandler<object> = async (jobs) => {
+      // Without this, each worker would wait out its interval between two jobs of a backlog.
+      for (const workerId of workerIds) boss.notifyWorker(workerId);
+      for (const { id, data } of jobs) {
+        await runJob(data, shutdownController.signal).catch((error) => {
+          logger.warn({ err: error, jobName: name, jobId: id }, 'job attempt failed');
+          // pg-boss stores the error, which can quote an e-mail address or a device token.
+          throw new Error('job attempt failed; the server log has the cause');
+        });
+        await boss.deleteJob(name, id);
+      }
+    };
+    const pollIntervals = isRecurring ? RECURRING_POLL_INTERVALS_SECONDS : POLL_INTERVALS_SECONDS;
+    for (const pollingIntervalSeconds of pollIntervals) {
+      workerIds.push(await boss.work(name, { pollingIntervalSeconds }, runJobs));
+    }
   }
-  const intervalSeconds = intervalMinutes * 60;
-  // `singletonSeconds` admits one job per interval, however many processes insert it.
-  const nextJob: PgBoss.JobInsert = {
-    name,
-    data: {},
-    singletonSeconds: intervalSeconds,
-    startAfter: `${intervalSeconds} seconds`,
-    expireInSeconds: intervalSeconds,
-    retryDelay: 60,
+  return () => {
+    shutdownController.abort();
+    return boss.stop();
   };
-  return repeatUntilAborted(context, RECURRING_POLL_INTERVAL_MS, async () => {
-    await context.boss.insert([nextJob]);
-    await drainQueue(context, definition);
-  });
-}
-
-/** Resolves once `context.signal` has aborted and the jobs in flight have finished. */
-export async function runWorkers<Services>(
-  context: WorkerContext<Services>,
-  definitions: JobDefinition<Services>[],
-): Promise<void> {
-  await Promise.all([
-    repeatUntilAborted(context, MAINTENANCE_INTERVAL_MS, () => context.boss.maintain()),
-    ...definitions.map((definition) => runWorker(context, definition)),
-  ]);
 }
