@@ -1,4 +1,4 @@
-import { Appearance } from 'react-native';
+import { AccessibilityInfo, Appearance } from 'react-native';
 
 import { nativeCalendarService } from './calendarService';
 import { NativeDateTimeInput } from './DateTimeInput';
@@ -10,6 +10,7 @@ import { nativeShareService } from './shareService';
 import { nativeTokenStorage } from './tokenStorage';
 
 export const nativeServices: PlatformServices = {
+  accessibilityInfo: AccessibilityInfo,
   calendarService: nativeCalendarService,
   DateTimeInput: NativeDateTimeInput,
   draftImageStorage: nativeDraftImageStorage,

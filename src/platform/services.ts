@@ -1,5 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
-import type { Appearance } from 'react-native';
+import type { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { CalendarService } from './calendarService';
 import type { DateTimeInputProps } from './DateTimeInput';
@@ -11,6 +11,7 @@ import type { TokenStorage } from './tokenStorage';
 
 /** Everything that the app needs from the operating system. */
 export interface PlatformServices {
+  accessibilityInfo: Pick<typeof AccessibilityInfo, 'isScreenReaderEnabled' | 'addEventListener'>;
   calendarService: CalendarService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   draftImageStorage: DraftImageStorage;

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import type { PlatformServices } from '../../../src/platform/services';
 import { showToast } from '../../../src/utils/toast';
 import { browserCalendarService } from './calendar-service';
@@ -6,6 +8,8 @@ import { browserDraftImageStorage } from './draft-image-storage';
 import { browserShareService } from './share-service';
 
 export const browserServices: Omit<PlatformServices, 'pushService'> = {
+  // react-native-web cannot detect a screen reader, and always reports one.
+  accessibilityInfo: { ...AccessibilityInfo, isScreenReaderEnabled: async () => false },
   calendarService: browserCalendarService,
   DateTimeInput: BrowserDateTimeInput,
   draftImageStorage: browserDraftImageStorage,

@@ -9,8 +9,6 @@ import { FieldFrame } from './FieldFrame';
 const singleParagraphProps: TextInputProps = {
   returnKeyType: 'done',
   submitBehavior: 'blurAndSubmit',
-  // react-native-web reads only this predecessor of `submitBehavior`.
-  blurOnSubmit: true,
 };
 
 interface FormFieldProps extends TextInputProps {
@@ -95,9 +93,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-    // The underline is the focus indicator.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { lineHeight: typography.body.lineHeight, textAlignVertical: 'top' },
 }));

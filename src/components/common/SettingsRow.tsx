@@ -68,8 +68,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 11,
     borderTopWidth: sizes.hairline,
     borderColor: colors.separator,
-    // Keeps the keyboard focus ring inside the group, which clips its children.
-    outlineOffset: -2,
   },
   pressed: { backgroundColor: colors.separator },
   text: { flex: 1 },

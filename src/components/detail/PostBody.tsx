@@ -1,7 +1,6 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 
-import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
 import { i18n } from '../../i18n';
 import { splitTextAtLinks } from '../../utils/textLinks';
 import { showToast } from '../../utils/toast';
@@ -32,11 +31,9 @@ function renderLinkedText(body: string): ReactNode {
 
 /** The selectable text of a post, with tappable links. */
 export const PostBody = memo(function PostBody({ body }: { body: string }): ReactElement {
-  // linkifyjs builds its state machines on first use, which must not delay the first frame.
-  const isFirstFrame = useIsFirstFrame();
   return (
     <AppText selectable variant="detailBody">
-      {isFirstFrame ? body : renderLinkedText(body)}
+      {renderLinkedText(body)}
     </AppText>
   );
 });

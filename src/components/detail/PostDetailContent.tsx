@@ -5,7 +5,6 @@ import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
 import { useSharePost } from '../../hooks/detail/usePostExport';
 import { usePostDecision } from '../../hooks/moderation/useModeration';
 import { markPostOpened } from '../../store/readingStore';
@@ -37,12 +36,8 @@ export const PostDetailContent = memo(function PostDetailContent({
   const decision = usePostDecision();
   // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
   const [visibleModal, setVisibleModal] = useState<ModalName | null>();
-  // The first frame draws only the article, which keeps the time from tap to content short.
-  const isFirstFrame = useIsFirstFrame();
 
-  useEffect(() => {
-    if (!isFirstFrame) markPostOpened(post.id);
-  }, [isFirstFrame, post.id]);
+  useEffect(() => markPostOpened(post.id), [post.id]);
 
   function getModalProps(name: ModalName): { isVisible: boolean; onClose: () => void } {
     return { isVisible: visibleModal === name, onClose: () => setVisibleModal(null) };
@@ -60,28 +55,26 @@ export const PostDetailContent = memo(function PostDetailContent({
     <>
       <StackHeader
         actions={
-          !isFirstFrame && (
-            <>
-              {post.status === 'visible' && (
-                <IconButton
-                  icon={ExportIcon}
-                  label={t('post.share')}
-                  onPress={() => share.mutate(post)}
-                />
-              )}
+          <>
+            {post.status === 'visible' && (
               <IconButton
-                icon={DotsThreeIcon}
-                weight="bold"
-                label={t('post.menu')}
-                onPress={() => setVisibleModal('menu')}
+                icon={ExportIcon}
+                label={t('post.share')}
+                onPress={() => share.mutate(post)}
               />
-            </>
-          )
+            )}
+            <IconButton
+              icon={DotsThreeIcon}
+              weight="bold"
+              label={t('post.menu')}
+              onPress={() => setVisibleModal('menu')}
+            />
+          </>
         }
       />
       <OfflineBanner />
       <PostArticle post={post} />
-      {!isFirstFrame && <PostActionBar post={post} actions={actions} onAction={startAction} />}
+      <PostActionBar post={post} actions={actions} onAction={startAction} />
       {visibleModal !== undefined && (
         <>
           <PostMenuSheet

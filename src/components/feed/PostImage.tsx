@@ -6,6 +6,8 @@ import { getApiUrl, getAuthorizationHeaders } from '../../api/client';
 import { useNetworkStore } from '../../store/networkStore';
 import { useSessionStore } from '../../store/sessionStore';
 
+const fadeDurationMs = 150;
+
 interface PostImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'priority'> {
   post: Pick<Post, 'imagePath' | 'imageThumbhash' | 'imageAltText'>;
   size: ImageSize;
@@ -13,7 +15,7 @@ interface PostImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'prio
 
 /**
  * A post's image, fetched with the session's token and cached on disk. `style` must give it a size.
- * Offline, a size that is not cached gives way to the thumbnail, and loads on reconnection.
+ * Offline, a size that is not cached falls back to the thumbnail, and loads on reconnection.
  */
 export function PostImage({
   post: { imagePath, imageThumbhash, imageAltText },
@@ -44,7 +46,7 @@ export function PostImage({
       contentFit={contentFit}
       placeholder={imageThumbhash === null ? null : { thumbhash: imageThumbhash }}
       placeholderContentFit={contentFit}
-      // No `transition`: on the web, expo-image fades an image out for good if it loads twice.
+      transition={fadeDurationMs}
       accessible={imageAltText !== null}
       accessibilityLabel={imageAltText ?? ''}
       onError={() => setFailedPath(imagePath)}

@@ -86,13 +86,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

@@ -12,7 +12,6 @@ import {
   trackPostAvailability,
   usePost,
 } from '../../store/posts';
-import { useIsFirstFrame } from '../common/useIsFirstFrame';
 
 interface PostDetail {
   /** The stored post, shown while it is revalidated and when that fails. */
@@ -26,12 +25,10 @@ interface PostDetail {
 /** Reads a post from the store, and reloads it on mount, foreground and reconnect. */
 export function usePostDetail(postId: string): PostDetail {
   const post = usePost(postId);
-  const isFirstFrame = useIsFirstFrame();
   const { error, isFetching, refetch } = useQuery({
     queryKey: queryKeys.post(postId),
     // The post goes into the store, so the query holds only the state of the request.
     queryFn: () => refreshPost(postId).then(() => null),
-    enabled: !isFirstFrame || post === undefined,
     gcTime: 0,
   });
   return { post, error, isFetching, refetch: () => void refetch() };

@@ -1,13 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import {
-  AccessibilityInfo,
-  Platform,
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { create } from 'zustand';
 
+import { useServices } from '../../platform/services';
 import { sizes } from '../../theme';
 
 /** Scroll distance in one direction that hides or shows the bar. */
@@ -21,17 +17,16 @@ export function showTabBar(): void {
 
 /** The bar stays for a screen reader, which cannot reach controls that are off screen. */
 export function useIsTabBarHidden(): boolean {
+  const { accessibilityInfo } = useServices();
   const [hasScreenReader, setHasScreenReader] = useState(false);
   useEffect(() => {
-    // A browser cannot detect a screen reader, and reports one to everybody.
-    if (Platform.OS === 'web') return;
-    void AccessibilityInfo.isScreenReaderEnabled().then(setHasScreenReader);
-    const subscription = AccessibilityInfo.addEventListener(
+    void accessibilityInfo.isScreenReaderEnabled().then(setHasScreenReader);
+    const subscription = accessibilityInfo.addEventListener(
       'screenReaderChanged',
       setHasScreenReader,
     );
     return () => subscription.remove();
-  }, []);
+  }, [accessibilityInfo]);
   return useTabBarStore((state) => state.isHidden) && !hasScreenReader;
 }
 
@@ -43,7 +38,7 @@ export function useTabBarScrollHandler(): (event: NativeSyntheticEvent<NativeScr
 
   return useCallback(
     ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-      // Momentum can outlast a change of tabs.
+      // Momentum scrolling can continue after a change of tabs.
       if (!navigation.isFocused()) return;
       const offset = contentOffset.y;
       const distanceToEnd = contentSize.height - layoutMeasurement.height - offset;
