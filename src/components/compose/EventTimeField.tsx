@@ -23,7 +23,7 @@ export function EventTimeField({ form, name }: EventTimeFieldProps): ReactElemen
   const { t } = useTranslation();
   const { DateTimeInput } = useServices();
   const { fontScale } = useWindowDimensions();
-  const { values, errors, touched, isSubmitting, setFieldValue } = form.formik;
+  const { values, errors, touched, setFieldValue } = form.formik;
   const value = values[name];
   const isEnd = name === 'eventEnd';
   const label = t(`compose.fields.${name}.label`);
@@ -49,7 +49,7 @@ export function EventTimeField({ form, name }: EventTimeFieldProps): ReactElemen
             value={value === null ? null : new Date(value)}
             valueText={valueText}
             getDefaultValue={getDefaultValue}
-            isDisabled={isSubmitting}
+            isDisabled={form.isSubmitting}
             onChange={(date) => void setFieldValue(name, date.toISOString())}
           >
             <AppText color={value === null ? 'textTertiary' : 'textPrimary'} style={styles.value}>
@@ -64,7 +64,7 @@ export function EventTimeField({ form, name }: EventTimeFieldProps): ReactElemen
             weight="fill"
             color="inputBorder"
             label={t('compose.event.clearEnd')}
-            isDisabled={isSubmitting}
+            isDisabled={form.isSubmitting}
             onPress={() => void setFieldValue(name, null)}
             style={styles.clearButton}
           />

@@ -59,7 +59,7 @@ export function PhotoField({ form, editedPost }: PhotoFieldProps): ReactElement 
   );
 }
 
-function AddPhotoButton({ form: { formik, picker } }: PhotoFieldProps): ReactElement {
+function AddPhotoButton({ form: { isSubmitting, picker } }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -67,7 +67,7 @@ function AddPhotoButton({ form: { formik, picker } }: PhotoFieldProps): ReactEle
     <ScalePressable
       aria-label={t('compose.photo.add')}
       aria-busy={picker.isBusy}
-      disabled={picker.isBusy || formik.isSubmitting}
+      disabled={picker.isBusy || isSubmitting}
       onPress={() => void picker.addPhoto()}
       style={[styles.tile, styles.addButton]}
     >
@@ -99,7 +99,7 @@ function AttachedPhoto({ form, editedPost }: PhotoFieldProps): ReactElement {
         </View>
         <ScalePressable
           aria-label={t('compose.photo.remove')}
-          disabled={form.formik.isSubmitting}
+          disabled={form.isSubmitting}
           onPress={form.picker.removePhoto}
           style={styles.removeTarget}
         >

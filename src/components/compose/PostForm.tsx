@@ -49,8 +49,9 @@ export function PostForm({
 }: PostFormProps): ReactElement {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
-  const { values, errors, isSubmitting, submitCount, setFieldValue } = form.formik;
-  const { progress, cancelUpload } = form.upload;
+  const { isSubmitting } = form;
+  const { values, errors, submitCount, setFieldValue } = form.formik;
+  const { uploadProgress, cancelUpload } = form.mutation;
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const fieldsRef = useRef<View>(null);
   const firstErrorRef = useRef<View>(null);
@@ -75,7 +76,9 @@ export function PostForm({
   return (
     <>
       <ConnectionBanner message={offlineMessage} style={styles.banner} />
-      {progress !== null && <UploadProgress fraction={progress} onCancel={cancelUpload} />}
+      {uploadProgress !== null && (
+        <UploadProgress fraction={uploadProgress} onCancel={cancelUpload} />
+      )}
       <ScreenScrollView
         ref={scrollViewRef}
         keyboardDismissMode="interactive"

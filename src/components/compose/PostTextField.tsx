@@ -20,7 +20,7 @@ interface PostTextFieldProps extends Pick<
 /** A text field that wraps and grows. Only in `body` does Return insert a line break. */
 export function PostTextField({ form, name, ...fieldProps }: PostTextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { values, errors, touched, isSubmitting, setFieldValue, setFieldTouched } = form.formik;
+  const { values, errors, touched, setFieldValue, setFieldTouched } = form.formik;
   const value = values[name];
   const characterLimit = TEXT_LIMITS[name].max;
   const isErrorShown = touched[name] || countCodePoints(value) > characterLimit;
@@ -36,7 +36,7 @@ export function PostTextField({ form, name, ...fieldProps }: PostTextFieldProps)
       // The form scrolls instead of the field, which lets it keep the caret above the keyboard.
       scrollEnabled={false}
       isSingleParagraph={!acceptsLineBreaks}
-      readOnly={isSubmitting}
+      readOnly={form.isSubmitting}
       onChangeText={(text) => void setFieldValue(name, text)}
       onBlur={() => {
         if (value !== '') void setFieldTouched(name);

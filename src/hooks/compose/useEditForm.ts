@@ -1,8 +1,7 @@
-import type { Post, PostInput } from '@quadwire/contract';
+import type { Post } from '@quadwire/contract';
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import { updatePost } from '../../api/services/publishing.service';
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { upsertPosts } from '../../store/posts';
@@ -16,7 +15,6 @@ interface EditForm {
   form: PostFormState;
   hasChanges: boolean;
   isSaved: boolean;
-  saveChanges: () => void;
   eraseStoredChanges: () => void;
 }
 
@@ -34,7 +32,13 @@ export function useEditForm(post: Post): EditForm {
   const form = usePostForm({
     initialValues: restoredValues ?? publishedValues,
     imageDirectory,
-    storedEventStart: post.eventStart,
+    editedPost: post,
+    onPublished(savedPost) {
+      upsertPosts([savedPost]);
+      eraseStoredChanges();
+      showToast(i18n.t('compose.edit.saved'));
+      setIsSaved(true);
+    },
   });
   const { values } = form.formik;
   const hasChanges = !shallow(values, publishedValues);
@@ -51,18 +55,5 @@ export function useEditForm(post: Post): EditForm {
     void draftImageStorage.removeImages(imageDirectory);
   }
 
-  async function savePost(input: PostInput): Promise<void> {
-    upsertPosts([await updatePost(post.id, input)]);
-    eraseStoredChanges();
-    showToast(i18n.t('compose.edit.saved'));
-    setIsSaved(true);
-  }
-
-  return {
-    form,
-    hasChanges,
-    isSaved,
-    saveChanges: () => form.submitForm(savePost),
-    eraseStoredChanges,
-  };
+  return { form, hasChanges, isSaved, eraseStoredChanges };
 }

@@ -19,7 +19,7 @@ import type { RootStackScreenProps } from '../../types/navigation';
 
 export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): ReactElement {
   const { t } = useTranslation();
-  // A snapshot: the member's changes must outlast a refresh or removal of the stored post.
+  // A snapshot: the member's changes must survive a refresh or removal of the stored post.
   const [post] = useState(usePost(route.params.postId));
   if (post) return <PostEditor post={post} />;
   return (
@@ -32,7 +32,7 @@ export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): Rea
 
 function PostEditor({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { form, hasChanges, isSaved, saveChanges, eraseStoredChanges } = useEditForm(post);
+  const { form, hasChanges, isSaved, eraseStoredChanges } = useEditForm(post);
   return (
     <Screen>
       <StackHeader
@@ -42,9 +42,9 @@ function PostEditor({ post }: { post: Post }): ReactElement {
             size="small"
             label={t('common.save')}
             isDisabled={!form.canSubmit || !hasChanges}
-            isLoading={form.formik.isSubmitting}
+            isLoading={form.isSubmitting}
             maxFontSizeMultiplier={barMaxFontScale}
-            onPress={saveChanges}
+            onPress={form.submitForm}
             style={{ marginRight: spacing.sm }}
           />
         }

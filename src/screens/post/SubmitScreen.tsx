@@ -32,10 +32,9 @@ export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactEle
     navigation.navigate('PostDetail', { postId: post.id });
   }
 
-  const { form, publishDraft, discardDraft, hasConflict, resolveConflict } =
-    useDraftForm(showPublishedPost);
-  const { values, isSubmitting } = form.formik;
-  const hasDraft = hasContent(values);
+  const { form, discardDraft, hasConflict, resolveConflict } = useDraftForm(showPublishedPost);
+  const { isSubmitting } = form;
+  const hasDraft = hasContent(form.formik.values);
   const draftStatus = t(hasWriteFailed ? 'compose.draft.notSaved' : 'compose.draft.saved');
 
   return (
@@ -50,7 +49,7 @@ export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactEle
             maxFontSizeMultiplier={barMaxFontScale}
             isDisabled={!form.canSubmit}
             isLoading={isSubmitting}
-            onPress={publishDraft}
+            onPress={form.submitForm}
           />
         }
       />
