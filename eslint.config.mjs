@@ -10,7 +10,7 @@ const TEST_FILES = ['**/__tests__/**', '{contract,server,dev}/test/**', 'e2e/**'
 /** Layers of src/, highest first. A layer imports only the layers after it. */
 const APP_LAYERS = ['navigation', 'screens', 'components', 'hooks', 'store', 'api'];
 /** Directories of src/ that every layer may import, and that import no layer. */
-const APP_BASE_DIRECTORIES = ['i18n', 'theme', 'types', 'utils'];
+const APP_BASE_DIRECTORIES = ['i18n', 'platform', 'theme', 'types', 'utils'];
 
 /** Entries of server/src, highest first. */
 const SERVER_LAYERS = [

@@ -1,4 +1,4 @@
-import { nativeServices } from '../../src/platform/nativeServices';
+import { nativeServices } from '../../src/nativeServices';
 import { createDevApp } from './create-dev-app';
 
 export const PhoneRoot = createDevApp(nativeServices);

@@ -2,7 +2,7 @@ import { createContext, useContext, type ComponentType } from 'react';
 import type { AccessibilityInfo, Appearance } from 'react-native';
 
 import type { CalendarService } from './calendarService';
-import type { DateTimeInputProps } from './DateTimeInput';
+import type { DateTimeInputProps } from './dateTimeInput';
 import type { DraftImageStorage } from './draftImageStorage';
 import type { PushService } from './pushService';
 import type { SettingsLauncher } from './settingsLauncher';

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { DateTimeInputProps } from '../../../src/platform/DateTimeInput';
+import type { DateTimeInputProps } from '../../../src/platform/dateTimeInput';
 import { fontFamilies, useTheme } from '../../../src/theme';
 
 /** A transparent `datetime-local` input over the field. It becomes visible for keyboard entry. */

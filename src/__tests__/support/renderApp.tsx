@@ -5,7 +5,7 @@ import { act, cleanupAsync, render, screen, waitFor } from '@testing-library/rea
 import { App } from '../../../App';
 import { setApiToken } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
-import { nativeServices } from '../../platform/nativeServices';
+import { nativeServices } from '../../nativeServices';
 import { useNetworkStore } from '../../store/networkStore';
 import { startSession } from '../../store/sessionLifecycle';
 import { useSessionStore } from '../../store/sessionStore';

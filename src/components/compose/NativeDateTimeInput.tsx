@@ -1,25 +1,12 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
-import { BottomSheet, Button, ScalePressable } from '../components/common';
-import { useTheme } from '../theme';
-
-export interface DateTimeInputProps {
-  /** The accessible name, and the title of the picker. */
-  label: string;
-  value: Date | null;
-  /** `value` as a screen reader speaks it. */
-  valueText: string;
-  /** Returns the time at which the picker opens while `value` is null. */
-  getDefaultValue: () => Date;
-  isDisabled: boolean;
-  onChange: (value: Date) => void;
-  /** The visible content of the control. */
-  children: ReactNode;
-}
+import type { DateTimeInputProps } from '../../platform/dateTimeInput';
+import { useTheme } from '../../theme';
+import { BottomSheet, Button, ScalePressable } from '../common';
 
 /** Android has no combined picker. Cancelling either dialog leaves the value unchanged. */
 function openAndroidDialogs(initialValue: Date, onConfirm: (value: Date) => void): void {
