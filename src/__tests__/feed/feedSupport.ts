@@ -131,10 +131,12 @@ export function mockAppState() {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
   });
-  return async () => {
-    for (const appState of ['background', 'active']) {
-      [...listeners].forEach((listener) => listener(appState));
-    }
+  const emitAppState = (appState) => [...listeners].forEach((listener) => listener(appState));
+  return async (backgroundDurationMs = 0) => {
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - backgroundDurationMs);
+    emitAppState('background');
+    nowSpy.mockRestore();
+    emitAppState('active');
     await flushTasks();
   };
 }

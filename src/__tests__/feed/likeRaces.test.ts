@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { refreshPost } from '../../store/posts';
 import { refreshList } from '../../store/posts/listLoading';
-import { feedSources } from '../../store/posts/listSources';
 import { usePostStore } from '../../store/posts/postState';
 import { applyPendingLike, likeToggle } from '../../store/posts/postToggles';
+import { feedSources } from '../../store/posts/sources/feedSources';
 import { stubApi } from '../support/apiStub';
 import { createFeedServer, createPost } from './feedSupport';
 

@@ -9,6 +9,7 @@ import {
   getTitles,
   mockAppState,
   pressElement,
+  pullToRefresh,
   renderFeed,
 } from './feedSupport';
 
@@ -48,6 +49,19 @@ test('marks the rows and tabs of posts published since the last visit', async ()
 
   await restart();
   await screen.findByText('Post 2');
+  expect(hasDot('Post 2')).toBe(false);
+});
+
+test('continues the visit after a short absence, and starts another after ten minutes', async () => {
+  const returnToForeground = mockAppState();
+  const { server } = await renderFeed(createPosts(1));
+  server.publishPost(createPost(2));
+  await pullToRefresh();
+  expect(hasDot('Post 2')).toBe(true);
+
+  await returnToForeground(9 * 60_000);
+  expect(hasDot('Post 2')).toBe(true);
+  await returnToForeground(10 * 60_000);
   expect(hasDot('Post 2')).toBe(false);
 });
 

@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { patchPost } from '../../store/posts';
 import { loadNextPage, refreshList } from '../../store/posts/listLoading';
-import { feedSources } from '../../store/posts/listSources';
 import { getList, usePostStore } from '../../store/posts/postState';
+import { feedSources } from '../../store/posts/sources/feedSources';
 import { addRecentSearch, useRecentSearchStore } from '../../store/recentSearchStore';
 import { flushUserStores, loadUserStores, unloadUserStores } from '../../store/userStores';
 import { stubApi } from '../support/apiStub';

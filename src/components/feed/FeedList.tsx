@@ -9,8 +9,8 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTabBarScrollHandler } from '../../hooks/feed/useTabBarVisibility';
-import { feedSources, type FeedListKey } from '../../store/posts/listSources';
 import { getList } from '../../store/posts/postState';
+import { feedSources, type FeedListKey } from '../../store/posts/sources/feedSources';
 import { markFeedSeen } from '../../store/readingStore';
 import { sizes } from '../../theme';
 import type { TabParamList } from '../../types/navigation';
@@ -87,6 +87,7 @@ export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps):
           onLocatePost={(index) => listRef.current?.scrollToIndex(index)}
         />
       }
+      hasLeadStory={feed === 'home'}
       bottomBarHeight={sizes.tabBar}
       onScroll={handleScroll}
       {...listProps}

@@ -8,8 +8,9 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import { useUnloadedPostIds } from '../../hooks/feed/useNewPosts';
 import { useIsOffline } from '../../store/networkStore';
-import { loadUntilPost, refreshList, useIsListRefreshing } from '../../store/posts/listLoading';
-import { feedSources, type FeedListKey } from '../../store/posts/listSources';
+import { loadUntilPost, refreshList } from '../../store/posts/listLoading';
+import { useIsListRefreshing } from '../../store/posts/listRequests';
+import { feedSources, type FeedListKey } from '../../store/posts/sources/feedSources';
 import { spacing } from '../../theme';
 import { Button } from '../common';
 

@@ -16,7 +16,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePostList } from '../../hooks/feed/usePostList';
 import { loadNextPage, refreshList } from '../../store/posts/listLoading';
-import type { ListSource } from '../../store/posts/listSources';
+import type { ListSource } from '../../store/posts/listSource';
 import { ThemedRefreshControl } from '../common';
 import { FirstPageStatus, NextPageStatus, RefreshStatus } from './PostListStatus';
 import { getRowType, PostRow } from './PostRow';
@@ -42,6 +42,8 @@ export interface PostListProps extends Pick<ScrollViewProps, 'onScroll'> {
   footer?: ReactElement;
   /** Drawn over the rows. */
   overlay?: ReactNode;
+  /** Features the first row. */
+  hasLeadStory?: boolean;
   /** Height of a bar that covers the bottom of the list, above the safe area. */
   bottomBarHeight?: number;
   /** Called when the member asks for a refresh. */
@@ -57,6 +59,7 @@ export function PostList({
   header,
   footer,
   overlay,
+  hasLeadStory = false,
   bottomBarHeight = 0,
   onScroll,
   onRefresh,
@@ -74,7 +77,7 @@ export function PostList({
     [],
   );
   const { list, request } = usePostList(source, isAtTop);
-  const revision = list?.revision;
+  const revision = list && `${list.source.key}:${list.revision}`;
   const refreshError = request?.kind === 'refresh' ? request.error : null;
 
   function refreshFromTop(): void {
@@ -107,12 +110,11 @@ export function PostList({
     },
     [navigation, onOpenPost],
   );
-  const isHome = source.key === 'home';
   const renderRow = useCallback<ListRenderItem<string>>(
     ({ item, index }) => (
-      <PostRow postId={item} canBeFeatured={isHome && index === 0} onOpen={openPost} />
+      <PostRow postId={item} canBeFeatured={hasLeadStory && index === 0} onOpen={openPost} />
     ),
-    [isHome, openPost],
+    [hasLeadStory, openPost],
   );
   // FlashList holds the first visible key in position. New keys keep it from following a post
   // that a refresh has moved down.
@@ -125,7 +127,7 @@ export function PostList({
       <View style={styles.container}>
         <FlashList
           ref={listRef}
-          testID={`post-list-${source.key}`}
+          testID={`post-list-${source.name}`}
           data={list?.postIds}
           renderItem={renderRow}
           keyExtractor={getRowKey}

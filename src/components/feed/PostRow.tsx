@@ -4,7 +4,6 @@ import { Pressable, View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
 import { usePostRowLabel } from '../../hooks/feed/usePostRowLabel';
-import { usePost } from '../../store/posts';
 import { usePostStore } from '../../store/posts/postState';
 import { isNewPost, useReadingStore } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
@@ -36,7 +35,7 @@ export function getRowType(postId: string): string {
 
 /** Subscribes to one post, so that a change to it renders this row and no other. */
 export const PostRow = memo(function PostRow({ postId, ...rowProps }: PostRowProps) {
-  const post = usePost(postId);
+  const post = usePostStore(({ posts }) => posts[postId]);
   return post && <PostRowContent post={post} {...rowProps} />;
 });
 

@@ -7,15 +7,19 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useClock } from '../../hooks/common/useClock';
 import { useEventState } from '../../hooks/feed/useEventState';
 import type { EventPost } from '../../hooks/feed/useTodayEvents';
-import { loadNextPage } from '../../store/posts/listLoading';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { formatTime } from '../../utils/dateFormat';
 import { AppText, ScalePressable } from '../common';
 
 const cardWidth = 164;
 
+interface TodayEventsProps {
+  events: EventPost[];
+  onEndReached: () => void;
+}
+
 /** A horizontal row of the day's events. */
-export function TodayEvents({ events }: { events: EventPost[] }): ReactElement | null {
+export function TodayEvents({ events, onEndReached }: TodayEventsProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   if (events.length === 0) return null;
@@ -29,7 +33,7 @@ export function TodayEvents({ events }: { events: EventPost[] }): ReactElement |
         horizontal
         data={events}
         renderItem={({ item }) => <TodayEventCard event={item} isAlone={events.length === 1} />}
-        onEndReached={() => void loadNextPage('today')}
+        onEndReached={onEndReached}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}
       />

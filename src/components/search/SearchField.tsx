@@ -5,7 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
-import { useIsListRefreshing } from '../../store/posts/listLoading';
+import { useIsListRefreshing } from '../../store/posts/listRequests';
 import {
   barMaxFontScale,
   createThemedStyles,

@@ -1,10 +1,9 @@
 import type { PostCategory } from '@quadwire/contract';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { discardList } from '../../store/posts/listLoading';
-import { createSearchSource } from '../../store/posts/listSources';
+import { createSearchSource } from '../../store/posts/sources/searchSource';
 import { addRecentSearch } from '../../store/recentSearchStore';
 import { EmptyState } from '../common';
 import { ListFilter } from '../feed/ListFilter';
@@ -13,9 +12,8 @@ import { PostList } from '../feed/PostList';
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<PostCategory>();
-  const source = useMemo(() => createSearchSource(query, category), [query, category]);
+  const source = useMemo(() => createSearchSource(query, category ?? ''), [query, category]);
   const saveQuery = useCallback(() => addRecentSearch(query), [query]);
-  useEffect(() => () => discardList('search'), []);
 
   return (
     <>

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { updateAuthor } from '../../store/posts';
-import { bookmarksSource, feedSources } from '../../store/posts/listSources';
 import { usePostStore } from '../../store/posts/postState';
+import { feedSources } from '../../store/posts/sources/feedSources';
+import { bookmarksSource } from '../../store/posts/sources/memberSources';
 import { recordFeedTime, startVisit } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { useForegroundEffect } from '../common/useForegroundEffect';
@@ -27,8 +28,8 @@ export function useFeedSync(): void {
   useEffect(
     () =>
       usePostStore.subscribe(({ lists }) => {
-        for (const { key, asOf } of Object.values(lists)) {
-          if (asOf && key in feedSources) recordFeedTime(asOf);
+        for (const { source, asOf } of Object.values(lists)) {
+          if (asOf && source.key in feedSources) recordFeedTime(asOf);
         }
       }),
     [],

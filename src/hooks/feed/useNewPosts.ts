@@ -4,9 +4,8 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { queryKeys } from '../../api/queryKeys';
 import { fetchRecentPosts } from '../../api/services/feed.service';
 import { useIsOffline } from '../../store/networkStore';
-import { matchesFeed } from '../../store/posts/listMembership';
-import type { FeedListKey } from '../../store/posts/listSources';
 import { usePostStore } from '../../store/posts/postState';
+import { matchesFeed, type FeedListKey } from '../../store/posts/sources/feedSources';
 import { isNewPost, useReadingStore } from '../../store/readingStore';
 
 const pollIntervalMs = 30_000;
@@ -34,9 +33,13 @@ export function useNewPostPolling(): void {
   });
 }
 
+function filterStubs(stubs: PostStub[], key: FeedListKey): PostStub[] {
+  return stubs.filter((stub) => matchesFeed(key, stub, Date.now()));
+}
+
 function usePostStubs(key: FeedListKey | undefined): PostStub[] {
   const { data: stubs = [] } = useQuery({ ...newPostsQuery, enabled: false });
-  return stubs.filter((stub) => key !== undefined && matchesFeed(key, stub));
+  return key === undefined ? [] : filterStubs(stubs, key);
 }
 
 /** Returns the ids of the posts that a refresh would add to the list. */

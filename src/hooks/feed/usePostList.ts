@@ -1,15 +1,15 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useNetworkStore } from '../../store/networkStore';
+import { retainEntry } from '../../store/posts/eviction';
+import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import {
   isListLoading,
-  loadNextPage,
-  refreshList,
   useListRequestStore,
   type ListRequest,
-} from '../../store/posts/listLoading';
-import { hasSameParams, type ListSource } from '../../store/posts/listSources';
+} from '../../store/posts/listRequests';
+import type { ListSource } from '../../store/posts/listSource';
 import { usePostStore, type PostList } from '../../store/posts/postState';
 import { useForegroundEffect } from '../common/useForegroundEffect';
 
@@ -21,18 +21,35 @@ export interface PostListState {
 }
 
 /**
+ * Returns the stored list of `source` without loading it. After `source` changes, the previous list
+ * stays until the new one has loaded or failed, so that search does not flicker.
+ */
+export function useStoredList<Metadata>(
+  source: ListSource<Metadata>,
+): PostList<Metadata> | undefined {
+  const isLoaded = usePostStore(({ lists }) => source.key in lists);
+  const hasFailed = useListRequestStore((requests) => Boolean(requests[source.key]?.error));
+  const [shownKey, setShownKey] = useState(source.key);
+  if (shownKey !== source.key && (isLoaded || hasFailed)) setShownKey(source.key);
+  useEffect(() => retainEntry(source.key), [source.key]);
+  useEffect(() => retainEntry(shownKey), [shownKey]);
+
+  const list = usePostStore(({ lists }) => lists[shownKey]) as PostList<Metadata> | undefined;
+  return shownKey === source.key || list?.postIds.length ? list : undefined;
+}
+
+/**
  * Returns the stored list at once and keeps it current: on mount, once it is stale, on return to
  * the foreground and on reconnection. None of these reorders it while `canReorder` returns false.
  * Both arguments must keep their identity between renders.
  */
 export function usePostList(source: ListSource, canReorder?: () => boolean): PostListState {
   const navigation = useNavigation();
-  const list = usePostStore((state) => state.lists[source.key]);
+  const list = useStoredList(source);
   const request = useListRequestStore((requests) => requests[source.key]);
-  const hasPosts = list !== undefined && list.postIds.length > 0;
   // Every loaded post was removed, as by a block, and the server has more.
-  const isDepleted = list !== undefined && !hasPosts && list.nextCursor !== null;
-  const needsRefresh = request === undefined && (isDepleted || list?.isStale === true);
+  const isEmptyWithNextPage = list?.postIds.length === 0 && list.nextCursor !== null;
+  const needsRefresh = request === undefined && (isEmptyWithNextPage || list?.isStale === true);
 
   useEffect(() => {
     void refreshList(source, canReorder);
@@ -55,9 +72,7 @@ export function usePostList(source: ListSource, canReorder?: () => boolean): Pos
     if (navigation.isFocused()) refreshIdleList(source, canReorder && (() => false));
   });
 
-  // The previous posts stay while changed params load, so that search does not flicker.
-  const isUsable = list && hasSameParams(list, source) ? !isDepleted : hasPosts && !request?.error;
-  return { list: isUsable ? list : undefined, request };
+  return { list: isEmptyWithNextPage ? undefined : list, request };
 }
 
 function refreshIdleList(source: ListSource, canReorder?: () => boolean): void {

@@ -1,12 +1,13 @@
 import { getEffectiveEventEndMs, type EventPeriod, type Post } from '@quadwire/contract';
+import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { refreshList } from '../../store/posts/listLoading';
-import { createTodaySource } from '../../store/posts/listSources';
+import { loadNextPage, refreshList } from '../../store/posts/listLoading';
 import { usePostStore } from '../../store/posts/postState';
+import { createTodaySource } from '../../store/posts/sources/todaySource';
 import { useClock } from '../common/useClock';
 import { usePostList } from './usePostList';
 
@@ -16,6 +17,7 @@ interface TodayEventsState {
   /** The events of the reader's local day that have not ended, by start time. */
   events: EventPost[];
   refreshEvents: () => void;
+  loadMoreEvents: () => void;
 }
 
 function isEventPost(post: Post | undefined): post is EventPost {
@@ -25,7 +27,11 @@ function isEventPost(post: Post | undefined): post is EventPost {
 export function useTodayEvents(): TodayEventsState {
   const minuteStartMs = useClock((nowMs) => startOfMinute(nowMs).getTime());
   const dayStartMs = startOfDay(minuteStartMs).getTime();
-  const source = useMemo(() => createTodaySource(dayStartMs), [dayStartMs]);
+  const source = useMemo(
+    () =>
+      createTodaySource(new Date(dayStartMs).toISOString(), addDays(dayStartMs, 1).toISOString()),
+    [dayStartMs],
+  );
   const postIds = usePostList(source).list?.postIds ?? [];
   const events = usePostStore(
     useShallow(({ posts }) =>
@@ -35,5 +41,9 @@ export function useTodayEvents(): TodayEventsState {
         .filter((event) => getEffectiveEventEndMs(event) > minuteStartMs),
     ),
   );
-  return { events, refreshEvents: () => void refreshList(source) };
+  return {
+    events,
+    refreshEvents: () => void refreshList(source),
+    loadMoreEvents: () => void loadNextPage(source.key),
+  };
 }

@@ -13,7 +13,7 @@ import { useTodayEvents } from '../../hooks/feed/useTodayEvents';
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const [eventState, setEventState] = useState<EventState>();
-  const { events, refreshEvents } = useTodayEvents();
+  const { events, refreshEvents, loadMoreEvents } = useTodayEvents();
 
   function selectEventState(selectedState: EventState | undefined): void {
     setEventState(selectedState);
@@ -36,7 +36,9 @@ export function EventsScreen(): ReactElement {
         header={
           <>
             <NotificationPromptRow />
-            {eventState === undefined && <TodayEvents events={events} />}
+            {eventState === undefined && (
+              <TodayEvents events={events} onEndReached={loadMoreEvents} />
+            )}
           </>
         }
       />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, StackHeader } from '../../components/common';
 import { PostList } from '../../components/feed/PostList';
-import { bookmarksSource } from '../../store/posts/listSources';
+import { bookmarksSource } from '../../store/posts/sources/memberSources';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function BookmarksScreen({ navigation }: RootStackScreenProps<'Bookmarks'>): ReactElement {

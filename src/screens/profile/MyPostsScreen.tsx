@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen, StackHeader } from '../../components/common';
 import { PostList } from '../../components/feed/PostList';
-import { myPostsSource } from '../../store/posts/listSources';
+import { myPostsSource } from '../../store/posts/sources/memberSources';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function MyPostsScreen({ navigation }: RootStackScreenProps<'MyPosts'>): ReactElement {

@@ -1,59 +1,20 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { create } from 'zustand';
 
-import { hasErrorReason, isCancellation } from '../../api/apiError';
+import { hasErrorReason } from '../../api/apiError';
 import { fetchPostPage, type ListEndpoint, type PostPage } from '../../api/services/feed.service';
-import { hasSameParams, type ListKey, type ListSource } from './listSources';
+import { isListLoading, runListRequest } from './listRequests';
+import type { ListSource } from './listSource';
 import {
   getList,
   mergeLists,
   mergePosts,
   readIntoStore,
-  usePostStore,
   type PostList,
   type PostState,
 } from './postState';
 
 /** List length at which `loadUntilPost` stops looking. */
 const maxLookupDepth = 200;
-
-export interface ListRequest {
-  kind: 'refresh' | 'nextPage';
-  /** Null while the request is in flight. */
-  error: Error | null;
-  controller: AbortController;
-}
-
-/** The request of each list that is in flight or has failed. A list has at most one. */
-export const useListRequestStore = create<Partial<Record<ListKey, ListRequest>>>(() => ({}));
-
-export function isListLoading(key: ListKey): boolean {
-  return useListRequestStore.getState()[key]?.error === null;
-}
-
-export function useIsListRefreshing(key: ListKey): boolean {
-  return useListRequestStore(({ [key]: request }) => request?.kind === 'refresh' && !request.error);
-}
-
-/** Aborts the list's previous request and runs `send`. Returns true if it succeeded. */
-async function runListRequest(
-  key: ListKey,
-  kind: ListRequest['kind'],
-  send: (signal: AbortSignal) => Promise<unknown>,
-): Promise<boolean> {
-  const request: ListRequest = { kind, error: null, controller: new AbortController() };
-  useListRequestStore.getState()[key]?.controller.abort();
-  useListRequestStore.setState({ [key]: request });
-
-  const error = await send(request.controller.signal).then(
-    () => null,
-    (reason: Error) => reason,
-  );
-  if (useListRequestStore.getState()[key] !== request) return false;
-  const hasFailed = error !== null && !isCancellation(error);
-  useListRequestStore.setState({ [key]: hasFailed ? { ...request, error } : undefined });
-  return error === null;
-}
 
 /**
  * Loads the first page. If `canReorder` returns false when it arrives, the stored posts are
@@ -63,7 +24,9 @@ export function refreshList(
   source: ListSource,
   canReorder: () => boolean = () => true,
 ): Promise<boolean> {
-  function storeFirstPage(state: PostState, { items, nextCursor, asOf }: PostPage): PostState {
+  function storeFirstPage(state: PostState, page: PostPage): PostState {
+    const { items, nextCursor, asOf = null } = page;
+    const metadata = source.reduceMetadata?.(page, undefined);
     const list = state.lists[source.key];
     const postIds = replaceEqualDeep(
       list?.postIds,
@@ -71,9 +34,9 @@ export function refreshList(
     );
     const revision = (list?.revision ?? 0) + Number(postIds !== list?.postIds);
     return mergeLists(mergePosts(state, items), [
-      list && hasSameParams(list, source) && list.postIds.length > 0 && !canReorder()
+      list && list.postIds.length > 0 && !canReorder()
         ? { ...list, isStale: false }
-        : { ...source, postIds, nextCursor, asOf: asOf ?? null, revision, isStale: false },
+        : { source, postIds, nextCursor, asOf, metadata, revision, isStale: false },
     ]);
   }
   return runListRequest(source.key, 'refresh', (signal) =>
@@ -81,7 +44,8 @@ export function refreshList(
   );
 }
 
-function appendPage(state: PostState, key: ListKey, { items, nextCursor }: PostPage): PostState {
+function appendPage(state: PostState, key: string, page: PostPage): PostState {
+  const { items, nextCursor } = page;
   const list = state.lists[key];
   if (list === undefined) return state;
   // After a restart from the first page, posts newer than the list wait for its next refresh.
@@ -89,7 +53,8 @@ function appendPage(state: PostState, key: ListKey, { items, nextCursor }: PostP
     .filter(({ createdAt }) => list.asOf === null || createdAt <= list.asOf)
     .map((post) => post.id);
   const postIds = [...new Set([...list.postIds, ...pageIds])];
-  return mergeLists(mergePosts(state, items), [{ ...list, postIds, nextCursor }]);
+  const metadata = list.source.reduceMetadata?.(page, list.metadata);
+  return mergeLists(mergePosts(state, items), [{ ...list, postIds, nextCursor, metadata }]);
 }
 
 /** Restarts from the first page if the server no longer accepts `cursor`. */
@@ -106,14 +71,14 @@ function fetchNextPage(
   });
 }
 
-/** Loads pages until `isSufficient` accepts the list or the list ends. Returns true on success. */
-function loadPages(key: ListKey, isSufficient: (list: PostList) => boolean): Promise<boolean> {
+/** Loads pages until `shouldStopPaging` returns true or the list ends. Returns true on success. */
+function loadPages(key: string, shouldStopPaging: (list: PostList) => boolean): Promise<boolean> {
   return runListRequest(key, 'nextPage', async (signal) => {
-    for (let list = getList(key); list && !isSufficient(list); list = getList(key)) {
-      const { nextCursor, path, params } = list;
+    for (let list = getList(key); list && !shouldStopPaging(list); list = getList(key)) {
+      const { nextCursor, source } = list;
       if (nextCursor === null) return;
       await readIntoStore(
-        () => fetchNextPage({ path, params }, nextCursor, signal),
+        () => fetchNextPage(source, nextCursor, signal),
         (state, page) => appendPage(state, key, page),
       );
     }
@@ -121,7 +86,7 @@ function loadPages(key: ListKey, isSufficient: (list: PostList) => boolean): Pro
 }
 
 /** Returns false if the request failed, the list is complete, or another request is in flight. */
-export async function loadNextPage(key: ListKey): Promise<boolean> {
+export async function loadNextPage(key: string): Promise<boolean> {
   const list = getList(key);
   if (list === undefined || list.nextCursor === null || isListLoading(key)) return false;
   // After a restart from the first page, several pages may add nothing.
@@ -129,7 +94,7 @@ export async function loadNextPage(key: ListKey): Promise<boolean> {
 }
 
 /** Loads pages until the list holds one of `targetIds`. Returns the first such index, or -1. */
-export async function loadUntilPost(key: ListKey, targetIds: readonly string[]): Promise<number> {
+export async function loadUntilPost(key: string, targetIds: readonly string[]): Promise<number> {
   const findTargetIndex = (): number =>
     getList(key)?.postIds.findIndex((postId) => targetIds.includes(postId)) ?? -1;
   await loadPages(
@@ -137,11 +102,4 @@ export async function loadUntilPost(key: ListKey, targetIds: readonly string[]):
     ({ postIds }) => findTargetIndex() !== -1 || postIds.length >= maxLookupDepth,
   );
   return findTargetIndex();
-}
-
-export function discardList(key: ListKey): void {
-  useListRequestStore.getState()[key]?.controller.abort();
-  useListRequestStore.setState({ [key]: undefined });
-  const { [key]: discardedList, ...lists } = usePostStore.getState().lists;
-  usePostStore.setState({ lists });
 }

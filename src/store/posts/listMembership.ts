@@ -1,29 +1,22 @@
-import { getEventState, type Post, type PostStub } from '@quadwire/contract';
+import type { Post } from '@quadwire/contract';
 
 import { useSessionStore } from '../sessionStore';
-import type { FeedListKey, ListKey } from './listSources';
+import type { ListSource } from './listSource';
 import { mapLists, mergePosts, type PostList, type PostState } from './postState';
 
-export function matchesFeed(key: FeedListKey, post: PostStub): boolean {
-  if (key === 'home' || key === post.category) return true;
-  const { eventStart, eventEnd } = post;
-  return eventStart !== null && key === getEventState({ eventStart, eventEnd }, Date.now());
-}
-
-function isEligible(key: ListKey, post: Post): boolean {
-  if (key === 'mine') return post.author.id === useSessionStore.getState().user?.id;
-  if (post.status !== 'visible') return false;
-  if (key === 'bookmarks') return post.isBookmarked;
-  return key === 'search' || matchesFeed(key === 'today' ? 'event' : key, post);
+function isEligible(source: ListSource, post: Post): boolean {
+  const context = { viewerId: useSessionStore.getState().user?.id, nowMs: Date.now() };
+  const isListed = post.status === 'visible';
+  return (isListed || source.includesUnlistedPosts === true) && source.includesPost(post, context);
 }
 
 function insertPost(list: PostList, post: Post, { posts }: PostState): PostList {
-  // Only the server knows the order of these lists.
-  if (['home', 'today', 'search'].includes(list.key)) return { ...list, isStale: true };
+  const { order } = list.source;
+  if (order === 'ranked') return { ...list, isStale: true };
 
   const { postIds } = list;
   const index = postIds.findIndex(
-    (postId) => list.key === 'bookmarks' || (posts[postId]?.createdAt ?? '') <= post.createdAt,
+    (postId) => order === 'lastAdded' || order(post, posts[postId]!) < 0,
   );
   if (index !== -1) {
     return { ...list, postIds: [...postIds.slice(0, index), post.id, ...postIds.slice(index)] };
@@ -38,13 +31,13 @@ function insertPost(list: PostList, post: Post, { posts }: PostState): PostList 
  */
 export function reconcilePost(state: PostState, post: Post, previousPost: Post | null): PostState {
   return mapLists(mergePosts(state, [post]), (list) => {
-    if (!isEligible(list.key, post)) {
-      return { ...list, postIds: list.postIds.filter((postId) => postId !== post.id) };
+    const { source, postIds } = list;
+    const remainingList = { ...list, postIds: postIds.filter((postId) => postId !== post.id) };
+    if (!isEligible(source, post)) return remainingList;
+    if (previousPost && typeof source.order === 'function' && source.order(previousPost, post)) {
+      return insertPost(remainingList, post, state);
     }
-    if (list.key === 'today' && previousPost?.editedAt !== post.editedAt) {
-      return { ...list, isStale: true };
-    }
-    const wasEligible = previousPost !== null && isEligible(list.key, previousPost);
-    return wasEligible || list.postIds.includes(post.id) ? list : insertPost(list, post, state);
+    const wasEligible = previousPost !== null && isEligible(source, previousPost);
+    return wasEligible || postIds.includes(post.id) ? list : insertPost(list, post, state);
   });
 }

@@ -1,10 +1,11 @@
 import type { Author, Post } from '@quadwire/contract';
+import { useEffect } from 'react';
 
 import { hasErrorReason } from '../../api/apiError';
 import { fetchPost } from '../../api/services/posts.service';
+import { retainEntry } from './eviction';
 import { refreshList } from './listLoading';
 import { reconcilePost } from './listMembership';
-import { feedSources } from './listSources';
 import {
   commitMutation,
   mapLists,
@@ -13,9 +14,14 @@ import {
   usePostStore,
   type PostState,
 } from './postState';
+import { feedSources } from './sources/feedSources';
 
-/** Returns the post as the server last confirmed it. `useLike` adds a like that is in flight. */
+/**
+ * Returns the post as the server last confirmed it, and keeps it in the store while the caller is
+ * mounted. `useLike` adds a like that is in flight.
+ */
 export function usePost(postId: string): Post | undefined {
+  useEffect(() => retainEntry(postId), [postId]);
   return usePostStore((state) => state.posts[postId]);
 }
 

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 
 import { getUserStorageKey, type UserPersistence } from '../persistedStore';
-import { useListRequestStore } from './listLoading';
+import { useListRequestStore } from './listRequests';
 import { usePostStore, type PostState } from './postState';
-import { parseSavedState, selectSavedState } from './savedState';
+import { createListRow, parseSavedState, selectSavedState } from './savedState';
 
 // Each post and each list is one AsyncStorage row. A like then rewrites one small row, and no row
 // comes near the 2 MB that Android can read back.
@@ -23,12 +24,14 @@ interface RowStorage {
 let storage: RowStorage | null = null;
 let writeTimer: ReturnType<typeof setTimeout> | undefined;
 let unsubscribe: (() => void) | undefined;
-let lastWrite: Promise<unknown> = Promise.resolve();
+const enqueueStorageTask = pLimit(1);
 
 function createRows(keyPrefix: string, { posts, lists }: PostState): RowStorage['rows'] {
   return new Map<string, unknown>([
     ...Object.values(posts).map((post) => [`${keyPrefix}post:${post.id}`, post] as const),
-    ...Object.values(lists).map((list) => [`${keyPrefix}list:${list.key}`, list] as const),
+    ...Object.values(lists).map(
+      (list) => [`${keyPrefix}list:${list.source.key}`, createListRow(list)] as const,
+    ),
   ]);
 }
 
@@ -56,8 +59,7 @@ async function savePosts(): Promise<void> {
   const target = storage;
   const state = usePostStore.getState();
   if (target === null) return;
-  lastWrite = Promise.allSettled([lastWrite.then(() => writeChangedRows(target, state))]);
-  await lastWrite;
+  await Promise.allSettled([enqueueStorageTask(writeChangedRows, target, state)]);
 }
 
 function scheduleWrite(): void {
@@ -68,10 +70,10 @@ async function loadPosts(userId: string): Promise<void> {
   unsubscribe?.();
   storage = null;
   resetPosts();
-  await lastWrite;
   const storeKey = getUserStorageKey(userId, storeName);
   const keyPrefix = `${storeKey}:v${storageVersion}:`;
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${storeKey}:`));
+  const allKeys = await enqueueStorageTask(() => AsyncStorage.getAllKeys());
+  const keys = allKeys.filter((key) => key.startsWith(`${storeKey}:`));
   const currentKeys = keys.filter((key) => key.startsWith(keyPrefix));
   // Rows that cannot be read are discarded like corrupt ones.
   const entries = await AsyncStorage.multiGet(currentKeys).catch(() => []);

@@ -2,9 +2,10 @@ import type { Post } from '@quadwire/contract';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 
-import type { ListKey, ListSource } from './listSources';
+import type { ListSource } from './listSource';
 
-export interface PostList extends ListSource {
+export interface PostList<Metadata = unknown> {
+  source: ListSource<Metadata>;
   postIds: string[];
   /** Null at the end of the list. An empty cursor continues from the first page. */
   nextCursor: string | null;
@@ -14,12 +15,14 @@ export interface PostList extends ListSource {
   revision: number;
   /** True if the list should be reloaded when it is next shown. */
   isStale: boolean;
+  /** The result of the source's `reduceMetadata`. It is not saved. */
+  metadata?: Metadata;
 }
 
 /** What the server has confirmed: each post once, and each list as ids of stored posts. */
 export interface PostState {
   posts: Record<string, Post>;
-  lists: Partial<Record<ListKey, PostList>>;
+  lists: Record<string, PostList>;
 }
 
 export type PostStateUpdate = (state: PostState) => PostState;
@@ -65,7 +68,10 @@ export function mergePosts(state: PostState, posts: readonly Post[]): PostState 
 
 export function mergeLists(state: PostState, lists: readonly PostList[]): PostState {
   const mergedLists = { ...state.lists };
-  for (const list of lists) mergedLists[list.key] = replaceEqualDeep(state.lists[list.key], list);
+  for (const list of lists) {
+    const { key } = list.source;
+    mergedLists[key] = replaceEqualDeep(state.lists[key], list);
+  }
   return { ...state, lists: mergedLists };
 }
 
@@ -73,6 +79,6 @@ export function mapLists(state: PostState, mapList: (list: PostList) => PostList
   return mergeLists(state, Object.values(state.lists).map(mapList));
 }
 
-export function getList(key: ListKey): PostList | undefined {
+export function getList(key: string): PostList | undefined {
   return usePostStore.getState().lists[key];
 }

@@ -1,6 +1,9 @@
 import { POST_CATEGORIES, type Post } from '@quadwire/contract';
 
 import type { PostList, PostState } from './postState';
+import { isSavedSource, restoreSource } from './sources/savedSources';
+
+type ListRow = Pick<PostList, 'postIds' | 'nextCursor' | 'asOf'> & { key: string };
 
 const maxSavedListLength = 100;
 /** Half of Android's 6 MB for all of AsyncStorage. The rest is for the draft and SQLite itself. */
@@ -41,14 +44,27 @@ function truncateList(list: PostList, posts: PostState['posts']): PostList {
 
 function createBoundedState(lists: PostList[], availablePosts: PostState['posts']): PostState {
   const posts = selectSavedPosts(lists, availablePosts);
-  const listEntries = lists.map((list) => [list.key, truncateList(list, posts)]);
+  const listEntries = lists.map((list) => [list.source.key, truncateList(list, posts)]);
   return { posts, lists: Object.fromEntries(listEntries) };
 }
 
+/** Returns the most recently loaded list of each saved source. */
+export function listSavedLists({ lists }: PostState): PostList[] {
+  const listsByName = new Map<string, PostList>();
+  for (const list of Object.values(lists)) {
+    const isLatest = (list.asOf ?? '') >= (listsByName.get(list.source.name)?.asOf ?? '');
+    if (isLatest && isSavedSource(list.source)) listsByName.set(list.source.name, list);
+  }
+  return [...listsByName.values()];
+}
+
 /** Returns the part of the state that is kept on the device. */
-export function selectSavedState({ lists, posts }: PostState): PostState {
-  const { search, ...savedLists } = lists;
-  return createBoundedState(Object.values(savedLists), posts);
+export function selectSavedState(state: PostState): PostState {
+  return createBoundedState(listSavedLists(state), state.posts);
+}
+
+export function createListRow({ source, postIds, nextCursor, asOf }: PostList): ListRow {
+  return { key: source.key, postIds, nextCursor, asOf };
 }
 
 function isTimestamp(value: unknown): boolean {
@@ -67,18 +83,22 @@ function isPost(value: Partial<Post> | null): value is Post {
   );
 }
 
-function isPostList(value: Partial<PostList> | null): value is PostList {
+function isListRow(value: Partial<ListRow> | null): value is ListRow {
   return (
     Array.isArray(value?.postIds) &&
-    [value.key, value.path, ...value.postIds].every((field) => typeof field === 'string')
+    [value.key, ...value.postIds].every((field) => typeof field === 'string')
   );
 }
 
-function parseRow(json: string | null): object | null {
+function parseRow(json: string | null): { post?: Post; list?: PostList } {
   try {
-    return JSON.parse(json ?? 'null');
+    const value = JSON.parse(json ?? 'null');
+    if (!isListRow(value)) return isPost(value) ? { post: value } : {};
+    const { key, postIds, nextCursor, asOf } = value;
+    const source = restoreSource(key);
+    return { list: source && { source, postIds, nextCursor, asOf, revision: 0, isStale: true } };
   } catch {
-    return null;
+    return {};
   }
 }
 
@@ -86,7 +106,7 @@ function parseRow(json: string | null): object | null {
 export function parseSavedState(rows: readonly (string | null)[]): PostState {
   const values = rows.map(parseRow);
   return createBoundedState(
-    values.filter(isPostList).map((list) => ({ ...list, isStale: true })),
-    Object.fromEntries(values.filter(isPost).map((post) => [post.id, post])),
+    values.flatMap(({ list }) => list ?? []),
+    Object.fromEntries(values.flatMap(({ post }) => (post ? [[post.id, post]] : []))),
   );
 }

@@ -1,0 +1,53 @@
+import type { Post } from '@quadwire/contract';
+
+import type { ListEndpoint, PostPage } from '../../api/services/feed.service';
+
+/** What membership depends on, apart from the post. */
+export interface ListContext {
+  viewerId: string | undefined;
+  nowMs: number;
+}
+
+export type PostComparator = (post: Post, otherPost: Post) => number;
+
+interface ListDefinition<Metadata> extends ListEndpoint {
+  /** The server's filter. The store itself leaves out posts that are not listed. */
+  includesPost: (post: Post, context: ListContext) => boolean;
+  /** True if the list also shows hidden posts. */
+  includesUnlistedPosts?: boolean;
+  /**
+   * A comparator that equals the server's order, if the posts' fields define it. Otherwise a post
+   * that enters the list goes first (`lastAdded`), or the list is reloaded (`ranked`).
+   */
+  order: PostComparator | 'lastAdded' | 'ranked';
+  /** Collects what pages hold besides posts. `metadata` is undefined for the first page. */
+  reduceMetadata?(page: PostPage, metadata: Metadata | undefined): Metadata;
+}
+
+export interface ListSource<Metadata = unknown> extends ListDefinition<Metadata> {
+  name: string;
+  /** The name and the arguments. It identifies the list in the store and on the device. */
+  key: string;
+}
+
+export interface ListSourceFactory<Args extends string[] = never, Metadata = unknown> {
+  (...args: Args): ListSource<Metadata>;
+  listName: string;
+}
+
+/** Declares a kind of list. `name` is unique in the app, and each set of arguments is one list. */
+export function defineListSource<Args extends string[], Metadata = unknown>(
+  name: string,
+  createDefinition: (...args: Args) => ListDefinition<Metadata>,
+): ListSourceFactory<Args, Metadata> {
+  function createSource(...args: Args): ListSource<Metadata> {
+    const key = args.length === 0 ? name : `${name}:${JSON.stringify(args)}`;
+    return { ...createDefinition(...args), name, key };
+  }
+  return Object.assign(createSource, { listName: name });
+}
+
+export function parseListKey(key: string): { name: string; args: string[] } {
+  const [name = ''] = key.split(':', 1);
+  return { name, args: JSON.parse(key.slice(name.length + 1) || '[]') };
+}
