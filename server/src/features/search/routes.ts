@@ -15,6 +15,7 @@ export function registerSearchRoutes(server: Server, services: Services): void {
       },
       config: { success: [200, 'FeedPage'] },
     },
-    ({ query }, reply) => sendPostPage(services, reply, 'search', query, searchPosts),
+    ({ query }, reply) =>
+      sendPostPage(services, reply, 'search', { category: undefined, ...query }, searchPosts),
   );
 }

@@ -11,6 +11,15 @@ export type Executor = pg.Pool | Database;
 
 export type PreparedStatement<Values, Row> = (executor: Executor, values: Values) => Promise<Row[]>;
 
+/** Throws for an absent name, which pg would bind as null. */
+function getParameterValue(values: object, parameterName: string): unknown {
+  if (!Object.hasOwn(values, parameterName)) {
+    const valueNames = Object.keys(values).join(', ');
+    throw new Error(`values must have the SQL parameter "${parameterName}", got: ${valueNames}`);
+  }
+  return Reflect.get(values, parameterName);
+}
+
 /** Defines a statement with named parameters, which each connection parses once under `name`. */
 export function prepareStatement<Values extends object, Row extends pg.QueryResultRow>(
   name: string,
@@ -22,7 +31,7 @@ export function prepareStatement<Values extends object, Row extends pg.QueryResu
     return `$${parameterNames.indexOf(parameterName) + 1}`;
   });
   return async (executor, namedValues) => {
-    const values = parameterNames.map((parameter) => Reflect.get(namedValues, parameter));
+    const values = parameterNames.map((parameter) => getParameterValue(namedValues, parameter));
     const { rows } = await (executor instanceof Kysely
       ? executor.executeQuery<Row>(CompiledQuery.raw(text, values))
       : executor.query<Row>({ name, text, values }));
@@ -37,6 +46,8 @@ export function bindParameters<Result>(
 ): RawBuilder<Result> {
   const parts = namedSql
     .split(PARAMETER_PATTERN)
-    .map((part, index) => (index % 2 === 0 ? sql.raw(part) : sql.val(Reflect.get(values, part))));
+    .map((part, index) =>
+      index % 2 === 0 ? sql.raw(part) : sql.val(getParameterValue(values, part)),
+    );
   return sql<Result>`${sql.join(parts, sql``)}`;
 }
