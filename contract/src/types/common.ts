@@ -51,6 +51,8 @@ export interface CommunityConfig {
   contactEmail: string;
   allowedEmailDomains: string[];
   isPushEnabled: boolean;
+  /** The campus's IANA time zone; null if the operator has set none. */
+  timeZone: string | null;
   /** Base of shared links and public pages, without a trailing slash. */
   publicUrl: string;
 }

@@ -13,8 +13,16 @@ export interface LikeState {
   isLiked: boolean;
 }
 
-export interface Post extends LikeState {
+/** `PUT` and `DELETE /posts/:id/attendance` */
+export interface AttendanceState {
+  attendeeCount: number;
+  isAttending: boolean;
+}
+
+export interface Post extends LikeState, AttendanceState {
   id: string;
+  /** Rises with each edit, cancellation and change of status. */
+  version: number;
   title: string;
   body: string;
   category: PostCategory;
@@ -31,6 +39,12 @@ export interface Post extends LikeState {
   eventStart: string | null;
   eventEnd: string | null;
   eventLocation: string | null;
+  /** Start and end are midnights in the community's time zone; the end is exclusive. */
+  isAllDay: boolean;
+  isCancelled: boolean;
+  cancellationNote: string | null;
+  /** An imported item's own page. */
+  sourceUrl: string | null;
   isBookmarked: boolean;
   isReportedByViewer: boolean;
   createdAt: string;

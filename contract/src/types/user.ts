@@ -25,6 +25,7 @@ export interface Author {
   id: string;
   displayName: string;
   faculty: string | null;
+  isVerified?: boolean;
 }
 
 /** `POST /auth/verify` */

@@ -41,6 +41,17 @@ function createListField(
     });
 }
 
+/** Returns the canonical spelling of an IANA time zone name, or null for any other text. */
+export function resolveTimeZone(name: string): string | null {
+  // Intl also accepts offsets and abbreviations such as BST, which is Bangladesh's.
+  if (!/\/|^utc$/i.test(name)) return null;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
 /** Each key is the camelCase form of an environment variable. */
 const configSchema = object({
   databaseUrl: string()
@@ -65,6 +76,13 @@ const configSchema = object({
     .matches(/^\w+:\/\/[^/?#@]+$/, 'must be an origin, without a path or query'),
   communityName: string().required(REQUIRED_MESSAGE),
   contactEmail: string().required(REQUIRED_MESSAGE).email('must be an e-mail address'),
+  communityTimeZone: string()
+    .transform((name: string) => resolveTimeZone(name) ?? name)
+    .test({
+      message: 'must be an IANA time zone name, such as Europe/Berlin',
+      skipAbsent: true,
+      test: (name = '') => resolveTimeZone(name) !== null,
+    }),
 
   host: string().default('127.0.0.1'),
   port: createNumberField(0, 65_535).default(3000),

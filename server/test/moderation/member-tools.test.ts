@@ -38,6 +38,7 @@ test('resetting a name replaces it on posts and logs the previous one once', asy
     id: member.id,
     displayName: expect.stringMatching(/^Member \w{4}$/),
     faculty: null,
+    isVerified: false,
   });
 });
 

@@ -103,6 +103,7 @@ test('.env supplies the variables that the environment leaves unset', async () =
     contactEmail: 'help@example.edu',
     allowedEmailDomains: ['example.edu'],
     isPushEnabled: false,
+    timeZone: null,
     publicUrl: 'https://news.example.edu',
   });
 });

@@ -37,7 +37,12 @@ describe('content', () => {
     });
     expect(status).toBe(201);
     expect(body).toMatchObject({ ...EVENT_INPUT, status: 'visible', likeCount: 0, editedAt: null });
-    expect(body.author).toEqual({ id: author.id, displayName: 'Test Member', faculty: null });
+    expect(body.author).toEqual({
+      id: author.id,
+      displayName: 'Test Member',
+      faculty: null,
+      isVerified: false,
+    });
   });
 
   test.each([undefined, null])('stores category %s as extra', async (category) => {

@@ -27,7 +27,13 @@ test('blocking and unblocking are idempotent and private', async () => {
 
   await sendTwice('PUT');
   expect((await listBlocks(blocker)).items).toEqual([
-    { id: author.id, displayName: 'Essay Helper', faculty: 'Law', blockedAt: expect.any(String) },
+    {
+      id: author.id,
+      displayName: 'Essay Helper',
+      faculty: 'Law',
+      isVerified: false,
+      blockedAt: expect.any(String),
+    },
   ]);
   expect((await listBlocks(author)).items).toEqual([]);
 

@@ -24,6 +24,7 @@ export const testConfig: CommunityConfig = {
   contactEmail: 'help@example.edu',
   allowedEmailDomains: ['example.edu'],
   isPushEnabled: true,
+  timeZone: null,
   publicUrl: 'https://news.example.edu',
 };
 

@@ -23,7 +23,7 @@ const POST_COLUMNS = [
   'editedAt',
 ] as const;
 
-function createPostMarkSection(table: 'likes' | 'bookmarks'): ExportSection {
+function createPostMarkSection(table: 'likes' | 'bookmarks' | 'attendances'): ExportSection {
   return {
     tables: [table],
     selectRows: (database, userId) =>
@@ -52,6 +52,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
   },
   likes: createPostMarkSection('likes'),
   bookmarks: createPostMarkSection('bookmarks'),
+  attendances: createPostMarkSection('attendances'),
   reports: {
     tables: ['reports'],
     selectRows: (database, userId) =>

@@ -49,13 +49,14 @@ export const IS_READABLE_SQL = buildIsReadableSql('$viewerId::uuid', '$isModerat
 /** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */
 export function buildAuthorJsonSql(userIdSql: string): string {
   return `(select row_to_json(author) from (
-    select users.id, coalesce(users.display_name, 'Member') as "displayName", users.faculty
+    select users.id, coalesce(users.display_name, 'Member') as "displayName", users.faculty,
+      users.verified_at is not null as "isVerified"
     from users where users.id = ${userIdSql}) author)`;
 }
 
 /** The contract's `Post` as `$viewerId` sees it, of type json. */
 export const POST_JSON_SQL = `(select row_to_json(post) from (
-  select posts.id, posts.title, posts.body, posts.category, posts.status,
+  select posts.id, posts.title, posts.body, posts.category, posts.status, posts.version,
     case when posts.status = 'hidden' then posts.hidden_reason end as "hiddenReason",
     ${buildAuthorJsonSql('posts.author_id')} as author,
     posts.image_path as "imagePath",
@@ -66,6 +67,14 @@ export const POST_JSON_SQL = `(select row_to_json(post) from (
     ${formatTimeSql('posts.event_start')} as "eventStart",
     ${formatTimeSql('posts.event_end')} as "eventEnd",
     posts.event_location as "eventLocation",
+    posts.is_all_day as "isAllDay",
+    posts.cancelled_at is not null as "isCancelled",
+    posts.cancellation_note as "cancellationNote",
+    posts.source_url as "sourceUrl",
+    posts.attendee_count as "attendeeCount",
+    posts.attendee_count > 0 and (select true from attendances
+      where attendances.user_id = (select $viewerId::uuid)
+      and attendances.post_id = posts.id) is not null as "isAttending",
     posts.like_count as "likeCount",
     (select true from likes
       where likes.user_id = (select $viewerId::uuid)

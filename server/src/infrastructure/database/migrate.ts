@@ -7,6 +7,7 @@ import { postsMigration } from './migrations/0003-posts';
 import { moderationMigration } from './migrations/0004-moderation';
 import { publishingMigration } from './migrations/0005-publishing';
 import { searchMigration } from './migrations/0006-search';
+import { postStateMigration } from './migrations/0007-post-state';
 
 function createMigration(statements: string): Migration {
   return {
@@ -24,6 +25,7 @@ const migrations: Record<string, Migration> = {
   '0004-moderation': createMigration(moderationMigration),
   '0005-publishing': createMigration(publishingMigration),
   '0006-search': createMigration(searchMigration),
+  '0007-post-state': createMigration(postStateMigration),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */

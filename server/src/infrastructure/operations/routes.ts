@@ -30,6 +30,7 @@ export function registerOperationsRoutes(
       contactEmail: config.contactEmail,
       allowedEmailDomains: config.allowedEmailDomains,
       isPushEnabled: pushSender !== null,
+      timeZone: config.communityTimeZone ?? null,
       publicUrl: config.publicUrl,
     }),
   );

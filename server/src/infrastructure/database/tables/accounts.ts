@@ -9,6 +9,7 @@ export interface AccountTables {
     isModerator: Generated<boolean>;
     notifyEvents: Generated<boolean>;
     rulesAcceptedAt: Date | null;
+    verifiedAt: Date | null;
     suspendedUntil: Date | null;
     suspensionReason: string | null;
     createdAt: Generated<Date>;

@@ -26,6 +26,14 @@ export interface PostTables {
     eventStart: EventTime;
     eventEnd: EventTime;
     eventLocation: string | null;
+    isAllDay: Generated<boolean>;
+    cancelledAt: Date | null;
+    cancellationNote: string | null;
+    sourceUrl: string | null;
+    /** Raised by a trigger on each edit, cancellation and change of status. */
+    version: Generated<number>;
+    /** Maintained by a trigger on `attendances`. */
+    attendeeCount: Generated<number>;
     /** Maintained by a trigger on `likes`. */
     likeCount: Generated<number>;
     reportCount: Generated<number>;
@@ -39,4 +47,5 @@ export interface PostTables {
   };
   likes: PostMarkTable;
   bookmarks: PostMarkTable;
+  attendances: PostMarkTable;
 }
