@@ -15,7 +15,7 @@ export function describeDatabaseError(
     return `PostgreSQL did not accept the password of role "${user}": set DATABASE_URL to postgres://role:password@${address}.`;
   }
   if (error.code === INVALID_AUTHORIZATION) {
-    return `PostgreSQL refused the connection (${error.message}): run "createuser --createdb ${user}" as a PostgreSQL administrator, or set DATABASE_URL to another role.`;
+    return `PostgreSQL rejected the connection (${error.message}): run "createuser --createdb ${user}" as a PostgreSQL administrator, or set DATABASE_URL to another role.`;
   }
   if (error.code === INSUFFICIENT_PRIVILEGE) {
     return `Role "${user}" lacks a privilege (${error.message}): run 'ALTER ROLE "${user}" CREATEDB' as a PostgreSQL administrator, or set DATABASE_URL to another role.`;

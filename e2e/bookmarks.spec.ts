@@ -1,12 +1,12 @@
 import { expect, expectPostTitles, goOffline, openPost, openProfile, test } from './support';
-import { createStories, scrollUntilText, waitForSavedList } from './support/lists';
+import { createPosts, scrollUntilText, waitForSavedList } from './support/lists';
 
 test('a post bookmarked in detail reads offline without the list having been opened', async ({
   backend,
   openApp,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 2);
+  await createPosts(backend, member, 2);
   const page = await openApp(member);
   await openPost(page, 'Story 2');
   await page.getByRole('button', { name: 'Bookmark', exact: true }).click();
@@ -22,7 +22,7 @@ test('a post bookmarked in detail reads offline without the list having been ope
 
 test('removing the last bookmark leaves the empty state', async ({ backend, openApp }) => {
   const member = await backend.createMember();
-  const [post] = await createStories(backend, member, 1);
+  const [post] = await createPosts(backend, member, 1);
   await backend.sendRequest(member, 'PUT', `/posts/${post.id}/bookmark`);
   const page = await openApp(member);
   await openProfile(page, 'Bookmarks');
@@ -37,7 +37,7 @@ test('removing the last bookmark leaves the empty state', async ({ backend, open
 
 test('Bookmarks and My Posts are paged', async ({ backend, openApp }) => {
   const member = await backend.createMember();
-  for (const post of (await createStories(backend, member, 22)).reverse()) {
+  for (const post of (await createPosts(backend, member, 22)).reverse()) {
     await backend.sendRequest(member, 'PUT', `/posts/${post.id}/bookmark`);
   }
   const page = await openApp(member);

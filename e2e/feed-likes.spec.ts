@@ -1,9 +1,9 @@
 import { expect, expectPostTitles, getPostRow, openPost, openTab, test } from './support';
-import { createStories, getLikeButton, holdResponses, scrollUntilText } from './support/lists';
+import { createPosts, getLikeButton, holdResponses, scrollUntilText } from './support/lists';
 
 test('no recycled row shows the heart or the image of row 1', async ({ backend, openApp }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 32);
+  await createPosts(backend, member, 32);
   await backend.createPost(member, { title: 'Campus cat', image: 'cat' });
   const page = await openApp(member);
   await getLikeButton(page, 'Campus cat').click();
@@ -20,7 +20,7 @@ test('a like in flight during a refresh is counted once everywhere', async ({
   openApp,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 1, { likeCount: 3 });
+  await createPosts(backend, member, 1, { likeCount: 3 });
   const page = await openApp(member);
   const like = await holdResponses(page, /\/like$/);
   await getLikeButton(page, 'Story 1').click();
@@ -38,9 +38,12 @@ test('a like in flight during a refresh is counted once everywhere', async ({
   await expect(page.getByTestId('post-detail').getByLabel('Unlike, 4 likes')).toBeVisible();
 });
 
-test('a refresh that was answered before a like does not undo it', async ({ backend, openApp }) => {
+test('a refresh whose response was built before a like does not undo it', async ({
+  backend,
+  openApp,
+}) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 1);
+  await createPosts(backend, member, 1);
   const page = await openApp(member);
   await expect(getPostRow(page, 'Story 1')).toBeVisible();
   await backend.createPost(member, { title: 'Latest story' });
@@ -60,7 +63,7 @@ test('the last of nine quick taps wins, and the post rises only on refresh', asy
   openApp,
 }) => {
   const member = await backend.createMember();
-  const [, post] = await createStories(backend, member, 2);
+  const [, post] = await createPosts(backend, member, 2);
   const page = await openApp(member);
   const like = await holdResponses(page, /\/like$/);
   await getLikeButton(page, 'Story 2').click({ clickCount: 9 });

@@ -11,7 +11,7 @@ import {
   openTab,
   test,
 } from './support';
-import { createStories, getLikeButton, scrollUntilText, waitForSavedList } from './support/lists';
+import { createPosts, getLikeButton, scrollUntilText, waitForSavedList } from './support/lists';
 
 const BANNER_TEXT = 'Offline — showing saved posts';
 
@@ -20,7 +20,7 @@ test('every loaded page reads offline after a restart, and paging resumes by its
   openApp,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 45);
+  await createPosts(backend, member, 45);
   const page = await openApp(member);
   await scrollUntilText(page, 'home', 'Story 21');
   await waitForSavedList(page, 'home', 40);
@@ -79,7 +79,7 @@ test('a failed first page and a failed next page each offer Retry', async ({
   page,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 22);
+  await createPosts(backend, member, 22);
   const json = { reason: 'overloaded', message: 'server is overloaded' };
   for (const urlPattern of [/feed=home$/, /cursor=/]) {
     await page.route(urlPattern, (route) => route.fulfill({ status: 503, json }), { times: 1 });
@@ -95,7 +95,7 @@ test('a failed first page and a failed next page each offer Retry', async ({
 
 test('signing out erases the saved posts', async ({ backend, openApp }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 1);
+  await createPosts(backend, member, 1);
   const page = await openApp(member);
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await expect.poll(readStorage).toContain('Story 1');

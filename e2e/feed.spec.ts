@@ -7,7 +7,7 @@ import {
   openTab,
   test,
 } from './support';
-import { createStories, getList, getRowTop, scrollList, scrollUntilText } from './support/lists';
+import { createPosts, getList, getRowTop, scrollList, scrollUntilText } from './support/lists';
 
 const HOME_END_TEXT = "You're all caught up.";
 const getTitle = ({ title }) => title;
@@ -17,7 +17,7 @@ test('45 posts with the same time and likes each appear once, and lead to Extra'
   openApp,
 }) => {
   const member = await backend.createMember();
-  const posts = await createStories(backend, member, 45, { createdAt: new Date() });
+  const posts = await createPosts(backend, member, 45, { createdAt: new Date() });
   const page = await openApp(member);
 
   const rows = await scrollUntilText(page, 'home', HOME_END_TEXT);
@@ -42,7 +42,7 @@ test('posts older than 30 days follow in date order, whatever their likes', asyn
 
 test('likes and a hide between pages cause no repeat and no gap', async ({ backend, openApp }) => {
   const [member, moderator] = [await backend.createMember(), await backend.createModerator()];
-  const posts = await createStories(backend, member, 30);
+  const posts = await createPosts(backend, member, 30);
   const page = await openApp(member);
   await expect(getPostRow(page, 'Story 1')).toBeVisible();
 
@@ -58,7 +58,7 @@ test('likes and a hide between pages cause no repeat and no gap', async ({ backe
 
 test('scrolling continues after the cursor has expired', async ({ backend, openApp, page }) => {
   const member = await backend.createMember();
-  const posts = await createStories(backend, member, 25);
+  const posts = await createPosts(backend, member, 25);
   const json = { reason: 'cursor_expired', message: 'cursor has expired' };
   await page.route(/cursor=/, (route) => route.fulfill({ status: 410, json }), { times: 1 });
   await openApp(member);
@@ -72,7 +72,7 @@ test('the position survives detail, and the active tab returns to a refreshed to
   openApp,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 30);
+  await createPosts(backend, member, 30);
   const page = await openApp(member);
   const tabBar = page.getByRole('tablist');
 
@@ -98,7 +98,7 @@ test('new posts wait behind a button that leads to the highest-ranked one', asyn
   page,
 }) => {
   const [member, author] = [await backend.createMember(), await backend.createMember()];
-  await createStories(backend, author, 24, { likeCount: 2 });
+  await createPosts(backend, author, 24, { likeCount: 2 });
   await Promise.all([page.waitForResponse(/\/posts\/recent/), openApp(member)]);
   await scrollUntilText(page, 'home', 'Story 7');
   const expectedTop = await getRowTop(page, 'Story 7');

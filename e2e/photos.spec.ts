@@ -52,7 +52,7 @@ test('black on a transparent PNG is published as black on white', async ({ backe
   expect(luminances.at(-1)).toBeGreaterThan(245);
 });
 
-test('an unreadable file is refused, and another photo can be chosen', async ({ page }) => {
+test('an unreadable file is rejected, and another photo can be chosen', async ({ page }) => {
   await pickFile(page, Buffer.from('not an image'), 'image/jpeg');
   await expect(page.getByText("That photo couldn't be added")).toBeVisible();
   await addPhoto(page);
@@ -71,7 +71,7 @@ test('a failed upload creates no post and can be retried', async ({ backend, pag
 });
 
 test('a stalled upload shows its progress and can be cancelled', async ({ page }) => {
-  // The handler never answers the request.
+  // The handler never responds.
   await page.route('**/media', () => {});
   await addPhoto(page);
   await getButton(page, 'Publish').click();

@@ -6,7 +6,7 @@ import {
   openPostDetail,
 } from './support/post-detail';
 
-test('opens before the server answers, then shows the edit', async ({ backend, openApp }) => {
+test('opens before the server responds, then shows the edit', async ({ backend, openApp }) => {
   const { author, post, reader } = await createPostWithReader(backend, { ageHours: 3 });
   const page = await openApp(reader);
   await getPostRow(page, post.title).waitFor();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectPostTitles, goOffline, goOnline, openPost, test } from './support';
-import { createStories, scrollUntilText } from './support/lists';
+import { createPosts, scrollUntilText } from './support/lists';
 
 async function openSearch(page: Page) {
   await page.getByRole('button', { name: 'Search', exact: true }).click();
@@ -45,7 +45,7 @@ test('pages through results, and remembers the searches that were used', async (
   openApp,
 }) => {
   const member = await backend.createMember();
-  await createStories(backend, member, 25);
+  await createPosts(backend, member, 25);
   const page = await openApp(member);
   const searchField = await openSearch(page);
   await searchField.fill('chess');

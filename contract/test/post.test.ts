@@ -43,7 +43,7 @@ describe('postInputSchema', () => {
     [{ eventStart: getTimeDaysAgo(367) }, 'at most 1 year ago'],
     [{ title: 12345 }, 'title must be a string'],
     [{ body: `${post.body}\0` }, 'U+0000'],
-  ])('refuses %j', (fields, expectedMessage) => {
+  ])('rejects %j', (fields, expectedMessage) => {
     expect(() => postInputSchema.validateSync({ ...event, ...fields })).toThrow(expectedMessage);
   });
 

@@ -8,14 +8,15 @@ export type SendRequest = <Body>(
   payload?: object,
 ) => Promise<Body>;
 
-/** Returns a function that calls the server in process as any member, and throws on a refusal. */
+/** Returns a function that calls the server in process as any member, and throws on a rejection. */
 export function createApiClient({ server, services }: RunningServer): SendRequest {
   const tokens: Record<string, string> = {};
   return async (userId, method, url, payload) => {
     tokens[userId] ??= await createSession(services.database, userId);
     const headers = { authorization: `Bearer ${tokens[userId]}` };
     const { statusCode, body } = await server.inject({ method, url, headers, payload });
-    if (statusCode >= 400) throw new Error(`${method} ${url} answered ${statusCode}: ${body}`);
+    if (statusCode >= 400)
+      throw new Error(`${method} ${url} responded with ${statusCode}: ${body}`);
     return body && JSON.parse(body);
   };
 }

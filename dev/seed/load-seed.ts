@@ -24,7 +24,7 @@ async function insertSeed(server: RunningServer): Promise<void> {
   const limitConcurrency = pLimit(4);
   await Promise.all(SEED_POSTS.map((seedPost) => limitConcurrency(publishPost, context, seedPost)));
 
-  // The posts are backdated, so they must not count against today's allowance.
+  // The posts are backdated, so they must not count against the daily limit.
   await database.deleteFrom('rateLimits').execute();
   await database.schema.createTable(MARKER_TABLE).execute();
 }

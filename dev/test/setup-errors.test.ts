@@ -68,7 +68,7 @@ describe('database', () => {
     ['a missing password', 'ada', [SASL_REQUEST, SASL_CHALLENGE], 'password of role "ada"'],
     ['a missing role', 'ada', [encodeError('28000', 'no role')], 'createuser --createdb ada'],
     ['no CREATEDB', 'ada', [READY, encodeError('42501', 'denied')], 'ALTER ROLE "ada" CREATEDB'],
-    ['another refusal', 'ada', [encodeError('53300', 'too many clients')], 'too many clients'],
+    ['another rejection', 'ada', [encodeError('53300', 'too many clients')], 'too many clients'],
   ])('%s', async (_name, credentials, replies, expectedText) => {
     const { port } = await startTcpServer((socket) => {
       socket.on('error', () => {});

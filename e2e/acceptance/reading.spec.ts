@@ -75,7 +75,7 @@ test('6. like toggle: the count rises and falls, also on another device', async 
   }
 });
 
-test('10. offline: saved posts and the draft outlast a restart', async ({ backend, openApp }) => {
+test('10. offline: saved posts and the draft survive a restart', async ({ backend, openApp }) => {
   const author = await backend.createMember();
   await backend.createPost(author, { title: 'Saved news', ageHours: 1 });
   await backend.createPost(author, {

@@ -2,7 +2,7 @@ import type { BrowserContext } from '@playwright/test';
 
 /** Messages that do not come from the app's code. */
 const FOREIGN_MESSAGES = [
-  // Chromium's own log line for a refused or failed request.
+  // Chromium's own log line for a rejected or failed request.
   /^Failed to load resource/,
   // Metro's Fast Refresh sockets, while a test is offline.
   /^WebSocket connection to '.*\/(hot|message)' failed/,
@@ -10,15 +10,15 @@ const FOREIGN_MESSAGES = [
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
-/** Appends the uncaught errors and the console errors and warnings of `context` to `problems`. */
-export function recordConsoleProblems(context: BrowserContext, problems: string[]) {
+/** Appends the uncaught errors and the console errors and warnings of `context` to `errors`. */
+export function recordConsoleErrors(context: BrowserContext, errors: string[]) {
   context.on('weberror', (webError) => {
-    problems.push(webError.error().stack || String(webError.error()));
+    errors.push(webError.error().stack || String(webError.error()));
   });
   context.on('console', (message) => {
-    const isProblem = ['error', 'warning'].includes(message.type());
-    if (isProblem && !FOREIGN_MESSAGES.some((pattern) => pattern.test(message.text()))) {
-      problems.push(`console.${message.type()}: ${message.text()}`);
+    const isError = ['error', 'warning'].includes(message.type());
+    if (isError && !FOREIGN_MESSAGES.some((pattern) => pattern.test(message.text()))) {
+      errors.push(`console.${message.type()}: ${message.text()}`);
     }
   });
 }

@@ -2,7 +2,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 
 import { createTemplateDatabase } from '../../server/test/support/test-server';
 import { startTestBackend, type Backend, type Member } from './backend';
-import { recordConsoleProblems } from './console-guard';
+import { recordConsoleErrors } from './console-guard';
 import { connectContext, storeSession } from './device';
 
 interface Fixtures {
@@ -10,7 +10,7 @@ interface Fixtures {
   serverEnvironment: Record<string, string>;
   backend: Backend;
   /** Must be empty when the test ends. A test that expects an entry removes it. */
-  consoleProblems: string[];
+  consoleErrors: string[];
   /** Opens the app in `page`, signed in as `member` if one is given. */
   openApp(member?: Member, path?: string): Promise<Page>;
   /** Opens the app in a new browser context, which shares no storage with the others. */
@@ -43,27 +43,27 @@ export const test = base.extend<Fixtures, { templateName: string }>({
     await backend.close();
   },
 
-  consoleProblems: async ({}, use) => {
-    const problems: string[] = [];
-    await use(problems);
-    expect(problems, 'uncaught errors, console errors and console warnings').toEqual([]);
+  consoleErrors: async ({}, use) => {
+    const errors: string[] = [];
+    await use(errors);
+    expect(errors, 'uncaught errors, console errors and console warnings').toEqual([]);
   },
 
   // `backend` comes first so that it is closed last, after the pages that are connected to it.
-  context: async ({ backend, consoleProblems, context }, use) => {
-    recordConsoleProblems(context, consoleProblems);
+  context: async ({ backend, consoleErrors, context }, use) => {
+    recordConsoleErrors(context, consoleErrors);
     await connectContext(context, backend);
     await use(context);
   },
 
   openApp: ({ page, backend }, use) => use((member, path) => loadApp(page, backend, member, path)),
 
-  openAppOnNewDevice: async ({ browser, backend, consoleProblems }, use) => {
+  openAppOnNewDevice: async ({ browser, backend, consoleErrors }, use) => {
     const contexts: BrowserContext[] = [];
     await use(async (member, contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
-      recordConsoleProblems(context, consoleProblems);
+      recordConsoleErrors(context, consoleErrors);
       await connectContext(context, backend);
       return loadApp(await context.newPage(), backend, member);
     });

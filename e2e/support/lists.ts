@@ -4,7 +4,7 @@ import type { Backend, Member } from './backend';
 import { getPostRow } from './posts';
 
 /** Inserts "Story 1" to "Story <postCount>", newest first, one minute apart. */
-export function createStories(backend: Backend, author: Member, postCount: number, columns = {}) {
+export function createPosts(backend: Backend, author: Member, postCount: number, columns = {}) {
   return Promise.all(
     Array.from({ length: postCount }, (_, index) =>
       backend.createPost(author, {

@@ -49,7 +49,7 @@ export function getAuthorizationHeaders(token: string): Record<string, string> {
   return { Authorization: `Bearer ${token}` };
 }
 
-/** Keeps an answer meant for one member from reaching the stores of the next. */
+/** Keeps a response meant for one member from reaching the stores of the next. */
 function assertSessionIsCurrent(config: AxiosRequestConfig | undefined): void {
   if (config?.sessionToken !== undefined && config.sessionToken !== sessionToken) {
     throw new ApiError(new CanceledError(`session ended during the request to ${config.url}`));

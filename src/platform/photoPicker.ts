@@ -18,7 +18,7 @@ interface PixelSize {
   height: number;
 }
 
-/** Opens the system picker. It needs no permission, so none is requested; a refusal is honored. */
+/** Opens the system picker. It needs no permission, so none is requested; a rejection is honored. */
 export async function pickPhoto(): Promise<ImagePickerAsset | 'cancelled' | 'denied'> {
   const { status } = await getMediaLibraryPermissionsAsync();
   if (status === PermissionStatus.DENIED) return 'denied';

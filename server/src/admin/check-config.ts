@@ -9,17 +9,17 @@ import { checkMediaDirectory } from '../infrastructure/storage/media-storage';
 async function checkDatabase(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl, () => {});
   const { rows } = await pool
-    .query<{ problem: string | null }>(
+    .query<{ errorReason: string | null }>(
       `select case
         when current_setting('server_encoding') <> 'UTF8'
           then 'encoding must be UTF8, got ' || current_setting('server_encoding')
         when not (has_database_privilege(current_database(), 'create')
           and has_schema_privilege('public', 'create'))
           then 'role ' || current_user || ' needs CREATE on the database and on schema public'
-      end as problem`,
+      end as errorReason`,
     )
     .finally(() => pool.end());
-  if (rows[0]?.problem) throw new Error(rows[0].problem);
+  if (rows[0]?.errorReason) throw new Error(rows[0].errorReason);
 }
 
 /** Prints one line per dependency, and rejects at the end if any check failed. */

@@ -40,10 +40,13 @@ test.each([
   ['179 days', '29 days 23 hours', 200],
   ['31 days', '30 days', 401],
   ['180 days', '1 minute', 401],
-])('a session aged %s and unused for %s answers %i', async (age, idleTime, expectedStatus) => {
-  const member = await createMemberWithSession(age, idleTime);
-  expect((await testServer.sendRequest(member, 'GET', '/me')).status).toBe(expectedStatus);
-});
+])(
+  'a session aged %s and unused for %s responds with %i',
+  async (age, idleTime, expectedStatus) => {
+    const member = await createMemberWithSession(age, idleTime);
+    expect((await testServer.sendRequest(member, 'GET', '/me')).status).toBe(expectedStatus);
+  },
+);
 
 test.each([
   ['55 minutes', false],

@@ -117,7 +117,7 @@ test('one code verified twice at once gives one session', async () => {
   expect(sessions).toHaveLength(1);
 });
 
-test('200 members from one IP address all get in', async () => {
+test('200 members from one IP address all sign in', async () => {
   const userIds = new Set();
   for (let batchIndex = 0; batchIndex < 10; batchIndex++) {
     const emails = Array.from({ length: 20 }, createEmail);
@@ -136,7 +136,7 @@ test.each([
   ['a@example.edu.example.com', 403],
   ['a@example.com,b@example.edu', 400],
   ['a@example.edu\r\nBcc: b@example.com', 400],
-])('a code request for %j answers %i', async (email, expectedStatus) => {
+])('a code request for %j responds with %i', async (email, expectedStatus) => {
   expect((await requestCode(testServer, email)).status).toBe(expectedStatus);
 });
 

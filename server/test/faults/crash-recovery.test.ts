@@ -37,7 +37,7 @@ function watchNotification({ id, category, createdAt }) {
   notificationChecks.push(check);
 }
 
-function waitForMore(getCount, increase) {
+function waitForCountIncrease(getCount, increase) {
   const expectedCount = getCount() + increase;
   return waitUntil(() => expect(getCount()).toBeGreaterThanOrEqual(expectedCount));
 }
@@ -57,14 +57,14 @@ async function stallBatchesInBothProcesses() {
 async function injectFaults() {
   await stallBatchesInBothProcesses();
   for (let round = 0; round < KILL_COUNT; round++) {
-    await waitForMore(() => record.posts.length, 8);
+    await waitForCountIncrease(() => record.posts.length, 8);
     await processes[0].stop('SIGKILL');
     if (round === 0) deployment.gatewayProxy.setMode('forward');
     processes[0] = await deployment.startProcess();
     if (round % 3 === 0) {
-      await waitForMore(() => record.posts.length, 4);
-      deployment.databaseProxy.setMode('refuse');
-      await waitForMore(() => record.interruptionCount, 12);
+      await waitForCountIncrease(() => record.posts.length, 4);
+      deployment.databaseProxy.setMode('reject');
+      await waitForCountIncrease(() => record.interruptionCount, 12);
       deployment.databaseProxy.setMode('forward');
     }
   }
@@ -142,7 +142,7 @@ test("every post's image is complete in every size", async () => {
 test('the post and like limits hold across both processes', async () => {
   const member = await createMember(deployment);
   const post = await insertPost(deployment, subscribers[0]);
-  async function countRefusals(requestCount, ...request) {
+  async function countRejections(requestCount, ...request) {
     const responses = await Promise.all(
       Array.from({ length: requestCount }, (_, index) =>
         processes[index % 2].sendRequest(member, ...request),
@@ -150,8 +150,8 @@ test('the post and like limits hold across both processes', async () => {
     );
     return responses.filter(({ status }) => status === 429).length;
   }
-  expect(await countRefusals(14, 'POST', '/posts', NEWS_INPUT)).toBe(4);
-  expect(await countRefusals(66, 'PUT', `/posts/${post.id}/like`)).toBe(6);
+  expect(await countRejections(14, 'POST', '/posts', NEWS_INPUT)).toBe(4);
+  expect(await countRejections(66, 'PUT', `/posts/${post.id}/like`)).toBe(6);
   // The workload also met the post limit, at exactly ten, while processes were being killed.
-  expect(record.refusedPostCount).toBeGreaterThan(0);
+  expect(record.rejectedPostCount).toBeGreaterThan(0);
 });

@@ -39,10 +39,10 @@ async function sendUpload({ sendRequest }) {
 
 describe('push gateway', () => {
   test.each([
-    ['down', () => deployment.gatewayProxy.setMode('refuse')],
-    ['never answering', () => deployment.gatewayProxy.setMode('stall')],
+    ['down', () => deployment.gatewayProxy.setMode('reject')],
+    ['never responding', () => deployment.gatewayProxy.setMode('stall')],
     [
-      'refusing',
+      'rejecting',
       () => deployment.gateway.tokenErrors.set(subscriber.pushToken, 'max capacity reached'),
     ],
   ])('%s: the event is published now and announced after recovery', async (_name, injectFault) => {
@@ -63,7 +63,7 @@ describe('push gateway', () => {
 });
 
 describe('media directory', () => {
-  test('unwritable: uploads get 503 and use no allowance, and the rest works', async () => {
+  test('unwritable: uploads get 503 and count against no rate limit, and the rest works', async () => {
     const imagePath = await uploadImage(server, member);
     // A file size limit of zero fails every write, and binds root too, unlike permissions.
     const commandPrefix = ['sh', '-c', 'ulimit -f 0; exec "$@"', 'sh'];

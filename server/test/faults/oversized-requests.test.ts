@@ -51,7 +51,7 @@ function openRequest(path, bodyStart, headers = {}) {
   };
 }
 
-/** Keeps sending after a refusal, until `megabyteCount` is reached or the server disconnects. */
+/** Keeps sending after a rejection, until `megabyteCount` is reached or the server disconnects. */
 async function sendFiller(outgoing, megabyteCount) {
   const closed = new Promise((resolve) => outgoing.on('close', resolve));
   for (let index = 0; index < megabyteCount && !outgoing.destroyed; index++) {
@@ -65,7 +65,7 @@ async function readResidentMegabytes() {
   return Number(/^process_resident_memory_bytes (\d+)/m.exec(metrics)[1]) / MEGABYTE;
 }
 
-test('five 100 MB bodies are refused before they end, and none is held in memory', async () => {
+test('five 100 MB bodies are rejected before they end, and none is held in memory', async () => {
   const declaredLength = { 'content-length': 101 * MEGABYTE };
   const initialMegabytes = await readResidentMegabytes();
   const requests = [

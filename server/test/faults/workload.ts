@@ -31,7 +31,7 @@ export function startWorkload(deployment, processes, onPost) {
     posts: [],
     likes: new Map(),
     reports: new Set(),
-    refusedPostCount: 0,
+    rejectedPostCount: 0,
     interruptionCount: 0,
   };
   let requestCount = 0;
@@ -45,7 +45,7 @@ export function startWorkload(deployment, processes, onPost) {
       const response = await serverProcess.sendRequest(...request).catch(() => null);
       if (response && response.status !== 503) return response;
       record.interruptionCount++;
-      throw new Error(`${request[1]} ${request[2]} got no answer other than 503`);
+      throw new Error(`${request[1]} ${request[2]} got no response other than 503`);
     });
   }
 
@@ -66,7 +66,7 @@ export function startWorkload(deployment, processes, onPost) {
       record.posts.push(response.body);
       onPost(response.body);
     } else {
-      record.refusedPostCount++;
+      record.rejectedPostCount++;
     }
   }
 

@@ -30,7 +30,7 @@ test.each([
   ['a cursor with a suffix', (cursor) => `${cursor}.x`],
   ['a changed payload', (cursor) => `f${cursor.slice(1)}`],
   ['a multi-byte signature', (cursor) => `${cursor.slice(0, -1)}é`],
-])('%s is refused as a cursor', async (_description, corruptCursor) => {
+])('%s is rejected as a cursor', async (_description, corruptCursor) => {
   const cursor = corruptCursor(await fetchCursor('/posts'));
 
   expect(await fetchOutcome('/posts', { cursor })).toEqual([400, 'invalid_cursor']);
@@ -42,13 +42,13 @@ test.each([
   ['/me/posts', {}, '/me/bookmarks', {}],
   ['/search', { q: 'library' }, '/search', { q: 'hours' }],
   ['/search', { q: 'library' }, '/search', { q: 'library', category: 'event' }],
-])('a cursor of %s %j is refused by %s %j', async (path, query, otherPath, otherQuery) => {
+])('a cursor of %s %j is rejected by %s %j', async (path, query, otherPath, otherQuery) => {
   const cursor = await fetchCursor(path, query);
 
   expect(await fetchOutcome(otherPath, { ...otherQuery, cursor })).toEqual([400, 'invalid_cursor']);
 });
 
-test("another member's cursor is refused", async () => {
+test("another member's cursor is rejected", async () => {
   const cursor = await fetchCursor('/posts');
 
   expect(await fetchOutcome('/posts', { cursor }, community.author)).toEqual([
@@ -76,7 +76,7 @@ test.each([
 });
 
 test.each([{ limit: 0 }, { limit: 51 }, { feed: 'sport' }, { feed: 'news', eventState: 'past' }])(
-  'the query %j is refused',
+  'the query %j is rejected',
   async (query) => {
     expect(await fetchOutcome('/posts', query)).toEqual([400, 'invalid_request']);
   },

@@ -83,7 +83,7 @@ test('exactly 60 of 75 concurrent actions pass, and the count equals the rows', 
   expect(likeCount).toBe(rowCount);
 });
 
-test('a refused like changes nothing, says when to retry, and passes a minute later', async () => {
+test('a rejected like changes nothing, says when to retry, and passes a minute later', async () => {
   await sendConcurrently(60, () => sendLike('DELETE'));
 
   const { status, headers, body } = await sendLike('PUT');

@@ -84,7 +84,7 @@ describe('removal', () => {
     expect(await listRemainingParts(newImagePath)).toEqual(['row', 'files']);
   });
 
-  test('retries a removal that the file system refuses', async () => {
+  test('retries a removal that the file system rejects', async () => {
     const post = await publishPost(testServer, author, { imagePath, imageAltText: 'A poster' });
     const removeImage = vi.spyOn(testServer.services.mediaStorage, 'removeImage');
     removeImage.mockRejectedValueOnce(new Error('EIO'));

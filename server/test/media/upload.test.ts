@@ -108,7 +108,7 @@ describe('processing', () => {
     expect(Math.abs(green - 128)).toBeLessThan(25);
   });
 
-  test('refuses images beyond the decode queue and finishes the rest', async () => {
+  test('rejects images beyond the decode queue and finishes the rest', async () => {
     const photo = await createCanvas().jpeg().toBuffer();
     const results = await Promise.allSettled(Array.from({ length: 30 }, () => processImage(photo)));
     const outcomes = results.map((result) => result.reason?.reason ?? result.status);
@@ -117,7 +117,7 @@ describe('processing', () => {
   });
 });
 
-describe('refusals', () => {
+describe('rejections', () => {
   async function truncateImage(pipeline) {
     const bytes = await pipeline.toBuffer();
     return bytes.subarray(0, bytes.length / 2);
@@ -140,7 +140,7 @@ describe('refusals', () => {
     ['a small PNG of huge dimensions', () => createPngDeclaringSize(50_000), 413, /50000 x 50000/],
     ['one byte over 5 MB', () => Buffer.alloc(MAX_IMAGE_BYTES + 1), 413, /5 MB/],
     ['8 MB', () => Buffer.alloc(8 * 1024 * 1024), 413, /5 MB/],
-  ])('refuses %s sent as image/jpeg', async (_name, createBytes, status, messagePattern) => {
+  ])('rejects %s sent as image/jpeg', async (_name, createBytes, status, messagePattern) => {
     const response = await sendUpload(createUploadForm(await createBytes()));
     expect(response).toMatchObject({ status });
     expect(response.body.message).toMatch(messagePattern);
@@ -160,7 +160,7 @@ describe('refusals', () => {
     expect((await sendUpload(undefined)).status).toBe(415);
   });
 
-  test('answers a form that is cut at any byte with 400', async () => {
+  test('responds to a form that is cut at any byte with 400', async () => {
     const form =
       '--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nabc\r\n--';
     const headers = { 'content-type': 'multipart/form-data; boundary=b' };
@@ -170,7 +170,7 @@ describe('refusals', () => {
     expect((await sendUpload(form, { 'content-type': 'multipart/form-data' })).status).toBe(400);
   });
 
-  test.each(['jpeg', 'png'])('decodes or refuses a %s with corrupted bytes', async (format) => {
+  test.each(['jpeg', 'png'])('decodes or rejects a %s with corrupted bytes', async (format) => {
     const original = await createCanvas().extend(8).toFormat(format).toBuffer();
     const edits = fc.array(fc.tuple(fc.nat(original.length - 1), fc.nat(255)), { minLength: 1 });
     const property = fc.asyncProperty(edits, async (byteEdits) => {

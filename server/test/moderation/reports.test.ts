@@ -77,7 +77,7 @@ test('a restored post stays visible after one more report', async () => {
 test.each([
   [{ reason: 'boring' }, 'reason'],
   [{ reason: 'other', note: 'x'.repeat(201) }, 'note'],
-])('the report %j is refused', async (report, expectedField) => {
+])('the report %j is rejected', async (report, expectedField) => {
   const { moderator, sendReport } = await createModerationCase(testServer);
   const { status, body } = await sendReport(moderator, report);
   expect([status, Object.keys(body.fieldErrors)]).toEqual([400, [expectedField]]);

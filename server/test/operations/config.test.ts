@@ -52,7 +52,7 @@ test.each([
   ['TRUST_PROXY', 'true'],
   ['APP_STORE_URL', 'javascript:alert(1)'],
   ['ANDROID_CERT_SHA256', 'AB:CD'],
-])('%s=%s is refused by name and value', (name, value) => {
+])('%s=%s is rejected by name and value', (name, value) => {
   const parse = () => parseConfig({ ...ENVIRONMENT, [name]: value });
   expect(parse).toThrow(`  ${name} `);
   expect(parse).toThrow(`got "${value}"`);

@@ -62,9 +62,9 @@ test('a full query queue sheds new requests and completes the queued ones', asyn
   expect((await getHealth()).status).toBe(200);
 });
 
-test('an outage answers 503, and service resumes by itself', async () => {
+test('an outage responds with 503, and service resumes by itself', async () => {
   const member = await createMember(testServer);
-  proxy.setMode('refuse');
+  proxy.setMode('reject');
   expectUnavailable(await getHealth());
   expectUnavailable(await testServer.sendRequest(member, 'GET', '/me'));
   expectUnavailable(await verifyCode(testServer, createEmail(), '000000'));

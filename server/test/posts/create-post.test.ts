@@ -92,7 +92,7 @@ describe('content', () => {
     ['eventStart', null, /when the event starts/],
     ['eventEnd', EVENT_INPUT.eventStart, /after the start/],
     ['imagePath', '/media/../../secret', /POST \/media/],
-  ])('refuses invalid %s %#, naming the cause', async (fieldName, value, messagePattern) => {
+  ])('rejects invalid %s %#, naming the cause', async (fieldName, value, messagePattern) => {
     const { status, body } = await sendPost({ ...EVENT_INPUT, [fieldName]: value });
     expect(status).toBe(400);
     expect(body.fieldErrors).toEqual({ [fieldName]: expect.stringMatching(messagePattern) });
@@ -100,7 +100,7 @@ describe('content', () => {
 });
 
 describe('image', () => {
-  test("refuses another member's imagePath", async () => {
+  test("rejects another member's imagePath", async () => {
     const imagePath = await uploadImage(testServer, await createMember(testServer));
     const { status, body } = await sendPost({ imagePath });
     expect([status, body.reason]).toEqual([400, 'invalid_image']);
@@ -153,14 +153,14 @@ describe('Idempotency-Key', () => {
     expect(await countPosts()).toBe(1);
   });
 
-  test('a key belongs to one member, and a refused request does not use it', async () => {
+  test('a key belongs to one member, and a rejected request does not use it', async () => {
     await sendPost({}, 'key');
     author = await createMember(testServer);
     expect((await sendPost({ imagePath: '/media/absent' }, 'key')).status).toBe(400);
     expect((await sendPost({}, 'key')).body.author.id).toBe(author.id);
   });
 
-  test('refuses a key of 256 characters', async () => {
+  test('rejects a key of 256 characters', async () => {
     const { status, body } = await sendPost({}, 'k'.repeat(256));
     expect(status).toBe(400);
     expect(body.message).toContain('idempotency-key');

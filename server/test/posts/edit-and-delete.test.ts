@@ -91,7 +91,7 @@ describe('PATCH /posts/:id', () => {
 });
 
 describe('DELETE /posts/:id', () => {
-  test('erases the content for good and leaves the reports alone', async () => {
+  test('permanently erases the content and leaves the reports alone', async () => {
     const imagePath = await uploadImage(testServer, author);
     const fields = { ...EVENT_INPUT, imagePath, imageAltText: 'A poster' };
     const post = await publishPost(testServer, author, fields);
@@ -128,10 +128,13 @@ test.each([
   ['visible', false, 403],
   ['hidden', false, 404],
   ['hidden', true, 403],
-])("another's %s post, moderator: %s, answers %i", async (status, isModerator, expectedStatus) => {
-  const post = await insertPost(testServer, author, { status });
-  const member = await createMember(testServer, { isModerator });
-  expect((await sendPatch(post, { title: 'Another title' }, member)).status).toBe(expectedStatus);
-  expect((await sendDelete(post, member)).status).toBe(expectedStatus);
-  expect(await readRow('posts', post)).toEqual(post);
-});
+])(
+  "another's %s post, moderator: %s, responds with %i",
+  async (status, isModerator, expectedStatus) => {
+    const post = await insertPost(testServer, author, { status });
+    const member = await createMember(testServer, { isModerator });
+    expect((await sendPatch(post, { title: 'Another title' }, member)).status).toBe(expectedStatus);
+    expect((await sendDelete(post, member)).status).toBe(expectedStatus);
+    expect(await readRow('posts', post)).toEqual(post);
+  },
+);

@@ -19,7 +19,7 @@ beforeAll(async () => {
 });
 afterAll(() => testServer.close());
 
-/** Returns the refusal, or null if the hit was recorded. */
+/** Returns the rejection, or null if the hit was recorded. */
 function attemptHit(subject) {
   return consumeRateLimits(testServer.database, [{ limit, subject }]).then(
     () => null,
@@ -29,12 +29,12 @@ function attemptHit(subject) {
 
 test('admits exactly maxCount of many concurrent hits', async () => {
   const subject = randomUUID();
-  const refusals = await Promise.all(Array.from({ length: 30 }, () => attemptHit(subject)));
-  expect(refusals.filter((refusal) => refusal === null)).toHaveLength(3);
-  expect(refusals.filter((refusal) => refusal?.reason === 'rate_limited')).toHaveLength(27);
+  const rejections = await Promise.all(Array.from({ length: 30 }, () => attemptHit(subject)));
+  expect(rejections.filter((rejection) => rejection === null)).toHaveLength(3);
+  expect(rejections.filter((rejection) => rejection?.reason === 'rate_limited')).toHaveLength(27);
 });
 
-test('a rolled-back transaction uses no allowance', async () => {
+test('a rolled-back transaction counts against no rate limit', async () => {
   const subject = randomUUID();
   const transactionResult = testServer.database.transaction().execute(async (transaction) => {
     for (let index = 0; index < 4; index++)
@@ -53,10 +53,11 @@ test('agrees with a list of timestamps on every decision and retry time', async 
       for (const gap of gapsInHours) {
         await ageRateLimits(testServer, gap * HOUR_SECONDS);
         hitAges = hitAges.map((age) => age + gap).filter((age) => age < 10);
-        const refusal = await attemptHit(subject);
-        const retryHours = refusal && Math.ceil(refusal.details.retryAfterSeconds / HOUR_SECONDS);
+        const rejection = await attemptHit(subject);
+        const retryHours =
+          rejection && Math.ceil(rejection.details.retryAfterSeconds / HOUR_SECONDS);
         expect(retryHours).toBe(hitAges.length < 3 ? null : 10 - hitAges[0]);
-        if (refusal === null) hitAges.push(0);
+        if (rejection === null) hitAges.push(0);
       }
     }),
     { seed: 20270107, numRuns: 15 },

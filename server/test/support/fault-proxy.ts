@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
 /**
- * Starts a loopback TCP proxy to the host of `targetUrl`. Its modes are `forward`, `refuse` (close
+ * Starts a loopback TCP proxy to the host of `targetUrl`. Its modes are `forward`, `reject` (close
  * each connection at once) and `stall` (accept each connection and never answer).
  */
 export async function startFaultProxy(targetUrl) {
@@ -22,7 +22,7 @@ export async function startFaultProxy(targetUrl) {
 
   const server = createServer({ noDelay: true }, (downstream) => {
     trackSocket(downstream);
-    if (mode === 'refuse') downstream.destroy();
+    if (mode === 'reject') downstream.destroy();
     if (mode !== 'forward') return;
     const upstream = trackSocket(connect(target));
     downstream.on('close', () => upstream.destroy()).pipe(upstream);

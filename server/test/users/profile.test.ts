@@ -52,7 +52,7 @@ test.each([
   [{ displayName: 'Another Name' }, 403],
   [{ faculty: 'Law' }, 403],
   [{ displayName: 'Test Member', faculty: null, notifyEvents: true }, 200],
-])("a suspended member's update %j answers %i", async (update, expectedStatus) => {
+])("a suspended member's update %j responds with %i", async (update, expectedStatus) => {
   const member = await createMember(testServer, { suspendedUntil: new Date('2999-01-01') });
   expect((await updateProfile(member, update)).status).toBe(expectedStatus);
 });

@@ -37,7 +37,7 @@ test('the production entry renders Sign-in on the native services', async () => 
 });
 
 test.each(['', 'news.example.edu', 'localhost:3000'])(
-  'the app config refuses EXPO_PUBLIC_API_URL=%j',
+  'the app config rejects EXPO_PUBLIC_API_URL=%j',
   (value) => {
     expect(() => loadAppConfig({ EXPO_PUBLIC_API_URL: value })).toThrow(
       /EXPO_PUBLIC_API_URL must be/,

@@ -16,7 +16,7 @@ function createHtmlResponse(status) {
 
 afterEach(() => jest.useRealTimers());
 
-test('stays online when netinfo says unreachable while the API answers', async () => {
+test('stays online when netinfo says unreachable while the API responds', async () => {
   const { api } = await renderApp({ user: null });
   await emitNetInfoState({ isConnected: true, isInternetReachable: false });
 
@@ -54,7 +54,7 @@ test.each([
 });
 
 test.each([502, 503, 504, 401, 200])(
-  'shows the saved posts offline while a proxy answers with its own %i page',
+  'shows the saved posts offline while a proxy responds with its own %i page',
   async (status) => {
     const { api } = await renderFeed(createPosts(1));
     api.setRoute('GET /:path', createHtmlResponse(status));
@@ -78,7 +78,7 @@ test('a monitor that starts offline probes the server', async () => {
   expect(api.getRequests('GET /health')).toHaveLength(1);
 });
 
-test('goes offline although an earlier request is answered during the probe', async () => {
+test('goes offline although an earlier request gets a response during the probe', async () => {
   let sendResponse;
   const { api } = await renderApp({
     user: null,

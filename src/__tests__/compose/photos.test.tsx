@@ -56,7 +56,7 @@ test.each([
   expect(file.extension).toBe(expectedExtension);
 });
 
-test('refuses a photo that exceeds 5 MB after compression', async () => {
+test('rejects a photo that exceeds 5 MB after compression', async () => {
   await renderSubmit();
   stubPhotoLibrary({ byteCounts: { jpeg: MAX_IMAGE_BYTES + 1 } });
   await pressControl('Add a photo');

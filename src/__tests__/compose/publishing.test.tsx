@@ -70,17 +70,17 @@ test('uploads the photo again if the earlier upload has expired', async () => {
 });
 
 test("keeps the server's field error on its field until the next change", async () => {
-  const refusal = createErrorResponse('invalid_request', {
-    fieldErrors: { title: 'Refused title' },
+  const rejection = createErrorResponse('invalid_request', {
+    fieldErrors: { title: 'Rejected title' },
   });
-  await renderSubmit({ routes: { 'POST /posts': refusal } });
+  await renderSubmit({ routes: { 'POST /posts': rejection } });
   await fillRequiredFields();
   await pressControl('Publish');
   await act(async () => fireEvent(screen.getByLabelText('Story'), 'blur'));
-  expect(screen.getByLabelText('Title')).toHaveProp('accessibilityHint', 'Refused title');
+  expect(screen.getByLabelText('Title')).toHaveProp('accessibilityHint', 'Rejected title');
 
   await enterText('Title', 'Another title');
-  expect(screen.queryByText('Refused title')).toBeNull();
+  expect(screen.queryByText('Rejected title')).toBeNull();
 });
 
 describe('after the member has left for another tab', () => {

@@ -56,7 +56,7 @@ test('a swipe down closes the image viewer', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull());
 });
 
-test('the menu gives way to the report sheet', async () => {
+test('the report sheet replaces the menu', async () => {
   await renderPostDetail({});
 
   await pressControl('More actions');

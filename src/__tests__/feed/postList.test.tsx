@@ -78,7 +78,7 @@ test('a failed next page waits for Retry in the footer', async () => {
   expect(cursors).toEqual([undefined, '20', '40', '40']);
 });
 
-test('a cold start shows the saved Home before any request answers', async () => {
+test('a cold start shows the saved Home before any request responds', async () => {
   const { api, restart } = await renderFeed(createPosts(2));
   for (const route of ['GET /posts', 'GET /me', 'GET /config']) {
     api.setRoute(route, () => new Promise(() => {}));
@@ -101,7 +101,7 @@ test('a like shows at once with a haptic, and renders one row', async () => {
   expect(new Set(renderedIds)).toEqual(new Set(['post-3']));
 });
 
-test("a refused like rolls back and shows the server's message", async () => {
+test("a rejected like rolls back and shows the server's message", async () => {
   const { api } = await renderFeed([createPost(1, { likeCount: 4 })]);
   const message = 'You are liking too fast. Try again in a minute.';
   api.setRoute('PUT /posts/:id/like', createErrorResponse('rate_limited', { message }));

@@ -61,7 +61,7 @@ function SheetPanel({
   const dragGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => offsetY.set(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
-      // The sheet returns to rest unless its owner answers `onClose` by hiding it.
+      // The sheet returns to rest unless its owner responds to `onClose` by hiding it.
       offsetY.set(withTiming(0, slideTiming));
       if (translationY > closeDragDistance || velocityY > closeDragVelocity) scheduleOnRN(onClose);
     });

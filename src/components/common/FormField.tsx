@@ -15,7 +15,7 @@ interface FormFieldProps extends TextInputProps {
   label: string;
   value: string;
   error?: string;
-  /** Shows a counter. Longer text is kept, so that validation refuses it and nothing is cut off. */
+  /** Shows a counter. Longer text is kept, so that validation rejects it and nothing is cut off. */
   characterLimit?: number;
   /** Shows "Optional" in place of the counter while the field is not being edited. */
   isOptional?: boolean;

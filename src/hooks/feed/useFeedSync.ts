@@ -11,7 +11,7 @@ import { useForegroundEffect } from '../common/useForegroundEffect';
 import { useNewPostPolling } from './useNewPosts';
 import { usePostList } from './usePostList';
 
-/** A shorter absence, as to answer a message, continues the visit and keeps its dots. */
+/** A shorter absence, as to reply to a message, continues the visit and keeps its dots. */
 const visitTimeoutMs = 10 * 60 * 1000;
 
 /** Tracks visits and new posts, and keeps the member's name current on their stored posts. */

@@ -28,7 +28,7 @@ export function registerBookmarkRoutes(server: Server, services: Services): void
     },
   );
 
-  // Succeeds whatever became of the post: the bookmark is the caller's own, and no answer differs.
+  // Succeeds whatever became of the post: the bookmark is the caller's own, and no response differs.
   server.delete(
     '/posts/:id/bookmark',
     {

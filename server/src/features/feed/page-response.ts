@@ -17,7 +17,7 @@ export function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
   return reply.type('application/json; charset=utf-8').send(json);
 }
 
-/** Answers with one page of `listPosts`. Cursors are valid for `listName`, filter and viewer. */
+/** Responds with one page of `listPosts`. Cursors are valid for `listName`, filter and viewer. */
 export async function sendPostPage<Query extends PageQuery>(
   { config, pool }: Services,
   reply: FastifyReply,

@@ -19,7 +19,7 @@ const LIKE_LIMIT: RateLimit = {
 
 interface LikeResult {
   retryAfterSeconds: number | null;
-  /** Null if the action was refused or the viewer may not read the post. */
+  /** Null if the action was rejected or the viewer may not read the post. */
   likeCount: number | null;
 }
 
@@ -33,17 +33,17 @@ function prepareLikeChange(
 ): PreparedStatement<PostAccess, LikeResult> {
   return prepareStatement(
     name,
-    `with allowance as (
+    `with rate_limit as (
       select ${buildRateLimitSql(LIKE_LIMIT, 'member.id')} as retry_after_seconds
       from (select id from users where id = $viewerId for key share) member
     ),
     post as (
       select id, like_count from posts
-      where id = $postId and ${IS_READABLE_SQL} and (select retry_after_seconds from allowance) = 0
+      where id = $postId and ${IS_READABLE_SQL} and (select retry_after_seconds from rate_limit) = 0
       for no key update
     ),
     change as (${changeSql})
-    select (select retry_after_seconds from allowance) as "retryAfterSeconds",
+    select (select retry_after_seconds from rate_limit) as "retryAfterSeconds",
       (select like_count from post) + coalesce((select delta from change), 0) as "likeCount"`,
   );
 }

@@ -11,8 +11,8 @@ export const NO_IMAGE = {
   imageThumbhash: null,
 };
 
-function createAttachmentError(imagePath: string, problem: string): ApiError {
-  return new ApiError('invalid_image', `imagePath ${JSON.stringify(imagePath)} ${problem}`, {
+function createAttachmentError(imagePath: string, errorReason: string): ApiError {
+  return new ApiError('invalid_image', `imagePath ${JSON.stringify(imagePath)} ${errorReason}`, {
     fieldErrors: { imagePath: 'This photo is no longer available. Add it again.' },
   });
 }

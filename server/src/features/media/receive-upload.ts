@@ -28,7 +28,7 @@ async function readFileField(request: FastifyRequest): Promise<Buffer> {
   throw new ApiError('invalid_request', 'multipart field "file" must hold the image');
 }
 
-/** Returns the bytes of the multipart field `file`. Refuses a body as soon as it passes a limit. */
+/** Returns the bytes of the multipart field `file`. Rejects a body as soon as it passes a limit. */
 export async function receiveUpload(request: FastifyRequest, reply: FastifyReply): Promise<Buffer> {
   if (!request.isMultipart()) {
     const message = `Content-Type must be multipart/form-data, got ${request.headers['content-type']}`;

@@ -32,7 +32,7 @@ const findReadableImage = prepareStatement<
     and case when posts.id is null then uploader_id = $viewerId::uuid else ${IS_READABLE_SQL} end`,
 );
 
-/** A refused image counts against the limit, since it cost a decode; a server fault does not. */
+/** A rejected image counts against the limit, since it cost a decode; a server fault does not. */
 async function storeUpload(
   services: Services,
   viewer: Viewer,
@@ -43,8 +43,8 @@ async function storeUpload(
   try {
     return await storeImage(services, viewer.id, bytes);
   } catch (error) {
-    const isRefusal = error instanceof ApiError && error.statusCode < 500;
-    if (!isRefusal) await refundRateLimits(services.database, hits, hitTime);
+    const isClientError = error instanceof ApiError && error.statusCode < 500;
+    if (!isClientError) await refundRateLimits(services.database, hits, hitTime);
     throw error;
   }
 }

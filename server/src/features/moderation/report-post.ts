@@ -28,7 +28,7 @@ async function autoHidePost(
     .select('id')
     .where('isModerator', '=', true)
     .execute();
-  // One job each, so that a refused address does not repeat the mail to the others.
+  // One job each, so that a rejected address does not repeat the mail to the others.
   for (const { id: moderatorId } of moderators) {
     await jobQueue.enqueueJob(transaction, autoHideMailJob, { postId, moderatorId });
   }

@@ -50,7 +50,7 @@ function convertConnectionError({ code }: ConnectionError): ApiError {
     : new ApiError('invalid_request', `the request is not valid HTTP (${code})`);
 }
 
-/** Answers a request that Node rejected before it reached a route. */
+/** Responds to a request that Node rejected before it reached a route. */
 export function sendConnectionError(error: ConnectionError, socket: Socket): void {
   if (socket.writable) {
     const apiError = convertConnectionError(error);

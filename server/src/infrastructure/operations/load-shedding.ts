@@ -3,7 +3,7 @@ import type { Server } from '../http/server';
 import type { Services } from '../services';
 
 /**
- * Refuses new requests while too many wait for a database connection. Every request queries, so
+ * Rejects new requests while too many wait for a database connection. Every request queries, so
  * that queue grows whether PostgreSQL or this process is the bottleneck.
  */
 export function addLoadShedding(server: Server, { pool, config }: Services): void {
