@@ -10,8 +10,14 @@ const MAX_INPUT_PIXELS = 16_000_000;
 const MAX_CONCURRENT_DECODES = 2;
 const MAX_QUEUED_DECODES = 16;
 
-const JPEG_SIGNATURE = 'ffd8ff';
-const PNG_SIGNATURE = '89504e470d0a1a0a';
+/** Each matches a file's first 12 bytes in hexadecimal. */
+const SIGNATURE_PATTERNS = {
+  JPEG: /^ffd8ff/,
+  PNG: /^89504e470d0a1a0a/,
+  WebP: /^52494646.{8}57454250/,
+};
+export type ImageFormat = keyof typeof SIGNATURE_PATTERNS;
+const UPLOAD_FORMATS: ImageFormat[] = ['JPEG', 'PNG'];
 
 /** The feed's 96-point square on a screen with three pixels per point. */
 const THUMBNAIL_EDGE_PIXELS = 288;
@@ -35,11 +41,11 @@ sharp.concurrency(1);
 const limitDecodes = pLimit(MAX_CONCURRENT_DECODES);
 
 /** Runs before sharp, so that its other decoders (SVG, TIFF, HEIF) never see an upload. */
-function assertSupportedFormat(bytes: Buffer): void {
+function assertSupportedFormat(bytes: Buffer, formats: ImageFormat[]): void {
   if (bytes.length === 0) throw new ApiError('invalid_image', 'file is empty');
-  const signature = bytes.toString('hex', 0, 8);
-  if (!signature.startsWith(JPEG_SIGNATURE) && signature !== PNG_SIGNATURE) {
-    const message = `file must be a JPEG or PNG image, got leading bytes 0x${signature}`;
+  const signature = bytes.toString('hex', 0, 12);
+  if (!formats.some((format) => SIGNATURE_PATTERNS[format].test(signature))) {
+    const message = `file must be a ${formats.join(' or ')} image, got leading bytes 0x${signature}`;
     throw new ApiError('unsupported_media_type', message);
   }
 }
@@ -112,9 +118,12 @@ async function convertImage(bytes: Buffer): Promise<ProcessedImage> {
   };
 }
 
-/** Converts JPEG or PNG `bytes` to upright, opaque WebP files, or rejects with an `ApiError`. */
-export async function processImage(bytes: Buffer): Promise<ProcessedImage> {
-  assertSupportedFormat(bytes);
+/** Converts `bytes` in one of `formats` to upright, opaque WebP files, or throws an `ApiError`. */
+export async function processImage(
+  bytes: Buffer,
+  formats = UPLOAD_FORMATS,
+): Promise<ProcessedImage> {
+  assertSupportedFormat(bytes, formats);
   if (limitDecodes.pendingCount >= MAX_QUEUED_DECODES) {
     throw new ApiError('overloaded', `the decode queue is full (${MAX_QUEUED_DECODES} images)`);
   }

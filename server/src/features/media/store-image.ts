@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../infrastructure/http/api-error';
 import type { Services } from '../../infrastructure/services';
 import { buildImagePath } from '../../infrastructure/storage/media-storage';
-import { processImage } from './process-image';
+import { processImage, type ImageFormat } from './process-image';
 
 /** The image columns of a post. */
 export interface StoredImage {
@@ -25,8 +25,9 @@ export async function storeImage(
   { database, mediaStorage }: Pick<Services, 'database' | 'mediaStorage'>,
   uploaderId: string,
   bytes: Buffer,
+  formats?: ImageFormat[],
 ): Promise<StoredImage> {
-  const { files, width, height, thumbhash } = await processImage(bytes);
+  const { files, width, height, thumbhash } = await processImage(bytes, formats);
   const path = buildImagePath(randomUUID());
   // The row precedes the files, so whatever a crash or a failed write leaves on disk is an
   // unattached image and expires. The path is disclosed only once the files are complete.
