@@ -8,8 +8,13 @@ import type { AccountTables } from './tables/accounts';
 import type { ModerationTables } from './tables/moderation';
 import type { PostTables } from './tables/posts';
 import type { PublishingTables } from './tables/publishing';
+import type { SourceTables } from './tables/sources';
 
-export type Tables = AccountTables & ModerationTables & PostTables & PublishingTables;
+export type Tables = AccountTables &
+  ModerationTables &
+  PostTables &
+  PublishingTables &
+  SourceTables;
 
 /** A connection pool or a transaction. Names are camelCase here and snake_case in PostgreSQL. */
 export type Database = Kysely<Tables>;
