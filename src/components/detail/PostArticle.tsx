@@ -13,6 +13,7 @@ import { PostChips } from '../feed/PostChips';
 import { EventDetails } from './EventDetails';
 import { PostBody } from './PostBody';
 import { PostPhoto } from './PostPhoto';
+import { formatPostOrigin, SourceLink } from './SourceLink';
 
 /** Beyond this, common words in the title are wider than a phone's screen. */
 const titleMaxFontScale = 1.5;
@@ -39,10 +40,17 @@ export const PostArticle = memo(function PostArticle({ post }: { post: Post }): 
       </View>
       <DetailRow leading={<Avatar name={author.displayName} size={detailRowLeadingSize} />}>
         <AppText weight="semibold">{author.displayName}</AppText>
-        <CaptionLine parts={[author.faculty, postedTime, post.editedAt && t('post.edited')]} />
+        <CaptionLine
+          parts={[
+            formatPostOrigin(post) ?? author.faculty,
+            postedTime,
+            post.editedAt && t('post.edited'),
+          ]}
+        />
       </DetailRow>
       {eventStart !== null && <EventDetails post={{ ...post, eventStart }} />}
-      <PostBody body={post.body} />
+      {post.body !== '' && <PostBody body={post.body} />}
+      <SourceLink post={post} />
     </ScrollView>
   );
 });

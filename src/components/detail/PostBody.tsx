@@ -1,14 +1,9 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { i18n } from '../../i18n';
+import { openLink } from '../../utils/openLink';
 import { splitTextAtLinks } from '../../utils/textLinks';
-import { showToast } from '../../utils/toast';
 import { AppText } from '../common';
-
-function openLink(href: string): void {
-  Linking.openURL(href).catch(() => showToast(i18n.t('post.linkFailed')));
-}
 
 function renderLinkedText(body: string): ReactNode {
   return splitTextAtLinks(body).map(({ text, href }, index) =>

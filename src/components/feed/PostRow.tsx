@@ -84,13 +84,15 @@ function PostRowContent({
             {post.eventStart !== null && (
               <EventLine start={post.eventStart} location={post.eventLocation} />
             )}
-            <AppText
-              variant="excerpt"
-              color={isOpened ? 'textTertiary' : 'textSecondary'}
-              numberOfLines={2}
-            >
-              {excerpt}
-            </AppText>
+            {excerpt !== '' && (
+              <AppText
+                variant="excerpt"
+                color={isOpened ? 'textTertiary' : 'textSecondary'}
+                numberOfLines={2}
+              >
+                {excerpt}
+              </AppText>
+            )}
           </View>
           {hasImage && !isImageAboveText && (
             <PostImage post={post} size="thumbnail" style={styles.thumbnail} />

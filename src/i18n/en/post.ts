@@ -8,6 +8,12 @@ export const post = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   linkFailed: 'No app on this phone can open that link.',
+  source: {
+    from: 'From {{site}}',
+    openStory: 'Read the full story',
+    openEvent: 'Open the event page',
+    hint: 'Opens {{site}} in your browser',
+  },
   hidden: {
     author: 'Only you and the moderators can see this post.',
     moderator: 'Only its author and the moderators can see this post.',
