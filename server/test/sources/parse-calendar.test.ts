@@ -216,6 +216,7 @@ test.each([
   ['DTEND:99991231T100000Z', 'duration in days must be at most'],
   ['DTEND;TZID=Campus:20270311T100000', 'TZID must be a known or defined time zone'],
   ['an unescaped second line', 'line 4 of the VEVENT'],
+  ['\u200bCLASS:PRIVATE', 'line 4 of the VEVENT'],
   ['CLASS:PRIVATE', 'private'],
 ])('skips only the event with invalid line %#', (line, expectedReason) => {
   const start = 'DTSTART:20270310T100000Z';
@@ -247,6 +248,8 @@ describe('a document', () => {
     ['CRLF', document],
     ['LF', document.replaceAll('\r\n', '\n')],
     ['empty lines', `\ufeff\n${document.replaceAll('\r\n', '\r\r\n\n')}`],
+    ['padded lines', document.replaceAll('\r\n', ' \r\n')],
+    ['no-break spaces', document.replace('Great Hall', 'Great\u00a0Hall')],
     ['lower-case names', document.replace(/^[A-Z]+/gm, (name) => name.toLowerCase())],
     ['a fold within a character', Buffer.from(document.replace('é', '\xc3\r\n \xa9'), 'latin1')],
   ])('with %s is read', (_name, content) => {

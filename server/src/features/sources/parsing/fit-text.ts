@@ -22,10 +22,14 @@ function truncateText(text: string, maxLength: number): string {
 }
 
 function cleanText(text: string, maxLength: number): string {
-  return text
-    .trim()
-    .slice(0, maxLength * MAX_INPUT_LENGTH_FACTOR)
-    .replace(UNSUPPORTED_CHARACTERS_PATTERN, '');
+  return (
+    text
+      .trim()
+      .slice(0, maxLength * MAX_INPUT_LENGTH_FACTOR)
+      .replace(UNSUPPORTED_CHARACTERS_PATTERN, '')
+      // Text pasted from a web page can have no other space, and would not wrap.
+      .replaceAll('\u00a0', ' ')
+  );
 }
 
 /** Returns `text` as one storable line of at most `maxLength` code points. */

@@ -31,7 +31,10 @@ export function unfoldCharacters(bytes: Buffer): Buffer {
 }
 
 export function unfoldLines(text: string): string {
-  const lines = text.replace(/[\r\n]+[ \t]/g, '').split(/[\r\n]+/);
+  // A space before a fold is text, unless every line is padded with one, as the first line shows.
+  const padding = /BEGIN:VCALENDAR([ \t]*)/i.exec(text)![1];
+  const unpaddedText = text.replace(new RegExp(`${padding}[\\r\\n]+`, 'g'), '\n');
+  const lines = unpaddedText.replace(/\n+[ \t]/g, '').split(/[\r\n]+/);
   return lines.map((line) => line.trim()).join('\n');
 }
 
@@ -45,8 +48,9 @@ export function splitComponents(unfoldedText: string, name: string): string[] {
 /** Returns one entry for each value of the property on `line`. */
 function parseLine(line: string): CalendarProperty[] {
   const [name, parameters, , ...values] = ICAL.parse.property(line, DESIGN_SET);
+  if (/\p{C}/u.test(name)) throw new Error('property name has an invisible character');
   return (values as string[])
-    .map((value) => ({ name: name.toUpperCase(), parameters, value: String(value).trim() }))
+    .map((value) => ({ name: name.trim().toUpperCase(), parameters, value: String(value).trim() }))
     .filter(({ value }) => value !== '');
 }
 
