@@ -29,22 +29,30 @@ export const feedQuerySchema = pageQuerySchema.shape({
 
 export const recentPostsQuerySchema = object({ since: createDateTimeField().required() });
 
-const MAX_EVENT_RANGE_HOURS = 48;
+const MAX_EVENT_RANGE_DAYS = 366;
 
-/** `GET /events`: listed events that start before `to` and end after `from`, by start. */
+/**
+ * `GET /events`: listed events that start before `to` and end after `from`, by start. Without a
+ * range, those that have not ended.
+ */
 export const eventRangeQuerySchema = pageQuerySchema.shape({
-  from: createDateTimeField().required(),
+  from: createDateTimeField(),
   to: createDateTimeField()
-    .required()
+    .test(
+      'range-bounds',
+      '${path} and from must both be present or both be absent',
+      (to, { parent }) => (to === undefined) === (parent.from === undefined),
+    )
     .test(
       'event-range',
-      `\${path} must be after from by at most ${MAX_EVENT_RANGE_HOURS} hours`,
-      (to, { parent }) => {
+      `\${path} must be after from by at most ${MAX_EVENT_RANGE_DAYS} days`,
+      (to = '', { parent }) => {
         // An absent or malformed time gives NaN and is reported by its own test.
-        const rangeHours = (Date.parse(to) - Date.parse(parent.from)) / 3_600_000;
-        return !(rangeHours <= 0 || rangeHours > MAX_EVENT_RANGE_HOURS);
+        const rangeDays = (Date.parse(to) - Date.parse(parent.from)) / 86_400_000;
+        return !(rangeDays <= 0 || rangeDays > MAX_EVENT_RANGE_DAYS);
       },
     ),
+  isAttending: createEnumField(['true', 'false']),
 });
 export type EventRangeQuery = InferType<typeof eventRangeQuerySchema>;
 

@@ -102,11 +102,13 @@ test('a range lists the events that overlap it by start, whenever they were post
 });
 
 test.each([
-  ['from=2031-05-10T00:00Z&to=2031-05-12T00:00Z', 200],
-  ['from=2031-05-10T00:00Z&to=2031-05-12T00:01Z', 400],
+  ['from=2031-05-10T00:00Z&to=2032-05-10T00:00Z', 200],
+  ['from=2031-05-10T00:00Z&to=2032-05-10T00:01Z', 400],
   ['from=2031-05-10T00:00Z&to=2031-05-10T00:00Z', 400],
   ['from=2031-02-31T00:00Z&to=2031-03-04T00:00Z', 400],
   ['from=2031-05-10T00:00Z', 400],
+  ['to=2031-05-10T00:00Z', 400],
+  ['isAttending=maybe', 400],
 ])('the range %s gives %i', async (query, expectedStatus) => {
   const { status } = await community.sendRequest(community.reader, 'GET', `/events?${query}`);
 

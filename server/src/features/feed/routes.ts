@@ -12,8 +12,9 @@ import type { Server } from '../../infrastructure/http/server';
 import { idParamsSchema } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
 import { IS_READABLE_SQL, POST_JSON_SQL, type PostAccess, getPostAccess } from '../posts/post-sql';
+import { listAgendaEvents } from './agenda-list';
 import { categoryLists, listOwnPosts } from './chronological-lists';
-import { eventStateLists, listEventsInRange } from './event-lists';
+import { eventStateLists } from './event-lists';
 import { listHomePosts } from './home-list';
 import { sendJsonText, sendPostPage } from './page-response';
 import { listRecentPosts } from './recent-posts';
@@ -69,12 +70,12 @@ export function registerFeedRoutes(server: Server, services: Services): void {
     '/events',
     {
       schema: {
-        summary: 'List the events that overlap a time range, by start',
+        summary: 'List the events that have not ended or that overlap a range, by start',
         querystring: eventRangeQuerySchema,
       },
       config: { success: [200, 'FeedPage'] },
     },
-    ({ query }, reply) => sendPostPage(services, reply, 'events', query, listEventsInRange),
+    ({ query }, reply) => sendPostPage(services, reply, 'events', query, listAgendaEvents),
   );
 
   server.get(
