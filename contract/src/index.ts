@@ -11,4 +11,5 @@ export * from './text';
 export * from './types/common';
 export * from './types/moderation';
 export * from './types/post';
+export * from './types/search';
 export * from './types/user';

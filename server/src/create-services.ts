@@ -3,6 +3,7 @@ import { feedJobs } from './features/feed/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';
 import { pushJobs } from './features/push/jobs';
+import { applySearchLanguage } from './features/search/search-language';
 import type { Config } from './infrastructure/config';
 import { createDatabase, createPool } from './infrastructure/database/connection';
 import { migrateDatabase } from './infrastructure/database/migrate';
@@ -20,6 +21,7 @@ async function prepareDatabase(config: Config, onError: (error: Error) => void):
   const database = createDatabase(createPool(config.databaseUrl, onError));
   try {
     await migrateDatabase(database);
+    await applySearchLanguage(database, config.searchLanguage);
   } catch (error) {
     throw new Error('cannot open and migrate the database at DATABASE_URL', { cause: error });
   } finally {

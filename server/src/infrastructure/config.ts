@@ -83,6 +83,7 @@ const configSchema = object({
       skipAbsent: true,
       test: (name = '') => resolveTimeZone(name) !== null,
     }),
+  searchLanguage: string().lowercase().default('english'),
 
   host: string().default('127.0.0.1'),
   port: createNumberField(0, 65_535).default(3000),

@@ -2,28 +2,11 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import {
-  fetchAllIds,
-  getIds,
-  getTimeHoursAgo,
-  setPostStatus,
-  setUpCommunity,
-} from '../feed/list-helpers';
-import { insertPost } from '../support/factories';
+import { applySearchLanguage } from '../../src/features/search/search-language';
+import { getIds, getTimeHoursAgo, setPostStatus } from '../feed/list-helpers';
+import { FILLER, setUpSearch } from './search-helpers';
 
-const FILLER = '00000000000000000000';
-
-const community = setUpCommunity();
-
-const searchIds = (q, query = {}) =>
-  fetchAllIds(community, community.reader, '/search', { q, ...query });
-
-const insertText = ({ title = '', body = '', ...columns }) =>
-  insertPost(community, community.author, {
-    title: `${title} ${FILLER}`,
-    body: `${body} ${FILLER}`,
-    ...columns,
-  });
+const { community, searchIds, fetchResults, insertText } = setUpSearch();
 
 test.each([
   ['LIBRARY', 'Library hours', 'Liberty hours'],
@@ -59,6 +42,16 @@ test.each([
   ['ガイド', '新入生ｶﾞｲﾄﾞを配布', '新入生カイトを配布'],
   ['도서관', '도서관에서 만나요', '식당에서 만나요'],
   ['ห้องสมุด', 'วันนี้ห้องสมุดเปิด', 'วันนี้โรงอาหารเปิด'],
+  ['🇪🇸', 'Viva 🇪🇸', 'Heja 🇸🇪'],
+  ['🇪🇸', '🇫🇷🇪🇸', '🇩🇪🇸🇪'],
+  ['#freshers', 'Freshers fair', 'Careers fair'],
+  ['the library', 'Library hours', 'The canteen'],
+  ['hours of the library', 'Library hours', 'Hours of the canteen'],
+  ['timetable', 'New time table', 'A table for your time'],
+  ['often', 'We meet often', 'A group of ten'],
+  ['t-shirt', 'Free T shirts', 'Free shirt'],
+  ['wi-f', 'Faster wifi', 'Faster wine'],
+  ['schluter', 'Dr Schlüter', 'Dr Schubert'],
   ['🍕', 'Free🍕tonight', 'Free 🍔 tonight'],
 ])('%j finds %j and not %j', async (query, matchingText, otherText) => {
   const expectedPosts = [
@@ -70,12 +63,75 @@ test.each([
   expect(await searchIds(query)).toEqual(getIds(expectedPosts));
 });
 
+test.each([
+  ['wifi', 'Wi-Fi'],
+  ['wi fi', 'WiFi'],
+  ['email', 'e-mail'],
+  ['emails', 'e\u2011mail'],
+  ['phd', 'Ph.D.'],
+  ['usa', 'U.S.A.'],
+  ['1000', '1,000'],
+  ['10000', '10 000'],
+  ['B214', 'B-214'],
+  ['cs101', 'CS 101'],
+  ['CS 101', 'CS101'],
+  ['signup', 'Sign up'],
+  ['scholarships', 'Scholarship'],
+  ['libraries', 'library'],
+  ['exams timetable', 'Exam timetable'],
+  ['career fair', 'Careers fair'],
+  ['student union', 'Students’ Union'],
+  ["women's football", 'Womens football'],
+  ['schlueter', 'Schlüter'],
+  ['aarhus soeren', 'Århus Søren'],
+  ['كتاب', 'کتاب'],
+  ['علي ٢٠٢٧', 'علی 2027'],
+])('%j and %j find each other', async (firstText, secondText) => {
+  const posts = [
+    await insertText({ title: `New ${firstText} here` }),
+    await insertText({ body: `New ${secondText} here` }),
+  ];
+  await insertText({ title: 'New here' });
+
+  for (const query of [firstText, secondText, `${firstText} new`, `${secondText} new`]) {
+    expect(await searchIds(query), query).toEqual(getIds(posts));
+  }
+});
+
+test('the language setting reindexes the posts, and an unknown one is rejected', async () => {
+  const post = await insertText({ title: 'Die Vorlesung' });
+  expect(await searchIds('der vorlesungen')).toEqual([]);
+
+  await applySearchLanguage(community.database, 'german');
+  const germanIds = await searchIds('der vorlesungen');
+  await applySearchLanguage(community.database, 'english');
+
+  expect(germanIds).toEqual([post.id]);
+  await expect(applySearchLanguage(community.database, 'de')).rejects.toThrow(
+    /SEARCH_LANGUAGE must be one of .*german.*, got "de"/,
+  );
+});
+
+test.each([
+  ['the libraries', 'Main library', 'The library\n\nand  its\tLibraries', [1, 4, 7]],
+  ['wifi upg', 'Faster Wi-Fi', 'An upgrade, a\u00a0big upgrade', [1, 4, 6]],
+  ['login', 'Help', 'In a hurry? Log in here', [5, 6]],
+  ['schlueter', 'Talk', 'By ¨ Dr Schlüter', [5]],
+  ['图书馆', 'Hours', '你好 今天图书馆开放', [3]],
+])('names the words that %j matches', async (query, title, body, expectedIndexes) => {
+  const post = await insertText({ title, body });
+
+  expect((await fetchResults(query)).matchedWordIndexes).toEqual({ [post.id]: expectedIndexes });
+});
+
 test.each([1, 2, 3, 20])(
-  'title matches come first, then newest first, in pages of %i',
+  'exact titles come first, then other titles, each newest first, in pages of %i',
   async (limit) => {
     const posts = [
       await insertText({ title: 'Chess club', body: 'chess club', createdAt: getTimeHoursAgo(50) }),
       await insertText({ title: 'Club for chess', createdAt: getTimeHoursAgo(5000) }),
+      await insertText({ title: 'Chess clubs', createdAt: getTimeHoursAgo(4) }),
+      await insertText({ title: 'Chess clubhouse', createdAt: getTimeHoursAgo(5) }),
       await insertText({ title: 'Chess', body: 'club', createdAt: getTimeHoursAgo(1) }),
       await insertText({ eventLocation: 'Chess club', createdAt: getTimeHoursAgo(2) }),
       await insertText({ body: 'chess club', createdAt: getTimeHoursAgo(3) }),

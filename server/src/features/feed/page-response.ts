@@ -34,6 +34,7 @@ export async function sendPostPage<Query extends PageQuery>(
   const page = await listPosts(pool, { viewerId, origin, after, ...query });
   const { asOf, snapshot } = origin ?? page;
   const fields: Omit<FeedPage, 'items'> = {
+    ...page.extraFields,
     nextCursor: page.hasMore
       ? codec.encodeCursor({ origin: { asOf, snapshot }, after: page.lastPosition })
       : null,

@@ -32,6 +32,8 @@ export interface PostPage {
   /** The database's time and MVCC snapshot when the page was read. */
   asOf: string;
   snapshot: string;
+  /** Further fields of the response. */
+  extraFields?: object;
 }
 
 interface PageRow {

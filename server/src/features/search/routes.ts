@@ -3,19 +3,18 @@ import { searchQuerySchema } from '@quadwire/contract';
 import type { Server } from '../../infrastructure/http/server';
 import type { Services } from '../../infrastructure/services';
 import { sendPostPage } from '../feed/page-response';
-import { searchPosts } from './search-posts';
+import { loadSearchPage } from './search-page';
 
 export function registerSearchRoutes(server: Server, services: Services): void {
   server.get(
     '/search',
     {
       schema: {
-        summary: 'Search titles, bodies and locations, title matches first',
+        summary: 'Search posts, title matches first, and their authors',
         querystring: searchQuerySchema,
       },
-      config: { success: [200, 'FeedPage'] },
+      config: { success: [200, 'SearchPage'] },
     },
-    ({ query }, reply) =>
-      sendPostPage(services, reply, 'search', { category: undefined, ...query }, searchPosts),
+    ({ query }, reply) => sendPostPage(services, reply, 'search', query, loadSearchPage),
   );
 }

@@ -1,4 +1,4 @@
-import type { SearchQuery } from '@quadwire/contract';
+import type { PostCategory } from '@quadwire/contract';
 
 import {
   AFTER_ID_SQL,
@@ -9,62 +9,50 @@ import {
   type PostList,
 } from '../feed/post-page';
 import { IS_LISTED_SQL } from '../posts/post-sql';
+import type { ParsedQuery } from './parse-query';
 
-type SearchFilter = Pick<SearchQuery, 'q' | 'category'>;
+type MatchList = PostList<ParsedQuery & { category: PostCategory | null }>;
 
-const TITLE_RANK = 2;
-const TEXT_RANK = 1;
 /** Posts that are tested in list order before the inverted index is used. */
 const SCAN_ROW_LIMIT = 1500;
-/** A prefix is frequent if it matches this many posts of a sample of the newest. */
-const FREQUENT_PREFIX = { minMatchCount: 8, sampleSize: 64 };
 
-const QUERY_SQL = '(select query from search)';
+const EXACT_QUERY_SQL = '(select $exactQuery::tsquery)';
+const LOOSE_QUERY_SQL = '(select $looseQuery::tsquery)';
 const IS_AFTER_CURSOR_SQL = `(created_at, id) < (${AFTER_TIME_SQL}, ${AFTER_ID_SQL})`;
 
-/**
- * The index reads every posting of an expanded prefix, however rare the other terms are, whereas
- * it skips through those of a stored one. So a frequent prefix is looked up in its stored form.
- */
-function buildIndexQuerySql(vectorColumn: string): string {
-  return `(select
-      case when (
-        select count(*) >= ${FREQUENT_PREFIX.minMatchCount}
-        from (select * from post_search order by created_at desc limit ${FREQUENT_PREFIX.sampleSize}) sample
-        where ${vectorColumn} @@ prefix_query
-      ) then coarse_query else query end
-    from search)`;
-}
+/** The groups of results, best first. A group leaves out the matches of the one before it. */
+const MATCH_GROUPS = [
+  { column: 'title_vector', querySql: EXACT_QUERY_SQL },
+  { column: 'title_vector', querySql: LOOSE_QUERY_SQL },
+  { column: 'full_vector', querySql: LOOSE_QUERY_SQL },
+];
 
 /**
- * Lists matches newest first. The inverted index returns all matches unordered, which is slow for
- * a frequent term, and a scan in list order is slow for a rare one. Planner statistics cannot tell
- * them apart, so a bounded scan runs first, and the index only if the page is not full.
+ * Each lists a group's matches newest first. The inverted index returns all matches unordered,
+ * which is slow for a frequent term, and a scan in list order is slow for a rare one. So a bounded
+ * scan runs first, and the index only if the page is not full. "is true" keeps the planner from
+ * using a condition as an index condition.
  */
-function prepareMatchList(
-  rank: number,
-  vectorColumn: string,
-  isExcludedSql = 'false',
-): PostList<SearchFilter> {
-  // "is true" keeps the planner from using a condition as an index condition.
-  const isMatchSql = `(${vectorColumn} @@ ${QUERY_SQL}) is true and not ${isExcludedSql}
-    and ${IS_LISTED_SQL} and (category = (select $category::text)) is not false`;
+const matchLists = MATCH_GROUPS.map(({ column, querySql }, rank): MatchList => {
+  const previous = MATCH_GROUPS[rank - 1];
+  const isMatchSql = `${column} @@
+    (select coalesce(${querySql} && ('@' || $category::text)::tsquery, ${querySql}))`;
+  const isIncludedSql = `${IS_LISTED_SQL}
+    ${previous ? `and not ${previous.column} @@ ${previous.querySql}` : ''}`;
   return preparePostList(
-    `search-${vectorColumn}`,
-    `with search as materialized (select * from create_search_queries($q)),
-    scanned as (
+    `search-posts-${rank}`,
+    `with scanned as (
       select created_at as time, id from (
         select * from post_search where ${IS_AFTER_CURSOR_SQL}
         order by created_at desc, id desc limit ${SCAN_ROW_LIMIT}
       ) posts
-      where ${isMatchSql}
+      where (${isMatchSql}) is true and ${isIncludedSql}
       order by created_at desc, id desc
       limit ${ROW_LIMIT_SQL}
     ),
     indexed as materialized (
       select created_at as time, id from post_search posts
-      where ${vectorColumn} @@ ${buildIndexQuerySql(vectorColumn)}
-        and ${isMatchSql} and (${IS_AFTER_CURSOR_SQL}) is true
+      where ${isMatchSql} and ${isIncludedSql} and (${IS_AFTER_CURSOR_SQL}) is true
     )
     select ${rank} as rank, * from (
       select * from scanned where (select count(*) from scanned) = ${ROW_LIMIT_SQL}
@@ -73,15 +61,16 @@ function prepareMatchList(
     ) matches
     order by time desc, id desc`,
   );
-}
+});
 
-const listTitleMatches = prepareMatchList(TITLE_RANK, 'title_vector');
-const listTextMatches = prepareMatchList(TEXT_RANK, 'full_vector', `title_vector @@ ${QUERY_SQL}`);
-
-/** Lists the posts whose title holds every term, then the other posts that hold every term. */
-export const searchPosts: PostList<SearchFilter> = async (pool, request) => {
-  if (request.after?.rank === TEXT_RANK) return listTextMatches(pool, request);
-  return fillPage(await listTitleMatches(pool, request), request.limit, (limit) =>
-    listTextMatches(pool, { ...request, limit, after: null }),
-  );
+/** Lists exact title matches, then other title matches, then the remaining matches. */
+export const searchPosts: MatchList = async (pool, request) => {
+  const [listFirstGroup, ...laterLists] = matchLists.slice(request.after?.rank);
+  let page = await listFirstGroup!(pool, request);
+  for (const listGroup of laterLists) {
+    page = await fillPage(page, request.limit, (limit) =>
+      listGroup(pool, { ...request, limit, after: null }),
+    );
+  }
+  return page;
 };

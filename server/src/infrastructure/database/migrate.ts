@@ -8,6 +8,8 @@ import { moderationMigration } from './migrations/0004-moderation';
 import { publishingMigration } from './migrations/0005-publishing';
 import { searchMigration } from './migrations/0006-search';
 import { postStateMigration } from './migrations/0007-post-state';
+import { searchTermsMigration } from './migrations/0017-search-terms';
+import { searchIndexMigration } from './migrations/0018-search-index';
 
 function createMigration(statements: string): Migration {
   return {
@@ -26,6 +28,8 @@ const migrations: Record<string, Migration> = {
   '0005-publishing': createMigration(publishingMigration),
   '0006-search': createMigration(searchMigration),
   '0007-post-state': createMigration(postStateMigration),
+  '0017-search-terms': createMigration(searchTermsMigration),
+  '0018-search-index': createMigration(searchIndexMigration),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */

@@ -1,0 +1,58 @@
+import type pg from 'pg';
+
+import { prepareStatement } from '../../infrastructure/database/named-sql';
+import type { TermForm } from './query-terms';
+
+interface Occurrence {
+  postId: string;
+  lexeme: string;
+  /** Word numbers, from 1. */
+  positions: number[];
+}
+
+// Weight B marks the requested lexemes, so that only they are unnested.
+const selectOccurrences = prepareStatement<
+  Record<'postIds' | 'lexemes' | 'prefixes', string[]>,
+  Occurrence
+>(
+  'select-search-occurrences',
+  `select id as "postId", lexeme, positions
+  from post_search, unnest(ts_filter(setweight(full_vector, 'B', (select $lexemes::text[]) || array(
+    select term from (select unnest(tsvector_to_array(ts_filter(full_vector, '{a}'))) as term) terms
+    where term ^@ any((select $prefixes::text[])::text[]))), '{b}'))
+  where id = any((select $postIds::uuid[])::uuid[])`,
+);
+
+function listFormPositions(form: TermForm, occurrences: Occurrence[]): number[] {
+  const listPositions = (text: string): number[] =>
+    occurrences
+      .filter(({ lexeme }) => (form.type === 'prefix' ? lexeme.startsWith(text) : lexeme === text))
+      .flatMap(({ positions }) => positions);
+  if (form.type !== 'pair') return listPositions(form.text);
+  const nextPositions = listPositions(form.nextText);
+  return listPositions(form.text).flatMap((position) =>
+    nextPositions.includes(position + 1) ? [position, position + 1] : [],
+  );
+}
+
+/** Returns the contract's `SearchPage.matchedWordIndexes`. */
+export async function findMatchedWords(
+  pool: pg.Pool,
+  postIds: string[],
+  forms: TermForm[],
+): Promise<Record<string, number[]>> {
+  const occurrences = await selectOccurrences(pool, {
+    postIds,
+    lexemes: forms.flatMap((form) =>
+      form.type === 'pair' ? [form.text, form.nextText] : form.text,
+    ),
+    prefixes: forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
+  });
+  return Object.fromEntries(
+    postIds.map((postId) => {
+      const postOccurrences = occurrences.filter((occurrence) => occurrence.postId === postId);
+      const positions = new Set(forms.flatMap((form) => listFormPositions(form, postOccurrences)));
+      return [postId, [...positions].map((position) => position - 1).sort((a, b) => a - b)];
+    }),
+  );
+}

@@ -1,0 +1,67 @@
+import type pg from 'pg';
+
+import { prepareStatement } from '../../infrastructure/database/named-sql';
+import {
+  applyStems,
+  listQueryTerms,
+  type QueryTerm,
+  type QueryWord,
+  type TermForm,
+} from './query-terms';
+
+export interface ParsedQuery {
+  /** A tsquery that requires every word as it was typed. Null if the text has no word. */
+  exactQuery: string | null;
+  /** A tsquery that requires some form of every word but the stop words. */
+  looseQuery: string | null;
+  forms: TermForm[];
+}
+
+/** The vectors hold prefixes up to this length as lexemes. */
+const MAX_STORED_PREFIX_LENGTH = 2;
+
+const selectSpellings = prepareStatement<{ text: string }, { words: QueryWord[] }>(
+  'select-search-spellings',
+  `select array(
+    select json_build_object(
+      'parts', list_spaced_terms(word), 'unspacedTerms', list_unspaced_terms(word))
+    from unnest(spelling) word) as words
+  from list_search_spellings($text) spelling`,
+);
+
+const selectStems = prepareStatement<{ texts: string[] }, { text: string; stem: string | null }>(
+  'select-search-stems',
+  `select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem
+  from unnest((select $texts::text[])) text`,
+);
+
+/** A term holds no quotation mark or backslash, so it needs no escaping. */
+function formatForm(form: TermForm): string {
+  if (form.type === 'pair') return `'${form.text}' <-> '${form.nextText}'`;
+  if (form.type === 'lexeme') return `'${form.text}'`;
+  return [...form.text].length > MAX_STORED_PREFIX_LENGTH ? `'${form.text}':*` : `'${form.text}*'`;
+}
+
+function formatQuery(
+  spellings: QueryTerm[][],
+  formatTerm: (term: QueryTerm) => string,
+): string | null {
+  const queries = spellings.map((terms) => terms.map(formatTerm).join(' & '));
+  return queries.filter(Boolean).join(' | ') || null;
+}
+
+/** Splits and stems `text` with the functions that index the posts. */
+export async function parseQuery(pool: pg.Pool, text: string): Promise<ParsedQuery> {
+  const spellings = (await selectSpellings(pool, { text })).map((row) => listQueryTerms(row.words));
+  const texts = spellings.flat().flatMap(({ forms }) => forms.map((form) => form.text));
+  const stems = new Map((await selectStems(pool, { texts })).map((row) => [row.text, row.stem]));
+  const stemmedSpellings = spellings.map((terms) => applyStems(terms, stems));
+  return {
+    exactQuery: formatQuery(spellings, (term) => `'${term.text}':A`),
+    looseQuery: formatQuery(
+      stemmedSpellings,
+      ({ forms }) => `(${forms.map(formatForm).join(' | ')})`,
+    ),
+    forms: stemmedSpellings.flat().flatMap(({ forms }) => forms),
+  };
+}
