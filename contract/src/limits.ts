@@ -32,6 +32,7 @@ export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
 
 export const MAX_POSTS_PER_DAY = 10;
 export const MAX_LIKE_ACTIONS_PER_MINUTE = 60;
+export const MAX_ATTENDANCE_ACTIONS_PER_MINUTE = 30;
 
 /** Number of open reports at which a post is hidden until a moderator reviews it. */
 export const AUTO_HIDE_REPORT_COUNT = 5;

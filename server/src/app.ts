@@ -4,6 +4,7 @@ import cors from '@fastify/cors';
 import fastify from 'fastify';
 
 import { registerAccountRoutes } from './features/account/routes';
+import { registerAttendanceRoutes } from './features/attendance/routes';
 import { addAccessControl } from './features/auth/access-control';
 import { registerAuthRoutes } from './features/auth/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
@@ -69,6 +70,7 @@ export async function createServer(services: Services): Promise<Server> {
   addAccessControl(server, services);
 
   registerAccountRoutes(server, services);
+  registerAttendanceRoutes(server, services);
   registerAuthRoutes(server, services);
   registerBlockRoutes(server, services);
   registerBookmarkRoutes(server, services);

@@ -1,4 +1,4 @@
-import { NEWS_INPUT } from '../support/publishing';
+import { EVENT_INPUT, NEWS_INPUT } from '../support/publishing';
 
 /** The order of the expected statuses in each row. */
 export const ROLES = ['anonymous', 'member', 'suspended', 'author', 'suspendedAuthor', 'moderator'];
@@ -91,6 +91,8 @@ export const PERMISSION_TABLE = {
   },
   'PUT /posts/{id}/like': { statuses: LIKE_POST },
   'DELETE /posts/{id}/like': { statuses: LIKE_POST },
+  'PUT /posts/{id}/attendance': { postInput: EVENT_INPUT, statuses: READ_POST },
+  'DELETE /posts/{id}/attendance': { postInput: EVENT_INPUT, statuses: READ_POST },
   'PUT /posts/{id}/bookmark': { statuses: BOOKMARK_POST },
   'DELETE /posts/{id}/bookmark': { statuses: ignorePostStatus(allowMembers(204)) },
   'POST /posts/{id}/report': {

@@ -13,13 +13,16 @@ beforeAll(async () => {
 afterAll(() => testServer.close());
 
 /** Creates a caller with `role` and, through the API, a post in `postStatus` with an image. */
-async function createScenario(role, postStatus) {
+async function createScenario(role, postStatus, postInput) {
   const author = await createMember(testServer);
   const member = await createMember(testServer);
   const moderator = await createMember(testServer, { isModerator: true });
   const post =
     postStatus &&
-    (await publishPost(testServer, author, { imagePath: await uploadImage(testServer, author) }));
+    (await publishPost(testServer, author, {
+      ...postInput,
+      imagePath: await uploadImage(testServer, author),
+    }));
   const caller = {
     anonymous: null,
     member,
@@ -43,8 +46,8 @@ async function createScenario(role, postStatus) {
 }
 
 async function getResponseStatus(route, role, postStatus) {
-  const { body, query = '', isUpload } = PERMISSION_TABLE[route];
-  const { caller, post } = await createScenario(role, postStatus);
+  const { body, query = '', isUpload, postInput } = PERMISSION_TABLE[route];
+  const { caller, post } = await createScenario(role, postStatus, postInput);
   const otherMember = await createMember(testServer);
   const [method, path] = route.split(' ');
   const url =

@@ -1,3 +1,5 @@
+import type { LikeState } from '@quadwire/contract';
+
 import type { Server } from '../../infrastructure/http/server';
 import { idParamsSchema } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
@@ -16,7 +18,10 @@ export function registerLikeRoutes(server: Server, { pool }: Services): void {
       url: '/posts/:id/like',
       schema: { summary, params: idParamsSchema },
       config: { access: 'contributor', success: [200, 'LikeState'] },
-      handler: ({ params, viewer }) => setLike(pool, getPostAccess(viewer, params.id), isLiked),
+      handler: async ({ params, viewer }): Promise<LikeState> => ({
+        likeCount: await setLike(pool, getPostAccess(viewer, params.id), isLiked),
+        isLiked,
+      }),
     });
   }
 }
