@@ -40,6 +40,8 @@ export const profileUpdateSchema = object({
   displayName: createTextField(TEXT_LIMITS.displayName),
   faculty: createNullableTextField(TEXT_LIMITS.faculty),
   notifyEvents: createBooleanField(),
+  /** Changes nothing if profile setup is already complete, as it may be on another device. */
+  isInitialSetup: createBooleanField(),
 });
 export type ProfileUpdate = InferType<typeof profileUpdateSchema>;
 

@@ -7,6 +7,7 @@ import { POST_CATEGORIES } from '../types/post';
 import {
   createDateTimeField,
   createEnumField,
+  createIntegerField,
   createNullableTextField,
   createStringField,
   createTextField,
@@ -35,8 +36,11 @@ function clearField<Field extends AnySchema>(field: Field): Field {
   return field.transform(() => null);
 }
 
+/** The `Post.version` that the caller saw. Any other stored version gives `post_changed`. */
+export const expectedVersionField = createIntegerField(0, Number.MAX_SAFE_INTEGER);
+
 /** Body of `PATCH /posts/:id`. The merged post must then satisfy `postInputSchema`. */
-export const postPatchSchema = object(postFields);
+export const postPatchSchema = object({ ...postFields, expectedVersion: expectedVersionField });
 export type PostPatch = InferType<typeof postPatchSchema>;
 
 /** Body of `POST /posts` and schema of the post form. Fields that do not apply become null. */

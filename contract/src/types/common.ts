@@ -20,6 +20,8 @@ export const ERROR_STATUS_CODES = {
   event_past: 409,
   event_cancelled: 409,
   idempotency_conflict: 409,
+  post_changed: 409,
+  member_changed: 409,
   cursor_expired: 410,
   payload_too_large: 413,
   image_too_large: 413,
@@ -41,6 +43,8 @@ export interface ErrorResponse {
   fieldErrors?: Record<string, string>;
   /** With `idempotency_conflict`: the post that the key created. */
   postId?: string;
+  /** With `invalid_session`: the session ended because its account was deleted. */
+  isAccountDeleted?: boolean;
 }
 
 export interface Page<Item> {

@@ -1,4 +1,4 @@
-import { suspensionSchema } from '@quadwire/contract';
+import { nameResetSchema, suspensionLiftSchema, suspensionSchema } from '@quadwire/contract';
 import type { FastifyContextConfig } from 'fastify';
 
 import type { Server } from '../../infrastructure/http/server';
@@ -23,22 +23,29 @@ export function registerMemberToolRoutes(server: Server, { database }: Services)
 
   server.post(
     '/moderation/members/:id/reset-name',
-    { config, schema: { summary: "Replace a member's name with a neutral one", params } },
-    (request) => changeMember(database, request.viewer.id, request.params.id, planNameReset),
+    {
+      config,
+      schema: {
+        summary: "Replace a member's name with a neutral one",
+        params,
+        body: nameResetSchema,
+      },
+    },
+    ({ viewer, params: { id }, body }) =>
+      changeMember(database, viewer.id, id, planNameReset, body),
   );
 
   server.put(
     '/moderation/members/:id/suspension',
     { config, schema: { summary: 'Suspend a member', params, body: suspensionSchema } },
-    (request) =>
-      changeMember(database, request.viewer.id, request.params.id, () =>
-        planSuspension(request.body),
-      ),
+    ({ viewer, params: { id }, body }) =>
+      changeMember(database, viewer.id, id, () => planSuspension(body), body),
   );
 
   server.delete(
     '/moderation/members/:id/suspension',
-    { config, schema: { summary: 'Lift a suspension', params } },
-    (request) => changeMember(database, request.viewer.id, request.params.id, planSuspensionLift),
+    { config, schema: { summary: 'Lift a suspension', params, querystring: suspensionLiftSchema } },
+    ({ viewer, params: { id }, query }) =>
+      changeMember(database, viewer.id, id, planSuspensionLift, query),
   );
 }

@@ -1,4 +1,9 @@
-import type { MemberRecord, ModerationActionType, SuspensionInput } from '@quadwire/contract';
+import type {
+  MemberRecord,
+  ModerationActionType,
+  NameResetInput,
+  SuspensionInput,
+} from '@quadwire/contract';
 import type { Updateable } from 'kysely';
 
 import type { Database, Tables } from '../../infrastructure/database/connection';
@@ -14,6 +19,19 @@ interface MemberChange {
   type: ModerationActionType;
   columns: Updateable<Tables['users']>;
   detail?: string;
+}
+
+/** What the moderator saw of the member. An absent field is not checked. */
+type ExpectedMember = NameResetInput & Pick<SuspensionInput, 'expectedSuspendedUntil'>;
+
+function assertMemberState(member: UserRow, expected: ExpectedMember): void {
+  for (const [name, storedValue] of [
+    ['expectedDisplayName', member.displayName],
+    ['expectedSuspendedUntil', getActiveSuspension(member)?.until ?? null],
+  ] as const) {
+    if (expected[name] === undefined || expected[name] === storedValue) continue;
+    throw new ApiError('member_changed', `${name} differs from the state of member ${member.id}`);
+  }
 }
 
 export async function getMemberRecord(database: Database, memberId: string): Promise<MemberRecord> {
@@ -53,12 +71,14 @@ export async function changeMember(
   moderatorId: string,
   memberId: string,
   planChange: (member: UserRow) => MemberChange | null,
+  expected: ExpectedMember = {},
 ): Promise<MemberRecord> {
   if (memberId === moderatorId) {
     throw new ApiError('own_account', `id must name another member, got the caller's ${memberId}`);
   }
   return database.transaction().execute(async (transaction) => {
     const member = await selectUser(transaction, memberId).forNoKeyUpdate().executeTakeFirst();
+    if (member) assertMemberState(member, expected);
     const change = member && planChange(member);
     if (change) {
       const { type, columns, detail } = change;

@@ -1,15 +1,22 @@
-import type { Post, PostDecision } from '@quadwire/contract';
+import type { HideInput, Post, PostDecision } from '@quadwire/contract';
 
 import type { Database } from '../../infrastructure/database/connection';
+import { ApiError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import { lockPost, type PostRow } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
+import { assertPostVersion } from '../posts/post-version';
 import { recordModerationAction } from './action-log';
 
-interface DecisionInput {
-  decision: PostDecision;
-  /** With `hide`. If absent, a post that is already hidden keeps its reason. */
-  reason?: string | null;
+/**
+ * Throws `post_changed` if the post has open reports that the moderator did not see, or if those
+ * of a visible post were closed. A decision that leaves a post hidden raises its version instead.
+ */
+function assertReportCount({ id, status, reportCount }: PostRow, expectedCount?: number): void {
+  if (expectedCount === undefined || expectedCount === reportCount) return;
+  if (status === 'hidden' && reportCount < expectedCount) return;
+  const message = `expectedReportCount is ${expectedCount}, but post ${id} has ${reportCount} open`;
+  throw new ApiError('post_changed', message);
 }
 
 function isHiddenAfter(decision: PostDecision, post: PostRow): boolean {
@@ -17,15 +24,21 @@ function isHiddenAfter(decision: PostDecision, post: PostRow): boolean {
   return decision === 'hide';
 }
 
-/** Closes the post's open reports and sets its status. A repeated decision is not logged twice. */
+/**
+ * Closes the post's open reports and sets its status. A repeated decision is not logged twice.
+ * Without `reason`, a post that is already hidden keeps its reason.
+ */
 export async function applyPostDecision(
   database: Database,
   moderator: Viewer,
   postId: string,
-  { decision, reason }: DecisionInput,
+  decision: PostDecision,
+  { reason, expectedVersion, expectedReportCount }: HideInput,
 ): Promise<Post> {
   return database.transaction().execute(async (transaction) => {
     const post = await lockPost(transaction, moderator, postId);
+    assertPostVersion(post, expectedVersion);
+    assertReportCount(post, expectedReportCount);
     const isHidden = isHiddenAfter(decision, post);
     const status = isHidden ? 'hidden' : 'visible';
     const hiddenReason = isHidden ? (reason ?? post.hiddenReason) : null;
@@ -46,6 +59,7 @@ export async function applyPostDecision(
           hiddenAt: isHidden ? (post.hiddenAt ?? new Date()) : null,
           isAutoHidden: false,
           isEditedWhileHidden: false,
+          ...(isHidden && post.status === 'hidden' && { version: post.version + 1 }),
         })
         .where('id', '=', postId)
         .execute();

@@ -1,4 +1,4 @@
-import { hideSchema, reportSchema } from '@quadwire/contract';
+import { decisionSchema, hideSchema, reportSchema } from '@quadwire/contract';
 import type { FastifyContextConfig } from 'fastify';
 
 import type { Server } from '../../infrastructure/http/server';
@@ -28,10 +28,7 @@ export function registerModerationRoutes(server: Server, services: Services): vo
     '/moderation/posts/:id/hide',
     { config, schema: { summary: 'Hide a post and close its reports', params, body: hideSchema } },
     (request) =>
-      applyPostDecision(services.database, request.viewer, request.params.id, {
-        decision: 'hide',
-        reason: request.body.reason,
-      }),
+      applyPostDecision(services.database, request.viewer, request.params.id, 'hide', request.body),
   );
 
   for (const [decision, summary] of [
@@ -40,9 +37,15 @@ export function registerModerationRoutes(server: Server, services: Services): vo
   ] as const) {
     server.post(
       `/moderation/posts/:id/${decision}`,
-      { config, schema: { summary, params } },
+      { config, schema: { summary, params, body: decisionSchema } },
       (request) =>
-        applyPostDecision(services.database, request.viewer, request.params.id, { decision }),
+        applyPostDecision(
+          services.database,
+          request.viewer,
+          request.params.id,
+          decision,
+          request.body,
+        ),
     );
   }
 

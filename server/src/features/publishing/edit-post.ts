@@ -10,6 +10,7 @@ import type { Viewer } from '../../infrastructure/identity/viewer';
 import type { Services } from '../../infrastructure/services';
 import { lockOwnPost } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
+import { assertPostVersion } from '../posts/post-version';
 import { formatEventTimes, updatePost } from './update-post';
 
 /** Applies `patch` to a post of `viewer`, if the merged post is valid. */
@@ -17,10 +18,11 @@ export function editPost(
   services: Services,
   viewer: Viewer,
   postId: string,
-  patch: PostPatch,
+  { expectedVersion, ...patch }: PostPatch,
 ): Promise<Post> {
   return services.database.transaction().execute(async (transaction) => {
     const storedPost = await lockOwnPost(transaction, viewer, postId);
+    assertPostVersion(storedPost, expectedVersion);
     const storedContent = formatEventTimes(storedPost);
     const context: PostValidationContext = { storedEventStart: storedContent.eventStart };
     const content = validateInput(postInputSchema, { ...storedContent, ...patch }, context);

@@ -13,13 +13,13 @@ import { getActiveSuspension, type UserRow } from './user-json';
 export function updateProfile(
   database: Database,
   userId: string,
-  update: ProfileUpdate,
+  { isInitialSetup, ...update }: ProfileUpdate,
 ): Promise<UserRow> {
   return database.transaction().execute(async (transaction) => {
-    // The lock keeps an unchanged name in `update` from overwriting a concurrent name reset.
     const user = await selectUser(transaction, userId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(createSessionError);
+    if (isInitialSetup && user.displayName !== null) return user;
     const { displayName = user.displayName, faculty = user.faculty } = update;
     const isAuthorChanged = displayName !== user.displayName || faculty !== user.faculty;
     if (isAuthorChanged && user.displayName !== null && getActiveSuspension(user)) {
