@@ -9,7 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from './src/api/queryClient';
 import { AppThemeProvider } from './src/components/app/AppThemeProvider';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
-import { ToastHost } from './src/components/common';
+import { DoubleTapGuard, ToastHost } from './src/components/common';
 import { useAppStartup } from './src/hooks/app/useAppStartup';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -33,6 +33,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
                     <RootNavigator />
                   </ErrorBoundary>
                   <ToastHost />
+                  <DoubleTapGuard />
                 </AppThemeProvider>
               </KeyboardProvider>
             </SafeAreaProvider>

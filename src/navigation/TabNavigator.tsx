@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useCurrentUserRefresh } from '../hooks/app/useCurrentUserRefresh';
+import { usePhotoRecovery } from '../hooks/compose/usePhotoRecovery';
 import { useFeedSync } from '../hooks/feed/useFeedSync';
 import { usePushTokenSync } from '../hooks/push/usePushTokenSync';
 import { EventsScreen } from '../screens/feed/EventsScreen';
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
   useCurrentUserRefresh();
   useFeedSync();
   usePushTokenSync();
+  usePhotoRecovery();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>

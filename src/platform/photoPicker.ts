@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
+  getPendingResultAsync,
   launchImageLibraryAsync,
   PermissionStatus,
   type ImagePickerAsset,
@@ -24,6 +25,13 @@ export async function pickPhoto(): Promise<ImagePickerAsset | 'cancelled' | 'den
   if (status === PermissionStatus.DENIED) return 'denied';
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
   return assets?.[0] ?? 'cancelled';
+}
+
+/** Returns, once, a photo that was picked after Android had destroyed the app's activity. */
+export async function getPendingPhoto(): Promise<ImagePickerAsset | null> {
+  const result = await getPendingResultAsync();
+  if (result && 'code' in result) throw new Error(result.message);
+  return result?.assets?.[0] ?? null;
 }
 
 /** Returns the size with a long edge of `MAX_IMAGE_EDGE_PIXELS`, or null if the image fits. */

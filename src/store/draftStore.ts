@@ -17,6 +17,9 @@ interface Draft {
 /** Separate from the draft, since a change to a persisted store would start another write. */
 export const useDraftWriteStatus = create(() => ({ hasFailed: false }));
 
+/** Rises when the draft is cleared or replaced. Submit then starts with a new form. */
+export const useDraftGeneration = create(() => 0);
+
 // A draft must open whole in every later release. drafts.test.tsx publishes one of each version.
 export const draftStore = createUserStore<{ draft: Draft | null }>({
   name: 'draft',
@@ -46,11 +49,20 @@ export function getDraftValues(): PostFormValues {
 /** The first change also creates the idempotency key, so it is on disk before any request. */
 export function saveDraft(values: PostFormValues): void {
   if (shallow(values, getDraftValues())) return;
-  writeDraft(values, draftStore.getState().draft?.idempotencyKey);
+  // Whatever is written after all text was erased is another post.
+  const isEmptied = values.title.trim() === '' && values.body.trim() === '';
+  writeDraft(values, isEmptied ? undefined : draftStore.getState().draft?.idempotencyKey);
+}
+
+/** Starts another draft with `values`. The caller removes the previous draft's photo. */
+export function replaceDraft(values: PostFormValues): void {
+  writeDraft(values);
+  useDraftGeneration.setState((generation) => generation + 1);
 }
 
 export function clearDraft(): void {
   setDraft(null);
+  useDraftGeneration.setState((generation) => generation + 1);
 }
 
 /** Detaches the draft from any post that an earlier attempt created. Returns the new key. */

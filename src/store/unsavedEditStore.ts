@@ -1,25 +1,46 @@
 import type { Post } from '@quadwire/contract';
 
-import type { PostFormValues } from '../utils/postFormValues';
+import type { DraftImageStorage } from '../platform/draftImageStorage';
+import type { PostEdit } from '../utils/postEdit';
+import { emptyPostValues, getFormValues } from '../utils/postFormValues';
 import { createUserStore } from './persistedStore';
 
-interface UnsavedEdit extends Pick<Post, 'id' | 'editedAt'> {
-  values: PostFormValues;
+/** Version 1 held one edit, and the `editedAt` of its post in place of `baseValues`. */
+type Version1Edit = Pick<Post, 'id' | 'editedAt'> & Pick<PostEdit, 'values'>;
+
+interface UnsavedEdits {
+  editsByPostId: Record<string, PostEdit | Version1Edit | undefined>;
 }
 
-export const unsavedEditStore = createUserStore<{ edit: UnsavedEdit | null }>({
+export const unsavedEditStore = createUserStore<UnsavedEdits>({
   name: 'unsavedEdit',
-  version: 1,
+  version: 2,
   retention: 'account',
-  initialState: { edit: null },
+  initialState: { editsByPostId: {} },
+  fromStored(stored, storedVersion) {
+    if (storedVersion !== 1) return stored;
+    const { edit } = stored as { edit?: Version1Edit | null };
+    return { editsByPostId: edit ? { [edit.id]: edit } : {} };
+  },
 });
 
-/** Returns the stored changes if they were made to this version of `post`, otherwise null. */
-export function getUnsavedEdit({ id, editedAt }: Post): PostFormValues | null {
-  const { edit } = unsavedEditStore.getState();
-  return edit?.id === id && edit.editedAt === editedAt ? edit.values : null;
+export function getUnsavedEdit(post: Post): PostEdit | undefined {
+  const edit = unsavedEditStore.getState().editsByPostId[post.id];
+  if (edit === undefined || 'baseValues' in edit) return edit;
+  // Against an empty base, each text that differs from the published one is a conflict.
+  const baseValues = edit.editedAt === post.editedAt ? getFormValues(post) : emptyPostValues;
+  return { baseValues, values: edit.values };
 }
 
-export function storeUnsavedEdit({ id, editedAt }: Post, values: PostFormValues | null): void {
-  unsavedEditStore.setState({ edit: values && { id, editedAt, values } });
+export function storeUnsavedEdit(postId: string, edit: PostEdit | undefined): void {
+  unsavedEditStore.setState(({ editsByPostId }) => ({
+    editsByPostId: { ...editsByPostId, [postId]: edit },
+  }));
+}
+
+/** Erases the stored changes to a post, with their photo. */
+export function eraseUnsavedEdit(postId: string, imageStorage: DraftImageStorage): void {
+  const imageKey = unsavedEditStore.getState().editsByPostId[postId]?.values.imageKey;
+  storeUnsavedEdit(postId, undefined);
+  if (imageKey) void imageStorage.removeImage(imageKey);
 }

@@ -1,6 +1,7 @@
 import { draftStore } from './draftStore';
 import { useNotificationPromptStore } from './notificationPromptStore';
 import type { Retention, UserPersistence } from './persistedStore';
+import { usePhotoPickStore } from './photoPickStore';
 import { postPersistence } from './posts/postPersistence';
 import { useReadingStore } from './readingStore';
 import { useRecentSearchStore } from './recentSearchStore';
@@ -10,6 +11,7 @@ import { unsavedEditStore } from './unsavedEditStore';
 const userPersistences: UserPersistence[] = [
   draftStore.persistence,
   unsavedEditStore.persistence,
+  usePhotoPickStore.persistence,
   useNotificationPromptStore.persistence,
   useReadingStore.persistence,
   useRecentSearchStore.persistence,

@@ -7,6 +7,7 @@ import {
 } from '@quadwire/contract';
 import type { FormikErrors } from 'formik';
 import { ValidationError } from 'yup';
+import { shallow } from 'zustand/shallow';
 
 /** Stored on the device, so drafts of earlier releases must stay readable after a change. */
 export interface PostFormValues {
@@ -24,6 +25,9 @@ export interface PostFormValues {
 }
 
 export type PostFieldName = keyof PostFormValues;
+
+/** The form id of Submit. That of Edit is its post's id. */
+export const draftFormId = 'draft';
 
 export const emptyPostValues: PostFormValues = {
   title: '',
@@ -60,9 +64,23 @@ export function hasContent({ category, ...contentFields }: PostFormValues): bool
   return Object.values(contentFields).some(Boolean);
 }
 
-/** Returns the normalized request body for valid `values`. */
+/** True if both hold the same text and photo, whether or not that photo has been uploaded. */
+export function hasSameContent(first: PostFormValues, second: PostFormValues): boolean {
+  const withPhotoId = (values: PostFormValues): PostFormValues => ({
+    ...values,
+    imagePath: values.imageKey ?? values.imagePath,
+  });
+  return shallow(withPhotoId(first), withPhotoId(second));
+}
+
+function getImagePath({ imageKey, imagePath }: PostFormValues): string | null {
+  return imagePath ?? (imageKey === null ? null : pendingImagePath);
+}
+
+/** Returns `values` as the server would store them. They need not be valid. */
 export function getPostInput(values: PostFormValues): PostInput {
-  return postInputSchema.cast(values, { stripUnknown: true });
+  const imagePath = getImagePath(values);
+  return postInputSchema.cast({ ...values, imagePath }, { stripUnknown: true, assert: false });
 }
 
 /** Replaces formik's `validationSchema`, which turns '' into undefined and sets its own context. */
@@ -70,7 +88,7 @@ export function findFormErrors(
   values: PostFormValues,
   context: PostValidationContext,
 ): FormikErrors<PostFormValues> {
-  const imagePath = values.imageKey === null ? values.imagePath : pendingImagePath;
+  const imagePath = getImagePath(values);
   try {
     postInputSchema.validateSync({ ...values, imagePath }, { abortEarly: false, context });
     return {};

@@ -21,6 +21,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 jest.mock('expo-image-picker', () => ({
   PermissionStatus: { DENIED: 'denied' },
   getMediaLibraryPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({

@@ -13,6 +13,18 @@ export async function updateProfile(update: ProfileUpdate): Promise<User> {
   return (await apiClient.put<User>('/me', update)).data;
 }
 
+/** Returns the user if the server holds what `updateProfile(update)` would store, otherwise null. */
+export async function findUpdatedProfile({
+  isInitialSetup,
+  ...fields
+}: ProfileUpdate): Promise<User | null> {
+  const user = await fetchCurrentUser();
+  const isUpdated = isInitialSetup
+    ? user.displayName !== null
+    : Object.entries(fields).every(([name, value]) => user[name as keyof User] === value);
+  return isUpdated ? user : null;
+}
+
 export async function fetchAccountExport(): Promise<unknown> {
   const params = { include: 'images' };
   return (await apiClient.get<unknown>('/me/export', { params, timeout: exportTimeoutMs })).data;

@@ -13,3 +13,12 @@ export async function blockMember(userId: string): Promise<void> {
 export async function unblockMember(userId: string): Promise<void> {
   await apiClient.delete(`/me/blocks/${userId}`);
 }
+
+export async function fetchIsMemberBlocked(
+  userId: string,
+  cursor: string | null = null,
+): Promise<boolean> {
+  const { items, nextCursor } = await fetchBlockedMembers(cursor);
+  if (items.some(({ id }) => id === userId)) return true;
+  return nextCursor !== null && fetchIsMemberBlocked(userId, nextCursor);
+}

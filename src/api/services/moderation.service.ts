@@ -5,10 +5,12 @@ import type {
   ModerationAction,
   ModerationItem,
   ModerationSummary,
+  NameResetInput,
   Page,
   Post,
   PostDecision,
   SuspensionInput,
+  SuspensionLiftInput,
 } from '@quadwire/contract';
 
 import { apiClient } from '../client';
@@ -36,7 +38,7 @@ export async function fetchModerationPage<Name extends ModerationListName>(
 export async function sendPostDecision(
   postId: string,
   decision: PostDecision,
-  input: HideInput = {},
+  input: HideInput,
 ): Promise<Post> {
   return (await apiClient.post<Post>(`/moderation/posts/${postId}/${decision}`, input)).data;
 }
@@ -45,8 +47,11 @@ export async function fetchMember(memberId: string): Promise<MemberRecord> {
   return (await apiClient.get(`/moderation/members/${memberId}`)).data;
 }
 
-export async function resetMemberName(memberId: string): Promise<MemberRecord> {
-  return (await apiClient.post(`/moderation/members/${memberId}/reset-name`, {})).data;
+export async function resetMemberName(
+  memberId: string,
+  input: NameResetInput,
+): Promise<MemberRecord> {
+  return (await apiClient.post(`/moderation/members/${memberId}/reset-name`, input)).data;
 }
 
 export async function suspendMember(
@@ -56,6 +61,9 @@ export async function suspendMember(
   return (await apiClient.put(`/moderation/members/${memberId}/suspension`, suspension)).data;
 }
 
-export async function liftSuspension(memberId: string): Promise<MemberRecord> {
-  return (await apiClient.delete(`/moderation/members/${memberId}/suspension`)).data;
+export async function liftSuspension(
+  memberId: string,
+  params: SuspensionLiftInput,
+): Promise<MemberRecord> {
+  return (await apiClient.delete(`/moderation/members/${memberId}/suspension`, { params })).data;
 }

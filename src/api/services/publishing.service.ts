@@ -2,6 +2,7 @@ import {
   MAX_IMAGE_BYTES,
   type Post,
   type PostInput,
+  type PostPatch,
   type UploadResponse,
 } from '@quadwire/contract';
 
@@ -32,6 +33,6 @@ export async function createPost(input: PostInput, idempotencyKey: string): Prom
   return (await apiClient.post<Post>('/posts', input, { headers })).data;
 }
 
-export async function updatePost(postId: string, input: PostInput): Promise<Post> {
-  return (await apiClient.patch<Post>(`/posts/${encodeURIComponent(postId)}`, input)).data;
+export async function updatePost(postId: string, patch: PostPatch): Promise<Post> {
+  return (await apiClient.patch<Post>(`/posts/${encodeURIComponent(postId)}`, patch)).data;
 }

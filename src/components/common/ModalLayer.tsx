@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
 
 const usePresentationLock = create<{ ownerId: string | null }>(() => ({ ownerId: null }));
@@ -75,6 +76,7 @@ export function ModalLayer({
       >
         {children}
         {isVisible && <ToastHost />}
+        <DoubleTapGuard />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -9,6 +9,7 @@ export { ChipRow } from './ChipRow';
 export { ConfirmDialog } from './ConfirmDialog';
 export { ConnectionBanner } from './ConnectionBanner';
 export { DetailRow, detailRowLeadingSize } from './DetailRow';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { EmptyState } from './EmptyState';
 export { ErrorState } from './ErrorState';
 export { FieldFrame } from './FieldFrame';

@@ -26,15 +26,15 @@ export function PhotoField({ form, editedPost }: PhotoFieldProps): ReactElement 
   const styles = useStyles();
   const { settingsLauncher } = useServices();
   const { values, errors } = form.formik;
-  const { problem } = form.picker;
+  const { errorReason } = form.picker;
   const hasPhoto = values.imageKey !== null || values.imagePath !== null;
-  const hasImportFailed = problem !== null && problem !== 'denied';
+  const hasImportFailed = errorReason !== null && errorReason !== 'denied';
 
   return (
     <FieldFrame
       label={t('compose.photo.label')}
       hint={t('common.optional')}
-      error={hasImportFailed ? t(`compose.photo.${problem}`) : errors.imagePath}
+      error={hasImportFailed ? t(`compose.photo.${errorReason}`) : errors.imagePath}
       hasUnderline={false}
     >
       <View style={styles.row}>
@@ -44,7 +44,7 @@ export function PhotoField({ form, editedPost }: PhotoFieldProps): ReactElement 
           <AddPhotoButton form={form} />
         )}
       </View>
-      {problem === 'denied' && (
+      {errorReason === 'denied' && (
         <Banner
           isRounded
           message={t('compose.photo.denied')}
@@ -68,7 +68,7 @@ function AddPhotoButton({ form: { isSubmitting, picker } }: PhotoFieldProps): Re
       aria-label={t('compose.photo.add')}
       aria-busy={picker.isBusy}
       disabled={picker.isBusy || isSubmitting}
-      onPress={() => void picker.addPhoto()}
+      onPress={picker.addPhoto}
       style={[styles.tile, styles.addButton]}
     >
       {picker.isBusy ? (

@@ -11,10 +11,12 @@ import type { PostFieldName } from '../../utils/postFormValues';
 import {
   AppText,
   ConnectionBanner,
+  FieldFrame,
   ScreenScrollView,
   SegmentedControl,
   SuspensionBanner,
 } from '../common';
+import { EndedEventWarning } from './EndedEventWarning';
 import { EventTimeField } from './EventTimeField';
 import { PhotoField } from './PhotoField';
 import { PostTextField } from './PostTextField';
@@ -36,6 +38,10 @@ interface PostFormProps {
   form: PostFormState;
   offlineMessage: string;
   editedPost?: Post;
+  /** Shown before the first field. */
+  notice?: ReactNode;
+  /** Scrolls `notice` into view. */
+  hasConflict?: boolean;
   /** Shown after the last field. */
   children?: ReactNode;
 }
@@ -45,6 +51,8 @@ export function PostForm({
   form,
   offlineMessage,
   editedPost,
+  notice,
+  hasConflict = false,
   children,
 }: PostFormProps): ReactElement {
   const { t } = useTranslation();
@@ -73,6 +81,13 @@ export function PostForm({
     if (submitCount > 0 && !isSubmitting) scrollToFirstError();
   }, [submitCount, isSubmitting]);
 
+  useEffect(() => {
+    if (hasConflict) scrollViewRef.current?.scrollTo({ y: 0, animated: !isMotionReduced });
+  }, [hasConflict, isMotionReduced]);
+
+  const hasNewTimes =
+    values.eventStart !== editedPost?.eventStart || values.eventEnd !== editedPost.eventEnd;
+
   return (
     <>
       <ConnectionBanner message={offlineMessage} style={styles.banner} />
@@ -86,7 +101,12 @@ export function PostForm({
       >
         <View ref={fieldsRef} style={styles.fields}>
           <SuspensionBanner />
-          <View style={styles.category}>
+          {notice}
+          <FieldFrame
+            label={t('compose.category.label')}
+            hasUnderline={false}
+            style={styles.category}
+          >
             <SegmentedControl
               label={t('compose.category.label')}
               options={POST_CATEGORIES.map((value) => ({
@@ -103,7 +123,7 @@ export function PostForm({
                 {t('compose.category.extraHint')}
               </AppText>
             )}
-          </View>
+          </FieldFrame>
           <View ref={hasFirstError('title') ? firstErrorRef : null}>
             <PostTextField
               form={form}
@@ -113,7 +133,7 @@ export function PostForm({
               onSubmitEditing={() => bodyInputRef.current?.focus()}
             />
           </View>
-          <View ref={hasFirstError('body') ? firstErrorRef : null}>
+          <View ref={hasFirstError('body') ? firstErrorRef : null} style={styles.story}>
             <PostTextField ref={bodyInputRef} form={form} name="body" />
           </View>
           {values.category === 'event' && (
@@ -125,6 +145,7 @@ export function PostForm({
                 <EventTimeField form={form} name="eventStart" />
                 <EventTimeField form={form} name="eventEnd" />
               </View>
+              {hasNewTimes && <EndedEventWarning form={form} />}
               <View ref={hasFirstError('eventLocation') ? firstErrorRef : null}>
                 <PostTextField form={form} name="eventLocation" />
               </View>
@@ -142,8 +163,9 @@ export function PostForm({
 
 const styles = StyleSheet.create({
   banner: { marginBottom: spacing.sm },
-  content: { paddingTop: 2 },
-  fields: { gap: spacing.xl },
+  content: { flexGrow: 1, paddingTop: spacing.sm },
+  fields: { flexGrow: 1, gap: spacing.xl },
+  story: { flexGrow: 1 },
   category: { gap: 6, marginBottom: -2 },
   eventTimes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xl },
 });

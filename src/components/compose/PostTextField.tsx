@@ -41,12 +41,14 @@ export function PostTextField({ form, name, ...fieldProps }: PostTextFieldProps)
       onBlur={() => {
         if (value !== '') void setFieldTouched(name);
       }}
-      style={acceptsLineBreaks && styles.twoLines}
+      containerStyle={acceptsLineBreaks && styles.filling}
+      style={acceptsLineBreaks && [styles.filling, styles.fourLines]}
       {...fieldProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  twoLines: { minHeight: 2 * (typography.body.lineHeight + spacing.md) },
+  filling: { flexGrow: 1 },
+  fourLines: { minHeight: 4 * typography.body.lineHeight + 2 * spacing.md },
 });

@@ -6,7 +6,7 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSharePost } from '../../hooks/detail/usePostExport';
-import { usePostDecision } from '../../hooks/moderation/useModeration';
+import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { listPostActions, type PostAction } from '../../utils/postActions';
@@ -33,22 +33,24 @@ export const PostDetailContent = memo(function PostDetailContent({
   const viewer = useCurrentUser();
   const actions = listPostActions(post, viewer);
   const share = useSharePost();
-  const decision = usePostDecision();
+  const decision = usePostDecision(post.id);
   // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
   const [visibleModal, setVisibleModal] = useState<ModalName | null>();
 
   useEffect(() => markPostOpened(post.id), [post.id]);
 
   function getModalProps(name: ModalName): { isVisible: boolean; onClose: () => void } {
-    return { isVisible: visibleModal === name, onClose: () => setVisibleModal(null) };
+    return {
+      isVisible: visibleModal === name,
+      // A write can finish after another modal has opened, which must stay open.
+      onClose: () => setVisibleModal((current) => (current === name ? null : current)),
+    };
   }
 
   function startAction(action: PostAction): void {
     setVisibleModal(action === 'edit' || action === 'restore' ? null : action);
     if (action === 'edit') navigation.navigate('EditPost', { postId: post.id });
-    if (action === 'restore' && !decision.isPending) {
-      decision.mutate({ post, decision: 'restore' });
-    }
+    if (action === 'restore') void decision.startWrite({ post, decision: 'restore' });
   }
 
   return (

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '../../api/errorMessage';
-import { useDeletePost } from '../../hooks/detail/usePostDetail';
+import { useDeletePost } from '../../hooks/detail/usePostWrites';
 import { useBlockMember } from '../../hooks/profile/useBlocks';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
@@ -22,18 +21,14 @@ export function PostRemovalDialog({
 }: PostRemovalDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deletion = useDeletePost(post.id);
-  const block = useBlockMember();
+  const deletion = useDeletePost(post.id, leavePost);
+  const block = useBlockMember(post.author.id, leavePost);
   const name = post.author.displayName;
+  const { startWrite, isPending } = action === 'delete' ? deletion : block;
 
-  async function performAction(): Promise<void> {
-    try {
-      await (action === 'delete' ? deletion.mutateAsync() : block.mutateAsync(post.author.id));
-      navigation.goBack();
-      showToast(t(`post.${action}.done`, { name }));
-    } catch (error) {
-      showToast(getErrorMessage(error));
-    }
+  function leavePost(): void {
+    if (navigation.isFocused()) navigation.goBack();
+    showToast(t(`post.${action}.done`, { name }));
   }
 
   return (
@@ -43,8 +38,8 @@ export function PostRemovalDialog({
       message={t(`post.${action}.message`)}
       confirmLabel={t(`post.actions.${action}.short`)}
       isDestructive
-      isLoading={deletion.isPending || block.isPending}
-      onConfirm={performAction}
+      isLoading={isPending}
+      onConfirm={startWrite}
       onCancel={onClose}
     />
   );

@@ -5,11 +5,13 @@ import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCi
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorReason } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
-import { useReportPost } from '../../hooks/detail/usePostDetail';
+import { useReportPost } from '../../hooks/detail/usePostWrites';
+import { useIsOffline } from '../../store/networkStore';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
 import {
@@ -31,18 +33,34 @@ const reasonIcons: Record<ReportReason, Icon> = {
 
 export function ReportSheet({ post, isVisible, onClose }: PostModalProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate: sendReport, error, isPending } = useReportPost(post.id);
+  const { startWrite, error, isPending, clearError } = useReportPost(
+    post.id,
+    () => {
+      onClose();
+      showToast(t('post.report.done'));
+    },
+    (reportError) => {
+      if (!isVisible) showToast(getErrorMessage(reportError));
+    },
+  );
   const form = useFormik({
     initialValues: { reason: null as ReportReason | null, note: '' },
     validationSchema: reportSchema,
-    onSubmit: (values) =>
-      sendReport(reportSchema.cast(values), {
-        onSuccess: () => {
-          onClose();
-          showToast(t('post.report.done'));
-        },
-      }),
+    onSubmit: (values) => startWrite(reportSchema.cast(values)),
   });
+
+  const isOffline = useIsOffline();
+  const clearErrors = useEffectEvent(() => {
+    clearError();
+    void form.setTouched({}, false);
+  });
+  // Reopening the sheet or reconnecting clears the errors, and keeps what was typed.
+  useEffect(() => {
+    if (isVisible) clearErrors();
+  }, [isVisible]);
+  useEffect(() => {
+    if (!isOffline) clearErrors();
+  }, [isOffline]);
 
   return (
     <BottomSheet
@@ -72,7 +90,7 @@ export function ReportSheet({ post, isVisible, onClose }: PostModalProps): React
         error={form.errors.note}
         onChangeText={form.handleChange('note')}
       />
-      {error ? (
+      {error && !hasErrorReason(error, 'suspended') ? (
         <Banner message={getErrorMessage(error)} tone="error" isRounded />
       ) : (
         <SuspensionBanner />

@@ -1,29 +1,36 @@
 import { hideSchema, TEXT_LIMITS } from '@quadwire/contract';
 import { useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorReason } from '../../api/apiError';
-import { usePostDecision } from '../../hooks/moderation/useModeration';
+import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import type { PostModalProps } from '../../types/postModal';
 import { BottomSheet, Button, FormField } from '../common';
 
-export function HideSheet({ post, isVisible, onClose }: PostModalProps): ReactElement {
+interface HideSheetProps extends PostModalProps {
+  /** The number of reports that the moderator saw, if any were shown. */
+  reportCount?: number;
+}
+
+export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate: sendDecision, isPending } = usePostDecision();
+  // The sheet covers the post, so a version that arrives while it is open has not been seen.
+  const [seenPost, setSeenPost] = useState(post);
+  if (!isVisible && seenPost !== post) setSeenPost(post);
+  const { startWrite, isPending, successCount } = usePostDecision(post.id, onClose);
   const form = useFormik({
     initialValues: { reason: '' },
     validationSchema: hideSchema,
     onSubmit: (values) =>
-      sendDecision(
-        { post, decision: 'hide', ...hideSchema.cast(values) },
-        {
-          onSettled: (_post, error) => {
-            if (error === null || hasErrorReason(error, 'not_found')) onClose();
-          },
-        },
-      ),
+      startWrite({
+        post: seenPost,
+        decision: 'hide',
+        expectedReportCount: reportCount,
+        reason: hideSchema.cast(values).reason,
+      }),
   });
+  const { resetForm } = form;
+  useEffect(() => resetForm(), [resetForm, successCount]);
 
   return (
     <BottomSheet

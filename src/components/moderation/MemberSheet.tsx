@@ -18,8 +18,8 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
   const { t } = useTranslation();
   // While a tool is open, its modal replaces the sheet.
   const [openTool, setOpenTool] = useState<MemberTool | null>(null);
-  const nameReset = useResetMemberName(memberId);
   const closeTool = (): void => setOpenTool(null);
+  const nameReset = useResetMemberName(memberId, closeTool);
 
   return (
     <>
@@ -31,19 +31,21 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
         <MemberDetails memberId={memberId} onOpenTool={setOpenTool} />
       </BottomSheet>
       <ConfirmDialog
-        isVisible={openTool === 'resetName'}
+        isVisible={openTool?.name === 'resetName'}
         title={t('moderation.resetName.title')}
         message={t('moderation.resetName.message')}
         confirmLabel={t('moderation.resetName.action')}
         isDestructive
         isLoading={nameReset.isPending}
-        onConfirm={() => nameReset.mutate(undefined, { onSuccess: closeTool })}
+        onConfirm={() =>
+          nameReset.startWrite({ expectedDisplayName: openTool?.member.displayName ?? undefined })
+        }
         onCancel={closeTool}
       />
       <SuspendSheet
         key={memberId}
         memberId={memberId}
-        isVisible={openTool === 'suspend'}
+        isVisible={openTool?.name === 'suspend'}
         onClose={closeTool}
       />
     </>

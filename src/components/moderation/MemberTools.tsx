@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { useLiftSuspension } from '../../hooks/moderation/useMemberTools';
 import { RowGroup, SettingsRow } from '../common';
 
-export type MemberTool = 'resetName' | 'suspend';
+/** An open tool, and the member as the moderator saw them when opening it. */
+export type MemberTool = { name: 'resetName' | 'suspend'; member: MemberRecord };
 
 interface MemberToolsProps {
   member: MemberRecord;
@@ -25,7 +26,7 @@ export function MemberTools({ member, onOpenTool }: MemberToolsProps): ReactElem
         icon={ArrowCounterClockwiseIcon}
         label={t('moderation.resetName.action')}
         isDisabled={member.displayName === null}
-        onPress={() => onOpenTool('resetName')}
+        onPress={() => onOpenTool({ name: 'resetName', member })}
       />
       {member.suspension ? (
         <SettingsRow
@@ -33,14 +34,16 @@ export function MemberTools({ member, onOpenTool }: MemberToolsProps): ReactElem
           label={t('moderation.lift.action')}
           trailing={null}
           isDisabled={suspensionLift.isPending}
-          onPress={() => suspensionLift.mutate()}
+          onPress={() =>
+            suspensionLift.startWrite({ expectedSuspendedUntil: member.suspension?.until })
+          }
         />
       ) : (
         <SettingsRow
           icon={PauseCircleIcon}
           label={t('moderation.suspend.action')}
           isDestructive
-          onPress={() => onOpenTool('suspend')}
+          onPress={() => onOpenTool({ name: 'suspend', member })}
         />
       )}
     </RowGroup>

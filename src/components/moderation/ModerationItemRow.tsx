@@ -1,11 +1,11 @@
-import type { ModerationItem, Post, PostDecision } from '@quadwire/contract';
+import type { ModerationItem, PostDecision } from '@quadwire/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
-import { usePostDecision } from '../../hooks/moderation/useModeration';
+import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import { upsertPosts } from '../../store/posts';
 import { spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';
@@ -15,7 +15,7 @@ import { ReportDetails } from './ReportDetails';
 
 interface ModerationItemRowProps {
   item: ModerationItem;
-  onHide: (post: Post) => void;
+  onHide: (item: ModerationItem) => void;
   onOpenMember: (memberId: string) => void;
 }
 
@@ -27,12 +27,11 @@ export function ModerationItemRow({
 }: ModerationItemRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mutate: sendDecision, isPending, variables } = usePostDecision();
   const { post, reportCount, isAutoHidden, isEditedWhileHidden } = item;
+  const { startWrite, isPending, input } = usePostDecision(post.id);
   const postedTime = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
   const hasOpenReports = isAutoHidden || post.status === 'visible';
-  // The list recycles this component, so a request in flight can belong to another post.
-  const pendingDecision = isPending && variables.post.id === post.id ? variables.decision : null;
+  const pendingDecision = isPending && input ? input.decision : null;
 
   function openPost(): void {
     upsertPosts([post]);
@@ -47,7 +46,7 @@ export function ModerationItemRow({
         size="medium"
         isLoading={pendingDecision === decision}
         isDisabled={pendingDecision !== null}
-        onPress={() => sendDecision({ post, decision })}
+        onPress={() => startWrite({ post, decision, expectedReportCount: reportCount })}
       />
     );
   }
@@ -88,7 +87,7 @@ export function ModerationItemRow({
             label={t('moderation.decisions.hide')}
             size="medium"
             isDisabled={pendingDecision !== null}
-            onPress={() => onHide(post)}
+            onPress={() => onHide(item)}
           />
         ) : (
           isEditedWhileHidden && renderDecision('hide', t('moderation.decisions.keepHidden'))

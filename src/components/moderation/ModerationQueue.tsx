@@ -1,4 +1,4 @@
-import type { Post } from '@quadwire/contract';
+import type { ModerationItem } from '@quadwire/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,12 +20,18 @@ export function ModerationQueue(): ReactElement {
   const { t } = useTranslation();
   const [listName, setListName] = useState<ModerationListName>('reports');
   // The subject outlives `isVisible`, so that a sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState<{ isVisible: boolean; post?: Post; memberId?: string }>({
+  const [sheet, setSheet] = useState<{
+    isVisible: boolean;
+    item?: ModerationItem;
+    memberId?: string;
+  }>({
     isVisible: false,
   });
-  const openHideSheet = (post: Post): void => setSheet({ isVisible: true, post });
+  const openHideSheet = (item: ModerationItem): void => setSheet({ isVisible: true, item });
   const openMemberSheet = (memberId: string): void => setSheet({ isVisible: true, memberId });
-  const closeSheet = (): void => setSheet((current) => ({ ...current, isVisible: false }));
+  // A write can finish after another sheet has opened, which must stay open.
+  const closeSheet = (): void =>
+    setSheet((current) => (current === sheet ? { ...sheet, isVisible: false } : current));
   const sheetProps = { isVisible: sheet.isVisible, onClose: closeSheet };
 
   return (
@@ -60,7 +66,14 @@ export function ModerationQueue(): ReactElement {
           renderItem={({ item }) => <LogRow action={item} onOpenMember={openMemberSheet} />}
         />
       )}
-      {sheet.post && <HideSheet key={sheet.post.id} {...sheetProps} post={sheet.post} />}
+      {sheet.item && (
+        <HideSheet
+          key={sheet.item.post.id}
+          {...sheetProps}
+          post={sheet.item.post}
+          reportCount={sheet.item.reportCount}
+        />
+      )}
       {sheet.memberId !== undefined && <MemberSheet {...sheetProps} memberId={sheet.memberId} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { MAX_SUSPENSION_DAYS, suspensionSchema, TEXT_LIMITS } from '@quadwire/contract';
 import { useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSuspendMember } from '../../hooks/moderation/useMemberTools';
@@ -16,20 +16,29 @@ interface SuspendSheetProps {
 
 export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { mutate: suspend, isPending } = useSuspendMember(memberId);
+  const { startWrite, isPending, successCount } = useSuspendMember(memberId, onClose);
   const form = useFormik({
     initialValues: { durationDays: 7, reason: '' },
     validationSchema: suspensionSchema,
-    onSubmit: (values) => suspend(suspensionSchema.cast(values), { onSuccess: onClose }),
+    // Suspend is offered only for a member who is not suspended.
+    onSubmit: (values) =>
+      startWrite({ ...suspensionSchema.cast(values), expectedSuspendedUntil: null }),
   });
+  const { resetForm } = form;
+  useEffect(() => resetForm(), [resetForm, successCount]);
   const formatDuration = (count: number): string => t('moderation.suspend.dayCount', { count });
+
+  function closeSheet(): void {
+    void form.setTouched({});
+    onClose();
+  }
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t('moderation.suspend.title')}
       description={t('moderation.suspend.description')}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <RadioGroup
         label={t('moderation.suspend.period')}

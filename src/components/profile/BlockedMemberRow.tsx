@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { useUnblockMember } from '../../hooks/profile/useBlocks';
 import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '../../theme';
 import { showToast } from '../../utils/toast';
@@ -15,16 +14,8 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const unblock = useUnblockMember();
   const { id, displayName: name, faculty } = member;
-
-  async function unblockMember(): Promise<void> {
-    showToast(
-      await unblock
-        .mutateAsync(id)
-        .then(() => t('profile.blocks.unblocked', { name }), getErrorMessage),
-    );
-  }
+  const unblock = useUnblockMember(id, () => showToast(t('profile.blocks.unblocked', { name })));
 
   return (
     <View style={[styles.row, isLargeText && styles.stacked]}>
@@ -43,7 +34,7 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactEl
         variant="secondary"
         size="small"
         isLoading={unblock.isPending}
-        onPress={unblockMember}
+        onPress={() => unblock.startWrite()}
       />
     </View>
   );

@@ -21,10 +21,11 @@ export function ProfileFields({ form, submitLabel }: ProfileFieldsProps): ReactE
       label: t(`profile.${name}.label`),
       placeholder: t(`profile.${name}.placeholder`),
       value: form.values[name],
-      error: form.submitCount > 0 ? form.errors[name] : undefined,
+      error: form.errors[name],
       characterLimit: TEXT_LIMITS[name].max,
       autoCapitalize: 'words',
-      onChangeText: form.handleChange(name),
+      readOnly: form.write.isPending,
+      onChangeText: (text) => form.setFieldValue(name, text),
     };
   }
 
@@ -47,7 +48,7 @@ export function ProfileFields({ form, submitLabel }: ProfileFieldsProps): ReactE
         isOptional
         enterKeyHint="done"
       />
-      <Button label={submitLabel} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button label={submitLabel} isLoading={form.write.isPending} onPress={form.submitForm} />
     </View>
   );
 }

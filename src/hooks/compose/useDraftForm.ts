@@ -6,62 +6,67 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { clearDraft, getDraftValues, renewIdempotencyKey, saveDraft } from '../../store/draftStore';
 import { useCurrentUser } from '../../store/sessionStore';
-import { emptyPostValues } from '../../utils/postFormValues';
+import { getFormValues, hasSameContent } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
 import { usePostForm, type PostFormState } from './usePostForm';
 
 interface DraftForm {
   form: PostFormState;
   discardDraft: () => void;
+  /** The post that an earlier attempt published from this draft, with other content. */
+  earlierPost: Post | undefined;
   /**
-   * An earlier attempt published this draft with other content. False while another screen has the
+   * The member must choose what happens to `earlierPost`. False while another screen has the
    * focus: iOS cannot present the dialog then, and it would block every other modal.
    */
   hasConflict: boolean;
   resolveConflict: (choice: 'update' | 'publishAsNew' | 'cancel') => void;
 }
 
-/** The form of a new post. It starts from the stored draft and saves every change to it. */
+/**
+ * The form of a new post. It starts from the stored draft and saves every change to it. Its
+ * component must be keyed by `useDraftGeneration`.
+ */
 export function useDraftForm(onPublished: (post: Post) => void): DraftForm {
   const { draftImageStorage } = useServices();
   const isFocused = useIsFocused();
-  const imageDirectory = `${useCurrentUser().id}/draft`;
+  const userId = useCurrentUser().id;
   const [initialValues] = useState(getDraftValues);
-  const [conflictingPostId, setConflictingPostId] = useState<string | null>(null);
+  // The post outlives `isOpen`, so that the dialog keeps its text while it closes.
+  const [conflict, setConflict] = useState<{ post: Post; isOpen: boolean }>();
   const form = usePostForm({
     initialValues,
-    imageDirectory,
-    onPublished(post) {
-      discardDraft();
+    onPublished({ post, values: publishedValues }) {
+      if (hasSameContent(getDraftValues(), publishedValues)) discardDraft();
       onPublished(post);
     },
-    onConflict: ({ postId = null }) => setConflictingPostId(postId),
+    onConflict(post) {
+      setConflict({ post, isOpen: true });
+      if (!isFocused) showToast(i18n.t('compose.conflict.title'));
+    },
   });
-  const { values, resetForm } = form.formik;
+  const { values } = form.formik;
 
   useEffect(() => saveDraft(values), [values]);
 
-  useEffect(() => {
-    if (conflictingPostId !== null && !isFocused) showToast(i18n.t('compose.conflict.title'));
-  }, [conflictingPostId, isFocused]);
-
   function discardDraft(): void {
     clearDraft();
-    resetForm({ values: emptyPostValues });
-    void draftImageStorage.removeImages(imageDirectory);
+    void draftImageStorage.removeImages(`${userId}/draft`);
   }
 
   return {
     form,
     discardDraft,
-    hasConflict: conflictingPostId !== null && isFocused,
+    earlierPost: conflict?.post,
+    hasConflict: conflict?.isOpen === true && isFocused,
     resolveConflict(choice) {
-      if (conflictingPostId === null) return;
-      setConflictingPostId(null);
+      if (!conflict?.isOpen) return;
+      const { post } = conflict;
+      setConflict({ post, isOpen: false });
       if (choice === 'cancel') return;
       if (choice === 'publishAsNew') renewIdempotencyKey();
-      const postId = choice === 'update' ? conflictingPostId : undefined;
-      void form.mutation.sendRequest({ values, postId });
+      const target = choice === 'update' ? { post, baseValues: getFormValues(post) } : undefined;
+      void form.mutation.startWrite({ values, target });
     },
   };
 }

@@ -1,19 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import type { FormikHelpers } from 'formik';
-import { useState } from 'react';
+import { useEffect } from 'react';
 
 import { importPhoto, pickPhoto } from '../../platform/photoPicker';
 import { useServices } from '../../platform/services';
-import type { PostFormValues } from '../../utils/postFormValues';
+import { usePhotoPickStore } from '../../store/photoPickStore';
+import { useCurrentUser } from '../../store/sessionStore';
+import { draftFormId, type PostFormValues } from '../../utils/postFormValues';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 
 /** Each value is a key of `compose.photo`. */
-type PhotoProblem = 'denied' | 'tooLarge' | 'unreadable';
+type PhotoErrorReason = 'denied' | 'tooLarge' | 'unreadable';
 
 export interface PhotoPicker {
   /** The picker is open, or its photo is being resized. */
   isBusy: boolean;
   /** Why the last attempt added no photo. */
-  problem: PhotoProblem | null;
-  addPhoto: () => Promise<void>;
+  errorReason: PhotoErrorReason | null;
+  addPhoto: () => void;
   removePhoto: () => void;
 }
 
@@ -22,37 +27,60 @@ export function usePhotoPicker(
     values,
     setValues,
   }: Pick<FormikHelpers<PostFormValues>, 'setValues'> & { values: PostFormValues },
-  imageDirectory: string,
+  formId: string,
 ): PhotoPicker {
   const { draftImageStorage } = useServices();
-  const [isBusy, setIsBusy] = useState(false);
-  const [problem, setProblem] = useState<PhotoProblem | null>(null);
+  const imageDirectory = `${useCurrentUser().id}/${formId === draftFormId ? 'draft' : 'edit'}`;
+  const recoveredAsset = usePhotoPickStore((pick) =>
+    pick.formId === formId ? pick.recoveredAsset : null,
+  );
 
   function setImageKey(imageKey: string | null): void {
     void setValues((current) => ({ ...current, imageKey, imagePath: null, imageAltText: '' }));
   }
 
-  async function pickAndImportPhoto(): Promise<PhotoProblem | null> {
-    const asset = await pickPhoto();
-    if (asset === 'cancelled') return null;
-    if (asset === 'denied') return 'denied';
-    const imageKey = await importPhoto(asset, draftImageStorage, imageDirectory);
-    if (imageKey === null) return 'tooLarge';
-    setImageKey(imageKey);
-    return null;
-  }
+  const {
+    mutate: attachPhoto,
+    reset,
+    isPending,
+    isError,
+    data = null,
+  } = useMutation({
+    async mutationFn(getPhoto: typeof pickPhoto): Promise<PhotoErrorReason | null> {
+      const asset = await getPhoto();
+      if (asset === 'cancelled') return null;
+      if (asset === 'denied') return 'denied';
+      const imageKey = await importPhoto(asset, draftImageStorage, imageDirectory);
+      if (imageKey === null) return 'tooLarge';
+      setImageKey(imageKey);
+      return null;
+    },
+  });
+  const errorReason = isError ? 'unreadable' : data;
 
-  async function addPhoto(): Promise<void> {
-    setIsBusy(true);
-    setProblem(null);
-    setProblem(await pickAndImportPhoto().catch(() => 'unreadable' as const));
-    setIsBusy(false);
-  }
+  useEffect(() => {
+    if (recoveredAsset === null) return;
+    usePhotoPickStore.setState({ formId: null, recoveredAsset: null });
+    attachPhoto(async () => recoveredAsset);
+  }, [attachPhoto, recoveredAsset]);
 
-  function removePhoto(): void {
-    setImageKey(null);
-    if (values.imageKey !== null) void draftImageStorage.removeImage(values.imageKey);
-  }
+  // An error ends when the member leaves the form, or returns from the system settings.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused && errorReason !== null) reset();
+  }, [errorReason, isFocused, reset]);
+  useForegroundEffect(() => errorReason === 'denied' && reset());
 
-  return { isBusy, problem, addPhoto, removePhoto };
+  return {
+    isBusy: isPending,
+    errorReason,
+    addPhoto() {
+      usePhotoPickStore.setState({ formId });
+      attachPhoto(pickPhoto);
+    },
+    removePhoto() {
+      setImageKey(null);
+      if (values.imageKey !== null) void draftImageStorage.removeImage(values.imageKey);
+    },
+  };
 }

@@ -3,13 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormik } from 'formik';
 import { Keyboard } from 'react-native';
 
-import { ApiError, isCancellation } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessage';
+import { ApiError } from '../../api/apiError';
 import { useIsOffline } from '../../store/networkStore';
+import type { EditTarget, PublishResult } from '../../store/publishing/publishPost';
+import { PostConflictError } from '../../store/publishing/saveEdit';
 import { PhotoUploadError } from '../../store/publishing/uploadPhoto';
 import { useCurrentUser } from '../../store/sessionStore';
-import { findFormErrors, type PostFormValues } from '../../utils/postFormValues';
+import { draftFormId, findFormErrors, type PostFormValues } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
+import { useFormErrorToast } from '../common/useFormErrorToast';
 import { usePhotoPicker, type PhotoPicker } from './usePhotoPicker';
 import { usePublishMutation, type PublishMutation } from './usePublishMutation';
 
@@ -17,12 +19,11 @@ type PostFormik = ReturnType<typeof useFormik<PostFormValues>>;
 
 interface PostFormOptions {
   initialValues: PostFormValues;
-  /** The directory in `DraftImageStorage` for picked photos. */
-  imageDirectory: string;
-  editedPost?: Post;
-  onPublished: (post: Post) => void;
-  /** Handles a response with status 409, for which the form then shows no error. */
-  onConflict?: (error: ApiError) => void;
+  /** Absent in Submit. */
+  target?: EditTarget;
+  onPublished: (result: PublishResult) => void;
+  /** Receives the published post with which the values conflict. */
+  onConflict: (post: Post) => void;
 }
 
 export interface PostFormState {
@@ -36,46 +37,45 @@ export interface PostFormState {
   submitForm: () => void;
 }
 
-/** Shows `error` on its fields. A toast shows it if it has none, or if the form is not visible. */
-function reportError(error: unknown, { setErrors }: PostFormik, isFormVisible: boolean): void {
-  if (error instanceof PhotoUploadError) {
-    setErrors({ imagePath: error.message });
-    if (!isFormVisible) showToast(error.message);
-  } else if (!isCancellation(error)) {
-    const fieldErrors = error instanceof ApiError && error.fieldErrors;
-    if (fieldErrors) setErrors(fieldErrors);
-    if (!fieldErrors || !isFormVisible) showToast(getErrorMessage(error));
-  }
-}
-
 /** The state of the form that Submit and Edit share. */
 export function usePostForm({
   initialValues,
-  imageDirectory,
-  editedPost,
+  target,
   onPublished,
   onConflict,
 }: PostFormOptions): PostFormState {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { suspension } = useCurrentUser();
-  const mutation = usePublishMutation({
+  const showFormError = useFormErrorToast();
+  const formId = target?.post.id ?? draftFormId;
+
+  function handleError(error: Error): void {
+    if (error instanceof PostConflictError) {
+      onConflict(error.post);
+    } else if (error instanceof PhotoUploadError) {
+      formik.setErrors({ imagePath: error.message });
+      if (!navigation.isFocused()) showToast(error.message);
+    } else {
+      if (error instanceof ApiError && error.fieldErrors) formik.setErrors(error.fieldErrors);
+      showFormError(error);
+    }
+  }
+
+  const mutation = usePublishMutation(formId, {
     onUploaded: (imagePath) => void formik.setFieldValue('imagePath', imagePath, false),
     onSuccess: onPublished,
-    onError(error) {
-      if (onConflict && error instanceof ApiError && error.status === 409) onConflict(error);
-      else reportError(error, formik, navigation.isFocused());
-    },
+    onError: handleError,
   });
   const formik: PostFormik = useFormik({
     initialValues,
-    validate: (values) => findFormErrors(values, { storedEventStart: editedPost?.eventStart }),
+    validate: (values) => findFormErrors(values, { storedEventStart: target?.post.eventStart }),
     validateOnMount: true,
     // Validation replaces all errors, and those from the server must last until the next change.
     validateOnBlur: false,
-    onSubmit: (values) => mutation.sendRequest({ values, postId: editedPost?.id }),
+    onSubmit: (values) => mutation.startWrite({ values, target }),
   });
-  const picker = usePhotoPicker(formik, imageDirectory);
+  const picker = usePhotoPicker(formik, formId);
 
   return {
     formik,

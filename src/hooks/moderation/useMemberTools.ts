@@ -1,12 +1,13 @@
-import type { MemberRecord, SuspensionInput } from '@quadwire/contract';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type {
+  MemberRecord,
+  ModerationActionType,
+  NameResetInput,
+  SuspensionInput,
+  SuspensionLiftInput,
+} from '@quadwire/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../../api/errorMessage';
+import { hasErrorReason } from '../../api/apiError';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import {
@@ -18,10 +19,23 @@ import {
 import { i18n } from '../../i18n';
 import { trackModeratorRole } from '../../store/moderatorRole';
 import { updateAuthor } from '../../store/posts';
+import { useCurrentUser } from '../../store/sessionStore';
+import { findLatestAction, isSentAction } from '../../utils/moderationActions';
 import { showToast } from '../../utils/toast';
+import { showErrorToast, useWrite, type WriteState } from '../common/useWrite';
 import { invalidateModerationQueries } from './useModeration';
 
-type MemberMutation<Input = void> = UseMutationResult<MemberRecord, Error, Input>;
+/** Called unless the same change can be tried again. */
+type FinishHandler = () => void;
+
+interface MemberWriteOptions<Input> {
+  type: ModerationActionType;
+  sendRequest: (memberId: string, input: Input) => Promise<MemberRecord>;
+  successMessage: string;
+  /** Shown if the member is no longer as the moderator saw them. */
+  conflictMessage: string;
+  onFinished?: FinishHandler;
+}
 
 export function useMemberRecord(memberId: string): UseQueryResult<MemberRecord> {
   return useQuery({
@@ -30,37 +44,76 @@ export function useMemberRecord(memberId: string): UseQueryResult<MemberRecord> 
   });
 }
 
-/** Sends a change to a member's account, and shows `successMessage` or the error in a toast. */
-function useMemberMutation<Input = void>(
-  successMessage: string,
-  sendRequest: (input: Input) => Promise<MemberRecord>,
-): MemberMutation<Input> {
-  return useMutation({
-    mutationFn: (input) => trackModeratorRole(sendRequest(input)),
-    onSuccess: (member) => {
-      queryClient.setQueryData(queryKeys.moderation('member', member.id), member);
+function storeMemberRecord(member: MemberRecord): void {
+  const { id, displayName, faculty } = member;
+  queryClient.setQueryData(queryKeys.moderation('member', id), member);
+  if (displayName !== null) updateAuthor({ id, displayName, faculty });
+}
+
+/** Sends a change to a member's account, and shows the outcome in a toast. */
+function useMemberWrite<Input>(
+  memberId: string,
+  { type, sendRequest, successMessage, conflictMessage, onFinished }: MemberWriteOptions<Input>,
+): WriteState<Input> {
+  const moderatorId = useCurrentUser().id;
+  return useWrite<Input, MemberRecord>({
+    key: ['member', memberId],
+    sendRequest: (input) => trackModeratorRole(sendRequest(memberId, input)),
+    async findResult(_input, sentAtMs) {
+      const member = await fetchMember(memberId);
+      return isSentAction(findLatestAction(member), { type, moderatorId, sentAtMs })
+        ? member
+        : null;
+    },
+    onSuccess(member) {
+      storeMemberRecord(member);
+      void invalidateModerationQueries();
+      onFinished?.();
       showToast(successMessage);
     },
-    onError: (error) => showToast(getErrorMessage(error)),
-    onSettled: invalidateModerationQueries,
+    async onError(error) {
+      if (!hasErrorReason(error, 'member_changed')) {
+        void invalidateModerationQueries();
+        return showErrorToast(error);
+      }
+      await Promise.allSettled([fetchMember(memberId).then(storeMemberRecord)]);
+      onFinished?.();
+      showToast(conflictMessage);
+    },
   });
 }
 
-export function useResetMemberName(memberId: string): MemberMutation {
-  return useMemberMutation(i18n.t('moderation.resetName.done'), async () => {
-    const member = await resetMemberName(memberId);
-    const { id, displayName, faculty } = member;
-    if (displayName !== null) updateAuthor({ id, displayName, faculty });
-    return member;
+export function useResetMemberName(
+  memberId: string,
+  onFinished: FinishHandler,
+): WriteState<NameResetInput> {
+  return useMemberWrite(memberId, {
+    type: 'reset_name',
+    sendRequest: resetMemberName,
+    successMessage: i18n.t('moderation.resetName.done'),
+    conflictMessage: i18n.t('moderation.resetName.conflict'),
+    onFinished,
   });
 }
 
-export function useSuspendMember(memberId: string): MemberMutation<SuspensionInput> {
-  return useMemberMutation(i18n.t('moderation.suspend.done'), (suspension: SuspensionInput) =>
-    suspendMember(memberId, suspension),
-  );
+export function useSuspendMember(
+  memberId: string,
+  onFinished: FinishHandler,
+): WriteState<SuspensionInput> {
+  return useMemberWrite(memberId, {
+    type: 'suspend',
+    sendRequest: suspendMember,
+    successMessage: i18n.t('moderation.suspend.done'),
+    conflictMessage: i18n.t('moderation.suspend.conflict'),
+    onFinished,
+  });
 }
 
-export function useLiftSuspension(memberId: string): MemberMutation {
-  return useMemberMutation(i18n.t('moderation.lift.done'), () => liftSuspension(memberId));
+export function useLiftSuspension(memberId: string): WriteState<SuspensionLiftInput> {
+  return useMemberWrite(memberId, {
+    type: 'lift_suspension',
+    sendRequest: liftSuspension,
+    successMessage: i18n.t('moderation.lift.done'),
+    conflictMessage: i18n.t('moderation.lift.conflict'),
+  });
 }

@@ -1,27 +1,36 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
-import { blockMember, unblockMember } from '../../api/services/blocks.service';
+import {
+  blockMember,
+  fetchIsMemberBlocked,
+  unblockMember,
+} from '../../api/services/blocks.service';
 import { invalidatePostLists, removeAuthorPosts } from '../../store/posts';
+import { useWrite, type WriteState } from '../common/useWrite';
 
-/** Blocks the member with the given id and removes their posts from every list. */
-export function useBlockMember(): UseMutationResult<void, Error, string> {
-  return useMutation({
-    mutationFn: blockMember,
-    onSuccess: (_, userId) => {
-      removeAuthorPosts(userId);
+/** Blocks a member and removes their posts from every list. */
+export function useBlockMember(memberId: string, onBlocked: () => void): WriteState {
+  return useWrite({
+    key: ['block', memberId],
+    sendRequest: () => blockMember(memberId),
+    findResult: async () => ((await fetchIsMemberBlocked(memberId)) ? undefined : null),
+    onSuccess() {
+      removeAuthorPosts(memberId);
       void queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
+      onBlocked();
     },
   });
 }
 
-/** Unblocks the member with the given id. It stays pending until the block list is reloaded. */
-export function useUnblockMember(): UseMutationResult<void, Error, string> {
-  return useMutation({
-    mutationFn: unblockMember,
-    onSuccess: () => {
+/** Unblocks a member. It stays pending until the block list is reloaded. */
+export function useUnblockMember(memberId: string, onUnblocked: () => void): WriteState {
+  return useWrite({
+    key: ['block', memberId],
+    sendRequest: () => unblockMember(memberId),
+    findResult: async () => ((await fetchIsMemberBlocked(memberId)) ? null : undefined),
+    onSuccess() {
       invalidatePostLists();
+      onUnblocked();
       return queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
     },
   });

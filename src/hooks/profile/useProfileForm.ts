@@ -1,37 +1,83 @@
-import { profileUpdateSchema } from '@quadwire/contract';
-import { useFormik, yupToFormErrors } from 'formik';
+import {
+  normalizeSingleLineText,
+  profileUpdateSchema,
+  type ProfileUpdate,
+  type User,
+} from '@quadwire/contract';
+import { useFormik, yupToFormErrors, type FormikErrors } from 'formik';
+import { useState } from 'react';
 
 import { ApiError } from '../../api/apiError';
-import { getErrorMessage } from '../../api/errorMessage';
-import { useCurrentUser } from '../../store/sessionStore';
-import { showToast } from '../../utils/toast';
-import { useUpdateProfile } from './useUpdateProfile';
+import { findUpdatedProfile, updateProfile } from '../../api/services/account.service';
+import { setCurrentUser, useCurrentUser } from '../../store/sessionStore';
+import { useFormErrorToast } from '../common/useFormErrorToast';
+import { useWrite, type WriteState } from '../common/useWrite';
 
 export interface ProfileValues {
   displayName: string;
   faculty: string;
 }
 
-export type ProfileForm = ReturnType<typeof useFormik<ProfileValues>>;
+export interface ProfileForm {
+  /** What was typed, and the current profile in every other field. */
+  values: ProfileValues;
+  /** Empty until the first submission. */
+  errors: FormikErrors<ProfileValues>;
+  hasChanges: boolean;
+  isSaved: boolean;
+  write: WriteState<ProfileUpdate>;
+  setFieldValue: (name: keyof ProfileValues, text: string) => void;
+  submitForm: () => void;
+}
 
-/** The form shared by Profile setup and Edit profile. */
-export function useProfileForm(onSaved?: () => void): { form: ProfileForm; isSaved: boolean } {
+/** The form shared by Profile setup and Edit profile. It sends only the fields that were changed. */
+export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => void): ProfileForm {
   const user = useCurrentUser();
-  const profileUpdate = useUpdateProfile();
-  const form = useFormik<ProfileValues>({
-    initialValues: { displayName: user.displayName ?? '', faculty: user.faculty ?? '' },
-    // `validationSchema` would turn '' into undefined, which this schema reads as "unchanged".
-    validate: (values) =>
-      profileUpdateSchema.validate(values, { abortEarly: false }).then(() => ({}), yupToFormErrors),
-    onSubmit: async (values, { setErrors }) => {
-      try {
-        await profileUpdate.mutateAsync(profileUpdateSchema.cast(values));
-        onSaved?.();
-      } catch (error) {
-        if (error instanceof ApiError && error.fieldErrors) setErrors(error.fieldErrors);
-        else showToast(getErrorMessage(error));
-      }
+  const showFormError = useFormErrorToast();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const storedValues = { displayName: user.displayName ?? '', faculty: user.faculty ?? '' };
+  const write = useWrite<ProfileUpdate, User>({
+    key: ['profile'],
+    sendRequest: updateProfile,
+    findResult: findUpdatedProfile,
+    onSuccess(updatedUser, update) {
+      setCurrentUser(updatedUser);
+      setIsConfirmed(true);
+      onSaved(updatedUser, update);
+    },
+    onError(error) {
+      if (error instanceof ApiError && error.fieldErrors) formik.setErrors(error.fieldErrors);
+      showFormError(error);
     },
   });
-  return { form, isSaved: profileUpdate.isSuccess };
+  const formik = useFormik<Partial<ProfileValues>>({
+    initialValues: {},
+    // `validationSchema` would turn '' into undefined, which this schema reads as "unchanged".
+    validate: (changes) =>
+      profileUpdateSchema
+        .validate({ ...storedValues, ...changes }, { abortEarly: false })
+        .then(() => ({}), yupToFormErrors),
+    onSubmit: (changes): Promise<void> =>
+      write.startWrite({
+        ...profileUpdateSchema.cast(changes),
+        ...(user.displayName === null && { isInitialSetup: true }),
+      }),
+  });
+
+  const values = { ...storedValues, ...formik.values };
+  const hasChanges = (['displayName', 'faculty'] as const).some(
+    (name) => normalizeSingleLineText(values[name]) !== storedValues[name],
+  );
+  return {
+    values,
+    errors: formik.submitCount > 0 ? formik.errors : {},
+    hasChanges,
+    isSaved: isConfirmed && !hasChanges,
+    write,
+    setFieldValue(name, text) {
+      setIsConfirmed(false);
+      void formik.setFieldValue(name, text === storedValues[name] ? undefined : text);
+    },
+    submitForm: () => void formik.submitForm(),
+  };
 }

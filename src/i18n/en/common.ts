@@ -19,8 +19,16 @@ export const common = {
   unsavedChanges: {
     title: 'Discard your changes?',
     message: "What you changed here hasn't been saved.",
-    discard: 'Discard changes',
+    leave: 'Discard changes',
     keep: 'Keep editing',
   },
+  unconfirmedSave: {
+    title: 'Your changes may have been saved',
+    message:
+      'The connection dropped while you were saving. Quadwire is checking, and will tell you if they went through.',
+    leave: 'Leave',
+  },
+  stillSaving: 'Still saving your changes…',
+  saveError: "Saving your changes didn't finish. {{reason}}",
   tabs: { Home: 'Home', News: 'News', Events: 'Events', Extra: 'Extra', Submit: 'Submit' },
 } as const;

@@ -14,7 +14,11 @@ export const compose = {
     eventStart: { label: 'Starts', placeholder: 'Choose a time' },
     eventEnd: { label: 'Ends', placeholder: 'Choose a time' },
   },
-  event: { clearEnd: 'Clear the end time', confirmTime: 'Done' },
+  event: {
+    clearEnd: 'Clear the end time',
+    confirmTime: 'Done',
+    ended: "This event has already ended, so it won't be announced. Check its date and time.",
+  },
   photo: {
     label: 'Photo',
     add: 'Add a photo',
@@ -47,13 +51,36 @@ export const compose = {
   },
   conflict: {
     title: 'An earlier version is already published',
-    message: "Your last attempt went through, and you've changed the draft since.",
+    message: "Your last attempt published “{{title}}”, and you've changed the draft since.",
+    editedMessage:
+      'Your last attempt published “{{title}}”, which has been edited since. Updating it replaces those edits.',
     update: 'Update that post',
     publishAsNew: 'Publish as new',
+  },
+  changes: {
+    title: 'This post has changed',
+    merged: 'It was edited on another device. This is what is published now.',
+    conflict:
+      'Another device published the version shown here. Yours is in the form below. Choose which to keep.',
+    labels: {
+      category: 'Category',
+      title: 'Title',
+      body: 'Story',
+      eventTimes: 'When',
+      eventLocation: 'Location',
+      photo: 'Photo',
+    },
+    removed: 'Removed',
+    noDescription: 'No description',
+    keepMine: 'Keep mine',
+    usePublished: 'Use this instead',
   },
   edit: {
     title: 'Edit post',
     saved: 'Changes saved',
+    merged: 'Changes saved, together with those made on another device.',
+    conflictAfterLeaving:
+      'This post was changed on another device. Open Edit to choose which version to keep.',
     restored: 'Your unsaved changes were restored.',
     offline: "You're offline. You can save when you're back online.",
     hidden: 'This post stays hidden until a moderator restores it.',

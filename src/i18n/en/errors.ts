@@ -33,6 +33,7 @@ export const errors = {
     not_an_event: 'This post is no longer an event.',
     event_past: 'This event is over.',
     event_cancelled: 'This event has been cancelled.',
+    post_changed: 'This post has changed. Take another look.',
     payload_too_large: "That's too large to send.",
     image_too_large: 'That photo is too large. Choose a smaller one.',
     unsupported_media_type: 'Choose a JPEG or PNG photo.',

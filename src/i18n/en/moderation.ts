@@ -55,8 +55,15 @@ export const moderation = {
     hide: 'Post hidden',
     restore: 'Post restored',
     dismiss: 'Reports dismissed',
-    alreadyHidden: 'A moderator has already hidden this post. You can restore it from Hidden.',
     deleted: 'This post has been deleted in the meantime.',
+  },
+  changes: {
+    edited: 'This post has changed. Its author edited it, so take another look.',
+    reports: 'This post has changed. It has new reports, or another moderator dismissed them.',
+    auto_hide: 'This post has changed. It was hidden automatically after more reports.',
+    hide: 'This post has changed. A moderator has already hidden this post.',
+    restore: 'This post has changed. A moderator has already restored this post.',
+    dismiss: 'This post has changed. A moderator has already dismissed its reports.',
   },
   reason: 'Reason',
   hide: {
@@ -80,6 +87,7 @@ export const moderation = {
     title: 'Reset this name?',
     message: 'Their posts will show a neutral name and no faculty until they choose new ones.',
     done: 'Name reset',
+    conflict: 'This name has changed in the meantime, so it was not reset.',
   },
   suspend: {
     action: 'Suspend',
@@ -91,8 +99,13 @@ export const moderation = {
     reasonPlaceholder: 'The member will see this',
     submit: 'Suspend for {{period}}',
     done: 'Member suspended',
+    conflict: 'A moderator has already suspended this member. That suspension still stands.',
   },
-  lift: { action: 'Lift suspension', done: 'Suspension lifted' },
+  lift: {
+    action: 'Lift suspension',
+    done: 'Suspension lifted',
+    conflict: 'This suspension has ended or changed in the meantime.',
+  },
   log: {
     types: {
       hide: 'Post hidden',

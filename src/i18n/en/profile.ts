@@ -3,6 +3,7 @@ export const profile = {
   faculty: { label: 'Faculty', placeholder: 'School or faculty' },
   edit: 'Edit profile',
   saved: 'Profile saved',
+  alreadySetUp: 'Your profile was already set up as {{name}}. You can change it in Profile.',
   moderationQueueWithCount: 'Moderation queue, {{count}} to review',
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   blocks: {

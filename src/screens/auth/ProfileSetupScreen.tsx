@@ -11,18 +11,26 @@ import {
   ScreenScrollView,
 } from '../../components/common';
 import { ProfileFields } from '../../components/profile/ProfileFields';
+import { useCurrentUserRefresh } from '../../hooks/app/useCurrentUserRefresh';
 import { useProfileForm } from '../../hooks/profile/useProfileForm';
 import { useServices } from '../../platform/services';
 import { signOut } from '../../store/sessionLifecycle';
 import { spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
+import { showToast } from '../../utils/toast';
 
 export function ProfileSetupScreen({
   navigation,
 }: RootStackScreenProps<'ProfileSetup'>): ReactElement {
   const { t } = useTranslation();
   const { tokenStorage } = useServices();
-  const { form } = useProfileForm();
+  const form = useProfileForm((user, update) => {
+    if (user.displayName !== null && user.displayName !== update.displayName) {
+      showToast(t('profile.alreadySetUp', { name: user.displayName }));
+    }
+  });
+  // Setup that is finished on another device closes this screen.
+  useCurrentUserRefresh();
 
   function renderPolicyLink(routeName: 'CommunityRules' | 'PrivacyNotice'): ReactElement {
     return (

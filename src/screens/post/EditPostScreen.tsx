@@ -1,38 +1,46 @@
 import type { Post } from '@quadwire/contract';
-import { FileDashedIcon } from 'phosphor-react-native/src/icons/FileDashed';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AppText,
-  Button,
-  EmptyState,
-  Screen,
-  StackHeader,
-  UnsavedChangesGuard,
-} from '../../components/common';
+import { AppText, Button, Screen, StackHeader, UnsavedChangesGuard } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
+import { RemoteChangesNotice } from '../../components/compose/RemoteChangesNotice';
+import { PostDetailPlaceholder } from '../../components/detail/PostDetailPlaceholder';
 import { useEditForm } from '../../hooks/compose/useEditForm';
-import { usePost } from '../../store/posts';
+import { usePostDetail } from '../../hooks/detail/usePostDetail';
 import { barMaxFontScale, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 
-export function EditPostScreen({ route }: RootStackScreenProps<'EditPost'>): ReactElement {
+export function EditPostScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'EditPost'>): ReactElement {
   const { t } = useTranslation();
-  // A snapshot: the member's changes must survive a refresh or removal of the stored post.
-  const [post] = useState(usePost(route.params.postId));
-  if (post) return <PostEditor post={post} />;
+  const { post, error, isFetching, refetch } = usePostDetail(route.params.postId);
+  // The member's text must stay on screen if the post is deleted on another device.
+  const [lastPost, setLastPost] = useState(post);
+  if (post && post !== lastPost) setLastPost(post);
+  if (lastPost) return <PostEditor post={lastPost} />;
   return (
     <Screen>
       <StackHeader title={t('compose.edit.title')} />
-      <EmptyState icon={FileDashedIcon} title={t('errors.reasons.not_found')} />
+      <PostDetailPlaceholder
+        error={error}
+        isFetching={isFetching}
+        onRetry={refetch}
+        onLeave={navigation.goBack}
+      />
     </Screen>
   );
 }
 
 function PostEditor({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { form, hasChanges, isSaved, eraseStoredChanges } = useEditForm(post);
+  const { form, hasChanges, isSaved, remoteChanges, eraseStoredChanges } = useEditForm(post);
+  const hasConflict = remoteChanges.conflictingGroups.length > 0;
+  // Until a save is confirmed, a newer version of the post may be the member's own.
+  const isSaveSettled = !form.isSubmitting && !form.mutation.isUnconfirmed;
+  const hasRemoteChanges = isSaveSettled && !isSaved && remoteChanges.changedGroups.length > 0;
   return (
     <Screen>
       <StackHeader
@@ -41,7 +49,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
           <Button
             size="small"
             label={t('common.save')}
-            isDisabled={!form.canSubmit || !hasChanges}
+            isDisabled={!form.canSubmit || !hasChanges || hasConflict}
             isLoading={form.isSubmitting}
             maxFontSizeMultiplier={barMaxFontScale}
             onPress={form.submitForm}
@@ -49,7 +57,17 @@ function PostEditor({ post }: { post: Post }): ReactElement {
           />
         }
       />
-      <PostForm form={form} editedPost={post} offlineMessage={t('compose.edit.offline')}>
+      <PostForm
+        form={form}
+        editedPost={post}
+        offlineMessage={t('compose.edit.offline')}
+        hasConflict={hasConflict}
+        notice={
+          (hasConflict || hasRemoteChanges) && (
+            <RemoteChangesNotice post={post} {...remoteChanges} />
+          )
+        }
+      >
         {post.status === 'hidden' && (
           <AppText variant="footnote" color="textSecondary">
             {t('compose.edit.hidden')}
@@ -59,6 +77,7 @@ function PostEditor({ post }: { post: Post }): ReactElement {
       <UnsavedChangesGuard
         hasChanges={hasChanges}
         isSaved={isSaved}
+        write={form.mutation}
         onDiscard={eraseStoredChanges}
       />
     </Screen>

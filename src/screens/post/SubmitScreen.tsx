@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Screen, TabHeader } from '../../components/common';
 import { PostForm } from '../../components/compose/PostForm';
 import { useDraftForm } from '../../hooks/compose/useDraftForm';
-import { useDraftWriteStatus } from '../../store/draftStore';
+import { useDraftGeneration, useDraftWriteStatus } from '../../store/draftStore';
 import { addPublishedPost } from '../../store/posts';
 import { barMaxFontScale } from '../../theme';
 import type { TabParamList, TabScreenProps } from '../../types/navigation';
@@ -19,7 +19,12 @@ const tabsByCategory: Record<PostCategory, keyof TabParamList> = {
   extra: 'Extra',
 };
 
-export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactElement {
+export function SubmitScreen(props: TabScreenProps<'Submit'>): ReactElement {
+  // No error or other state of one draft's form carries over to the next.
+  return <DraftEditor key={useDraftGeneration()} {...props} />;
+}
+
+function DraftEditor({ navigation }: TabScreenProps<'Submit'>): ReactElement {
   const { t } = useTranslation();
   const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
   const hasWriteFailed = useDraftWriteStatus((status) => status.hasFailed);
@@ -32,7 +37,8 @@ export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactEle
     navigation.navigate('PostDetail', { postId: post.id });
   }
 
-  const { form, discardDraft, hasConflict, resolveConflict } = useDraftForm(showPublishedPost);
+  const { form, discardDraft, earlierPost, hasConflict, resolveConflict } =
+    useDraftForm(showPublishedPost);
   const { isSubmitting } = form;
   const hasDraft = hasContent(form.formik.values);
   const draftStatus = t(hasWriteFailed ? 'compose.draft.notSaved' : 'compose.draft.saved');
@@ -81,7 +87,10 @@ export function SubmitScreen({ navigation }: TabScreenProps<'Submit'>): ReactEle
       <ConfirmDialog
         isVisible={hasConflict}
         title={t('compose.conflict.title')}
-        message={t('compose.conflict.message')}
+        message={t(
+          earlierPost?.editedAt ? 'compose.conflict.editedMessage' : 'compose.conflict.message',
+          { title: earlierPost?.title ?? '' },
+        )}
         confirmLabel={t('compose.conflict.update')}
         alternative={{
           label: t('compose.conflict.publishAsNew'),

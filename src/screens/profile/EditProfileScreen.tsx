@@ -14,7 +14,7 @@ import { showToast } from '../../utils/toast';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, isSaved } = useProfileForm(() => showToast(t('profile.saved')));
+  const form = useProfileForm(() => showToast(t('profile.saved')));
   return (
     <Screen>
       <StackHeader title={t('profile.edit')} />
@@ -22,7 +22,7 @@ export function EditProfileScreen(): ReactElement {
       <ScreenScrollView>
         <ProfileFields form={form} submitLabel={t('common.save')} />
       </ScreenScrollView>
-      <UnsavedChangesGuard hasChanges={form.dirty} isSaved={isSaved} />
+      <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.isSaved} write={form.write} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
-import { ApiError, isCancellation } from '../../api/apiError';
+import { ApiError } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
 import { uploadImage } from '../../api/services/publishing.service';
+import { isInterruption } from '../../api/writeConfirmation';
 import { i18n } from '../../i18n';
 import type { DraftImageStorage } from '../../platform/draftImageStorage';
 
@@ -17,8 +18,8 @@ export interface UploadOptions {
   onProgress: (fraction: number | null) => void;
 }
 
-function convertUploadError(error: unknown): Error {
-  if (isCancellation(error)) return error;
+function convertUploadError(error: unknown): unknown {
+  if (isInterruption(error)) return error;
   const isClientError =
     error instanceof ApiError && nonRetryableStatuses.includes(error.status ?? 0);
   return new PhotoUploadError(
@@ -26,7 +27,7 @@ function convertUploadError(error: unknown): Error {
   );
 }
 
-/** Returns the `imagePath`. Rejects with a `PhotoUploadError` unless it was cancelled. */
+/** Returns the `imagePath`. Rejects with a `PhotoUploadError` unless it was interrupted. */
 export async function uploadPhoto(
   imageKey: string,
   { imageStorage, signal, onProgress }: UploadOptions,

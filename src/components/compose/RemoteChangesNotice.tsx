@@ -1,0 +1,94 @@
+import type { Post } from '@quadwire/contract';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/common/useAnnouncement';
+import type { RemoteChanges } from '../../hooks/compose/useEditForm';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { formatEventRange } from '../../utils/dateFormat';
+import type { FieldGroup } from '../../utils/postEdit';
+import { AppText, Button } from '../common';
+import { PostImage } from '../feed/PostImage';
+
+const thumbnailSize = 64;
+
+function getGroupText(group: FieldGroup, post: Post, t: TFunction): string | null {
+  const { eventStart, eventEnd } = post;
+  switch (group) {
+    case 'category':
+      return t(`compose.category.${post.category}`);
+    case 'eventTimes':
+      return eventStart && formatEventRange(eventStart, eventEnd);
+    case 'photo':
+      return post.imagePath && (post.imageAltText ?? t('compose.changes.noDescription'));
+    default:
+      return post[group];
+  }
+}
+
+/** Shows the published value of each field that another device changed during this edit. */
+export function RemoteChangesNotice({
+  post,
+  changedGroups,
+  conflictingGroups,
+  resolveConflict,
+}: RemoteChanges & { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const hasConflict = conflictingGroups.length > 0;
+  const message = t(hasConflict ? 'compose.changes.conflict' : 'compose.changes.merged');
+  useAnnouncement(message);
+
+  return (
+    <View testID="remote-changes" style={[styles.notice, hasConflict && styles.conflict]}>
+      <View role="alert" style={styles.item}>
+        <AppText weight="semibold" color={hasConflict ? 'errorText' : 'textPrimary'}>
+          {t('compose.changes.title')}
+        </AppText>
+        <AppText variant="footnote" color="textSecondary">
+          {message}
+        </AppText>
+      </View>
+      {(hasConflict ? conflictingGroups : changedGroups).map((group) => (
+        <View key={group} style={styles.item}>
+          <AppText variant="fieldLabel">{t(`compose.changes.labels.${group}`)}</AppText>
+          {group === 'photo' && <PostImage post={post} size="thumbnail" style={styles.thumbnail} />}
+          <AppText selectable variant="excerpt">
+            {getGroupText(group, post, t) ?? t('compose.changes.removed')}
+          </AppText>
+        </View>
+      ))}
+      {hasConflict && (
+        <View style={styles.choices}>
+          <Button
+            size="medium"
+            label={t('compose.changes.keepMine')}
+            onPress={() => resolveConflict('mine')}
+          />
+          <Button
+            size="medium"
+            variant="secondary"
+            label={t('compose.changes.usePublished')}
+            onPress={() => resolveConflict('published')}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.group,
+    borderWidth: sizes.hairline,
+    borderColor: colors.separator,
+  },
+  conflict: { borderColor: colors.errorText },
+  item: { gap: spacing.xs },
+  thumbnail: { width: thumbnailSize, height: thumbnailSize, borderRadius: radii.image },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+}));

@@ -1,0 +1,30 @@
+import type { MemberRecord, ModerationAction, ModerationActionType } from '@quadwire/contract';
+
+/** How far the phone's clock may be ahead of the server's. */
+const maxClockSkewMs = 60_000;
+
+interface SentAction {
+  type: ModerationActionType;
+  moderatorId: string;
+  sentAtMs: number;
+}
+
+/** Returns the latest action on the member's post with `postId`, or without it on the account. */
+export function findLatestAction(
+  member: MemberRecord,
+  postId?: string,
+): ModerationAction | undefined {
+  return member.actions.find(({ post }) => post?.id === postId);
+}
+
+/** True if `action` is the log entry of a request whose response was lost. */
+export function isSentAction(
+  action: ModerationAction | undefined,
+  { type, moderatorId, sentAtMs }: SentAction,
+): boolean {
+  return (
+    action?.type === type &&
+    action.moderator?.id === moderatorId &&
+    Date.parse(action.createdAt) > sentAtMs - maxClockSkewMs
+  );
+}
