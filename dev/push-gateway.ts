@@ -1,6 +1,7 @@
 // Stand-in for gorush with `core.sync: true` and `log.hide_token: false`. It follows
 // router/server.go and notify/notification.go, and contacts no platform.
 
+import type { PushData } from '@quadwire/contract';
 import fastify from 'fastify';
 
 const MAX_NOTIFICATION_COUNT = 100;
@@ -14,7 +15,7 @@ export interface GatewayNotification {
   title?: string;
   message?: string;
   topic?: string;
-  data?: { postId?: string; body?: { postId?: string } };
+  data?: PushData | { body: PushData };
 }
 
 export interface PushGateway {
@@ -25,6 +26,10 @@ export interface PushGateway {
   /** The platform's error by token, such as `Unregistered`. */
   tokenErrors: Map<string, string>;
   enabledPlatforms: Set<number>;
+  /** Every notification that was posted, oldest first. */
+  requests: GatewayNotification[];
+  /** Awaited before each notification. A returned error fails all of its tokens. */
+  hooks: { beforeSend?(notification: GatewayNotification): Promise<string | void> };
   close(): Promise<void>;
 }
 
@@ -48,13 +53,21 @@ function findNotificationError(notification: GatewayNotification): string | unde
 }
 
 /** Starts the gateway on an ephemeral loopback port. */
-export async function startPushGateway(): Promise<PushGateway> {
+export async function startPushGateway(version = 'v1.23.0'): Promise<PushGateway> {
   const deliveries: GatewayNotification[] = [];
+  const requests: GatewayNotification[] = [];
+  const hooks: PushGateway['hooks'] = {};
   const tokenErrors = new Map<string, string>();
   const enabledPlatforms = new Set([IOS_PLATFORM, ANDROID_PLATFORM]);
 
-  function deliverNotification(notification: GatewayNotification): object[] {
-    const notificationError = findNotificationError(notification);
+  async function deliverNotification(notification: GatewayNotification): Promise<object[]> {
+    requests.push(notification);
+    const notificationError =
+      (await hooks.beforeSend?.(notification)) ?? findNotificationError(notification);
+    // gorush logs a failed call to FCM once, without a token.
+    if (notificationError?.startsWith('fcm service')) {
+      return [{ type: 'failed-push', platform: 'android', token: '', error: notificationError }];
+    }
     const getError = (token: string): string | undefined =>
       notificationError ?? tokenErrors.get(token);
     const tokens = notification.tokens.filter((token) => !getError(token));
@@ -69,7 +82,7 @@ export async function startPushGateway(): Promise<PushGateway> {
   }
 
   const server = fastify({ forceCloseConnections: true });
-  server.get('/api/stat/app', async () => ({ submitted_tasks: deliveries.length }));
+  server.get('/api/stat/app', async () => ({ version, submitted_tasks: requests.length }));
   server.post<{ Body: { notifications: GatewayNotification[] } }>(
     '/api/push',
     async ({ body }, reply) => {
@@ -79,10 +92,18 @@ export async function startPushGateway(): Promise<PushGateway> {
       return {
         success: 'ok',
         counts: accepted.reduce((count, { tokens }) => count + tokens.length, 0),
-        logs: accepted.flatMap(deliverNotification),
+        logs: (await Promise.all(accepted.map(deliverNotification))).flat(),
       };
     },
   );
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
-  return { url, deliveries, tokenErrors, enabledPlatforms, close: () => server.close() };
+  return {
+    url,
+    deliveries,
+    tokenErrors,
+    enabledPlatforms,
+    requests,
+    hooks,
+    close: () => server.close(),
+  };
 }

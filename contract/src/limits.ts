@@ -10,6 +10,7 @@ export const TEXT_LIMITS = {
   title: { min: 5, max: 120 },
   body: { min: 20, max: 5000 },
   eventLocation: { min: 0, max: 100 },
+  cancellationNote: { min: 0, max: 200 },
   imageAltText: { min: 0, max: 300 },
   reportNote: { min: 0, max: 200 },
   moderationReason: { min: 0, max: 200 },
@@ -39,3 +40,5 @@ export const AUTO_HIDE_REPORT_COUNT = 5;
 /** Retention of a deleted post's reported text, which only moderators can read. */
 export const REPORTED_TEXT_RETENTION_DAYS = 30;
 export const MAX_SUSPENSION_DAYS = 365;
+
+export const NOTIFICATION_RETENTION_DAYS = 60;

@@ -32,15 +32,15 @@ test('lists mail, newest first', async () => {
 
 test('relays the push messages of one device token from an index on', async () => {
   const batch = { platform: 'ios', title: 'Quadwire', body: 'New event: Jazz night' };
-  await pushSender.sendBatch({ ...batch, tokens: ['first', 'second'], postId: '1' });
-  await pushSender.sendBatch({ ...batch, tokens: ['second'], postId: '2' });
+  await pushSender.sendBatch({ ...batch, tokens: ['first', 'second'], data: { postId: '1' } });
+  await pushSender.sendBatch({ ...batch, tokens: ['second'], data: { postId: '2' } });
 
   expect(await fetchJson('/push/messages?token=first&after=0')).toEqual({
-    messages: [{ title: batch.title, body: batch.body, postId: '1' }],
+    messages: [{ title: batch.title, body: batch.body, data: { postId: '1' } }],
     nextIndex: 1,
   });
   expect(await fetchJson('/push/messages?token=second&after=1')).toMatchObject({
-    messages: [{ postId: '2' }],
+    messages: [{ data: { postId: '2' } }],
     nextIndex: 2,
   });
   for (const query of ['token=second', 'token=second&after=9']) {

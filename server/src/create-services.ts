@@ -1,8 +1,9 @@
 import { authJobs } from './features/auth/jobs';
+import { eventJobs } from './features/events/jobs';
 import { feedJobs } from './features/feed/jobs';
 import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';
-import { pushJobs } from './features/push/jobs';
+import { notificationJobs } from './features/notifications/jobs';
 import { applySearchLanguage } from './features/search/search-language';
 import type { Config } from './infrastructure/config';
 import { createDatabase, createPool } from './infrastructure/database/connection';
@@ -14,7 +15,14 @@ import type { PushSender } from './infrastructure/push/push-sender';
 import type { Services } from './infrastructure/services';
 import { createMediaStorage } from './infrastructure/storage/media-storage';
 
-const jobDefinitions = [...authJobs, ...feedJobs, ...mediaJobs, ...moderationJobs, ...pushJobs];
+const jobDefinitions = [
+  ...authJobs,
+  ...eventJobs,
+  ...feedJobs,
+  ...mediaJobs,
+  ...moderationJobs,
+  ...notificationJobs,
+];
 
 /** Migrates on a connection of its own, which has no statement timeout. */
 async function prepareDatabase(config: Config, onError: (error: Error) => void): Promise<void> {

@@ -2,6 +2,7 @@ export const queryKeys = {
   config: ['config'],
   currentUser: ['currentUser'],
   blocks: ['blocks'],
+  notifications: ['notifications'],
   pushRegistration: ['pushRegistration'],
   recentPosts: ['recentPosts'],
   /** The request state of Post detail. The post itself is in the post store. */

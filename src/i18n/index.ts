@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { activity } from './en/activity';
 import { auth } from './en/auth';
 import { common } from './en/common';
 import { compose } from './en/compose';
@@ -14,7 +15,18 @@ import { post } from './en/post';
 import { profile } from './en/profile';
 import { push } from './en/push';
 
-const translation = { auth, common, compose, errors, feed, moderation, post, profile, push };
+const translation = {
+  activity,
+  auth,
+  common,
+  compose,
+  errors,
+  feed,
+  moderation,
+  post,
+  profile,
+  push,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -7,7 +7,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactElement } from 'react';
 
+import { ReminderOfferDialog } from '../components/push/ReminderOfferDialog';
 import { useCommunityConfig } from '../hooks/app/useCommunityConfig';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SearchScreen } from '../screens/feed/SearchScreen';
@@ -57,6 +59,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="PostDetail" component={PostDetailScreen} />
             <Stack.Screen name="EditPost" component={EditPostScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="MyPosts" component={MyPostsScreen} />
@@ -72,6 +75,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="PrivacyNotice" component={PolicyScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      {sessionStage === 'signedIn' && <ReminderOfferDialog />}
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import type { PushPlatform } from '@quadwire/contract';
+import { PUSH_CHANNELS, type PushChannel, type PushPlatform } from '@quadwire/contract';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -9,10 +9,15 @@ export type PushPermission = 'granted' | 'denied' | 'undetermined';
 
 type Unsubscribe = () => void;
 
+/** `postId` is null for a notification that concerns no post. */
+export type OpenHandler = (postId: string | null, kind?: string) => void;
+
 export interface PushService {
   platform: PushPlatform;
   /** Never shows a prompt. */
   getPermission: () => Promise<PushPermission>;
+  /** The Android channels that the member has turned off. */
+  listBlockedChannels: () => Promise<PushChannel[]>;
   /** Shows the system prompt if it is still available. Returns true if permission is granted. */
   requestPermission: () => Promise<boolean>;
   /** Returns the device's APNs or FCM token, or null if the platform issues none. */
@@ -20,29 +25,36 @@ export interface PushService {
   /** Calls `handler` when the platform replaces the token that `register` returned. */
   onTokenChange: (handler: () => void) => Unsubscribe;
   /** Calls `handler` once for each tapped notification, including one that launched the app. */
-  onOpen: (handler: (postId: string) => void) => Unsubscribe;
+  onOpen: (handler: OpenHandler) => Unsubscribe;
 }
 
-/** Equals `defaultChannel` in app.config.ts, which FCM uses while the app is in the background. */
-const androidChannelId = 'events';
-/** Without a connection to APNs, iOS never answers a token request. */
+/** Without a connection to APNs, iOS never responds to a token request. */
 const tokenTimeoutMs = 10_000;
 
 let currentToken: string | null = null;
-let lastOpenedIdentifier: string | undefined;
+let lastOpenedKey: string | undefined;
 
-async function createAndroidChannel(): Promise<Notifications.NotificationChannel | null> {
-  if (Platform.OS !== 'android') return null;
-  // For an existing channel, Android keeps the importance that the member chose.
-  return Notifications.setNotificationChannelAsync(androidChannelId, {
-    name: i18n.t('push.channelName'),
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+/** For an existing channel, Android keeps the importance that the member chose. */
+async function createAndroidChannels(): Promise<(Notifications.NotificationChannel | null)[]> {
+  if (Platform.OS !== 'android') return [];
+  return Promise.all(
+    PUSH_CHANNELS.map((channelId) =>
+      Notifications.setNotificationChannelAsync(channelId, {
+        name: i18n.t(`push.channelNames.${channelId}`),
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+}
+
+async function listBlockedChannels(): Promise<PushChannel[]> {
+  const channels = await createAndroidChannels();
+  return PUSH_CHANNELS.filter(
+    (_channelId, index) => channels[index]?.importance === Notifications.AndroidImportance.NONE,
+  );
 }
 
 async function getPermission(): Promise<PushPermission> {
-  const channel = await createAndroidChannel();
-  if (channel?.importance === Notifications.AndroidImportance.NONE) return 'denied';
   // Android 13 reports `denied` before its first prompt, so `canAskAgain` decides.
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
@@ -51,7 +63,7 @@ async function getPermission(): Promise<PushPermission> {
 
 async function requestPermission(): Promise<boolean> {
   // Android 13 shows the prompt only to an app that has a channel.
-  await createAndroidChannel();
+  await createAndroidChannels();
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   return (await getPermission()) === 'granted';
 }
@@ -78,7 +90,7 @@ function onTokenChange(handler: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-function onOpen(handler: (postId: string) => void): Unsubscribe {
+function onOpen(handler: OpenHandler): Unsubscribe {
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -93,11 +105,14 @@ function onOpen(handler: (postId: string) => void): Unsubscribe {
   function handleResponse({ notification }: Notifications.NotificationResponse): void {
     Notifications.clearLastNotificationResponse();
     const { identifier, content } = notification.request;
-    // A cold start can deliver one tap both as the last response and to the listener.
-    if (identifier === lastOpenedIdentifier) return;
-    lastOpenedIdentifier = identifier;
-    const postId = content.data?.postId;
-    if (typeof postId === 'string') handler(postId);
+    const { notificationId, kind, postId } = content.data ?? {};
+    // A cold start can deliver one tap both as the last response and to the listener. On iOS the
+    // identifier is the collapse key, which a later notification of the same event shares.
+    const key = `${identifier}:${notificationId}`;
+    if (key === lastOpenedKey) return;
+    lastOpenedKey = key;
+    if (typeof kind === 'string') handler(typeof postId === 'string' ? postId : null, kind);
+    else if (typeof postId === 'string') handler(postId);
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
@@ -109,6 +124,7 @@ function onOpen(handler: (postId: string) => void): Unsubscribe {
 export const nativePushService: PushService = {
   platform: Platform.OS === 'ios' ? 'ios' : 'android',
   getPermission,
+  listBlockedChannels,
   requestPermission,
   register,
   onTokenChange,

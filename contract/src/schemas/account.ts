@@ -50,5 +50,7 @@ export const pushTokenSchema = object({
     .required()
     .matches(/^[!-~]{1,1024}$/, '${path} must be 1 to 1024 printable ASCII characters'),
   platform: createEnumField(PUSH_PLATFORMS).required(),
+  /** The device's IANA zone, in which a push gives an event's time. */
+  timeZone: createStringField().max(64).nullable(),
 });
 export type PushTokenInput = InferType<typeof pushTokenSchema>;

@@ -1,3 +1,4 @@
+import type { EventTime } from '../event-summary';
 import type { Page } from './common';
 import type { Author } from './user';
 
@@ -17,6 +18,12 @@ export interface LikeState {
 export interface AttendanceState {
   attendeeCount: number;
   isAttending: boolean;
+}
+
+/** An event's time and place before the latest change of each; null if it has not changed. */
+export interface PreviousEvent {
+  time: EventTime | null;
+  location: string | null;
 }
 
 export interface Post extends LikeState, AttendanceState {
@@ -39,6 +46,7 @@ export interface Post extends LikeState, AttendanceState {
   eventStart: string | null;
   eventEnd: string | null;
   eventLocation: string | null;
+  previousEvent: PreviousEvent | null;
   /** Start and end are midnights in the community's time zone; the end is exclusive. */
   isAllDay: boolean;
   isCancelled: boolean;

@@ -32,7 +32,7 @@ export function FakeNotificationBanner(): ReactElement | null {
           style={styles.content}
           onPress={() => {
             dismissNotification();
-            fakePush.fireOpen(message.postId);
+            fakePush.fireOpen(message.data.postId ?? null, message.data.kind);
           }}
         >
           <View style={styles.appIcon}>
@@ -42,7 +42,7 @@ export function FakeNotificationBanner(): ReactElement | null {
             <AppText variant="excerpt" weight="semibold" numberOfLines={2}>
               {message.title}
             </AppText>
-            <AppText variant="excerpt" numberOfLines={2}>
+            <AppText variant="excerpt" numberOfLines={4}>
               {message.body}
             </AppText>
           </View>

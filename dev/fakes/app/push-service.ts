@@ -1,8 +1,9 @@
+import type { PushData } from '@quadwire/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-import type { PushPermission, PushService } from '../../../src/platform/pushService';
+import type { OpenHandler, PushPermission, PushService } from '../../../src/platform/pushService';
 
 const tokenStorageKey = 'quadwire-dev:pushToken';
 const permissionStorageKey = 'quadwire-dev:pushPermission';
@@ -11,7 +12,7 @@ const pollIntervalMs = 1000;
 interface PushMessage {
   title: string;
   body: string;
-  postId: string;
+  data: PushData;
 }
 
 /** The notification that `FakeNotificationBanner` shows. */
@@ -19,17 +20,17 @@ export const useNotificationStore = create<{ message: PushMessage | null }>(() =
   message: null,
 }));
 
-let openHandler: ((postId: string) => void) | null = null;
-let launchPostId: string | null = null;
+let openHandler: OpenHandler | null = null;
+let launchTap: Parameters<OpenHandler> | null = null;
 
 /** Acts as the operating system. Browser tests reach it as `window.fakePush`. */
 export const fakePush = {
   setPermission: (permission: PushPermission): Promise<void> =>
     AsyncStorage.setItem(permissionStorageKey, permission),
   /** Taps a notification. Before the app subscribes, this is the tap that launched it. */
-  fireOpen(postId: string): void {
-    if (openHandler === null) launchPostId = postId;
-    else openHandler(postId);
+  fireOpen(...tap: Parameters<OpenHandler>): void {
+    if (openHandler === null) launchTap = tap;
+    else openHandler(...tap);
   },
 };
 
@@ -76,6 +77,7 @@ export function createFakePushService(toolsUrl: string): PushService {
   return {
     platform: 'android',
     getPermission,
+    listBlockedChannels: async () => [],
     async requestPermission() {
       if ((await getPermission()) === 'denied') return false;
       await fakePush.setPermission('granted');
@@ -86,8 +88,8 @@ export function createFakePushService(toolsUrl: string): PushService {
     onTokenChange: () => () => {},
     onOpen(handler) {
       openHandler = handler;
-      if (launchPostId !== null) handler(launchPostId);
-      launchPostId = null;
+      if (launchTap !== null) handler(...launchTap);
+      launchTap = null;
       return () => {
         openHandler = null;
       };

@@ -1,6 +1,6 @@
 import type { PushBatch, PushSender } from '../../../server/src/infrastructure/push/push-sender';
 
-export type PushMessage = Pick<PushBatch, 'title' | 'body' | 'postId'>;
+type PushMessage = Pick<PushBatch, 'title' | 'body' | 'data'>;
 
 export interface FakePushSender extends PushSender {
   /** Returns the messages sent to the device `token`, oldest first. */
@@ -20,6 +20,6 @@ export function createFakePushSender(): FakePushSender {
     getMessages: (token) =>
       batches
         .filter(({ tokens }) => tokens.includes(token))
-        .map(({ title, body, postId }) => ({ title, body, postId })),
+        .map(({ title, body, data }) => ({ title, body, data })),
   };
 }

@@ -48,7 +48,7 @@ async function stallBatchesInBothProcesses() {
   await waitUntil(async () => {
     const jobs = await listPendingJobs(deployment);
     const batches = jobs.filter(
-      ({ name, state }) => name === 'send-event-batch' && state === 'active',
+      ({ name, state }) => name === 'send-push-ios' && state === 'active',
     );
     expect(batches.length).toBeGreaterThan(4);
   });

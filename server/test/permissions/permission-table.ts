@@ -56,6 +56,8 @@ export const PERMISSION_TABLE = {
   'DELETE /me': { statuses: allowMembers(204) },
   'GET /me/export': { statuses: allowMembers(200) },
   'PUT /me/push-token': { body: { token: 'abc123', platform: 'ios' }, statuses: allowMembers(204) },
+  'GET /me/notifications': { statuses: allowMembers(200) },
+  'PUT /me/notifications/read': { body: { newestId: '1' }, statuses: allowMembers(204) },
   'GET /me/blocks': { statuses: allowMembers(200) },
   'PUT /me/blocks/{userId}': { statuses: allowMembers(204) },
   'DELETE /me/blocks/{userId}': { statuses: allowMembers(204) },

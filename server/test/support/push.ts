@@ -7,8 +7,8 @@ export function getGatewayEnvironment(gatewayUrl) {
 }
 
 /** Inserts a member who has event notifications on and one device. */
-export async function createSubscriber(testServer, platform = 'ios') {
-  const member = await createMember(testServer, { notifyEvents: true });
+export async function createSubscriber(testServer, platform = 'ios', columns = {}) {
+  const member = await createMember(testServer, { notifyEvents: true, ...columns });
   const pushToken = randomUUID();
   await testServer.database
     .insertInto('pushTokens')

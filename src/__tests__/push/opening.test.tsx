@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
@@ -54,6 +54,42 @@ test('opens the post once if a cold start delivers the tap twice', async () => {
 
   await emitTap(tap);
   expect(screen.queryByRole('heading', { name: title })).toBeNull();
+});
+
+test('opens each of two notifications that share a collapse key', async () => {
+  await renderApp({ routes });
+  for (const notificationId of ['1', '2']) {
+    const tap = createTap({ notificationId, kind: 'event_changed', postId: 'post-1' });
+    tap.notification.request.identifier = 'event_changed:post-1';
+    await emitTap(tap);
+    await expectPostAboveHome();
+  }
+});
+
+test('loads the post again if it is already open', async () => {
+  const { api } = await renderApp({ routes });
+  await emitTap(createTap());
+  await screen.findByRole('heading', { name: title });
+  await emitTap(createTap());
+  await waitFor(() => expect(api.getRequests('GET /posts/post-1')).toHaveLength(2));
+});
+
+test.each([
+  [{ kind: 'event_deleted', postId: 'post-1' }, 'Activity'],
+  [{ kind: 'a_kind_without_a_post' }, 'Activity'],
+  [{ kind: 'report_received', postId: 'post-1' }, 'Moderation queue'],
+])('a notification with %j opens %s', async (data, name) => {
+  const emptyPage = { body: { items: [], nextCursor: null } };
+  await renderApp({
+    user: { ...testUser, isModerator: true },
+    routes: {
+      'GET /me/notifications': emptyPage,
+      'GET /moderation/reports': emptyPage,
+      'GET /moderation/summary': { body: {} },
+    },
+  });
+  await emitTap(createTap(data));
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
 });
 
 test('opens the post after sign-in', async () => {

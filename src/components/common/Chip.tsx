@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, useTheme, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 
-const toneColors = {
+export const toneColors = {
   neutral: { text: 'textSecondary', background: 'controlBackground' },
   news: { text: 'newsChipText', background: 'newsChipBackground' },
   event: { text: 'eventChipText', background: 'eventChipBackground' },

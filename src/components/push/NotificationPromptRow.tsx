@@ -26,13 +26,13 @@ export function NotificationPromptRow(): ReactElement | null {
   const { fontScale } = useWindowDimensions();
   const { settingsLauncher } = useServices();
   const { data: config } = useCommunityConfig();
-  const { isOn, isUpdating, problem, setIsOn } = useEventNotifications(() =>
+  const { isOn, isUpdating, errorReason, setIsOn } = useEventNotifications(() =>
     showToast(t('push.prompt.enabled')),
   );
   const isDismissed = useNotificationPromptStore((state) => state.isDismissed);
   if (isDismissed || isOn || !config?.isPushEnabled) return null;
 
-  const hasFailed = problem === 'denied' || problem === 'unavailable';
+  const hasFailed = errorReason === 'denied' || errorReason === 'unavailable';
   return (
     <View style={styles.row}>
       <BellIcon size={sizes.smallIcon} color={colors.textPrimary} />
@@ -42,9 +42,9 @@ export function NotificationPromptRow(): ReactElement | null {
           aria-live="polite"
           style={[styles.message, { flexBasis: hasFailed ? '100%' : minMessageWidth * fontScale }]}
         >
-          {hasFailed ? t(`push.problems.${problem}`) : t('push.prompt.message')}
+          {hasFailed ? t(`push.errorReasons.${errorReason}`) : t('push.prompt.message')}
         </AppText>
-        {problem === 'denied' ? (
+        {errorReason === 'denied' ? (
           <Button
             size="small"
             label={t('common.openSettings')}

@@ -11,18 +11,18 @@ import { SettingsRow, SwitchRow } from '../common';
 export function NotificationToggleRow(): ReactElement {
   const { t } = useTranslation();
   const { settingsLauncher } = useServices();
-  const { isOn, isUpdating, problem, setIsOn } = useEventNotifications();
+  const { isOn, isUpdating, errorReason, setIsOn } = useEventNotifications();
   return (
     <>
       <SwitchRow
         icon={BellIcon}
         label={t('push.toggle')}
-        description={problem === null ? undefined : t(`push.problems.${problem}`)}
+        description={errorReason === null ? undefined : t(`push.errorReasons.${errorReason}`)}
         value={isOn}
-        isDisabled={isUpdating || problem === 'unsupported'}
+        isDisabled={isUpdating || errorReason === 'unsupported'}
         onChange={setIsOn}
       />
-      {(problem === 'denied' || problem === 'undetermined') && (
+      {(errorReason === 'denied' || errorReason === 'undetermined') && (
         <SettingsRow
           icon={GearSixIcon}
           label={t('common.openSettings')}

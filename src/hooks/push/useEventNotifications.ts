@@ -7,16 +7,16 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { showToast } from '../../utils/toast';
 import { useCommunityConfig } from '../app/useCommunityConfig';
 import { useUpdateProfile } from '../profile/useUpdateProfile';
-import { usePushTokenSyncQuery } from './usePushTokenSync';
+import { getChannelPermission, usePushTokenSyncQuery } from './usePushTokenSync';
 
-/** Why notifications cannot arrive on this device. Each value is a key of `push.problems`. */
-type NotificationProblem = 'unsupported' | 'denied' | 'undetermined' | 'unavailable';
+/** Why notifications cannot arrive on this device. Each value is a key of `push.errorReasons`. */
+type NotificationErrorReason = 'unsupported' | 'denied' | 'undetermined' | 'unavailable';
 
 interface EventNotifications {
   /** The member wants notifications, and this device can receive them. */
   isOn: boolean;
   isUpdating: boolean;
-  problem: NotificationProblem | null;
+  errorReason: NotificationErrorReason | null;
   /** Turning on asks for permission first. */
   setIsOn: (isOn: boolean) => void;
 }
@@ -26,14 +26,14 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
   const { pushService } = useServices();
   const { notifyEvents } = useCurrentUser();
   const { data: config } = useCommunityConfig();
-  const { data: registration, refetch } = usePushTokenSyncQuery();
+  const { data: registration, isError, refetch } = usePushTokenSyncQuery();
   const profileUpdate = useUpdateProfile();
 
   async function savePreference(isOn: boolean): Promise<'saved' | 'denied' | 'unavailable'> {
     if (isOn) {
       const isGranted = await pushService.requestPermission();
       const { data } = await refetch({ throwOnError: true });
-      if (!isGranted) return 'denied';
+      if (!isGranted || data?.blockedChannels.includes('events')) return 'denied';
       if (!data?.token) return 'unavailable';
     }
     await profileUpdate.mutateAsync({ notifyEvents: isOn });
@@ -47,21 +47,23 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
     onError: (error) => showToast(getErrorMessage(error)),
   });
 
-  function findProblem(): NotificationProblem | null {
+  function findErrorReason(): NotificationErrorReason | null {
     if (config?.isPushEnabled === false) return 'unsupported';
+    // The server has not received a token.
+    if (isError && !registration?.token) return 'unavailable';
     if (registration === undefined) return null;
-    const { permission, token } = registration;
-    if (permission === 'granted') return token === null ? 'unavailable' : null;
-    // After a first refusal, Android can prompt again and so still reports `undetermined`.
+    const permission = getChannelPermission(registration, 'events');
+    if (permission === 'granted') return registration.token === null ? 'unavailable' : null;
+    // After a first denial, Android can prompt again and so still reports `undetermined`.
     if (permission === 'denied' || mutation.data === 'denied') return 'denied';
     return notifyEvents ? 'undetermined' : null;
   }
 
-  const problem = findProblem();
+  const errorReason = findErrorReason();
   return {
-    isOn: notifyEvents && problem === null,
+    isOn: notifyEvents && errorReason === null,
     isUpdating: mutation.isPending,
-    problem,
+    errorReason,
     setIsOn: mutation.mutate,
   };
 }

@@ -1,4 +1,6 @@
+import type { PushChannel } from '@quadwire/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 
 import { queryKeys } from '../../api/queryKeys';
@@ -7,24 +9,38 @@ import type { PushPermission, PushService } from '../../platform/pushService';
 import { useServices } from '../../platform/services';
 import { useCommunityConfig } from '../app/useCommunityConfig';
 
+const retryIntervalMs = 60_000;
+
 interface PushRegistration {
   permission: PushPermission;
+  blockedChannels: PushChannel[];
   /** The token that the server holds for this session; null if the device has none. */
   token: string | null;
+  /** The zone in which the server writes this device's event times. */
+  timeZone: string | null;
+}
+
+export function getChannelPermission(
+  { permission, blockedChannels }: PushRegistration,
+  channel: PushChannel,
+): PushPermission {
+  return blockedChannels.includes(channel) ? 'denied' : permission;
 }
 
 async function registerDevice(
   pushService: PushService,
   previous: PushRegistration | undefined,
 ): Promise<PushRegistration> {
+  const blockedChannels = await pushService.listBlockedChannels();
   const permission = await pushService.getPermission();
-  if (permission !== 'granted') return { permission, token: null };
+  const { timeZone } = getCalendars()[0];
   // A token request fails while offline, and the previous token is still valid then.
-  const token = (await pushService.register()) ?? previous?.token ?? null;
-  if (token !== null && token !== previous?.token) {
-    await savePushToken({ token, platform: pushService.platform });
+  const token =
+    permission === 'granted' ? ((await pushService.register()) ?? previous?.token ?? null) : null;
+  if (token !== null && (token !== previous?.token || timeZone !== previous.timeZone)) {
+    await savePushToken({ token, platform: pushService.platform, timeZone });
   }
-  return { permission, token };
+  return { permission, blockedChannels, token, timeZone };
 }
 
 /**
@@ -38,6 +54,7 @@ export function usePushTokenSyncQuery(): UseQueryResult<PushRegistration> {
     queryKey: queryKeys.pushRegistration,
     queryFn: ({ client, queryKey }) => registerDevice(pushService, client.getQueryData(queryKey)),
     enabled: config?.isPushEnabled === true,
+    refetchInterval: ({ state }) => state.status === 'error' && retryIntervalMs,
   });
 }
 

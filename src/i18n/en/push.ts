@@ -1,7 +1,7 @@
 export const push = {
-  channelName: 'New events',
+  channelNames: { events: 'New events', activity: 'Reminders and updates' },
   toggle: 'New event notifications',
-  problems: {
+  errorReasons: {
     unsupported: "This community doesn't send notifications.",
     denied: "Notifications are turned off for Quadwire. Allow them in your phone's settings.",
     undetermined: "Notifications aren't allowed on this phone yet. Turn this on to allow them.",
@@ -12,5 +12,13 @@ export const push = {
     enable: 'Turn on',
     dismiss: 'Not now',
     enabled: "You'll be notified about new events.",
+  },
+  reminderOffer: {
+    title: 'Want a reminder?',
+    message:
+      "Turn on notifications to be reminded of the events you're going to, and to hear if one moves or is cancelled.",
+    deniedMessage:
+      "Allow notifications in your phone's settings to be reminded of the events you're going to, and to hear if one moves or is cancelled.",
+    enable: 'Turn on notifications',
   },
 } as const;

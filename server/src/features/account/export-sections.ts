@@ -1,4 +1,5 @@
 import type { Database, Tables } from '../../infrastructure/database/connection';
+import { findNotifications } from '../notifications/activity';
 
 export interface ExportSection {
   /** The tables whose rows about the member the section lists. */
@@ -78,9 +79,15 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
       database
         .selectFrom('sessions')
         .leftJoin('pushTokens', 'sessionId', 'sessions.id')
-        .select(['createdAt', 'lastUsedAt', 'platform as pushPlatform'])
+        .select(['createdAt', 'lastUsedAt', 'platform as pushPlatform', 'timeZone'])
         .where('sessions.userId', '=', userId)
         .orderBy('createdAt'),
+  },
+  notifications: {
+    tables: ['notificationRecipients'],
+    selectRows: (database, id) => ({
+      execute: () => findNotifications(database, { id, isModerator: false }, null),
+    }),
   },
   moderationActions: {
     tables: ['moderationActions'],

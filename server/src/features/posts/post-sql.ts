@@ -67,6 +67,7 @@ export const POST_JSON_SQL = `(select row_to_json(post) from (
     ${formatTimeSql('posts.event_start')} as "eventStart",
     ${formatTimeSql('posts.event_end')} as "eventEnd",
     posts.event_location as "eventLocation",
+    posts.previous_event as "previousEvent",
     posts.is_all_day as "isAllDay",
     posts.cancelled_at is not null as "isCancelled",
     posts.cancellation_note as "cancellationNote",

@@ -13,10 +13,10 @@ import {
   createRateLimitError,
 } from '../../infrastructure/rate-limits/rate-limit';
 import type { Services } from '../../infrastructure/services';
+import { announceEventJob } from '../events/announce-event';
 import { NO_IMAGE, reserveImage } from '../media/image-attachment';
 import type { StoredImage } from '../media/store-image';
 import { POST_JSON_SQL } from '../posts/post-sql';
-import { announceEventJob } from '../push/jobs';
 import { selectUser } from '../users/select-user';
 import { findRepeatedPost, hashContent } from './idempotency';
 import { INSERT_POSTS_SQL, serializePosts } from './insert-posts';

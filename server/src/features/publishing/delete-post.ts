@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
+import { notifyOfDeletion } from '../events/event-deletion';
 import { NO_IMAGE, releaseImage } from '../media/image-attachment';
 import type { PostRow } from '../posts/lock-post';
 
@@ -12,8 +13,10 @@ import type { PostRow } from '../posts/lock-post';
 export async function deletePost(
   transaction: Database,
   jobQueue: Services['jobQueue'],
-  { id, imagePath }: PostRow,
+  post: PostRow,
 ): Promise<void> {
+  const { id, imagePath } = post;
+  await notifyOfDeletion(transaction, jobQueue, post);
   await transaction
     .updateTable('posts')
     .set({
@@ -26,6 +29,8 @@ export async function deletePost(
       eventStart: null,
       eventEnd: null,
       eventLocation: null,
+      previousEvent: null,
+      cancellationNote: null,
     })
     .where('id', '=', id)
     .execute();

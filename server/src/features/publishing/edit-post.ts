@@ -8,6 +8,8 @@ import {
 import { validateInput } from '../../infrastructure/http/validation';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import type { Services } from '../../infrastructure/services';
+import { announceEventJob } from '../events/announce-event';
+import { isCurrentEvent } from '../events/event-summary';
 import { lockOwnPost } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
 import { assertPostVersion } from '../posts/post-version';
@@ -27,6 +29,9 @@ export function editPost(
     const context: PostValidationContext = { storedEventStart: storedContent.eventStart };
     const content = validateInput(postInputSchema, { ...storedContent, ...patch }, context);
     await updatePost(transaction, services, storedPost, content);
+    if (content.category === 'event' && !isCurrentEvent(storedPost)) {
+      await services.jobQueue.enqueueJob(transaction, announceEventJob, { postId });
+    }
     return loadPost(transaction, viewer, postId);
   });
 }

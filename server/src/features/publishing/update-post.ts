@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
+import { getEventChangeColumns, notifyOfEdit } from '../events/event-changes';
+import { EVENT_COLUMNS } from '../events/event-summary';
 import { releaseImage, reserveImage } from '../media/image-attachment';
 import type { PostRow } from '../posts/lock-post';
 
@@ -16,8 +18,8 @@ export function formatEventTimes(post: PostRow): Omit<PostRow, keyof PostInput> 
 }
 
 /**
- * Writes valid `content` to a locked post of any author, unless it is the stored content. Status
- * and `createdAt` never change.
+ * Writes valid `content` to a locked post of any author, unless it is the stored content, and
+ * tells those going of a new time or place. Status and `createdAt` never change.
  */
 export async function updatePost(
   transaction: Database,
@@ -32,15 +34,18 @@ export async function updatePost(
   const isImageChanged = content.imagePath !== storedPost.imagePath;
   const image =
     isImageChanged && (await reserveImage(transaction, storedPost.authorId, content.imagePath));
-  await transaction
+  const editedPost = await transaction
     .updateTable('posts')
     .set({
       ...content,
       ...image,
+      ...getEventChangeColumns(storedPost, content),
       editedAt: sql`now()`,
       isEditedWhileHidden: storedPost.status === 'hidden',
     })
     .where('id', '=', storedPost.id)
-    .execute();
+    .returning(EVENT_COLUMNS)
+    .executeTakeFirstOrThrow();
+  await notifyOfEdit(transaction, jobQueue, storedPost, editedPost);
   if (isImageChanged) await releaseImage(transaction, jobQueue, storedPost.imagePath);
 }

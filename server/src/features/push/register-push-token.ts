@@ -5,12 +5,23 @@ import type { Database } from '../../infrastructure/database/connection';
 import { createSessionError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 
+/** Returns null for a zone that this server does not know, which must not cost the device its push. */
+function resolveTimeZone(timeZone: string | null | undefined): string | null {
+  if (!timeZone) return null;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
 /** A session has one token, and a token belongs to the last session that registered it. */
 export async function registerPushToken(
   transaction: Database,
   { id: userId, sessionId }: Viewer,
-  { token, platform }: PushTokenInput,
+  { token, platform, timeZone: timeZoneName }: PushTokenInput,
 ): Promise<void> {
+  const timeZone = resolveTimeZone(timeZoneName);
   // Sign-out locks the session before its token, so the same order avoids a deadlock.
   await transaction
     .selectFrom('sessions')
@@ -28,8 +39,10 @@ export async function registerPushToken(
     .execute();
   await transaction
     .insertInto('pushTokens')
-    .values({ token, userId, sessionId, platform })
+    .values({ token, userId, sessionId, platform, timeZone })
     // The session may be registering another token concurrently.
-    .onConflict((conflict) => conflict.column('sessionId').doUpdateSet({ token, platform }))
+    .onConflict((conflict) =>
+      conflict.column('sessionId').doUpdateSet({ token, platform, timeZone }),
+    )
     .execute();
 }

@@ -6,12 +6,14 @@ import pg from 'pg';
 import type { Config } from '../config';
 import type { AccountTables } from './tables/accounts';
 import type { ModerationTables } from './tables/moderation';
+import type { NotificationTables } from './tables/notifications';
 import type { PostTables } from './tables/posts';
 import type { PublishingTables } from './tables/publishing';
 import type { SourceTables } from './tables/sources';
 
 export type Tables = AccountTables &
   ModerationTables &
+  NotificationTables &
   PostTables &
   PublishingTables &
   SourceTables;

@@ -1,5 +1,7 @@
 // Client of the HTTP API of gorush (https://github.com/appleboy/gorush).
 
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { array, number, object, string } from 'yup';
 
 import type { Config } from '../config';
@@ -8,14 +10,17 @@ import type { PushBatch, PushResult, PushSender } from './push-sender';
 /** Shorter than a job's expiry, so that a slow batch is never in flight twice. */
 const REQUEST_TIMEOUT_MS = 10_000;
 const PLATFORM_CODES = { ios: 1, android: 2 };
-/** The notification channel that the app creates. */
-const ANDROID_CHANNEL_ID = 'events';
+/** Earlier versions report a batch that FCM failed as sent. */
+const MIN_GATEWAY_VERSION = '1.23.0';
 /**
  * gorush passes on the `reason` of APNs, whose status 410 has `Unregistered` and `ExpiredToken`.
  * Of FCM it passes on only the message, not the code `UNREGISTERED`.
  */
 const UNREGISTERED_ERROR_PATTERN =
   /unregistered|not-?registered|ExpiredToken|Requested entity was not found/i;
+/** The token is malformed, or belongs to another app or APNs environment. */
+const REJECTED_ERROR_PATTERN =
+  /BadDeviceToken|DeviceTokenNotForTopic|not a valid FCM registration token|SenderId mismatch/i;
 
 type GatewayConfig = Pick<Config, 'pushGatewayUrl' | 'appBundleId'>;
 
@@ -25,17 +30,24 @@ const responseSchema = object({
   logs: array(object({ token: string().defined(), error: string().defined() })).required(),
 });
 
-/** The post's id is the collapse key, so a batch that is sent twice shows one notification. */
+function buildIosFields({ collapseKey, data, expirationTime }: PushBatch, topic?: string): object {
+  return {
+    topic,
+    push_type: 'alert',
+    collapse_id: collapseKey,
+    expiration: expirationTime && getUnixTime(expirationTime),
+    // expo-notifications reads an iOS notification's data from `body`.
+    data: { body: data },
+  };
+}
+
+function buildAndroidFields({ channel, collapseKey, data, expirationTime }: PushBatch): object {
+  const ttl = expirationTime && `${Math.max(0, differenceInSeconds(expirationTime, Date.now()))}s`;
+  return { android: { ttl, notification: { channel_id: channel, tag: collapseKey } }, data };
+}
+
 function buildNotification(batch: PushBatch, appBundleId: string | undefined): object {
-  const { platform, tokens, title, body, postId } = batch;
-  const platformFields =
-    platform === 'ios'
-      ? // expo-notifications reads an iOS notification's data from `body`.
-        { topic: appBundleId, push_type: 'alert', collapse_id: postId, data: { body: { postId } } }
-      : {
-          android: { notification: { channel_id: ANDROID_CHANNEL_ID, tag: postId } },
-          data: { postId },
-        };
+  const { platform, tokens, title, body } = batch;
   return {
     platform: PLATFORM_CODES[platform],
     tokens,
@@ -43,7 +55,7 @@ function buildNotification(batch: PushBatch, appBundleId: string | undefined): o
     message: body,
     priority: 'high',
     sound: 'default',
-    ...platformFields,
+    ...(platform === 'ios' ? buildIosFields(batch, appBundleId) : buildAndroidFields(batch)),
   };
 }
 
@@ -59,12 +71,13 @@ function parseResult({ platform, tokens }: PushBatch, responseBody: unknown): Pu
 
   // A token masked by `log.hide_token` matches nothing, and is neither removed nor retried.
   const errorsByToken = new Map(logs.map(({ token, error }) => [token, error]));
-  const result: Required<PushResult> = { unregisteredTokens: [], failures: [] };
+  const result: Required<PushResult> = { unregisteredTokens: [], rejections: [], failures: [] };
   for (const token of tokens) {
-    const reason = errorsByToken.get(token);
+    const reason = errorsByToken.get(token)?.replaceAll(token, '<token>');
     if (reason === undefined) continue;
     if (UNREGISTERED_ERROR_PATTERN.test(reason)) result.unregisteredTokens.push(token);
-    else result.failures.push({ token, reason: reason.replaceAll(token, '<token>') });
+    else if (REJECTED_ERROR_PATTERN.test(reason)) result.rejections.push({ token, reason });
+    else result.failures.push({ token, reason });
   }
   return result;
 }
@@ -79,21 +92,30 @@ async function requestGateway(
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   const responseText = await response.text();
-  if (!response.ok) throw new Error(`push gateway answered ${path} with ${response.status}`);
+  if (!response.ok) throw new Error(`push gateway responded to ${path} with ${response.status}`);
   return responseText;
 }
 
-/** Rejects unless the gateway is up and accepts requests without credentials. */
+/** Rejects unless the gateway is up, is recent enough and accepts requests without credentials. */
 export async function checkGateway(gatewayUrl: string): Promise<void> {
-  await requestGateway(gatewayUrl, '/api/stat/app');
+  const { version } = JSON.parse(await requestGateway(gatewayUrl, '/api/stat/app'));
+  // A release binary reports `1.23.0`, and a container image `v1.23.0` or `v1.23.0-4-gc829e2d`.
+  const versionNumber = /\d+\.\d+\.\d+/.exec(version)?.[0] ?? '0';
+  if (versionNumber.localeCompare(MIN_GATEWAY_VERSION, 'en', { numeric: true }) < 0) {
+    const actualVersion = JSON.stringify(version);
+    throw new Error(`gorush must be ${MIN_GATEWAY_VERSION} or later, got ${actualVersion}`);
+  }
 }
 
 /** Returns null if `config.pushGatewayUrl` is unset. */
 export function createGatewaySender(config: GatewayConfig): PushSender | null {
   const { pushGatewayUrl, appBundleId } = config;
   if (!pushGatewayUrl) return null;
+  let isGatewayChecked = false;
   return {
     async sendBatch(batch): Promise<PushResult> {
+      if (!isGatewayChecked) await checkGateway(pushGatewayUrl);
+      isGatewayChecked = true;
       const responseText = await requestGateway(pushGatewayUrl, '/api/push', {
         method: 'POST',
         headers: { 'content-type': 'application/json' },

@@ -1,4 +1,4 @@
-import type { Post, PostCategory } from '@quadwire/contract';
+import type { Post, PostCategory, PreviousEvent } from '@quadwire/contract';
 import type { ColumnType, Generated } from 'kysely';
 
 type WritableTime = Date | string | null;
@@ -26,6 +26,7 @@ export interface PostTables {
     eventStart: EventTime;
     eventEnd: EventTime;
     eventLocation: string | null;
+    previousEvent: PreviousEvent | null;
     isAllDay: Generated<boolean>;
     cancelledAt: Date | null;
     cancellationNote: string | null;

@@ -16,6 +16,8 @@ export interface PublishingTables {
     userId: string;
     sessionId: string;
     platform: PushPlatform;
+    /** The device's IANA zone, in which a push gives an event's time. */
+    timeZone: string | null;
     updatedAt: Generated<Date>;
   };
 }

@@ -1,0 +1,136 @@
+import { describe, expect, test } from 'vitest';
+
+import { skipStartDelays, waitForJobs } from '../support/jobs';
+import { EVENT, setUpAttendedEvent } from './support';
+
+const context = setUpAttendedEvent();
+const { listActivity, listPushes, sendAsAuthor, moderatePost } = context;
+
+const cancelEvent = (body = undefined) => sendAsAuthor('PUT', '/cancellation', body);
+const undoCancellation = () => sendAsAuthor('DELETE', '/cancellation');
+
+function updatePostRow(columns) {
+  const { testServer, post } = context;
+  return testServer.database.updateTable('posts').set(columns).where('id', '=', post.id).execute();
+}
+
+const PAST_TIME = { eventStart: '2020-01-01T10:00:00Z', eventEnd: null };
+
+describe('cancelling', () => {
+  test('marks the post and tells those going once, however often it is sent', async () => {
+    const responses = await Promise.all([1, 2].map(() => cancelEvent({ note: ' Snow, sorry. ' })));
+    for (const { body } of responses) {
+      expect(body).toMatchObject({
+        isCancelled: true,
+        cancellationNote: 'Snow, sorry.',
+        version: context.post.version + 1,
+        attendeeCount: 2,
+        editedAt: null,
+      });
+    }
+    expect(await listActivity()).toMatchObject([{ kind: 'event_cancelled', note: 'Snow, sorry.' }]);
+    expect(listPushes()).toMatchObject([{ message: 'Cancelled: “Snow, sorry.”' }]);
+  });
+
+  test('is undone with the current place, under the same collapse key', async () => {
+    await cancelEvent();
+    await sendAsAuthor('PATCH', '', { eventLocation: 'Great Hall' });
+    await waitForJobs(context.testServer);
+    const { body } = await undoCancellation();
+
+    expect(body).toMatchObject({ isCancelled: false, cancellationNote: null, attendeeCount: 2 });
+    expect(await listActivity()).toMatchObject([
+      { kind: 'event_cancelled', note: null },
+      { kind: 'event_restored', event: { ...EVENT, eventLocation: 'Great Hall' } },
+    ]);
+    const [cancellation, restoration] = listPushes();
+    expect(restoration.message).toMatch(/^Back on: .* · Great Hall$/);
+    expect(restoration.collapse_id).toBe(cancellation.collapse_id);
+  });
+
+  test('and undoing in turn sends two notifications, and later the final state', async () => {
+    for (let count = 0; count < 7; count++) {
+      await (count % 2 === 0 ? cancelEvent() : undoCancellation());
+      await waitForJobs(context.testServer);
+    }
+    expect(listPushes()).toHaveLength(2);
+    await skipStartDelays(context.testServer, 'dispatch-notification');
+    expect((await listActivity()).map(({ kind }) => kind)).toEqual([
+      'event_cancelled',
+      'event_restored',
+      'event_cancelled',
+    ]);
+  });
+
+  test('rejects a long note, a past event and a post that is no event', async () => {
+    expect((await cancelEvent({ note: 'x'.repeat(201) })).body.fieldErrors).toEqual({
+      note: 'Use at most 200 characters',
+    });
+    await updatePostRow(PAST_TIME);
+    expect(await cancelEvent()).toMatchObject({ status: 409, body: { reason: 'event_past' } });
+    await sendAsAuthor('PATCH', '', { category: 'news' });
+    expect(await cancelEvent()).toMatchObject({ status: 409, body: { reason: 'not_an_event' } });
+  });
+});
+
+describe('an event that goes away', () => {
+  test('by moving to News tells those going, and loses its attendees and cancellation', async () => {
+    await updatePostRow({ cancelledAt: new Date(), cancellationNote: 'Snow' });
+    await sendAsAuthor('PATCH', '', { category: 'news' });
+
+    expect(await listActivity()).toMatchObject([
+      { kind: 'event_withdrawn', postId: context.post.id },
+    ]);
+    expect(listPushes()).toMatchObject([{ message: 'No longer an event' }]);
+    expect((await sendAsAuthor('GET', '')).body).toMatchObject({
+      attendeeCount: 0,
+      isAttending: false,
+      isCancelled: false,
+      cancellationNote: null,
+    });
+  });
+
+  test.each([
+    ['its deletion', () => sendAsAuthor('DELETE', '')],
+    [
+      "its author's deletion",
+      () => context.testServer.sendRequest(context.author, 'DELETE', '/me'),
+    ],
+  ])('by %s tells those going, and leaves only its title', async (_name, sendDeletion) => {
+    await sendAsAuthor('PATCH', '', { eventLocation: 'Great Hall' });
+    await waitForJobs(context.testServer);
+    await sendDeletion();
+
+    expect(await listActivity()).toMatchObject([
+      { kind: 'event_deleted', deletedTitle: 'Winter jazz night', postId: null, postTitle: null },
+    ]);
+    expect(listPushes()[1]).toMatchObject({
+      title: 'Winter jazz night',
+      message: 'An event you were going to was removed',
+    });
+    const { database } = context.testServer;
+    const remainingRows = await Promise.all([
+      database
+        .selectFrom('notifications')
+        .selectAll()
+        .where('postId', '=', context.post.id)
+        .execute(),
+      database.selectFrom('posts').selectAll().where('id', '=', context.post.id).execute(),
+    ]);
+    expect(JSON.stringify(remainingRows)).not.toContain('Hall');
+  });
+
+  test('while it is hidden is not named', async () => {
+    await moderatePost('hide');
+    await sendAsAuthor('DELETE', '');
+    expect(await listActivity()).toMatchObject([{ kind: 'event_deleted', deletedTitle: null }]);
+    expect(listPushes()).toHaveLength(1);
+    expect(JSON.stringify(listPushes())).not.toContain('jazz');
+  });
+
+  test('after its end tells nobody', async () => {
+    await updatePostRow(PAST_TIME);
+    await sendAsAuthor('DELETE', '');
+    expect(await listActivity()).toEqual([]);
+  });
+});

@@ -1,0 +1,13 @@
+import type { Notification, Page } from '@quadwire/contract';
+
+import { apiClient } from '../client';
+
+export async function fetchNotifications(cursor: string | null): Promise<Page<Notification>> {
+  return (await apiClient.get<Page<Notification>>('/me/notifications', { params: { cursor } }))
+    .data;
+}
+
+/** Marks `newestId` and all older notifications as read. */
+export async function markNotificationsRead(newestId: string): Promise<void> {
+  await apiClient.put('/me/notifications/read', { newestId });
+}

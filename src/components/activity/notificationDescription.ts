@@ -1,0 +1,15 @@
+import type { Icon } from 'phosphor-react-native';
+
+import type { ChipTone } from '../common';
+
+export interface NotificationDescription {
+  icon: Icon;
+  tone: ChipTone;
+  title: string;
+  /** These follow the post's title on the second line. Null and empty entries are left out. */
+  details?: (string | null)[];
+}
+
+export interface FormatContext {
+  nowMs: number;
+}
