@@ -1,3 +1,4 @@
+export * from './display-text';
 export * from './email';
 export * from './event-state';
 export * from './event-summary';
@@ -10,6 +11,7 @@ export * from './schemas/notifications';
 export * from './schemas/post';
 export * from './schemas/queries';
 export * from './text';
+export * from './text-links';
 export * from './types/common';
 export * from './types/moderation';
 export * from './types/notification';

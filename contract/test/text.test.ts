@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   codeRequestSchema,
@@ -8,6 +8,8 @@ import {
   isEmailDomainAllowed,
   normalizeSingleLineText,
   normalizeText,
+  postInputSchema,
+  profileUpdateSchema,
 } from '../src';
 
 const typedText = fc.string({
@@ -38,6 +40,31 @@ test('padding, CRLF and decomposed accents give the same text as clean input', (
 test.each(['\u200b\u200b', '\u3164 \u3164', '\u2800', '\ufeff\n'])('%j is empty', (text) => {
   expect(normalizeText(text)).toBe('');
 });
+
+test.each(['\u0301\u0323\u0301', '\u{1d159}\u{1d159}'])(
+  'the name %j is rejected as empty',
+  (displayName) => {
+    expect(normalizeSingleLineText(displayName)).toBe('');
+    expect(() => profileUpdateSchema.validateSync({ displayName })).toThrow('at least 2');
+  },
+);
+
+test('a single line loses its direction controls and keeps its joiners', () => {
+  expect(normalizeSingleLineText('\u202e 👩‍🔬 می\u200cخواهم \u2067')).toBe('👩‍🔬 می\u200cخواهم');
+});
+
+test.each([60_000, 9000])(
+  'a run of %i pairs of marks is rejected without being sorted',
+  (pairCount) => {
+    const text = `a${'\u0301\u0323'.repeat(pairCount)}`;
+    const normalize = vi.spyOn(String.prototype, 'normalize');
+
+    expect(() => postInputSchema.validateSync({ title: text, body: text })).toThrow('at most');
+
+    expect(normalize.mock.contexts.filter(({ length }) => length > 100)).toHaveLength(0);
+    normalize.mockRestore();
+  },
+);
 
 test('a pasted multi-line title becomes one line', () => {
   expect(normalizeSingleLineText('Winter \r\n\r\n jazz\tnight\n')).toBe('Winter jazz night');

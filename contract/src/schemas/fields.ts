@@ -11,6 +11,9 @@ import { countCodePoints, findUnsupportedCharacter, normalizeSingleLineText } fr
 const DATE_TIME_PATTERN =
   /^[1-9]\d{3}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)$/;
 
+/** NFC composes at most four UTF-16 units into one character. */
+const MAX_INPUT_UNITS_PER_CHARACTER = 4;
+
 type TextNormalizer = (text: string) => string;
 
 /** Accepts strings only, where yup would stringify any value, and applies `transform` to them. */
@@ -74,15 +77,41 @@ function findTextError(text: string, { min, max }: LengthRange): string | null {
   return null;
 }
 
-function addTextTest(field: StringSchema, range: LengthRange): StringSchema {
-  return field.test({
-    name: 'text',
-    skipAbsent: true,
-    test: (text = '', context) => {
-      const message = findTextError(text, range);
-      return message === null || context.createError({ message });
-    },
-  });
+/** yup `context` of a schema with text fields. */
+export interface TextValidationContext {
+  /** A field that equals its value here is kept as it is, even if it breaks a newer rule. */
+  storedValues?: object;
+}
+
+function isStoredText(
+  text: unknown,
+  path: string | undefined,
+  context?: TextValidationContext,
+): boolean {
+  return Object.entries(context?.storedValues ?? {}).some(
+    ([name, storedText]) => name === path && storedText === text && text !== '',
+  );
+}
+
+function createNormalizedField(
+  range: LengthRange,
+  normalize: (text: string) => string | null,
+): StringSchema {
+  // Text that no normalization can bring into range goes to the length test as it is.
+  const maxInputLength = range.max * MAX_INPUT_UNITS_PER_CHARACTER;
+  return createStringField((text) => (text.trim().length > maxInputLength ? text : normalize(text)))
+    .transform((normalizedText, text, _schema, { path, context }) =>
+      isStoredText(text, path, context) ? text : normalizedText,
+    )
+    .test({
+      name: 'text',
+      skipAbsent: true,
+      test: (text = '', { path, options, createError }) => {
+        if (isStoredText(text, path, options.context)) return true;
+        const message = findTextError(text, range);
+        return message === null || createError({ message });
+      },
+    });
 }
 
 /** Normalizes text and checks its length in code points. */
@@ -90,7 +119,7 @@ export function createTextField(
   range: LengthRange,
   normalize: TextNormalizer = normalizeSingleLineText,
 ): StringSchema {
-  return addTextTest(createStringField(normalize), range);
+  return createNormalizedField(range, normalize);
 }
 
 /** Like `createTextField`, but accepts null and converts empty text to null. */
@@ -98,8 +127,5 @@ export function createNullableTextField(
   range: LengthRange,
   normalize: TextNormalizer = normalizeSingleLineText,
 ): StringSchema<string | null | undefined> {
-  return addTextTest(
-    createStringField((text) => normalize(text) || null),
-    range,
-  ).nullable();
+  return createNormalizedField(range, (text) => normalize(text) || null).nullable();
 }

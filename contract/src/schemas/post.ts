@@ -11,10 +11,11 @@ import {
   createNullableTextField,
   createStringField,
   createTextField,
+  type TextValidationContext,
 } from './fields';
 
 /** yup `context` of `postInputSchema` when a stored post is edited. */
-export interface PostValidationContext {
+export interface PostValidationContext extends TextValidationContext {
   /** A start equal to this ISO time is exempt from the one-year limit. */
   storedEventStart?: string | null;
 }

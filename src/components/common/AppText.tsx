@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { formatDisplayText } from '@quadwire/contract';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { fontFamilies, typography, useTheme, type ColorName, type TextVariant } from '../../theme';
@@ -11,12 +12,19 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+function formatChildren(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return Children.map(children, formatChildren);
+  return typeof children === 'string' ? formatDisplayText(children) : children;
+}
+
+/** All text is drawn by this component, so no member's text can disturb the layout around it. */
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
   weight,
   isCentered = false,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
@@ -30,7 +38,9 @@ export function AppText({
         { color: colors[color] },
         style,
       ]}
-    />
+    >
+      {formatChildren(children)}
+    </Text>
   );
 }
 

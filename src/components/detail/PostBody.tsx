@@ -1,12 +1,13 @@
+import { formatLinkLabel, splitTextAtLinks } from '@quadwire/contract';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
 import { openLink } from '../../utils/openLink';
-import { splitTextAtLinks } from '../../utils/textLinks';
 import { AppText } from '../common';
 
-function renderLinkedText(body: string): ReactNode {
-  return splitTextAtLinks(body).map(({ text, href }, index) =>
+function renderLinkedText(body: string, communityDomains?: string[]): ReactNode {
+  return splitTextAtLinks(body, communityDomains).map(({ text, href }, index) =>
     href === undefined ? (
       text
     ) : (
@@ -18,7 +19,7 @@ function renderLinkedText(body: string): ReactNode {
         onPress={() => openLink(href)}
         style={styles.link}
       >
-        {text}
+        {formatLinkLabel(href)}
       </AppText>
     ),
   );
@@ -26,9 +27,10 @@ function renderLinkedText(body: string): ReactNode {
 
 /** The selectable text of a post, with tappable links. */
 export const PostBody = memo(function PostBody({ body }: { body: string }): ReactElement {
+  const communityDomains = useCommunityConfig().data?.allowedEmailDomains;
   return (
     <AppText selectable variant="detailBody">
-      {renderLinkedText(body)}
+      {renderLinkedText(body, communityDomains)}
     </AppText>
   );
 });

@@ -26,7 +26,10 @@ export function editPost(
     const storedPost = await lockOwnPost(transaction, viewer, postId);
     assertPostVersion(storedPost, expectedVersion);
     const storedContent = formatEventTimes(storedPost);
-    const context: PostValidationContext = { storedEventStart: storedContent.eventStart };
+    const context: PostValidationContext = {
+      storedEventStart: storedContent.eventStart,
+      storedValues: storedContent,
+    };
     const content = validateInput(postInputSchema, { ...storedContent, ...patch }, context);
     await updatePost(transaction, services, storedPost, content);
     if (content.category === 'event' && !isCurrentEvent(storedPost)) {
