@@ -16,6 +16,11 @@ const READ_POST = {
   hidden: [401, 404, 404, 200, 200, 200],
   deleted: allowMembers(404),
 };
+const EDIT_POST = {
+  visible: [401, 403, 403, 200, 403, 403],
+  hidden: [401, 404, 403, 200, 403, 403],
+  deleted: allowContributors(404),
+};
 const LIKE_POST = {
   visible: allowContributors(200),
   hidden: [401, 404, 403, 200, 403, 200],
@@ -78,12 +83,10 @@ export const PERMISSION_TABLE = {
   'GET /media/{id}': { statuses: READ_POST },
   'PATCH /posts/{id}': {
     body: { title: 'A corrected title' },
-    statuses: {
-      visible: [401, 403, 403, 200, 403, 403],
-      hidden: [401, 404, 403, 200, 403, 403],
-      deleted: allowContributors(404),
-    },
+    statuses: EDIT_POST,
   },
+  'PUT /posts/{id}/cancellation': { postInput: EVENT_INPUT, statuses: EDIT_POST },
+  'DELETE /posts/{id}/cancellation': { postInput: EVENT_INPUT, statuses: EDIT_POST },
   'DELETE /posts/{id}': {
     statuses: {
       visible: [401, 403, 403, 204, 204, 403],
