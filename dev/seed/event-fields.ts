@@ -1,4 +1,4 @@
-import { addDays, addHours, parse, startOfHour } from 'date-fns';
+import { addDays, addHours, max, parse } from 'date-fns';
 
 import type { SeedPost } from './seed-post';
 
@@ -13,10 +13,14 @@ export function getEventFields(
   { start, durationHours, location }: NonNullable<SeedPost['event']>,
   now: Date,
 ): EventFields {
+  const resolveTime = (time: string, dayOffset: number): Date =>
+    parse(time, 'HH:mm', addDays(now, dayOffset));
+  const resolveRecentTime = (time: string): Date =>
+    resolveTime(time, resolveTime(time, 0) <= now ? 0 : -1);
   const eventStart =
-    'hourOffset' in start
-      ? addHours(startOfHour(now), start.hourOffset)
-      : parse(start.time, 'HH:mm', addDays(now, start.dayOffset));
+    'recentTimes' in start
+      ? max(start.recentTimes.map(resolveRecentTime))
+      : resolveTime(start.time, start.dayOffset);
   return {
     eventStart,
     eventEnd: durationHours ? addHours(eventStart, durationHours) : null,

@@ -17,7 +17,7 @@ interface SeedContext extends SeedMembers {
 
 /**
  * Publishes, reports and hides through the API, so that the seed obeys the server's rules. Only
- * the dates, which no route sets, and the likes, which are rate limited, are written directly.
+ * the dates, which no route sets, and the rate-limited likes and attendance are written directly.
  */
 export async function publishPost(
   { services, sendRequest, authorIds, readerIds, now }: SeedContext,
@@ -46,10 +46,16 @@ export async function publishPost(
     .where('id', '=', post.id)
     .execute();
 
-  const likes = [...(seedPost.isLikedByStudent ? [authorIds.student] : []), ...readerIds]
-    .slice(0, seedPost.likeCount)
-    .map((userId) => ({ userId, postId: post.id }));
-  if (likes.length > 0) await database.insertInto('likes').values(likes).execute();
+  const marks = [
+    ['likes', seedPost.likeCount, seedPost.isLikedByStudent],
+    ['attendances', seedPost.attendeeCount ?? 0, seedPost.isAttendedByStudent],
+  ] as const;
+  for (const [table, rowCount, includesStudent] of marks) {
+    const rows = [...(includesStudent ? [authorIds.student] : []), ...readerIds]
+      .slice(0, rowCount)
+      .map((userId) => ({ userId, postId: post.id }));
+    if (rows.length > 0) await database.insertInto(table).values(rows).execute();
+  }
 
   if (seedPost.isBookmarkedByStudent) {
     await sendRequest(authorIds.student, 'PUT', `/posts/${post.id}/bookmark`);

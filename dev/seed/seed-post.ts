@@ -1,7 +1,7 @@
 import type { AUTHORS } from './authors';
 
-/** A local time of day on a day counted from today, or an offset from the current hour. */
-type RelativeTime = { dayOffset: number; time: string } | { hourOffset: number };
+/** A local time of day on a day counted from today, or the one of `recentTimes` that passed last. */
+type RelativeTime = { dayOffset: number; time: string } | { recentTimes: string[] };
 
 export interface SeedPost {
   title: string;
@@ -15,6 +15,8 @@ export interface SeedPost {
   isEdited?: boolean;
   isLikedByStudent?: boolean;
   isBookmarkedByStudent?: boolean;
+  attendeeCount?: number;
+  isAttendedByStudent?: boolean;
   reports?: { reason: 'spam' | 'offensive' | 'false_info' | 'other'; note?: string }[];
   /** When set, the moderator hides the post and gives this reason. */
   hideReason?: string;

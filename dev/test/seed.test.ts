@@ -47,6 +47,12 @@ test.each(['upcoming', 'ongoing', 'past'])('there are %s events', async (eventSt
   expect(posts.length).toBeGreaterThanOrEqual(2);
 });
 
+test('the student is going to events, among other members', async () => {
+  expect(await listItems('/events?isAttending=true')).toContainEqual(
+    expect.objectContaining({ title: 'Winter jazz night', attendeeCount: 86, isAttending: true }),
+  );
+});
+
 test('there is a post in each moderation state', async () => {
   expect(await listItems('/moderation/reports?', moderator)).toMatchObject([
     { post: { status: 'hidden' }, reportCount: 5 },

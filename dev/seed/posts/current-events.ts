@@ -10,6 +10,8 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'jazz',
     ageHours: 3,
     likeCount: 29,
+    attendeeCount: 86,
+    isAttendedByStudent: true,
     image: { name: 'record', altText: 'A vinyl record on an orange background' },
     event: { start: { dayOffset: 8, time: '19:30' }, durationHours: 3.5, location: 'Union Hall' },
     isEdited: true,
@@ -23,10 +25,15 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
       'Follow the lap count at https://union.example.edu/relay',
     ],
     author: 'running',
-    ageHours: 17,
-    likeCount: 212,
+    ageHours: 18,
+    likeCount: 229,
+    attendeeCount: 64,
     image: { name: 'track', altText: 'Three runners on the bend of a red track, seen from above' },
-    event: { start: { hourOffset: -6 }, durationHours: 24, location: 'Athletics track' },
+    event: {
+      start: { recentTimes: ['12:00', '18:00'] },
+      durationHours: 24,
+      location: 'Athletics track',
+    },
     isLikedByStudent: true,
   },
   {
@@ -38,6 +45,8 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'astronomy',
     ageHours: 4,
     likeCount: 34,
+    attendeeCount: 41,
+    isAttendedByStudent: true,
     image: { name: 'observatory', altText: 'An observatory dome under stars and a ringed planet' },
     event: {
       start: { dayOffset: 0, time: '21:00' },
@@ -54,6 +63,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'greenCampus',
     ageHours: 15 * 24,
     likeCount: 52,
+    attendeeCount: 21,
     image: { name: 'plants', altText: 'Three potted plants in an arched window' },
     event: { start: { dayOffset: 0, time: '12:00' }, durationHours: 5, location: 'The Glasshouse' },
   },
@@ -66,6 +76,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'film',
     ageHours: 11,
     likeCount: 56,
+    attendeeCount: 73,
     image: {
       name: 'film-poster',
       altText:
@@ -84,6 +95,8 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'computing',
     ageHours: 30,
     likeCount: 77,
+    attendeeCount: 140,
+    isAttendedByStudent: true,
     image: { name: 'laptop', altText: 'A laptop showing colourful lines of code' },
     event: {
       start: { dayOffset: 12, time: '10:00' },
@@ -117,6 +130,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'kwame',
     ageHours: 22,
     likeCount: 19,
+    attendeeCount: 38,
     event: {
       start: { dayOffset: 2, time: '17:15' },
       durationHours: 1.25,
@@ -132,6 +146,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'hiking',
     ageHours: 2 * 24,
     likeCount: 63,
+    attendeeCount: 16,
     image: { name: 'mountains', altText: 'The sun rising behind a snow-capped mountain' },
     event: {
       start: { dayOffset: 3, time: '05:30' },
@@ -147,6 +162,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'union',
     ageHours: 3 * 24,
     likeCount: 27,
+    attendeeCount: 12,
     image: { name: 'stage', altText: 'A microphone in a spotlight between red curtains' },
     event: { start: { dayOffset: 1, time: '20:00' }, location: 'The Cellar Bar' },
   },
@@ -158,6 +174,8 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'wellbeing',
     ageHours: 36,
     likeCount: 102,
+    attendeeCount: 57,
+    isAttendedByStudent: true,
     event: { start: { dayOffset: 4, time: '12:00' }, durationHours: 3, location: 'Garden House' },
   },
   {
@@ -169,6 +187,7 @@ export const CURRENT_EVENT_POSTS: SeedPost[] = [
     author: 'amira',
     ageHours: 5 * 24,
     likeCount: 35,
+    attendeeCount: 29,
     event: {
       start: { dayOffset: 6, time: '09:00' },
       durationHours: 7,
