@@ -1,9 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
-import type { Page } from '@playwright/test';
-
 import { expect, getButton, test } from './support';
-import { createPostWithReader, getPostDetail, openPostDetail } from './support/post-detail';
+import {
+  createPostWithReader,
+  downloadCalendarLines,
+  getPostDetail,
+  openPostDetail,
+} from './support/post-detail';
 
 const PUBLIC_URL = 'https://news.example.edu';
 
@@ -12,14 +13,6 @@ test.use({
   permissions: ['clipboard-read', 'clipboard-write'],
   timezoneId: 'Europe/Berlin',
 });
-
-/** Returns the unfolded lines of the iCalendar file that "Add to calendar" downloads. */
-async function downloadCalendarLines(page: Page) {
-  const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Add to calendar').click();
-  const content = await readFile(await (await downloadPromise).path(), 'utf8');
-  return content.replaceAll('\r\n ', '').split('\r\n');
-}
 
 test('shares the title with a link that opens the post', async ({ backend, openApp }) => {
   const { post, reader } = await createPostWithReader(backend);

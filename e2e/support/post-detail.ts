@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import type { Backend } from './backend';
@@ -26,4 +28,12 @@ export async function createPostWithReader(backend: Backend, columns = {}) {
   });
   const post = await backend.createPost(author, { title: 'Winter jazz night', ...columns });
   return { author, post, reader: await backend.createMember() };
+}
+
+/** Returns the unfolded lines of the iCalendar file that "Add to calendar" downloads. */
+export async function downloadCalendarLines(page: Page) {
+  const downloadPromise = page.waitForEvent('download');
+  await getButton(page, 'Add to calendar').click();
+  const content = await readFile(await (await downloadPromise).path(), 'utf8');
+  return content.replaceAll('\r\n ', '').split('\r\n');
 }
