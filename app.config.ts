@@ -16,6 +16,14 @@ if (!/^https?:\/\/./.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
 const bundleId = process.env.APP_BUNDLE_ID || 'app.quadwire';
 const linkHost = process.env.PUBLIC_URL ? new URL(process.env.PUBLIC_URL).hostname : undefined;
 
+const calendarPurpose =
+  'Quadwire adds the events you choose to your calendar. It never reads your calendar.';
+
+/** App Store Connect requires a purpose string for each API that a library links (ITMS-90683). */
+function describeUnusedAccess(resourceName: string): string {
+  return `Quadwire doesn't use ${resourceName}, and works fully without this permission.`;
+}
+
 const config: ExpoConfig = {
   name: 'Quadwire',
   slug: 'quadwire',
@@ -31,6 +39,7 @@ const config: ExpoConfig = {
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSCalendarsWriteOnlyAccessUsageDescription: calendarPurpose,
     },
     config: { usesNonExemptEncryption: false },
   },
@@ -47,6 +56,7 @@ const config: ExpoConfig = {
     },
     // Libraries declare these, but no call that the app makes needs them.
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -67,22 +77,22 @@ const config: ExpoConfig = {
       : undefined,
   },
   plugins: [
+    './plugins/with-single-use-launch-intent',
+    // Built with Xcode 27, an app without the scene life cycle asserts at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-calendar',
       {
         // Only iOS 16 asks; later versions open the event editor without a permission.
-        calendarPermission:
-          'Quadwire adds the events you choose to your calendar. It never reads your calendar.',
-        writeOnlyAccess: true,
-        writeOnlyCalendarPermission: false,
-        remindersPermission: false,
+        calendarPermission: calendarPurpose,
+        remindersPermission: describeUnusedAccess('your reminders'),
       },
     ],
     [
       'expo-image-picker',
       {
         photosPermission: 'Quadwire uses the photo you choose for your post.',
-        cameraPermission: false,
+        cameraPermission: describeUnusedAccess('the camera'),
         microphonePermission: false,
       },
     ],
@@ -92,7 +102,7 @@ const config: ExpoConfig = {
     ],
     // The interface is in English, so its layout is not mirrored on right-to-left phones.
     ['expo-localization', { supportsRTL: false }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: describeUnusedAccess('Face ID') }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 112, backgroundColor: brandBackground },

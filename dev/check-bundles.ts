@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import { inspectBundle } from './bundle-inspection';
-import { exportProject, PROJECT_ROOTS } from './expo-cli';
+import { PROJECT_ROOTS, runExpo } from './expo-cli';
 import { EXAMPLE_ENVIRONMENT } from './server-environment';
 
 const PLATFORMS = ['ios', 'android'];
@@ -11,7 +11,7 @@ const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 const exportArgs = [...platformArgs, '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
 const environment = { EXPO_PUBLIC_API_URL: EXAMPLE_ENVIRONMENT.PUBLIC_URL };
 for (const projectRoot of Object.values(PROJECT_ROOTS)) {
-  await exportProject(projectRoot, exportArgs, environment);
+  await runExpo(projectRoot, ['export', ...exportArgs], environment);
 }
 
 for (const platform of PLATFORMS) {

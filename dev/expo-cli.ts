@@ -34,14 +34,15 @@ export function spawnExpo(
   });
 }
 
-/** Runs `expo export` and rejects if it fails. */
-export async function exportProject(
+/** Runs an Expo command and rejects if it fails. */
+export async function runExpo(
   projectRoot: string,
   args: string[],
   environment?: Record<string, string>,
 ): Promise<void> {
-  const [exitCode] = await once(spawnExpo(projectRoot, ['export', ...args], environment), 'exit');
-  if (exitCode !== 0) throw new Error(`expo export of ${projectRoot} exited with code ${exitCode}`);
+  const [exitCode] = await once(spawnExpo(projectRoot, args, environment), 'exit');
+  if (exitCode !== 0)
+    throw new Error(`expo ${args[0]} in ${projectRoot} exited with code ${exitCode}`);
 }
 
 /** Waits for Metro and has it build the web bundle, so that the first page load is immediate. */

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 
+import { APP_SCHEME } from '@quadwire/contract';
+
 import { printMail, printSummary } from './console-output';
 import { PROJECT_ROOTS, spawnExpo, waitForWebBundle } from './expo-cli';
 import { getLanAddress, readPorts } from './network';
@@ -34,10 +36,10 @@ async function runDevelopment(): Promise<number> {
     onMail: printMail,
   });
 
-  const hostFlag = isLan ? '--lan' : '--localhost';
+  const hostArgs = isLan ? ['--lan', '--dev-client', '--scheme', APP_SCHEME] : ['--localhost'];
   const expo = spawnExpo(
     PROJECT_ROOTS.development,
-    ['start', hostFlag, '--port', String(ports.DEV_APP_PORT)],
+    ['start', ...hostArgs, '--port', String(ports.DEV_APP_PORT)],
     {
       EXPO_PUBLIC_API_URL: apiUrl,
       EXPO_PUBLIC_MAIL_URL: backend.mailUrl,
@@ -52,7 +54,7 @@ async function runDevelopment(): Promise<number> {
     .catch(() => {})
     .then(() => {
       if (expo.killed) return;
-      const phoneUrl = lanAddress && `exp://${lanAddress}:${ports.DEV_APP_PORT}`;
+      const phoneUrl = lanAddress && `http://${lanAddress}:${ports.DEV_APP_PORT}`;
       printSummary({ App: appUrl, Phone: phoneUrl, API: apiUrl, Mail: backend.mailUrl });
     });
 

@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { fastifyStatic } from '@fastify/static';
 import { fastify } from 'fastify';
 
-import { exportProject, PROJECT_ROOTS } from './expo-cli';
+import { PROJECT_ROOTS, runExpo } from './expo-cli';
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOTS.development, 'dist/web');
 
 /** Exports the development entry for the browser, minified and in production mode. */
 export function exportWebBuild(): Promise<void> {
   const args = ['--platform', 'web', '--output-dir', OUTPUT_DIRECTORY];
-  return exportProject(PROJECT_ROOTS.development, args);
+  return runExpo(PROJECT_ROOTS.development, ['export', ...args]);
 }
 
 /** Serves the last export on an ephemeral loopback port. */
