@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -34,11 +35,14 @@ export interface ModalLayerProps {
  * iOS leaves the outer one on screen if both are unmounted together.
  */
 export function ModalLayer({
-  isVisible,
+  isVisible: isRequested,
   label,
   onClose,
   children,
 }: ModalLayerProps): ReactElement | null {
+  // A tapped notification or link can cover the screen. Android then dismisses the modal without
+  // an event, and the lock would never be released.
+  const isVisible = useIsFocused() && isRequested;
   const modalId = useId();
   const isMotionReduced = useReducedMotion();
   const isOwner = usePresentationLock(({ ownerId }) => ownerId === modalId);
