@@ -91,6 +91,13 @@ export function getUserStorageKey(userId: string, name: string): string {
   return `quadwire:user:${userId}:${name}`;
 }
 
+/** Release 1.0.0 kept every store of a member who signed out. */
+async function eraseForAllMembers(name: string): Promise<void> {
+  const keyPattern = new RegExp(`^${getUserStorageKey('[^:]+', name)}$`);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => keyPattern.test(key));
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+}
+
 /** Creates a store that belongs to the signed-in member. Add it to the list in `userStores.ts`. */
 export function createUserStore<State extends object>(
   options: StoreOptions<State> & { retention: Retention },
@@ -105,6 +112,7 @@ export function createUserStore<State extends object>(
     async unload(shouldErase) {
       const key = attach(null, options.initialState);
       if (shouldErase && key !== null) await AsyncStorage.removeItem(key);
+      if (options.retention === 'session') await eraseForAllMembers(options.name);
     },
   };
   return Object.assign(store, { persistence });

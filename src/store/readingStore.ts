@@ -19,7 +19,7 @@ interface ReadingState {
 export const useReadingStore = createUserStore<ReadingState>({
   name: 'reading',
   version: 1,
-  retention: 'account',
+  retention: 'session',
   initialState: { lastVisitAsOf: null, latestAsOf: null, seenAsOfByFeed: {}, openedPostIds: [] },
   fromStored: (stored) => ({ ...stored, lastVisitAsOf: stored.latestAsOf }),
 });

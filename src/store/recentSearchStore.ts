@@ -5,7 +5,7 @@ const maxRecentSearchCount = 8;
 export const useRecentSearchStore = createUserStore<{ queries: string[] }>({
   name: 'recentSearches',
   version: 1,
-  retention: 'account',
+  retention: 'session',
   initialState: { queries: [] },
 });
 

@@ -24,6 +24,7 @@ export async function restoreSession(tokenStorage: TokenStorage): Promise<void> 
   ]);
   // The iOS keychain persists after an uninstall, so a token alone is not a session.
   if (token !== null && user?.id !== undefined) await activateSession({ token, user });
+  else await unloadUserStores('session');
 }
 
 export async function startSession(

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Image } from 'expo-image';
@@ -5,6 +6,8 @@ import { shareAsync } from 'expo-sharing';
 
 import { apiClient } from '../../api/client';
 import { getErrorMessage } from '../../api/errorMessage';
+import { markPostOpened } from '../../store/readingStore';
+import { addRecentSearch } from '../../store/recentSearchStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { createErrorResponse, testConfig, testUser } from '../support/apiStub';
 import { renderApp, secureItems, testToken } from '../support/renderApp';
@@ -76,6 +79,20 @@ describe('session', () => {
 
     await findSignIn();
     expect(secureItems.size).toBe(0);
+  });
+
+  test('signing out erases opened posts, searches and the address from the phone', async () => {
+    const readStorage = async () =>
+      String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    const privateValues = ['opened-post', 'counselling', testUser.email];
+    await renderApp();
+    markPostOpened('opened-post');
+    addRecentSearch('counselling');
+    for (const value of privateValues) expect(await readStorage()).toContain(value);
+
+    await signOutFromProfile();
+
+    for (const value of privateValues) expect(await readStorage()).not.toContain(value);
   });
 
   test('signing out offline clears cached images, and revokes the token after a restart', async () => {

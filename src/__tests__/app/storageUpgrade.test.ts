@@ -42,3 +42,12 @@ test('what release 1.0.0 stored on the device opens whole', async () => {
   expect(useReadingStore.getState().openedPostIds).toEqual(['3']);
   expect(useRecentSearchStore.getState().queries).toEqual(['library']);
 });
+
+test('the reading history that release 1.0.0 kept after a sign-out is erased at launch', async () => {
+  const names = ['draft', 'reading', 'recentSearches'];
+  await AsyncStorage.multiSet(names.map((name) => [`quadwire:user:8:${name}`, '{}']));
+
+  await restoreSession({ getItem: async () => null });
+
+  expect(await AsyncStorage.getAllKeys()).toEqual(['quadwire:user:8:draft']);
+});
