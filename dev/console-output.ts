@@ -15,11 +15,11 @@ Sign-in codes are printed here and shown beside the app. Ctrl-C stops everything
 `);
 }
 
-export function printMail({ recipients, subject, signInCode }: ReceivedMail): void {
+export function printMail({ recipients, subject, signInCode, backupCode }: ReceivedMail): void {
   const recipientList = recipients.join(', ');
   console.log(
     signInCode
-      ? `Sign-in code for ${recipientList}: ${signInCode}`
+      ? `Sign-in code for ${recipientList}: ${signInCode} (backup code ${backupCode})`
       : `Mail to ${recipientList}: ${subject}`,
   );
 }

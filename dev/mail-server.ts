@@ -16,6 +16,7 @@ export interface MailServer {
 }
 
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
+const BACKUP_CODE_PATTERN = /\b[A-Z]{4}(-[A-Z]{4}){3}\b/;
 
 /** Starts an SMTP server on an ephemeral loopback port. It records mail and relays none. */
 export async function startMailServer(
@@ -35,6 +36,7 @@ export async function startMailServer(
           text,
           html: html || null,
           signInCode: SIGN_IN_CODE_PATTERN.exec(`${subject}\n${text}`)?.[0] ?? null,
+          backupCode: BACKUP_CODE_PATTERN.exec(text)?.[0] ?? null,
           receivedAt: new Date().toISOString(),
         };
         messages.push(message);

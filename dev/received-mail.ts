@@ -7,5 +7,6 @@ export interface ReceivedMail {
   html: string | null;
   /** The first six-digit number in the subject or the text, if there is one. */
   signInCode: string | null;
+  backupCode: string | null;
   receivedAt: string;
 }

@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns';
 
 import { resetSignInLimits } from '../server/src/features/auth/sign-in-limits';
+import { mistypeCode, verifyCode } from '../server/test/support/sign-in';
 import { expect, getField, goOffline, goOnline, signIn, test } from './support';
 
 const email = 'student@example.edu';
@@ -41,7 +42,7 @@ test('a new member reads the policies, sets up a profile and stays signed in', a
   ]);
 });
 
-test('another domain and a wrong code are refused, and a pasted code is accepted', async ({
+test('another domain and a wrong code are rejected, and a pasted code is accepted', async ({
   backend,
   openApp,
 }) => {
@@ -81,6 +82,46 @@ test('an expired code is explained, and a new one signs in', async ({ backend, p
   await page.getByRole('button', { name: 'Send a new code' }).click();
   await expect(page.getByText(/^Send a new code in/)).toBeVisible();
   await getCodeField(page).fill(backend.mailServer.getSignInCode(email));
+  await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('a pasted contact, a restart, Persian digits and a lost response still sign in', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember({ email: "o'brien@example.edu" });
+  const page = await openApp();
+  await requestCode(page, 'Orla O’Brien <o’brien@example.edu>');
+  await getCodeField(page).waitFor();
+  await page.reload();
+  await page.route('**/auth/verify', (route) => route.fetch().then(() => route.abort('timedout')));
+
+  const code = backend.mailServer.getSignInCode(member.email);
+  const failedRequest = page.waitForEvent('requestfailed');
+  await getCodeField(page).fill(code.replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]));
+  await failedRequest;
+  await expect(getCodeField(page)).toHaveValue(code);
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(getHomeTab(page)).toBeVisible();
+});
+
+test("after someone else's wrong guesses, the backup code signs in", async ({
+  backend,
+  openApp,
+}) => {
+  await backend.createMember({ email });
+  const page = await openApp();
+  await requestCode(page, email);
+  await getCodeField(page).waitFor();
+  const { signInCode, backupCode } = backend.mailServer.messages.at(-1);
+  for (let index = 0; index < 10; index++)
+    await verifyCode(backend, email, mistypeCode(signInCode));
+
+  await getCodeField(page).fill(signInCode);
+  await expect(getField(page, 'Backup code')).toBeFocused();
+  await page.keyboard.type(`${backupCode.toLowerCase()}\n`);
   await expect(getHomeTab(page)).toBeVisible();
 });
 

@@ -10,6 +10,7 @@ export * from './schemas/moderation';
 export * from './schemas/notifications';
 export * from './schemas/post';
 export * from './schemas/queries';
+export * from './sign-in-code';
 export * from './text';
 export * from './text-links';
 export * from './types/common';

@@ -47,6 +47,7 @@ export async function startServer(
     close: async (): Promise<void> => {
       await drainServer(server);
       await services.jobQueue.stopWorkers();
+      await services.mailer.close();
       await metricsServer?.close();
       await services.pool.end();
     },

@@ -2,8 +2,8 @@ import type { ErrorReason, ErrorResponse, Suspension } from '@quadwire/contract'
 import { AxiosError } from 'axios';
 
 /**
- * `response`: the API answered with an error. `gateway`: a proxy answered in its place. `timeout`
- * and `unreachable`: nothing answered. `cancelled`: the caller aborted the request, or its session
+ * `response`: the API responded with an error. `gateway`: a proxy responded in its place. `timeout`
+ * and `unreachable`: nothing responded. `cancelled`: the caller aborted the request, or its session
  * ended while it was in flight.
  */
 type ApiErrorKind = 'response' | 'gateway' | 'timeout' | 'unreachable' | 'cancelled';
@@ -52,7 +52,12 @@ export function isCancellation(error: unknown): error is ApiError & { kind: 'can
   return error instanceof ApiError && error.kind === 'cancelled';
 }
 
-/** True if the API did not answer. */
+/** True if the API did not respond. */
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && ['gateway', 'timeout', 'unreachable'].includes(error.kind);
+}
+
+/** True if a proxy responded in place of the API, which shows that the network works. */
+export function isGatewayError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'gateway';
 }

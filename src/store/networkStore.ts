@@ -1,18 +1,23 @@
 import { addEventListener, configure } from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-import { isConnectionError } from '../api/apiError';
+import { isConnectionError, isGatewayError } from '../api/apiError';
 import { getApiUrl } from '../api/client';
 import { healthPath, probeServer } from '../api/services/community.service';
 
 const offlineProbeIntervalMs = 3000;
 
 /**
- * Offline means that the API does not answer. netinfo can be wrong, behind a VPN for example, so
+ * Offline means that the API does not respond. netinfo can be wrong, behind a VPN for example, so
  * its reports and failed requests only trigger a probe, and any API response proves the opposite.
  */
-export const useNetworkStore = create(() => ({ isOffline: false }));
+export const useNetworkStore = create(() => ({
+  isOffline: false,
+  /** While offline: a proxy responded to the probe, so the phone's own network works. */
+  isServerDown: false,
+}));
 
 let responseCount = 0;
 let isProbing = false;
@@ -21,8 +26,9 @@ export function useIsOffline(): boolean {
   return useNetworkStore((state) => state.isOffline);
 }
 
-function setIsOffline(isOffline: boolean): void {
-  if (useNetworkStore.getState().isOffline !== isOffline) useNetworkStore.setState({ isOffline });
+function setIsOffline(isOffline: boolean, isServerDown = false): void {
+  const state = { isOffline, isServerDown };
+  if (!shallow(useNetworkStore.getState(), state)) useNetworkStore.setState(state);
 }
 
 export function recordApiResponse(): void {
@@ -30,17 +36,17 @@ export function recordApiResponse(): void {
   setIsOffline(false);
 }
 
-/** Probes the server, and goes offline if no request at all is answered in that time. */
+/** Probes the server, and goes offline if no request gets a response in that time. */
 export async function checkConnection(): Promise<void> {
   if (isProbing) return;
   isProbing = true;
   const initialResponseCount = responseCount;
-  const hasProbeFailed = await probeServer().then(() => false, isConnectionError);
+  const probeError = await probeServer().catch((error: unknown) => error);
   isProbing = false;
-  if (!hasProbeFailed) return;
+  if (!isConnectionError(probeError)) return;
   // The other response may predate the loss of the connection, so a second probe decides.
   if (responseCount !== initialResponseCount) return checkConnection();
-  setIsOffline(true);
+  setIsOffline(true, isGatewayError(probeError));
 }
 
 /** Keeps the store current until the returned function is called. */

@@ -14,3 +14,8 @@ export function extractSignInCode(text: string, currentCode: string): string {
   // The caret is at the end, so the last digits are the ones that were just pasted.
   return wholeCode ?? digitRuns.join('').slice(-SIGN_IN_CODE_LENGTH);
 }
+
+/** Returns the backup code in a pasted sentence of the e-mail, or else `text` as it is. */
+export function extractBackupCode(text: string): string {
+  return /\b[A-Z]{4}(-[A-Z]{4}){3}\b/.exec(text)?.[0] ?? text;
+}

@@ -2,6 +2,7 @@ import { object, type InferType } from 'yup';
 
 import { normalizeEmail } from '../email';
 import { SIGN_IN_CODE_LENGTH, TEXT_LIMITS } from '../limits';
+import { isBackupCode, isShortCode, normalizeSignInCode } from '../sign-in-code';
 import { PUSH_PLATFORMS } from '../types/user';
 import {
   createBooleanField,
@@ -14,12 +15,7 @@ import {
 // Narrower than RFC 5321: `%`, `!` and quoting can make a relay deliver to another mailbox.
 const EMAIL_PATTERN = /^(?=.{1,254}$)[\w'&=-]+(\.[\w'&=-]+)*@[a-z\d-]+(\.[a-z\d-]+)+$/;
 const EMAIL_MESSAGE = 'Enter your full university e-mail address';
-const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail`;
-
-/** Removes the spaces, dashes and invisible marks of a typed or pasted sign-in code. */
-export function normalizeSignInCode(code: string): string {
-  return code.normalize('NFKC').replace(/[\s\p{Pd}\p{Cf}]/gu, '');
-}
+const CODE_MESSAGE = `Enter the ${SIGN_IN_CODE_LENGTH} digits or the backup code from the e-mail`;
 
 export const codeRequestSchema = object({
   email: createStringField(normalizeEmail)
@@ -31,7 +27,7 @@ export type CodeRequest = InferType<typeof codeRequestSchema>;
 export const codeVerificationSchema = codeRequestSchema.shape({
   code: createStringField(normalizeSignInCode)
     .required(CODE_MESSAGE)
-    .matches(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_MESSAGE),
+    .test('code', CODE_MESSAGE, (code) => isShortCode(code) || isBackupCode(code)),
 });
 export type CodeVerification = InferType<typeof codeVerificationSchema>;
 

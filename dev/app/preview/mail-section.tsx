@@ -9,7 +9,7 @@ import { PanelRow, PanelSection } from './panel-section';
 const POLL_INTERVAL_MS = 1000;
 
 function MailRow({ message }: { message: ReceivedMail }): ReactElement {
-  const { recipients, subject, text, signInCode, receivedAt } = message;
+  const { recipients, subject, text, signInCode, backupCode, receivedAt } = message;
   const time = new Date(receivedAt).toLocaleTimeString(undefined, { timeStyle: 'short' });
   return (
     <PanelRow copyText={signInCode}>
@@ -20,7 +20,7 @@ function MailRow({ message }: { message: ReceivedMail }): ReactElement {
         {signInCode ?? subject}
       </AppText>
       <AppText selectable variant="footnote" color="textSecondary">
-        {signInCode ? subject : text.trim()}
+        {backupCode ? `Backup code ${backupCode}` : text.trim()}
       </AppText>
     </PanelRow>
   );
@@ -31,7 +31,7 @@ export function MailSection(): ReactElement {
     queryKey: ['mail'],
     queryFn: async () => (await fetch(serverUrls.mailUrl)).json(),
     refetchInterval: POLL_INTERVAL_MS,
-    // The tools server is on loopback, so it answers while the machine has no network.
+    // The tools server is on loopback, so it responds while the machine has no network.
     networkMode: 'always',
     retry: false,
   });

@@ -102,10 +102,10 @@ const configSchema = object({
   // The app abandons a request after 8 s.
   smtpTimeoutMs: createNumberField(100, 7000).default(6000),
 
-  maxCodeRequestsPerIp: createNumberField(1, 100_000).default(1000),
-  maxWrongGuessesPerIp: createNumberField(1, 100_000).default(200),
-  maxCodeRequestsTotal: createNumberField(1, 100_000).default(10_000),
-  maxWrongGuessesTotal: createNumberField(1, 100_000).default(1000),
+  maxCodeRequestsPerIp: createNumberField(1, 100_000).default(3000),
+  maxWrongGuessesPerIp: createNumberField(1, 100_000).default(900),
+  maxCodeRequestsTotal: createNumberField(1, 100_000).default(20_000),
+  maxWrongGuessesTotal: createNumberField(1, 100_000).default(1800),
 
   pushGatewayUrl: createUrlField('https', 'http'),
   appBundleId: string()

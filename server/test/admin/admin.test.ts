@@ -7,9 +7,8 @@ import { startFaultProxy } from '../support/fault-proxy';
 import { uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';
 import { getGatewayEnvironment } from '../support/push';
-import { ageRateLimits } from '../support/rate-limits';
 import { buildServer, getSharedEnvironment, spawnScript } from '../support/server-process';
-import { createEmail, requestCode } from '../support/sign-in';
+import { ageSignInAttempts, createEmail, requestCode } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 
 let testServer;
@@ -70,7 +69,7 @@ test('reset-auth-limits clears one address, or every limit with --all', async ()
     Promise.all(emails.map(async (email) => (await requestCode(testServer, email)).status));
   await requestCodes();
   // Keeps the 30 s limit in force however long the commands take.
-  await ageRateLimits(testServer, -600);
+  await ageSignInAttempts(testServer, -600);
   expect((await runAdmin(['reset-auth-limits'])).exitCode).toBe(1);
   await runAdmin(['reset-auth-limits', emails[0]]);
   expect(await requestCodes()).toEqual([204, 429]);
@@ -89,7 +88,7 @@ test('delete-post deletes and is logged', async () => {
 test('check-config passes on working dependencies and names every broken one', async () => {
   const gateway = await startPushGateway();
   const proxy = await startFaultProxy(gateway.url);
-  proxy.setMode('refuse');
+  proxy.setMode('reject');
   const { host } = new URL(proxy.url);
   const environment = getGatewayEnvironment(gateway.url);
   const success = await runAdmin(['check-config'], environment);

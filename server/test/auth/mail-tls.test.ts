@@ -35,13 +35,20 @@ describe.each([
     url.password = encodeURIComponent(CREDENTIALS.password);
     url.search = getTransportUrl('smtp://mail.example.edu').search;
     if (isCertificateTrusted) url.searchParams.set('tls.ca', CERTIFICATE);
-    const config = { smtpUrl: url.href, mailFrom: CREDENTIALS.username, smtpTimeoutMs: 30_000 };
-    const error = await createMailer(config)
+    const config = {
+      smtpUrl: url.href,
+      publicUrl: 'https://news.example.edu',
+      mailFrom: CREDENTIALS.username,
+      smtpTimeoutMs: 30_000,
+    };
+    const mailer = createMailer(config);
+    const error = await mailer
       .sendMail({ to: 'ada@example.edu', subject: 'Subject', text: 'Text' })
       .then(
         () => null,
         ({ message }) => message,
       );
+    await mailer.close();
     return { error, received };
   }
 

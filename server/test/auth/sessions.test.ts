@@ -4,7 +4,6 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { authJobs } from '../../src/features/auth/jobs';
 import { createSession } from '../../src/features/auth/sessions';
 import { createMember } from '../support/factories';
-import { ageRateLimits } from '../support/rate-limits';
 import { createEmail, requestCode } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 
@@ -93,7 +92,12 @@ test('the expiry job deletes expired rows only', async () => {
   const activeMember = await createMemberWithSession('40 days', '29 days');
   await createMemberWithSession('40 days', '31 days');
   await requestCode(testServer, createEmail());
-  await ageRateLimits(testServer, 20 * 60);
+  await sql`
+    insert into rate_limits
+    values ('expired', '{}', now() - interval '1 hour'), ('active', '{}', now() + interval '1 hour');
+    insert into sign_in_guesses
+    values ('expired', '', '', 1, now() - interval '8 days'), ('active', '', '', 1, now() - interval '6 days')
+  `.execute(database);
   await database
     .insertInto('signInCodes')
     .values({ emailHash: 'expired', codeHash: '', expiresAt: getPastTime('25 hours') })
@@ -111,6 +115,6 @@ test('the expiry job deletes expired rows only', async () => {
   expect(await listRows('sessions')).toMatchObject([{ userId: activeMember.id }]);
   expect(await listRows('signInCodes')).toMatchObject([{ id: '1' }]);
   expect(await listRows('retainedSuspensions')).toMatchObject([{ emailHash: 'active' }]);
-  const hourlyLimit = { key: expect.stringContaining('-3600:') };
-  expect(await listRows('rateLimits')).toMatchObject([hourlyLimit, hourlyLimit]);
+  expect(await listRows('rateLimits')).toMatchObject([{ key: 'active' }]);
+  expect(await listRows('signInGuesses')).toMatchObject([{ emailHash: 'active' }]);
 });

@@ -39,14 +39,20 @@ test.each([
 test('an SMTP rejection is logged without the address or the code', async () => {
   const smtpUrl = await startScriptedSmtpServer({
     onRcptTo: ({ address }, _session, callback) =>
-      callback(new Error(`mailbox <${address}> is full, dropped "481516 is your code"`)),
+      callback(
+        new Error(
+          `mailbox <${address}> is full, dropped "481516 is your code, or BCDF-GHJK-LMNP-QRST"`,
+        ),
+      ),
   });
   const config = { ...testServer.services.config, smtpUrl };
   const output = await createMailer(config)
-    .sendMail(createCodeMail(config, EMAIL, '481516'))
+    .sendMail(
+      createCodeMail(config, EMAIL, { shortCode: '481516', backupCode: 'BCDFGHJKLMNPQRST' }),
+    )
     .catch(logError);
   expect(output).toContain('550 mailbox <[redacted]> is full');
-  expect(output).not.toMatch(/o'name|example\.edu|481516/);
+  expect(output).not.toMatch(/o'name|example\.edu|481516|BCDF/);
 });
 
 test('tokens and addresses in a message are redacted', () => {

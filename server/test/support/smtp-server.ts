@@ -8,6 +8,8 @@ export async function startScriptedSmtpServer(options) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // close() would otherwise wait for a client's pooled connections.
+    closeTimeout: 1,
     ...options,
   });
   // A client that times out resets its connection.

@@ -1,6 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { useNetworkStore } from '../../store/networkStore';
 import { createErrorResponse, testUser } from '../support/apiStub';
 import { renderApp, secureItems } from '../support/renderApp';
 import { enterText, findActiveTab, pressControl } from '../support/userActions';
@@ -37,7 +39,7 @@ test.each([
   expect(secureItems.get('sessionToken')).toBe('new-token');
 });
 
-test('refuses an incomplete address without a request', async () => {
+test('rejects an incomplete address without a request', async () => {
   const { api } = await renderSignIn();
   await submitEmail('student@');
 
@@ -48,6 +50,7 @@ test('refuses an incomplete address without a request', async () => {
 test.each([
   ['invalid_code', "That code isn't right. Check it and try again."],
   ['expired_code', 'That code has expired. Ask for a new one.'],
+  ['used_code', 'That code was already used. Ask for a new one.'],
 ])('explains %s and clears the code', async (reason, expectedText) => {
   await renderSignIn({ 'POST /auth/verify': createErrorResponse(reason) });
   await submitEmail();
@@ -81,7 +84,7 @@ test('keeps the code after a timeout, and Sign in sends it again', async () => {
   expect(await findActiveTab('Home')).toBeOnTheScreen();
 });
 
-test('offers a new code only after the countdown', async () => {
+test('offers a new code only after the countdown, and empties the boxes for it', async () => {
   jest.useFakeTimers();
   const { api } = await renderSignIn();
   await submitEmail();
@@ -90,10 +93,90 @@ test('offers a new code only after the countdown', async () => {
   await act(async () => jest.advanceTimersByTime(24_000));
   expect(screen.getByText('Send a new code in 0:06')).toBeOnTheScreen();
   await act(async () => jest.advanceTimersByTime(6000));
+  await enterText('Sign-in code', '123');
   await pressControl('Send a new code');
 
   await screen.findByText('Send a new code in 0:30');
   expect(api.getRequests('POST /auth/code')).toHaveLength(2);
+  expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+});
+
+test('a restart keeps the code step and its idempotency key, and a sign-in erases them', async () => {
+  const { api, restart } = await renderSignIn({ 'POST /auth/verify': 'timeout' });
+  await submitEmail();
+  await enterText('Sign-in code', '123456');
+  await screen.findByText(noConnectionText);
+
+  api.setRoute('POST /auth/verify', signInRoutes['POST /auth/verify']);
+  await restart();
+  await enterText('Sign-in code', '123456');
+
+  await findActiveTab('Home');
+  const keys = api
+    .getRequests('POST /auth/verify')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([expect.stringMatching(/.{36}/), keys[0]]);
+  expect(api.getRequests('POST /auth/code')).toHaveLength(1);
+  expect(await AsyncStorage.getItem('quadwire:signIn')).not.toMatch(
+    new RegExp(`${keys[0]}|${testUser.email}`),
+  );
+});
+
+test('a restart after the code has expired returns to the address', async () => {
+  jest.useFakeTimers();
+  const { restart } = await renderSignIn();
+  await submitEmail();
+  await screen.findByLabelText('Sign-in code');
+
+  jest.setSystemTime(Date.now() + 11 * 60_000);
+  await restart();
+
+  expect(await screen.findByLabelText('University e-mail')).toHaveDisplayValue(testUser.email);
+});
+
+test('asks for the backup code when the server requires it, and keeps a mistyped one', async () => {
+  const { restart } = await renderSignIn({
+    'POST /auth/verify': ({ body: { code } }) =>
+      code === 'BCDFGHJKLMNPQRST'
+        ? signInRoutes['POST /auth/verify']
+        : createErrorResponse(code === '123456' ? 'backup_code_required' : 'invalid_code'),
+  });
+  await submitEmail();
+  await enterText('Sign-in code', '123456');
+  await screen.findByLabelText('Backup code');
+  await restart();
+
+  for (const [text, expectedError] of [
+    ['bcdf-ghjk-lmnp-qrs', 'Enter the 16 letters at the bottom of the e-mail'],
+    ['bcdf-ghjk-lmnp-qrsx', "That code isn't right. Check it and try again."],
+  ]) {
+    await enterText('Backup code', text);
+    await pressControl('Sign in');
+    await screen.findByText(expectedError);
+    expect(screen.getByLabelText('Backup code')).toHaveDisplayValue(text);
+  }
+  await enterText('Backup code', 'If the app asks for your backup code, enter BCDF-GHJK-LMNP-QRST');
+  await pressControl('Sign in');
+  expect(await findActiveTab('Home')).toBeOnTheScreen();
+});
+
+test('says to check an address whose mailbox does not exist', async () => {
+  await renderSignIn({ 'POST /auth/code': createErrorResponse('undeliverable_email') });
+  await submitEmail();
+
+  expect(await screen.findByText(/Check the address/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['one request', ['POST /auth/code'], false],
+  ['every request', ['POST /auth/code', 'GET /health'], true],
+])('a 502 for %s is shown as a server problem', async (_name, routes, isOffline) => {
+  await renderSignIn(Object.fromEntries(routes.map((route) => [route, { status: 502 }])));
+  await submitEmail();
+
+  await waitFor(() => expect(useNetworkStore.getState().isOffline).toBe(isOffline));
+  await screen.findByText('Quadwire is unavailable right now. Try again in a moment.');
+  expect(screen.queryByText(noConnectionText)).toBeNull();
 });
 
 test('returns to the code step without a second mail if the address is unchanged', async () => {

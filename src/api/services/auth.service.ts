@@ -6,10 +6,12 @@ export async function requestSignInCode(request: CodeRequest): Promise<void> {
   await apiClient.post('/auth/code', request, { isSessionless: true });
 }
 
-export async function verifySignInCode(verification: CodeVerification): Promise<SignInResponse> {
-  return (
-    await apiClient.post<SignInResponse>('/auth/verify', verification, { isSessionless: true })
-  ).data;
+export async function verifySignInCode(
+  verification: CodeVerification,
+  idempotencyKey: string,
+): Promise<SignInResponse> {
+  const config = { isSessionless: true, headers: { 'Idempotency-Key': idempotencyKey } };
+  return (await apiClient.post<SignInResponse>('/auth/verify', verification, config)).data;
 }
 
 /** Revokes the session of `token`, which need not be the current one, and its push token. */

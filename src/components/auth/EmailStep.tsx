@@ -30,7 +30,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
     const suffixes = allowedDomains.map((domain) =>
       domain.startsWith('*') ? domain.slice(1) : `@${domain}`,
     );
-    return t('auth.email.domainRefusal', {
+    return t('auth.email.domainRejection', {
       domains: suffixes.join(t('auth.email.domainSeparator')),
     });
   }
@@ -61,7 +61,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }): ReactElement {
         isLoading={flow.isRequestingCode}
         onPress={form.submitForm}
       />
-      {/* A refusal to send more codes does not void those that are already in the inbox. */}
+      {/* A rejected request does not void the codes that are already in the inbox. */}
       {hasErrorReason(flow.error, 'rate_limited') && (
         <Button
           label={t('auth.email.hasCode')}

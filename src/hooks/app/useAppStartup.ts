@@ -11,6 +11,7 @@ import { checkConnection, recordApiResponse, startNetworkMonitor } from '../../s
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { endSession, restoreSession } from '../../store/sessionLifecycle';
 import { refreshCurrentUser, useSessionStore } from '../../store/sessionStore';
+import { useSignInStore } from '../../store/signInStore';
 import { revokeQueuedTokens } from '../../store/tokenRevocation';
 import { flushUserStores } from '../../store/userStores';
 import { fontSources } from '../../theme/fonts';
@@ -40,6 +41,7 @@ export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppService
     // Unreadable storage must not hold the splash screen: the app then starts at Sign-in.
     void Promise.allSettled([
       usePreferencesStore.load(),
+      useSignInStore.load(),
       restoreCommunityConfig(),
       restoreSession(tokenStorage),
     ]).then(() => {

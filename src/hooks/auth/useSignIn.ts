@@ -1,18 +1,25 @@
-import { SIGN_IN_CODE_RESEND_SECONDS, type CodeVerification } from '@quadwire/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { isConnectionError } from '../../api/apiError';
+import { hasErrorReason, isConnectionError } from '../../api/apiError';
 import { requestSignInCode, verifySignInCode } from '../../api/services/auth.service';
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { useNetworkStore } from '../../store/networkStore';
 import { startSession } from '../../store/sessionLifecycle';
+import {
+  recordCodeSent,
+  resetSignIn,
+  setSignInStep,
+  startCodeEntry,
+  useSignInStore,
+  type SignInStep,
+} from '../../store/signInStore';
 import { showToast } from '../../utils/toast';
 
 export interface SignInFlow {
-  step: 'email' | 'code';
-  /** The normalized address that the code step is for. */
+  step: SignInStep;
+  /** The normalized address that the code steps are for. */
   email: string;
   /** When another code may be requested for `email`, in epoch milliseconds. */
   resendAtMs: number;
@@ -21,7 +28,7 @@ export interface SignInFlow {
   isRequestingCode: boolean;
   isVerifyingCode: boolean;
   requestCode: (email: string) => void;
-  verifyCode: (code: string, onError: (error: Error) => void) => void;
+  verifyCode: (code: string, onError?: (error: Error) => void) => void;
   showCodeStep: (email: string) => void;
   showEmailStep: () => void;
   clearError: () => void;
@@ -29,9 +36,7 @@ export interface SignInFlow {
 
 export function useSignIn(): SignInFlow {
   const { tokenStorage } = useServices();
-  const [step, setStep] = useState<SignInFlow['step']>('email');
-  const [email, setEmail] = useState('');
-  const [resendTimesByEmail, setResendTimesByEmail] = useState<Record<string, number>>({});
+  const { step, email, idempotencyKey, resendTimesByEmail } = useSignInStore();
   const [error, setError] = useState<Error | null>(null);
 
   function clearError(): void {
@@ -40,8 +45,7 @@ export function useSignIn(): SignInFlow {
 
   function showCodeStep(codeEmail: string): void {
     clearError();
-    setEmail(codeEmail);
-    setStep('code');
+    startCodeEntry(codeEmail);
   }
 
   const codeRequest = useMutation({
@@ -49,18 +53,23 @@ export function useSignIn(): SignInFlow {
     onMutate: clearError,
     onError: (requestError) => setError(requestError),
     onSuccess: (_, request) => {
-      const resendAtMs = Date.now() + SIGN_IN_CODE_RESEND_SECONDS * 1000;
-      setResendTimesByEmail((times) => ({ ...times, [request.email]: resendAtMs }));
-      if (step === 'code') showToast(i18n.t('auth.code.resent'));
+      recordCodeSent(request.email);
+      if (step !== 'email') showToast(i18n.t('auth.code.resent'));
       showCodeStep(request.email);
+      // A new mail does not lift the limit on the digits.
+      if (step === 'backupCode') setSignInStep(step);
     },
   });
 
   const verification = useMutation({
-    mutationFn: async (request: CodeVerification) =>
-      startSession(tokenStorage, await verifySignInCode(request)),
+    mutationFn: async (code: string) =>
+      startSession(tokenStorage, await verifySignInCode({ email, code }, idempotencyKey)),
     onMutate: clearError,
-    onError: (requestError) => setError(requestError),
+    onSuccess: resetSignIn,
+    onError: (requestError) => {
+      if (hasErrorReason(requestError, 'backup_code_required')) setSignInStep('backupCode');
+      else setError(requestError);
+    },
   });
 
   useEffect(
@@ -79,17 +88,17 @@ export function useSignIn(): SignInFlow {
     isRequestingCode: codeRequest.isPending,
     isVerifyingCode: verification.isPending,
     requestCode: (requestEmail) => {
-      // A code sent moments ago is still valid, and the server would refuse to send another.
+      // A code sent moments ago is still valid, and the server would reject another request.
       if (Date.now() < (resendTimesByEmail[requestEmail] ?? 0)) showCodeStep(requestEmail);
       else if (!codeRequest.isPending) codeRequest.mutate({ email: requestEmail });
     },
     verifyCode: (code, onError) => {
-      if (!verification.isPending) verification.mutate({ email, code }, { onError });
+      if (!verification.isPending) verification.mutate(code, { onError });
     },
     showCodeStep,
     showEmailStep: () => {
       clearError();
-      setStep('email');
+      setSignInStep('email');
     },
     clearError,
   };

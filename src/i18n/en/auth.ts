@@ -7,7 +7,7 @@ export const auth = {
     label: 'University e-mail',
     placeholder: 'name@{{domain}}',
     submit: 'Send code',
-    domainRefusal: 'Use your university address, ending in {{domains}}',
+    domainRejection: 'Use your university address, ending in {{domains}}',
     domainSeparator: ' or ',
     hasCode: 'I already have a code',
   },
@@ -21,6 +21,13 @@ export const auth = {
     resend: 'Send a new code',
     resendCountdown: 'Send a new code in {{time}}',
     resent: 'A new code is on its way.',
+  },
+  backupCode: {
+    title: 'Enter your backup code',
+    description:
+      'Too many wrong codes were tried, perhaps by someone else. Use the letters at the bottom of our e-mail to {{email}}.',
+    label: 'Backup code',
+    malformed: 'Enter the {{length}} letters at the bottom of the e-mail',
   },
   setup: {
     title: 'Welcome to Quadwire',

@@ -19,6 +19,8 @@ export const errors = {
     invalid_image: "That photo can't be read. Choose another one.",
     invalid_code: "That code isn't right. Check it and try again.",
     expired_code: 'That code has expired. Ask for a new one.',
+    used_code: 'That code was already used. Ask for a new one.',
+    undeliverable_email: "We can't deliver e-mail there. Check the address.",
     invalid_session: 'Your session has ended. Sign in again.',
     domain_not_allowed: 'Use your university e-mail address.',
     profile_incomplete: 'Add your name in Profile first.',

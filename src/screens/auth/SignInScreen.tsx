@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { isConnectionError } from '../../api/apiError';
+import { BackupCodeStep } from '../../components/auth/BackupCodeStep';
 import { CodeStep } from '../../components/auth/CodeStep';
 import { EmailStep } from '../../components/auth/EmailStep';
 import { AppText, Button, ConnectionBanner, Logo, ScreenScrollView } from '../../components/common';
@@ -15,6 +15,7 @@ import { createThemedStyles, sizes, spacing } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 const brandHeightRatio = 0.35;
+const stepComponents = { email: EmailStep, code: CodeStep, backupCode: BackupCodeStep };
 
 export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>): Re
   const brandHeight = useWindowDimensions().height * brandHeightRatio - insets.top;
   const communityName = useCommunityConfig().data?.communityName;
   const flow = useSignIn();
+  const Step = stepComponents[flow.step];
 
   return (
     <View style={styles.screen}>
@@ -44,9 +46,10 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>): Re
             {communityName ? t('auth.tagline', { communityName }) : t('auth.genericTagline')}
           </AppText>
         </View>
-        <ConnectionBanner hasTimedOut={isConnectionError(flow.error)} />
+        <ConnectionBanner error={flow.error} />
         <View style={styles.form}>
-          {flow.step === 'email' ? <EmailStep flow={flow} /> : <CodeStep flow={flow} />}
+          {/* The key empties the field when a new code is sent. */}
+          <Step key={flow.resendAtMs} flow={flow} />
         </View>
         {flow.step === 'email' && (
           <Button

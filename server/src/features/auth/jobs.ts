@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Job } from '../../infrastructure/services';
+import { GUESS_WINDOW_DAYS } from './guess-limits';
 import { deleteExpiredSessions } from './sessions';
 
 export const authJobs: Job[] = [
@@ -9,6 +10,9 @@ export const authJobs: Job[] = [
     intervalMinutes: 60,
     async run({ database }): Promise<void> {
       await deleteExpiredSessions(database);
+      await sql`
+        delete from sign_in_guesses
+        where created_at < now() - make_interval(days => ${GUESS_WINDOW_DAYS})`.execute(database);
       // An expired code stays for a day, so that it is reported as expired and not as wrong.
       await sql`delete from sign_in_codes where expires_at < now() - interval '1 day'`.execute(
         database,

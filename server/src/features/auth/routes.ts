@@ -1,10 +1,19 @@
 import { codeRequestSchema, codeVerificationSchema } from '@quadwire/contract';
 
+import { createSerialRunner } from '../../infrastructure/http/serial-transactions';
 import type { Server } from '../../infrastructure/http/server';
+import { idempotencyHeadersSchema } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
-import { sendSignInCode, verifySignInCode } from './sign-in';
+import { sendSignInCode } from './send-code';
+import { identifyClient } from './sign-in-client';
+import { verifySignInCode } from './verify-code';
 
 export function registerAuthRoutes(server: Server, services: Services): void {
+  const { config } = services;
+  // Each route counts rows against its limits and then adds one, which must not interleave.
+  const runCodeRequest = createSerialRunner(services, 'request-sign-in-code');
+  const runVerification = createSerialRunner(services, 'verify-sign-in-code');
+
   server.post(
     '/auth/code',
     {
@@ -12,7 +21,7 @@ export function registerAuthRoutes(server: Server, services: Services): void {
       config: { access: 'public', success: [204] },
     },
     async ({ body, ip }, reply) => {
-      await sendSignInCode(services, { email: body.email, ipAddress: ip });
+      await sendSignInCode(services, runCodeRequest, identifyClient(config, body.email, ip));
       return reply.code(204).send();
     },
   );
@@ -20,10 +29,17 @@ export function registerAuthRoutes(server: Server, services: Services): void {
   server.post(
     '/auth/verify',
     {
-      schema: { summary: 'Exchange a sign-in code for a session', body: codeVerificationSchema },
+      schema: {
+        summary: 'Exchange a sign-in code for a session',
+        headers: idempotencyHeadersSchema,
+        body: codeVerificationSchema,
+      },
       config: { access: 'public', success: [200, 'SignInResponse'] },
     },
-    ({ body, ip }) => verifySignInCode(services, { email: body.email, ipAddress: ip }, body.code),
+    ({ body, headers, ip }) => {
+      const client = identifyClient(config, body.email, ip, headers['idempotency-key']);
+      return verifySignInCode(config, runVerification, client, body.code);
+    },
   );
 
   server.delete(

@@ -7,6 +7,7 @@ import type pg from 'pg';
 import type { Database } from '../../infrastructure/database/connection';
 import { prepareStatement } from '../../infrastructure/database/named-sql';
 import type { Viewer } from '../../infrastructure/identity/viewer';
+import type { UserRow } from '../users/user-json';
 
 export const IS_SESSION_UNEXPIRED_SQL = `
   sessions.last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'
@@ -36,13 +37,25 @@ function hashToken(token: string): Buffer {
 }
 
 /** Returns the bearer token; only its hash is stored. */
-export async function createSession(database: Database, userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+export async function createSession(
+  database: Database,
+  userId: string,
+  token = randomBytes(32).toString('base64url'),
+): Promise<string> {
   await database
     .insertInto('sessions')
     .values({ userId, tokenHash: hashToken(token) })
     .execute();
   return token;
+}
+
+export function findSessionUser(database: Database, token: string): Promise<UserRow | undefined> {
+  return database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .selectAll('users')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
 }
 
 /** Returns the members of unexpired sessions by token, and records a use at most once an hour. */

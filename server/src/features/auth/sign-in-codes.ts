@@ -1,56 +1,101 @@
 import { randomInt } from 'node:crypto';
 
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@quadwire/contract';
+import {
+  BACKUP_CODE_ALPHABET,
+  BACKUP_CODE_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MINUTES,
+} from '@quadwire/contract';
 import { sql } from 'kysely';
 
 import type { Config } from '../../infrastructure/config';
 import type { Database } from '../../infrastructure/database/connection';
-import { createKeyedHash, hashEmail } from '../../infrastructure/identity/keyed-hash';
+import { createKeyedHash } from '../../infrastructure/identity/keyed-hash';
+import type { SignInClient } from './sign-in-client';
 
-/** University mail can be slow, so a new code leaves the previous one valid. */
-const VALID_CODE_COUNT = 2;
+/** The two codes of one mail. Either signs in, and both are stored as keyed hashes only. */
+export interface MailedCodes {
+  shortCode: string;
+  backupCode: string;
+}
 
-function hashCode(config: Config, email: string, code: string): string {
+export interface StoredCode {
+  id: string;
+  /** True if the submitted code is this mail's short code or its backup code. */
+  isMatch: boolean;
+  isValid: boolean;
+  isUsed: boolean;
+  /** True for one more lifetime after the code was used, in which a lost response is repeated. */
+  isRepeatable: boolean;
+}
+
+const LIFETIME_SQL = sql.raw(`interval '${SIGN_IN_CODE_LIFETIME_MINUTES} minutes'`);
+const IS_VALID_SQL = sql<boolean>`expires_at > statement_timestamp()`;
+
+function hashCode(config: Config, { email }: SignInClient, code: string): string {
   return createKeyedHash(config, 'code', `${code}:${email}`);
 }
 
-export async function createSignInCode(
+export function generateCodes(): MailedCodes {
+  return {
+    shortCode: String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0'),
+    backupCode: Array.from(
+      { length: BACKUP_CODE_LENGTH },
+      () => BACKUP_CODE_ALPHABET[randomInt(BACKUP_CODE_ALPHABET.length)],
+    ).join(''),
+  };
+}
+
+/** Returns the id of the new row. */
+export async function insertCodes(
   database: Database,
   config: Config,
-  email: string,
-): Promise<{ codeId: string; code: string }> {
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  client: SignInClient,
+  { shortCode, backupCode }: MailedCodes,
+): Promise<string> {
   const { id } = await database
     .insertInto('signInCodes')
     .values({
-      emailHash: hashEmail(config, email),
-      codeHash: hashCode(config, email, code),
-      expiresAt: sql`now() + make_interval(mins => ${SIGN_IN_CODE_LIFETIME_MINUTES})`,
+      emailHash: client.emailHash,
+      networkHash: client.networkHash,
+      codeHash: hashCode(config, client, shortCode),
+      backupCodeHash: hashCode(config, client, backupCode),
+      expiresAt: sql`now() + ${LIFETIME_SQL}`,
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  return { codeId: id, code };
+  return id;
 }
 
-/** Voids every code of `email` if `code` is valid. A superseded code counts as expired. */
-export async function redeemSignInCode(
-  transaction: Database,
+/** Lists the address's valid codes and those that match `code`, oldest first. */
+export function listStoredCodes(
+  database: Database,
   config: Config,
-  email: string,
+  client: SignInClient,
   code: string,
-): Promise<'redeemed' | 'expired' | 'invalid'> {
-  const emailHash = hashEmail(config, email);
-  const storedCodes = await transaction
+): Promise<StoredCode[]> {
+  const isMatch = sql<boolean>`
+    (${hashCode(config, client, code)} in (code_hash, backup_code_hash)) is true`;
+  return database
     .selectFrom('signInCodes')
-    .select(['codeHash', sql<boolean>`expires_at <= now()`.as('isExpired')])
-    .where('emailHash', '=', emailHash)
-    .orderBy('id', 'desc')
-    .forUpdate()
+    .select(['id', 'isUsed', isMatch.as('isMatch'), IS_VALID_SQL.as('isValid')])
+    .select(sql<boolean>`is_used and expires_at > now() - ${LIFETIME_SQL}`.as('isRepeatable'))
+    .where('emailHash', '=', client.emailHash)
+    .where(({ or }) => or([isMatch, IS_VALID_SQL]))
+    .orderBy('id')
     .execute();
-  const codeHash = hashCode(config, email, code);
-  const index = storedCodes.findIndex((storedCode) => storedCode.codeHash === codeHash);
-  if (index === -1) return 'invalid';
-  if (index >= VALID_CODE_COUNT || storedCodes[index]?.isExpired) return 'expired';
-  await transaction.deleteFrom('signInCodes').where('emailHash', '=', emailHash).execute();
-  return 'redeemed';
+}
+
+/** Marks `codeId` as used, and ends every valid code of the address with its count. */
+export async function redeemCode(
+  database: Database,
+  client: SignInClient,
+  codeId: string,
+): Promise<void> {
+  await database
+    .updateTable('signInCodes')
+    .set({ isUsed: sql`id = ${codeId}`, isCounted: false, expiresAt: sql`now()` })
+    .where('emailHash', '=', client.emailHash)
+    .where(({ eb, or }) => or([eb('id', '=', codeId), IS_VALID_SQL]))
+    .execute();
 }

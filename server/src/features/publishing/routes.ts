@@ -1,20 +1,12 @@
 import { postInputSchema, postPatchSchema } from '@quadwire/contract';
-import { object, string } from 'yup';
 
 import type { Server } from '../../infrastructure/http/server';
-import { idParamsSchema } from '../../infrastructure/http/validation';
+import { idempotencyHeadersSchema, idParamsSchema } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
 import { lockOwnPost } from '../posts/lock-post';
 import { createPost } from './create-post';
 import { deletePost } from './delete-post';
 import { editPost } from './edit-post';
-
-const idempotencyHeadersSchema = object({
-  'idempotency-key': string().matches(
-    /^[ -~]{1,255}$/,
-    '${path} must be 1 to 255 printable ASCII characters',
-  ),
-});
 
 export function registerPostRoutes(server: Server, services: Services): void {
   server.post(

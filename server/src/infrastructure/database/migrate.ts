@@ -8,6 +8,7 @@ import { moderationMigration } from './migrations/0004-moderation';
 import { publishingMigration } from './migrations/0005-publishing';
 import { searchMigration } from './migrations/0006-search';
 import { postStateMigration } from './migrations/0007-post-state';
+import { signInMigration } from './migrations/0010-sign-in';
 import { notificationsMigration } from './migrations/0012-notifications';
 import { searchTermsMigration } from './migrations/0017-search-terms';
 import { searchIndexMigration } from './migrations/0018-search-index';
@@ -29,6 +30,7 @@ const migrations: Record<string, Migration> = {
   '0005-publishing': createMigration(publishingMigration),
   '0006-search': createMigration(searchMigration),
   '0007-post-state': createMigration(postStateMigration),
+  '0010-sign-in': createMigration(signInMigration),
   '0012-notifications': createMigration(notificationsMigration),
   '0017-search-terms': createMigration(searchTermsMigration),
   '0018-search-index': createMigration(searchIndexMigration),

@@ -19,6 +19,13 @@ export const idField = string()
 
 export const idParamsSchema = object({ id: idField });
 
+export const idempotencyHeadersSchema = object({
+  'idempotency-key': string().matches(
+    /^[ -~]{1,255}$/,
+    '${path} must be 1 to 255 printable ASCII characters',
+  ),
+});
+
 function describeFailure({ path = '', message, params }: ValidationError): string {
   const value = inspect(params?.originalValue, { depth: -1, maxStringLength: 40 });
   return message.startsWith(path)

@@ -7,7 +7,7 @@ type HashConfig = Pick<Config, 'authSecret'>;
 /** HMAC-SHA-256 under `AUTH_SECRET`. `purpose` keeps equal values of different kinds apart. */
 export function createKeyedHash(
   { authSecret }: HashConfig,
-  purpose: 'code' | 'email' | 'ip',
+  purpose: 'client' | 'code' | 'email' | 'ip' | 'session',
   value: string,
 ): string {
   return createHmac('sha256', authSecret).update(`${purpose}:${value}`).digest('base64url');

@@ -4,8 +4,9 @@ import pg from 'pg';
 import { destination, pino, stdTimeFunctions, type DestinationStream } from 'pino';
 
 const REDACTED_TEXT = '[redacted]';
-/** E-mail addresses, sign-in codes, and strings as long as a session or push token. */
-const SENSITIVE_TEXT_PATTERN = /[^\s<>"(]{1,254}@[^\s<>")]+|\b\d{6}\b|[\w-]{43,}/g;
+/** E-mail addresses, sign-in and backup codes, and strings as long as a session or push token. */
+const SENSITIVE_TEXT_PATTERN =
+  /[^\s<>"(]{1,254}@[^\s<>")]+|\b\d{6}\b|\b(?:[A-Z]{4}-?){4}\b|[\w-]{43,}/g;
 /** PostgreSQL quotes a rejected value after a colon, or after the word `value`. */
 const QUOTED_VALUE_PATTERN = /(?<=: |value )".*"/s;
 

@@ -13,8 +13,6 @@ export interface RateLimit {
   windowSeconds: number;
   /** A full sentence for the member. The rejection appends when to retry. */
   message: string;
-  /** If set, the rejection also says whom to contact. */
-  contactEmail?: string;
 }
 
 export interface RateLimitHit {
@@ -28,7 +26,10 @@ function formatDelay(seconds: number): string {
   return formatDistanceStrict(seconds * 1000, 0, { unit, roundingMethod: 'ceil' });
 }
 
-export function createRateLimitError(limit: RateLimit, retryAfterSeconds: number): ApiError {
+export function createRateLimitError(
+  limit: Pick<RateLimit, 'message'> & { contactEmail?: string },
+  retryAfterSeconds: number,
+): ApiError {
   const contactText = limit.contactEmail ? `, or write to ${limit.contactEmail}` : '';
   const message = `${limit.message} Try again in ${formatDelay(retryAfterSeconds)}${contactText}.`;
   return new ApiError('rate_limited', message, { retryAfterSeconds });

@@ -21,7 +21,24 @@ export interface AccountTables {
     createdAt: Generated<Date>;
     lastUsedAt: Generated<Date>;
   };
-  signInCodes: { id: Generated<string>; emailHash: string; codeHash: string; expiresAt: Date };
+  signInCodes: {
+    id: Generated<string>;
+    emailHash: string;
+    networkHash: string | null;
+    codeHash: string;
+    backupCodeHash: string | null;
+    isUsed: Generated<boolean>;
+    isCounted: Generated<boolean>;
+    createdAt: Generated<Date>;
+    expiresAt: Date;
+  };
+  signInGuesses: {
+    emailHash: string;
+    networkHash: string;
+    clientHash: string;
+    codeCount: number;
+    createdAt: Generated<Date>;
+  };
   retainedSuspensions: { emailHash: string; suspendedUntil: Date; suspensionReason: string | null };
   blocks: { blockerId: string; blockedId: string; createdAt: Generated<Date> };
   rateLimits: { key: string; hitTimes: Date[]; expiresAt: Date };
