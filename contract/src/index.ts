@@ -18,4 +18,5 @@ export * from './types/moderation';
 export * from './types/notification';
 export * from './types/post';
 export * from './types/search';
+export * from './types/sync';
 export * from './types/user';

@@ -21,6 +21,10 @@ export const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 50;
 /** Most entries in one `GET /posts/recent` response. */
 export const MAX_RECENT_POST_COUNT = 100;
+/** Most posts in one `POST /posts/changes` request. */
+export const MAX_CHECKED_POST_COUNT = 200;
+/** How long after its `createdAt` a post is assumed to commit, where no poll position decides. */
+export const MAX_COMMIT_DELAY_SECONDS = 60;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

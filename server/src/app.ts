@@ -19,6 +19,7 @@ import { registerPageRoutes } from './features/pages/routes';
 import { registerPostRoutes } from './features/publishing/routes';
 import { registerPushRoutes } from './features/push/routes';
 import { registerSearchRoutes } from './features/search/routes';
+import { registerSyncRoutes } from './features/sync/routes';
 import { registerUserRoutes } from './features/users/routes';
 import { addBodyParsers } from './infrastructure/http/body-parsers';
 import {
@@ -87,6 +88,7 @@ export async function createServer(services: Services): Promise<Server> {
   registerPostRoutes(server, services);
   registerPushRoutes(server, services);
   registerSearchRoutes(server, services);
+  registerSyncRoutes(server, services);
   registerUserRoutes(server, services);
   return server;
 }

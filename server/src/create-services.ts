@@ -5,6 +5,7 @@ import { mediaJobs } from './features/media/jobs';
 import { moderationJobs } from './features/moderation/jobs';
 import { notificationJobs } from './features/notifications/jobs';
 import { applySearchLanguage } from './features/search/search-language';
+import { pruneChangeLogJob } from './features/sync/jobs';
 import type { Config } from './infrastructure/config';
 import { createDatabase, createPool } from './infrastructure/database/connection';
 import { migrateDatabase } from './infrastructure/database/migrate';
@@ -22,6 +23,7 @@ const jobDefinitions = [
   ...mediaJobs,
   ...moderationJobs,
   ...notificationJobs,
+  pruneChangeLogJob,
 ];
 
 /** Migrates on a connection of its own, which has no statement timeout. */

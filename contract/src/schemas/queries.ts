@@ -27,7 +27,10 @@ export const feedQuerySchema = pageQuerySchema.shape({
   ),
 });
 
-export const recentPostsQuerySchema = object({ since: createDateTimeField().required() });
+export const recentPostsQuerySchema = object({
+  since: createDateTimeField(),
+  position: createStringField().default(''),
+});
 
 const MAX_EVENT_RANGE_DAYS = 366;
 

@@ -65,11 +65,11 @@ export interface FeedPage extends Page<Post> {
   asOf: string;
 }
 
-export type PostStub = Pick<Post, 'id' | 'category' | 'createdAt' | 'eventStart' | 'eventEnd'>;
-
-/** `GET /posts/recent`: other members' listed posts created after `since`, newest first. */
-export interface RecentPosts {
-  items: PostStub[];
+export interface PostStub extends Pick<
+  Post,
+  'id' | 'version' | 'category' | 'createdAt' | 'eventStart' | 'eventEnd'
+> {
+  authorId: string;
 }
 
 export const IMAGE_SIZES = ['thumbnail', 'medium', 'full'] as const;

@@ -17,6 +17,7 @@ const VALID_VALUES = {
   q: 'library',
   from: EVENT_INPUT.eventStart,
   to: EVENT_INPUT.eventEnd,
+  posts: [{ id: '00000000-0000-0000-0000-000000000000', version: 1 }],
   since: '2020-01-01T00:00:00Z',
 };
 

@@ -132,6 +132,8 @@ test("recent posts are other members' listed posts after the given time", async 
   expect(items).toEqual(
     expectedPosts.map(({ id, category, createdAt }) => ({
       id,
+      version: 1,
+      authorId: author.id,
       category,
       createdAt: createdAt.toISOString(),
       eventStart: null,

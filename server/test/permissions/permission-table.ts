@@ -71,6 +71,7 @@ export const PERMISSION_TABLE = {
 
   'GET /posts': { statuses: allowMembers(200) },
   'GET /posts/recent': { query: '?since=2020-01-01T00:00Z', statuses: allowMembers(200) },
+  'POST /posts/changes': { body: { posts: [] }, statuses: allowMembers(200) },
   'GET /events': {
     query: '?from=2030-01-01T00:00Z&to=2030-01-02T00:00Z',
     statuses: allowMembers(200),

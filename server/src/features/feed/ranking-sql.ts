@@ -1,3 +1,4 @@
+import { IS_AFTER_SNAPSHOT_SQL } from '../../infrastructure/database/snapshot-sql';
 import { IS_LISTED_SQL } from '../posts/post-sql';
 import { AFTER_ID_SQL, AFTER_TIME_SQL, NOW_SQL, ROW_LIMIT_SQL } from './post-page';
 
@@ -76,11 +77,7 @@ export const LATER_RANKED_POSITIONS_SQL = `
   -- Posts liked or unliked since the snapshot, with the count that they had in it.
   with changed as materialized (
     select distinct on (post_id) post_id as id, post_created_at as created_at, previous_like_count
-    from like_deltas
-    -- The upper limit excludes nothing, but makes the planner expect a short index range.
-    where transaction_id between (select pg_snapshot_xmin($snapshot::pg_snapshot))
-        and (select pg_snapshot_xmax(pg_current_snapshot()))
-      and not pg_visible_in_snapshot(transaction_id, (select $snapshot))
+    from like_deltas where ${IS_AFTER_SNAPSHOT_SQL}
     order by post_id, like_deltas.id
   ),
   ${UNCHANGED_CANDIDATES_SQL}

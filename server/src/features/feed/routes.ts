@@ -1,10 +1,4 @@
-import {
-  eventRangeQuerySchema,
-  feedQuerySchema,
-  pageQuerySchema,
-  recentPostsQuerySchema,
-  type RecentPosts,
-} from '@quadwire/contract';
+import { eventRangeQuerySchema, feedQuerySchema, pageQuerySchema } from '@quadwire/contract';
 
 import { prepareStatement } from '../../infrastructure/database/named-sql';
 import { createNotFoundError } from '../../infrastructure/http/api-error';
@@ -17,7 +11,6 @@ import { categoryLists, listOwnPosts } from './chronological-lists';
 import { eventStateLists } from './event-lists';
 import { listHomePosts } from './home-list';
 import { sendJsonText, sendPostPage } from './page-response';
-import { listRecentPosts } from './recent-posts';
 
 const selectPost = prepareStatement<PostAccess, { json: string }>(
   'select-post',
@@ -37,20 +30,6 @@ export function registerFeedRoutes(server: Server, services: Services): void {
       const listPosts = eventState === undefined ? listFeedPosts : eventStateLists[eventState];
       return sendPostPage(services, reply, 'feed', query, listPosts);
     },
-  );
-
-  server.get(
-    '/posts/recent',
-    {
-      schema: {
-        summary: 'List the posts that other members published after a time',
-        querystring: recentPostsQuerySchema,
-      },
-      config: { success: [200, 'RecentPosts'] },
-    },
-    async ({ query, viewer }): Promise<RecentPosts> => ({
-      items: await listRecentPosts(services.pool, { viewerId: viewer.id, since: query.since }),
-    }),
   );
 
   server.get(

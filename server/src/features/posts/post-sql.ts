@@ -54,8 +54,8 @@ export function buildAuthorJsonSql(userIdSql: string): string {
     from users where users.id = ${userIdSql}) author)`;
 }
 
-/** The contract's `Post` as `$viewerId` sees it, of type json. */
-export const POST_JSON_SQL = `(select row_to_json(post) from (
+/** Selects the fields of the contract's `Post` as `$viewerId` sees it. */
+export const POST_FIELDS_SQL = `
   select posts.id, posts.title, posts.body, posts.category, posts.status, posts.version,
     case when posts.status = 'hidden' then posts.hidden_reason end as "hiddenReason",
     ${buildAuthorJsonSql('posts.author_id')} as author,
@@ -85,7 +85,9 @@ export const POST_JSON_SQL = `(select row_to_json(post) from (
     exists (select from reports where reports.reporter_id = (select $viewerId::uuid)
       and reports.post_id = posts.id) as "isReportedByViewer",
     ${formatTimeSql('posts.created_at')} as "createdAt",
-    ${formatTimeSql('posts.edited_at')} as "editedAt") post)`;
+    ${formatTimeSql('posts.edited_at')} as "editedAt"`;
+
+export const POST_JSON_SQL = `(select row_to_json(post) from (${POST_FIELDS_SQL}) post)`;
 
 export function selectPostJson(viewerId: string): RawBuilder<Post> {
   return bindParameters(POST_JSON_SQL, { viewerId });

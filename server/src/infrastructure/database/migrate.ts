@@ -8,6 +8,7 @@ import { moderationMigration } from './migrations/0004-moderation';
 import { publishingMigration } from './migrations/0005-publishing';
 import { searchMigration } from './migrations/0006-search';
 import { postStateMigration } from './migrations/0007-post-state';
+import { changeLogMigration } from './migrations/0008-change-log';
 import { signInMigration } from './migrations/0010-sign-in';
 import { notificationsMigration } from './migrations/0012-notifications';
 import { searchTermsMigration } from './migrations/0017-search-terms';
@@ -30,6 +31,7 @@ const migrations: Record<string, Migration> = {
   '0005-publishing': createMigration(publishingMigration),
   '0006-search': createMigration(searchMigration),
   '0007-post-state': createMigration(postStateMigration),
+  '0008-change-log': createMigration(changeLogMigration),
   '0010-sign-in': createMigration(signInMigration),
   '0012-notifications': createMigration(notificationsMigration),
   '0017-search-terms': createMigration(searchTermsMigration),
