@@ -3,6 +3,7 @@ import { AccessibilityInfo, Appearance } from 'react-native';
 import { NativeDateTimeInput } from './components/compose/NativeDateTimeInput';
 import { nativeCalendarService } from './platform/calendarService';
 import { nativeDraftImageStorage } from './platform/draftImageStorage';
+import { nativeImageCache } from './platform/imageCache';
 import { nativePushService } from './platform/pushService';
 import type { PlatformServices } from './platform/services';
 import { nativeSettingsLauncher } from './platform/settingsLauncher';
@@ -14,6 +15,7 @@ export const nativeServices: PlatformServices = {
   calendarService: nativeCalendarService,
   DateTimeInput: NativeDateTimeInput,
   draftImageStorage: nativeDraftImageStorage,
+  imageCache: nativeImageCache,
   pushService: nativePushService,
   settingsLauncher: nativeSettingsLauncher,
   shareService: nativeShareService,

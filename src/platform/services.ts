@@ -4,6 +4,7 @@ import type { AccessibilityInfo, Appearance } from 'react-native';
 import type { CalendarService } from './calendarService';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DraftImageStorage } from './draftImageStorage';
+import type { ImageCache } from './imageCache';
 import type { PushService } from './pushService';
 import type { SettingsLauncher } from './settingsLauncher';
 import type { ShareService } from './shareService';
@@ -15,6 +16,7 @@ export interface PlatformServices {
   calendarService: CalendarService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   draftImageStorage: DraftImageStorage;
+  imageCache: ImageCache;
   pushService: PushService;
   settingsLauncher: SettingsLauncher;
   shareService: ShareService;

@@ -1,4 +1,4 @@
-import type { FeedName, PostStub } from '@quadwire/contract';
+import { FEED_NAMES, type FeedName, type Post } from '@quadwire/contract';
 
 import { createUserStore } from './persistedStore';
 
@@ -10,10 +10,21 @@ interface ReadingState {
   lastVisitAsOf: string | null;
   /** The newest feed time so far. */
   latestAsOf: string | null;
-  /** The time of each feed when the member last left its tab. */
+  /** The time of each feed when its tab last showed it. */
   seenAsOfByFeed: Partial<Record<FeedName, string>>;
   /** Most recently opened first. */
   openedPostIds: string[];
+}
+
+/** Returns the time up to which the tab of `feed` has shown its posts. */
+export function getSeenAsOf(state: ReadingState, feed: FeedName): string | null {
+  return state.seenAsOfByFeed[feed] ?? state.lastVisitAsOf;
+}
+
+/** A tab that was never opened keeps the time from which it counts, and so its dot. */
+function getNextVisitState(state: ReadingState): ReadingState {
+  const entries = FEED_NAMES.map((feed) => [feed, getSeenAsOf(state, feed) ?? undefined]);
+  return { ...state, seenAsOfByFeed: Object.fromEntries(entries), lastVisitAsOf: state.latestAsOf };
 }
 
 export const useReadingStore = createUserStore<ReadingState>({
@@ -21,11 +32,11 @@ export const useReadingStore = createUserStore<ReadingState>({
   version: 1,
   retention: 'session',
   initialState: { lastVisitAsOf: null, latestAsOf: null, seenAsOfByFeed: {}, openedPostIds: [] },
-  fromStored: (stored) => ({ ...stored, lastVisitAsOf: stored.latestAsOf }),
+  fromStored: getNextVisitState,
 });
 
 export function startVisit(): void {
-  useReadingStore.setState(({ latestAsOf }) => ({ lastVisitAsOf: latestAsOf }));
+  useReadingStore.setState(getNextVisitState);
 }
 
 /** On a member's first visit, only what is posted after the first feed loaded is new. */
@@ -37,7 +48,7 @@ export function recordFeedTime(asOf: string): void {
 
 export function markFeedSeen(feed: FeedName, asOf: string): void {
   const { seenAsOfByFeed } = useReadingStore.getState();
-  if (seenAsOfByFeed[feed] === asOf) return;
+  if (asOf <= (seenAsOfByFeed[feed] ?? '')) return;
   useReadingStore.setState({ seenAsOfByFeed: { ...seenAsOfByFeed, [feed]: asOf } });
 }
 
@@ -50,7 +61,7 @@ export function markPostOpened(postId: string): void {
 }
 
 /** True if `post` was published since the last visit and has not been opened. */
-export function isNewPost({ lastVisitAsOf, openedPostIds }: ReadingState, post: PostStub): boolean {
+export function isNewPost({ lastVisitAsOf, openedPostIds }: ReadingState, post: Post): boolean {
   return (
     lastVisitAsOf !== null && post.createdAt > lastVisitAsOf && !openedPostIds.includes(post.id)
   );

@@ -5,6 +5,8 @@ import { usePhotoPickStore } from './photoPickStore';
 import { postPersistence } from './posts/postPersistence';
 import { useReadingStore } from './readingStore';
 import { useRecentSearchStore } from './recentSearchStore';
+import { useNewPostStore } from './sync/newPostStore';
+import { usePollStore } from './sync/pollStore';
 import { unsavedEditStore } from './unsavedEditStore';
 
 /** Loaded when a session starts, before its first render, and reset when it ends. */
@@ -15,6 +17,8 @@ const userPersistences: UserPersistence[] = [
   useNotificationPromptStore.persistence,
   useReadingStore.persistence,
   useRecentSearchStore.persistence,
+  useNewPostStore.persistence,
+  usePollStore.persistence,
   postPersistence,
 ];
 

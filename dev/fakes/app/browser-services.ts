@@ -13,6 +13,8 @@ export const browserServices: Omit<PlatformServices, 'pushService'> = {
   calendarService: browserCalendarService,
   DateTimeInput: BrowserDateTimeInput,
   draftImageStorage: browserDraftImageStorage,
+  // A page cannot remove an entry from the browser's HTTP cache.
+  imageCache: { removeImage: async () => {} },
   shareService: browserShareService,
   settingsLauncher: {
     openAppSettings: async () => showToast('On a phone, this opens the system settings.'),

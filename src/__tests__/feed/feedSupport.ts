@@ -47,10 +47,28 @@ export function createPosts(postCount: number, fields: Partial<Post> = {}) {
   return Array.from({ length: postCount }, (_, index) => createPost(index + 1, fields));
 }
 
+const noChanges = { posts: [], engagements: [], authors: [], removedPostIds: [], addedPostIds: [] };
+
+/** A response of `GET /posts/recent` with nothing new, unless `fields` says otherwise. */
+export function createPollResponse({ changes = {}, status = {}, ...fields } = {}) {
+  return {
+    body: {
+      items: [],
+      overflow: [],
+      changes: changes && { ...noChanges, ...changes },
+      status: { isSuspended: false, ...status },
+      position: 'position',
+      asOf: new Date().toISOString(),
+      ...fields,
+    },
+  };
+}
+
 /** A model of the feed routes for `stubApi`. It lists `posts` in their order, paged by offset. */
 export function createFeedServer(posts: Post[]) {
   let timeMs = initialServerTimeMs;
-  const advanceTime = () => new Date((timeMs += 1000)).toISOString();
+  const publishedIds = new Set<string>();
+  const advanceTime = () => new Date((timeMs += 100)).toISOString();
   const findPost = (route) => server.posts.find(({ id }) => id === route.split('/')[2]);
   const createResponse = (body) => ({ body: JSON.parse(JSON.stringify(body)) });
 
@@ -66,6 +84,7 @@ export function createFeedServer(posts: Post[]) {
   const server = {
     posts,
     publishPost(post: Post, index = 0) {
+      publishedIds.add(post.id);
       server.posts.splice(index, 0, { ...post, createdAt: advanceTime() });
     },
     routes: {
@@ -80,8 +99,23 @@ export function createFeedServer(posts: Post[]) {
       },
       'GET /posts/:id': ({ route }) =>
         findPost(route) ? createResponse(findPost(route)) : createErrorResponse('not_found'),
+      // Without a list of changes, the app checks its posts by id.
       'GET /posts/recent': ({ query }) =>
-        createResponse({ items: server.posts.filter((post) => post.createdAt > query.since) }),
+        createPollResponse({
+          items: server.posts
+            .filter((post) => post.createdAt > query.since && publishedIds.has(post.id))
+            .map((post) => ({ ...post, authorId: post.author.id })),
+          changes: null,
+          asOf: advanceTime(),
+        }),
+      'POST /posts/changes': ({ body }) => {
+        const ids = body.posts.map(({ id }) => id);
+        return createResponse({
+          ...noChanges,
+          posts: server.posts.filter(({ id }) => ids.includes(id)),
+          removedPostIds: ids.filter((id) => !server.posts.some((post) => post.id === id)),
+        });
+      },
       'PUT /posts/:id/like': setLike,
       'DELETE /posts/:id/like': setLike,
     },

@@ -10,6 +10,7 @@ import { getList, usePostStore } from '../../store/posts/postState';
 import { feedSources } from '../../store/posts/sources/feedSources';
 import { bookmarksSource, myPostsSource } from '../../store/posts/sources/memberSources';
 import { useSessionStore } from '../../store/sessionStore';
+import { usePollStore } from '../../store/sync/pollStore';
 import { createErrorResponse, stubApi, testUser } from '../support/apiStub';
 import { createFeedServer, createPost, createPosts, flushTasks } from './feedSupport';
 
@@ -19,6 +20,7 @@ const getIds = (key) => getList(key).postIds;
 
 async function loadLists(posts) {
   usePostStore.setState(usePostStore.getInitialState());
+  usePollStore.setState(usePollStore.getInitialState());
   useSessionStore.setState({ user: testUser });
   const server = createFeedServer(posts);
   const api = stubApi({

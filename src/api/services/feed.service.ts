@@ -1,6 +1,6 @@
-import type { FeedPage, Page, Post, PostStub, RecentPosts } from '@quadwire/contract';
+import type { FeedPage, ImageSize, Page, Post, PostChanges, RecentPosts } from '@quadwire/contract';
 
-import { apiClient } from '../client';
+import { apiClient, getApiUrl } from '../client';
 
 export interface ListEndpoint {
   path: string;
@@ -20,6 +20,20 @@ export async function fetchPostPage(
   return (await apiClient.get<PostPage>(endpoint.path, { params, signal })).data;
 }
 
-export async function fetchRecentPosts(since: string): Promise<PostStub[]> {
-  return (await apiClient.get<RecentPosts>('/posts/recent', { params: { since } })).data.items;
+export async function fetchRecentPosts(
+  params: { position: string | undefined; since: string | undefined },
+  signal: AbortSignal,
+): Promise<RecentPosts> {
+  return (await apiClient.get<RecentPosts>('/posts/recent', { params, signal })).data;
+}
+
+export async function fetchPostChanges(
+  posts: Pick<Post, 'id' | 'version'>[],
+  signal: AbortSignal,
+): Promise<PostChanges> {
+  return (await apiClient.post<PostChanges>('/posts/changes', { posts }, { signal })).data;
+}
+
+export function getImageUrl(imagePath: string, size: ImageSize): string {
+  return getApiUrl(`${imagePath}?size=${size}`);
 }

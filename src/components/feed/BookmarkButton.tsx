@@ -6,24 +6,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useBookmark } from '../../hooks/feed/usePostToggles';
 import { IconButton } from '../common';
+import { DisabledReason } from '../common/DisabledReason';
 
 export function BookmarkButton({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { isBookmarked, isDisabled, toggleValue } = useBookmark(post);
+  const { isBookmarked, disabledReason, toggleValue } = useBookmark(post);
 
   function toggleBookmark(): void {
     if (toggleValue()) void selectionAsync();
   }
 
   return (
-    <IconButton
-      icon={BookmarkSimpleIcon}
-      iconSize={22}
-      weight={isBookmarked ? 'fill' : 'regular'}
-      label={t(isBookmarked ? 'feed.removeBookmark' : 'feed.addBookmark')}
-      hasBackground
-      isDisabled={isDisabled}
-      onPress={toggleBookmark}
-    />
+    <DisabledReason reason={disabledReason}>
+      <IconButton
+        icon={BookmarkSimpleIcon}
+        iconSize={22}
+        weight={isBookmarked ? 'fill' : 'regular'}
+        label={t(isBookmarked ? 'feed.removeBookmark' : 'feed.addBookmark')}
+        hasBackground
+        isDisabled={disabledReason !== null}
+        accessibilityHint={disabledReason ?? undefined}
+        onPress={toggleBookmark}
+      />
+    </DisabledReason>
   );
 }

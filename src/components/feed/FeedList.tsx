@@ -9,14 +9,13 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTabBarScrollHandler } from '../../hooks/feed/useTabBarVisibility';
-import { getList } from '../../store/posts/postState';
+import { usePostStore } from '../../store/posts/postState';
 import { feedSources, type FeedListKey } from '../../store/posts/sources/feedSources';
 import { markFeedSeen } from '../../store/readingStore';
 import { sizes } from '../../theme';
 import type { TabParamList } from '../../types/navigation';
 import { EmptyState } from '../common';
 import { ListFooter } from './ListFooter';
-import { NewPostsButton } from './NewPostsButton';
 import { PostList, type PostListHandle, type PostListProps } from './PostList';
 
 const emptyStateIcons: Record<FeedName, Icon> = {
@@ -32,7 +31,7 @@ interface FeedListProps extends Pick<PostListProps, 'header' | 'onRefresh'> {
   listKey?: FeedListKey;
 }
 
-/** The list of a tab. It adds the new-posts button and the tab bar's behavior to `PostList`. */
+/** The list of a tab. It adds the tab bar's behavior to `PostList`. */
 export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
@@ -47,14 +46,11 @@ export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps):
     [navigation],
   );
 
+  const asOf = usePostStore(({ lists }) => lists[listKey]?.asOf);
   useFocusEffect(
-    useCallback(
-      () => () => {
-        const asOf = getList(listKey)?.asOf;
-        if (asOf) markFeedSeen(feed, asOf);
-      },
-      [feed, listKey],
-    ),
+    useCallback(() => {
+      if (asOf) markFeedSeen(feed, asOf);
+    }, [feed, asOf]),
   );
 
   const submitAction = {
@@ -78,13 +74,6 @@ export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps):
         <ListFooter
           message={t(`feed.end.${listKey}`)}
           action={feed === 'extra' ? submitAction : extraAction}
-        />
-      }
-      overlay={
-        <NewPostsButton
-          listKey={listKey}
-          onRefresh={listProps.onRefresh}
-          onLocatePost={(index) => listRef.current?.scrollToIndex(index)}
         />
       }
       hasLeadStory={feed === 'home'}

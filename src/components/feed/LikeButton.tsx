@@ -14,6 +14,7 @@ import Animated, {
 import { useLike } from '../../hooks/feed/usePostToggles';
 import { barMaxFontScale, createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { AppText, ScalePressable } from '../common';
+import { DisabledReason } from '../common/DisabledReason';
 
 interface LikeButtonProps {
   post: Post;
@@ -24,7 +25,8 @@ export function LikeButton({ post, variant = 'row' }: LikeButtonProps): ReactEle
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const { isLiked, likeCount, isDisabled, toggleValue } = useLike(post);
+  const { isLiked, likeCount, disabledReason, toggleValue } = useLike(post);
+  const isDisabled = disabledReason !== null;
   const heartScale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: heartScale.get() }] }));
   const isPill = variant === 'pill';
@@ -43,28 +45,31 @@ export function LikeButton({ post, variant = 'row' }: LikeButtonProps): ReactEle
   }
 
   return (
-    <ScalePressable
-      aria-label={t(isLiked ? 'feed.unlike' : 'feed.like', { count: likeCount })}
-      disabled={isDisabled}
-      onPress={toggleLike}
-      style={[styles.button, styles[variant]]}
-    >
-      <Animated.View style={[pulseStyle, isDisabled && styles.disabledHeart]}>
-        <HeartIcon
-          size={isPill ? 22 : sizes.smallIcon}
-          weight={isLiked ? 'fill' : 'regular'}
-          color={colors[isLiked ? 'likeIcon' : unlikedColor]}
-        />
-      </Animated.View>
-      <AppText
-        variant={isPill ? 'body' : 'footnote'}
-        weight={isPill ? 'semibold' : 'regular'}
-        color={isLiked ? 'errorText' : unlikedColor}
-        maxFontSizeMultiplier={isPill ? barMaxFontScale : 2}
+    <DisabledReason reason={disabledReason}>
+      <ScalePressable
+        accessibilityHint={disabledReason ?? undefined}
+        aria-label={t(isLiked ? 'feed.unlike' : 'feed.like', { count: likeCount })}
+        disabled={isDisabled}
+        onPress={toggleLike}
+        style={[styles.button, styles[variant]]}
       >
-        {likeCount}
-      </AppText>
-    </ScalePressable>
+        <Animated.View style={[pulseStyle, isDisabled && styles.disabledHeart]}>
+          <HeartIcon
+            size={isPill ? 22 : sizes.smallIcon}
+            weight={isLiked ? 'fill' : 'regular'}
+            color={colors[isLiked ? 'likeIcon' : unlikedColor]}
+          />
+        </Animated.View>
+        <AppText
+          variant={isPill ? 'body' : 'footnote'}
+          weight={isPill ? 'semibold' : 'regular'}
+          color={isLiked ? 'errorText' : unlikedColor}
+          maxFontSizeMultiplier={isPill ? barMaxFontScale : 2}
+        >
+          {likeCount}
+        </AppText>
+      </ScalePressable>
+    </DisabledReason>
   );
 }
 

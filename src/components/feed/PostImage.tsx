@@ -1,8 +1,10 @@
 import type { ImageSize, Post } from '@quadwire/contract';
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
-import { getApiUrl, getAuthorizationHeaders } from '../../api/client';
+import { getAuthorizationHeaders } from '../../api/client';
+import { getImageUrl } from '../../api/services/feed.service';
+import { useImageRetry } from '../../hooks/feed/useImageRetry';
 import { useNetworkStore } from '../../store/networkStore';
 import { useSessionStore } from '../../store/sessionStore';
 
@@ -24,12 +26,12 @@ export function PostImage({
   ...imageProps
 }: PostImageProps): ReactElement | null {
   const token = useSessionStore((state) => state.token);
-  const [failedPath, setFailedPath] = useState<string | null>(null);
-  const isUnavailable = useNetworkStore(({ isOffline }) => isOffline && failedPath === imagePath);
+  const { hasFailed, retryCount, reportFailure } = useImageRetry(imagePath);
+  const isUnavailable = useNetworkStore(({ isOffline }) => isOffline && hasFailed);
   const requestedSize = isUnavailable ? 'thumbnail' : size;
   const source = useMemo(() => {
     if (imagePath === null || token === null) return null;
-    const uri = getApiUrl(`${imagePath}?size=${requestedSize}`);
+    const uri = getImageUrl(imagePath, requestedSize);
     return { uri, cacheKey: uri, headers: getAuthorizationHeaders(token) };
   }, [imagePath, requestedSize, token]);
   if (source === null) return null;
@@ -37,7 +39,7 @@ export function PostImage({
   return (
     <Image
       // A new key repeats the request for an unchanged source.
-      key={String(isUnavailable)}
+      key={`${isUnavailable}:${retryCount}`}
       testID="post-image"
       {...imageProps}
       source={source}
@@ -49,7 +51,7 @@ export function PostImage({
       transition={fadeDurationMs}
       accessible={imageAltText !== null}
       accessibilityLabel={imageAltText ?? ''}
-      onError={() => setFailedPath(imagePath)}
+      onError={reportFailure}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -8,16 +8,19 @@ import {
   useRef,
   useState,
   type ReactElement,
-  type ReactNode,
   type Ref,
 } from 'react';
 import { Keyboard, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePostList } from '../../hooks/feed/usePostList';
-import { loadNextPage, refreshList } from '../../store/posts/listLoading';
+import { useScrollAnchor } from '../../hooks/feed/useScrollAnchor';
+import { loadNextPage, refreshList, retryListRequest } from '../../store/posts/listLoading';
+import { clearListError } from '../../store/posts/listRequests';
 import type { ListSource } from '../../store/posts/listSource';
 import { ThemedRefreshControl } from '../common';
+import { RecyclingList } from '../list/RecyclingList';
+import { ListUpdateButton } from './ListUpdateButton';
 import { FirstPageStatus, NextPageStatus, RefreshStatus } from './PostListStatus';
 import { getRowType, PostRow } from './PostRow';
 
@@ -30,7 +33,6 @@ const prefetchScreenCount = 2;
 
 export interface PostListHandle {
   refreshFromTop: () => void;
-  scrollToIndex: (index: number) => void;
 }
 
 export interface PostListProps extends Pick<ScrollViewProps, 'onScroll'> {
@@ -40,8 +42,6 @@ export interface PostListProps extends Pick<ScrollViewProps, 'onScroll'> {
   header?: ReactElement;
   /** Shown after the last post. */
   footer?: ReactElement;
-  /** Drawn over the rows. */
-  overlay?: ReactNode;
   /** Features the first row. */
   hasLeadStory?: boolean;
   /** Height of a bar that covers the bottom of the list, above the safe area. */
@@ -58,7 +58,6 @@ export function PostList({
   emptyState,
   header,
   footer,
-  overlay,
   hasLeadStory = false,
   bottomBarHeight = 0,
   onScroll,
@@ -78,7 +77,9 @@ export function PostList({
   );
   const { list, request } = usePostList(source, isAtTop);
   const revision = list && `${list.source.key}:${list.revision}`;
-  const refreshError = request?.kind === 'refresh' ? request.error : null;
+  const restoreScrollAnchor = useScrollAnchor(source.key, listRef, isAtTop);
+  const error = request?.error ?? null;
+  const refreshError = request?.kind === 'nextPage' ? null : error;
 
   function refreshFromTop(): void {
     // iOS shifts the content to show the spinner, which would interrupt a scroll animation.
@@ -88,14 +89,21 @@ export function PostList({
     void refreshList(source).then(() => setIsRefreshing(false));
   }
 
+  function retryRequest(): void {
+    retryListRequest(source, isAtTop);
+    clearListError(source.key);
+  }
+
+  function scrollToRow(index: number): void {
+    if (index > 0) setScrollTarget({ index });
+    else listRef.current?.scrollToTop({ animated: true });
+  }
+
   function loadMorePosts(): void {
     void loadNextPage(source.key);
   }
 
-  useImperativeHandle(ref, () => ({
-    refreshFromTop,
-    scrollToIndex: (index) => setScrollTarget({ index }),
-  }));
+  useImperativeHandle(ref, () => ({ refreshFromTop }));
   useLayoutEffect(() => {
     if (!isAtTop()) listRef.current?.scrollToTop({ animated: false });
   }, [revision, isAtTop]);
@@ -110,22 +118,22 @@ export function PostList({
     },
     [navigation, onOpenPost],
   );
+  // FlashList does not render a row again when only its index changes.
+  const leadPostId = hasLeadStory ? list?.postIds[0] : undefined;
   const renderRow = useCallback<ListRenderItem<string>>(
-    ({ item, index }) => (
-      <PostRow postId={item} canBeFeatured={hasLeadStory && index === 0} onOpen={openPost} />
-    ),
-    [hasLeadStory, openPost],
+    ({ item }) => <PostRow postId={item} canBeFeatured={item === leadPostId} onOpen={openPost} />,
+    [leadPostId, openPost],
   );
   // FlashList holds the first visible key in position. New keys keep it from following a post
   // that a refresh has moved down.
   const getRowKey = useCallback((postId: string) => `${revision}:${postId}`, [revision]);
 
-  const nextPageStatus = <NextPageStatus error={request?.error ?? null} onRetry={loadMorePosts} />;
+  const nextPageStatus = <NextPageStatus error={error} onRetry={retryRequest} />;
   return (
     <>
-      {list && <RefreshStatus error={refreshError} onRetry={refreshFromTop} />}
+      {list && <RefreshStatus error={refreshError} onRetry={retryRequest} />}
       <View style={styles.container}>
-        <FlashList
+        <RecyclingList
           ref={listRef}
           testID={`post-list-${source.name}`}
           data={list?.postIds}
@@ -135,7 +143,7 @@ export function PostList({
           maintainVisibleContentPosition={scrollAnchoring}
           ListHeaderComponent={list && header}
           ListEmptyComponent={
-            list ? emptyState : <FirstPageStatus error={refreshError} onRetry={refreshFromTop} />
+            list ? emptyState : <FirstPageStatus error={refreshError} onRetry={retryRequest} />
           }
           ListFooterComponent={
             list?.postIds.length ? (list.nextCursor === null ? footer : nextPageStatus) : null
@@ -143,6 +151,7 @@ export function PostList({
           onEndReached={request === undefined ? loadMorePosts : undefined}
           onEndReachedThreshold={prefetchScreenCount}
           onScroll={onScroll}
+          onCommitLayoutEffect={restoreScrollAnchor}
           refreshControl={
             <ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshFromTop} />
           }
@@ -150,7 +159,14 @@ export function PostList({
           onScrollBeginDrag={Keyboard.dismiss}
           contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom + bottomBarHeight }}
         />
-        {overlay}
+        {list && (
+          <ListUpdateButton
+            list={list}
+            request={request}
+            onRefresh={onRefresh}
+            onLocatePost={scrollToRow}
+          />
+        )}
       </View>
     </>
   );

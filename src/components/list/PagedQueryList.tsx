@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getErrorMessage } from '../../api/errorMessage';
 import type { PagedQuery } from '../../hooks/list/usePagedQuery';
 import { Banner, ErrorState, Skeleton, ThemedRefreshControl } from '../common';
+import { RecyclingList } from './RecyclingList';
 
 const skeletonRowKeys = ['first', 'second', 'third'];
 
@@ -71,7 +72,7 @@ export function PagedQueryList<Item>({
           action={{ label: t('common.retry'), onPress: retryRequest }}
         />
       )}
-      <FlashList
+      <RecyclingList
         {...listProps}
         data={items}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -30,7 +30,7 @@ function startClock(): () => void {
   };
 }
 
-function subscribeToClock(listener: () => void): () => void {
+export function subscribeToClock(listener: () => void): () => void {
   if (listeners.size === 0) stopClock = startClock();
   listeners.add(listener);
   return () => {

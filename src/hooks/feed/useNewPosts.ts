@@ -1,63 +1,44 @@
-import type { FeedName, PostStub } from '@quadwire/contract';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import type { FeedName } from '@quadwire/contract';
+import { useShallow } from 'zustand/react/shallow';
 
-import { queryKeys } from '../../api/queryKeys';
-import { fetchRecentPosts } from '../../api/services/feed.service';
-import { useIsOffline } from '../../store/networkStore';
-import { usePostStore } from '../../store/posts/postState';
-import { matchesFeed, type FeedListKey } from '../../store/posts/sources/feedSources';
-import { isNewPost, useReadingStore } from '../../store/readingStore';
+import type { ListSource } from '../../store/posts/listSource';
+import { usePostStore, type PostList } from '../../store/posts/postState';
+import { feedSources } from '../../store/posts/sources/feedSources';
+import { getSeenAsOf, useReadingStore } from '../../store/readingStore';
+import { useNewPostStore, type NewPost } from '../../store/sync/newPostStore';
+import { getServerTimeMs, usePollStore } from '../../store/sync/pollStore';
 
-const pollIntervalMs = 30_000;
-
-/** Fetches the posts that are newer than the last visit or than any list in use. */
-async function fetchNewPostStubs(): Promise<PostStub[]> {
-  const lists = Object.values(usePostStore.getState().lists).filter((list) => !list.isStale);
-  const [since] = [useReadingStore.getState().lastVisitAsOf, ...lists.map((list) => list.asOf)]
-    .filter((asOf) => asOf !== null)
-    .sort();
-  return since === undefined ? [] : fetchRecentPosts(since);
+function useAnnouncedPosts(source: ListSource | undefined): NewPost[] {
+  const blockedMemberIds = usePollStore((state) => state.blockedMemberIds);
+  return useNewPostStore(
+    useShallow(({ newPosts }) =>
+      newPosts.filter(
+        (post) =>
+          source?.announcesPost?.(post, getServerTimeMs()) &&
+          !blockedMemberIds.includes(post.authorId),
+      ),
+    ),
+  );
 }
 
-const newPostsQuery = queryOptions({ queryKey: queryKeys.recentPosts, queryFn: fetchNewPostStubs });
-
-/** Polls while the app is online and in the foreground. Mount it once. */
-export function useNewPostPolling(): void {
-  const hasFeedTime = useReadingStore((state) => state.lastVisitAsOf !== null);
-  const isOffline = useIsOffline();
-  useQuery({
-    ...newPostsQuery,
-    enabled: hasFeedTime && !isOffline,
-    refetchInterval: pollIntervalMs,
-    notifyOnChangeProps: [],
-  });
+function isUnloaded({ id, arrivedAt }: NewPost, { asOf, postIds }: PostList): boolean {
+  return asOf !== null && arrivedAt >= asOf && !postIds.includes(id);
 }
 
-function filterStubs(stubs: PostStub[], key: FeedListKey): PostStub[] {
-  return stubs.filter((stub) => matchesFeed(key, stub, Date.now()));
+/** Returns the posts that a refresh would add to `list`. */
+export function useUnloadedPosts(list: PostList): NewPost[] {
+  return useAnnouncedPosts(list.source).filter((post) => isUnloaded(post, list));
 }
 
-function usePostStubs(key: FeedListKey | undefined): PostStub[] {
-  const { data: stubs = [] } = useQuery({ ...newPostsQuery, enabled: false });
-  return key === undefined ? [] : filterStubs(stubs, key);
-}
-
-/** Returns the ids of the posts that a refresh would add to the list. */
-export function useUnloadedPostIds(key: FeedListKey): string[] {
-  const list = usePostStore((state) => state.lists[key]);
-  const stubs = usePostStubs(key);
-  if (!list?.asOf || list.isStale) return [];
-  const { asOf, postIds } = list;
-  return stubs
-    .filter(({ id, createdAt }) => createdAt > asOf && !postIds.includes(id))
-    .map(({ id }) => id);
-}
-
-/** True if `feed` holds a new post that was not there when the member last left its tab. */
+/** True if `feed` has an unopened post that its tab has not shown yet. */
 export function useHasNewPosts(feed: FeedName | undefined): boolean {
-  const stubs = usePostStubs(feed);
+  const newPosts = useAnnouncedPosts(feed && feedSources[feed]);
+  const list = usePostStore(({ lists }) => feed && lists[feed]);
   return useReadingStore((state) => {
-    const seenAsOf = (feed && state.seenAsOfByFeed[feed]) ?? '';
-    return stubs.some((stub) => stub.createdAt > seenAsOf && isNewPost(state, stub));
+    const asOf = feed && getSeenAsOf(state, feed);
+    if (!asOf) return false;
+    return newPosts
+      .filter((post) => post.createdAt > asOf || (list && isUnloaded(post, { ...list, asOf })))
+      .some(({ id }) => !state.openedPostIds.includes(id));
   });
 }

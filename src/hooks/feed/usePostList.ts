@@ -1,9 +1,10 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 
+import { isConnectionError } from '../../api/apiError';
 import { useNetworkStore } from '../../store/networkStore';
-import { retainEntry } from '../../store/posts/eviction';
-import { loadNextPage, refreshList } from '../../store/posts/listLoading';
+import { refreshList, reloadList, retryListRequest } from '../../store/posts/listLoading';
+import { deriveList } from '../../store/posts/listPages';
 import {
   isListLoading,
   useListRequestStore,
@@ -11,7 +12,11 @@ import {
 } from '../../store/posts/listRequests';
 import type { ListSource } from '../../store/posts/listSource';
 import { usePostStore, type PostList } from '../../store/posts/postState';
-import { useForegroundEffect } from '../common/useForegroundEffect';
+import { useStoredList } from './useStoredList';
+
+const connectionRetryDelayMs = 3000;
+/** Longer, since a server that responds with errors may be overloaded. */
+const errorRetryDelayMs = 30_000;
 
 export interface PostListState {
   /** Undefined while there is nothing to show, not even an empty state. */
@@ -21,60 +26,47 @@ export interface PostListState {
 }
 
 /**
- * Returns the stored list of `source` without loading it. After `source` changes, the previous list
- * stays until the new one has loaded or failed, so that search does not flicker.
- */
-export function useStoredList<Metadata>(
-  source: ListSource<Metadata>,
-): PostList<Metadata> | undefined {
-  const isLoaded = usePostStore(({ lists }) => source.key in lists);
-  const hasFailed = useListRequestStore((requests) => Boolean(requests[source.key]?.error));
-  const [shownKey, setShownKey] = useState(source.key);
-  if (shownKey !== source.key && (isLoaded || hasFailed)) setShownKey(source.key);
-  useEffect(() => retainEntry(source.key), [source.key]);
-  useEffect(() => retainEntry(shownKey), [shownKey]);
-
-  const list = usePostStore(({ lists }) => lists[shownKey]) as PostList<Metadata> | undefined;
-  return shownKey === source.key || list?.postIds.length ? list : undefined;
-}
-
-/**
- * Returns the stored list at once and keeps it current: on mount, once it is stale, on return to
- * the foreground and on reconnection. None of these reorders it while `canReorder` returns false.
- * Both arguments must keep their identity between renders.
+ * Returns the stored list at once, and loads it on mount. While its screen has the focus, it
+ * reloads a list that is stale or outdated and repeats a failed request. None of these reorders
+ * the list while `canReorder` returns false. Both arguments must keep their identity.
  */
 export function usePostList(source: ListSource, canReorder?: () => boolean): PostListState {
-  const navigation = useNavigation();
   const list = useStoredList(source);
   const request = useListRequestStore((requests) => requests[source.key]);
+  const isOffline = useNetworkStore((state) => state.isOffline);
+  const { isStale = false, isOutdated = false } = list ?? {};
   // Every loaded post was removed, as by a block, and the server has more.
   const isEmptyWithNextPage = list?.postIds.length === 0 && list.nextCursor !== null;
-  const needsRefresh = request === undefined && (isEmptyWithNextPage || list?.isStale === true);
+  const isUnavailable = list === undefined && (isOffline || Boolean(request?.error));
 
   useEffect(() => {
     void refreshList(source, canReorder);
-    return useNetworkStore.subscribe(({ isOffline }) => {
-      const failedRequest = useListRequestStore.getState()[source.key];
-      if (isOffline || !failedRequest?.error) return;
-      if (failedRequest.kind === 'nextPage') void loadNextPage(source.key);
-      else void refreshList(source, canReorder);
+    return useNetworkStore.subscribe((state) => {
+      if (!state.isOffline) retryListRequest(source, canReorder);
     });
   }, [source, canReorder]);
 
+  useEffect(() => {
+    if (isUnavailable) usePostStore.setState((state) => deriveList(state, source));
+  }, [isUnavailable, source]);
+
   useFocusEffect(
     useCallback(() => {
-      if (needsRefresh) refreshIdleList(source, canReorder);
-    }, [needsRefresh, source, canReorder]),
+      if (request !== undefined || isListLoading(source.key)) return;
+      if (isEmptyWithNextPage || (isOutdated && (canReorder?.() ?? true))) {
+        void refreshList(source, canReorder);
+      } else if (isStale) void reloadList(source.key);
+    }, [request, isEmptyWithNextPage, isOutdated, isStale, source, canReorder]),
   );
 
-  useForegroundEffect(() => {
-    // The reader resumes what they were reading, even at the top.
-    if (navigation.isFocused()) refreshIdleList(source, canReorder && (() => false));
-  });
+  useFocusEffect(
+    useCallback(() => {
+      if (request === undefined || request.isPending || isOffline) return;
+      const delayMs = isConnectionError(request.error) ? connectionRetryDelayMs : errorRetryDelayMs;
+      const timer = setTimeout(() => retryListRequest(source, canReorder), delayMs);
+      return () => clearTimeout(timer);
+    }, [request, isOffline, source, canReorder]),
+  );
 
   return { list: isEmptyWithNextPage ? undefined : list, request };
-}
-
-function refreshIdleList(source: ListSource, canReorder?: () => boolean): void {
-  if (!isListLoading(source.key)) void refreshList(source, canReorder);
 }

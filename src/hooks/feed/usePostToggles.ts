@@ -1,23 +1,27 @@
 import type { LikeState, Post } from '@quadwire/contract';
 
+import { i18n } from '../../i18n';
 import { useIsOffline } from '../../store/networkStore';
 import { applyPendingLike, bookmarkToggle, likeToggle } from '../../store/posts/postToggles';
 
-interface ToggleControl {
-  isDisabled: boolean;
+export interface ToggleControl {
+  /** Why the control is disabled, or null. */
+  disabledReason: string | null;
   /** Returns the new value. */
   toggleValue: () => boolean;
 }
 
-function useIsReadOnly(post: Post): boolean {
-  return useIsOffline() || post.status === 'hidden';
+export function useDisabledReason(post: Post): string | null {
+  const isOffline = useIsOffline();
+  if (post.status === 'hidden') return i18n.t('feed.disabledReasons.hidden');
+  return isOffline ? i18n.t('feed.disabledReasons.offline') : null;
 }
 
 export function useLike(post: Post): LikeState & ToggleControl {
   const pendingValue = likeToggle.usePendingValues((values) => values[post.id]);
   return {
     ...applyPendingLike(post, pendingValue),
-    isDisabled: useIsReadOnly(post),
+    disabledReason: useDisabledReason(post),
     toggleValue: () => likeToggle.toggleValue(post.id),
   };
 }
@@ -26,7 +30,7 @@ export function useBookmark(post: Post): Pick<Post, 'isBookmarked'> & ToggleCont
   const pendingValue = bookmarkToggle.usePendingValues((values) => values[post.id]);
   return {
     isBookmarked: pendingValue ?? post.isBookmarked,
-    isDisabled: useIsReadOnly(post),
+    disabledReason: useDisabledReason(post),
     toggleValue: () => bookmarkToggle.toggleValue(post.id),
   };
 }

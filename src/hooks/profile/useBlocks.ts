@@ -5,7 +5,8 @@ import {
   fetchIsMemberBlocked,
   unblockMember,
 } from '../../api/services/blocks.service';
-import { invalidatePostLists, removeAuthorPosts } from '../../store/posts';
+import { removeAuthorPosts } from '../../store/posts';
+import { requestPoll } from '../../store/sync/pollStore';
 import { useWrite, type WriteState } from '../common/useWrite';
 
 /** Blocks a member and removes their posts from every list. */
@@ -29,7 +30,7 @@ export function useUnblockMember(memberId: string, onUnblocked: () => void): Wri
     sendRequest: () => unblockMember(memberId),
     findResult: async () => ((await fetchIsMemberBlocked(memberId)) ? null : undefined),
     onSuccess() {
-      invalidatePostLists();
+      requestPoll();
       onUnblocked();
       return queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
     },

@@ -24,6 +24,13 @@ export const feed = {
   newPosts_one: '{{count}} new post',
   newPosts_other: '{{count}} new posts',
   manyNewPosts: '{{count}}+ new posts',
+  refresh: 'Refresh',
+  updating: 'Updating',
+  updated: 'Updated',
+  disabledReasons: {
+    offline: "You're offline. Try again when you're connected.",
+    hidden: "You can't do that while this post is hidden.",
+  },
   tabWithNewPosts: '{{tabName}}, new posts',
   all: 'All',
   eventFilter: 'Filter events',

@@ -1,6 +1,5 @@
 export {
   addPublishedPost,
-  invalidatePostLists,
   patchPost,
   refreshPost,
   removeAuthorPosts,

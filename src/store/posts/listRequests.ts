@@ -4,8 +4,9 @@ import { isCancellation } from '../../api/apiError';
 import { parseListKey } from './listSource';
 
 export interface ListRequest {
-  kind: 'refresh' | 'nextPage';
-  /** Null while the request is in flight. */
+  kind: 'refresh' | 'reload' | 'nextPage';
+  isPending: boolean;
+  /** It remains during a retry, so that its message does not come and go. */
   error: Error | null;
   controller: AbortController;
 }
@@ -14,16 +15,23 @@ export interface ListRequest {
 export const useListRequestStore = create<Record<string, ListRequest>>(() => ({}));
 
 export function isListLoading(key: string): boolean {
-  return useListRequestStore.getState()[key]?.error === null;
+  return useListRequestStore.getState()[key]?.isPending === true;
 }
 
 /** True while the first page of any list of the source `name` loads. */
 export function useIsListRefreshing(name: string): boolean {
   return useListRequestStore((requests) =>
     Object.entries(requests).some(
-      ([key, { kind, error }]) => kind === 'refresh' && !error && parseListKey(key).name === name,
+      ([key, { kind, isPending }]) =>
+        kind === 'refresh' && isPending && parseListKey(key).name === name,
     ),
   );
+}
+
+/** Shows a retry that the member asked for as loading. */
+export function clearListError(key: string): void {
+  const request = useListRequestStore.getState()[key];
+  if (request?.isPending) useListRequestStore.setState({ [key]: { ...request, error: null } });
 }
 
 export function discardListRequest(key: string): void {
@@ -38,16 +46,22 @@ export async function runListRequest(
   kind: ListRequest['kind'],
   send: (signal: AbortSignal) => Promise<unknown>,
 ): Promise<boolean> {
-  const request: ListRequest = { kind, error: null, controller: new AbortController() };
-  useListRequestStore.getState()[key]?.controller.abort();
+  const previousRequest = useListRequestStore.getState()[key];
+  previousRequest?.controller.abort();
+  const request: ListRequest = {
+    kind,
+    isPending: true,
+    error: previousRequest?.kind === kind ? previousRequest.error : null,
+    controller: new AbortController(),
+  };
   useListRequestStore.setState({ [key]: request });
 
   const error = await send(request.controller.signal).then(
     () => null,
     (reason: Error) => reason,
   );
-  if (useListRequestStore.getState()[key] !== request) return false;
+  if (useListRequestStore.getState()[key]?.controller !== request.controller) return false;
   if (error === null || isCancellation(error)) discardListRequest(key);
-  else useListRequestStore.setState({ [key]: { ...request, error } });
+  else useListRequestStore.setState({ [key]: { ...request, isPending: false, error } });
   return error === null;
 }

@@ -1,6 +1,8 @@
-import type { Post } from '@quadwire/contract';
+import type { Post, PostStub } from '@quadwire/contract';
 
 import type { ListEndpoint, PostPage } from '../../api/services/feed.service';
+
+export const defaultSavedLength = 100;
 
 /** What membership depends on, apart from the post. */
 export interface ListContext {
@@ -20,6 +22,12 @@ interface ListDefinition<Metadata> extends ListEndpoint {
    * that enters the list goes first (`lastAdded`), or the list is reloaded (`ranked`).
    */
   order: PostComparator | 'lastAdded' | 'ranked';
+  /** Makes the list offer other members' new posts that match, where it would insert them. */
+  announcesPost?: (post: PostStub, nowMs: number) => boolean;
+  /** How many posts a refresh loads at least, if that is more than one page. */
+  preloadLength?: number;
+  /** How many posts of a saved list are saved, if not `defaultSavedLength`. */
+  maxSavedLength?: number;
   /** Collects what pages hold besides posts. `metadata` is undefined for the first page. */
   reduceMetadata?(page: PostPage, metadata: Metadata | undefined): Metadata;
 }

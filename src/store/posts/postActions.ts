@@ -1,20 +1,15 @@
-import type { Author, Post } from '@quadwire/contract';
+import type { Author, Post, PostEngagement } from '@quadwire/contract';
 import { useEffect } from 'react';
 
 import { hasErrorReason } from '../../api/apiError';
 import { fetchPost } from '../../api/services/posts.service';
+import { requestPoll, usePollStore } from '../sync/pollStore';
 import { retainEntry } from './eviction';
 import { refreshList } from './listLoading';
-import { reconcilePost } from './listMembership';
-import {
-  commitMutation,
-  mapLists,
-  mergePosts,
-  readIntoStore,
-  usePostStore,
-  type PostState,
-} from './postState';
+import { reconcilePosts, reconcileStoredPosts } from './listMembership';
+import { commitMutation, readIntoStore, usePostStore, type PostState } from './postState';
 import { feedSources } from './sources/feedSources';
+import { markUnverified } from './unverifiedPosts';
 
 /**
  * Returns the post as the server last confirmed it, and keeps it in the store while the caller is
@@ -25,60 +20,51 @@ export function usePost(postId: string): Post | undefined {
   return usePostStore((state) => state.posts[postId]);
 }
 
-function upsertPost(state: PostState, post: Post): PostState {
-  return reconcilePost(state, post, state.posts[post.id] ?? post);
+function commitPosts(
+  selectPosts: (storedPosts: PostState['posts']) => Post[],
+  addedPostIds: string[] = [],
+): void {
+  const previousPosts = usePostStore.getState().posts;
+  commitMutation((state) =>
+    reconcilePosts(state, selectPosts(state.posts), { previousPosts, addedPostIds }),
+  );
 }
 
-/** Stores `posts`. One that differs from its stored version enters and leaves the right lists. */
+/** Stores `posts` in turn. One that differs from its stored version moves to the right lists. */
 export function upsertPosts(posts: readonly Post[]): void {
-  commitMutation((state) => posts.reduce(upsertPost, state));
+  markUnverified(posts.map(({ id }) => id));
+  for (const post of posts) commitPosts(() => [post]);
 }
 
-export function patchPost(postId: string, changes: Partial<Post>): void {
-  commitMutation((state) => {
-    const post = state.posts[postId];
-    return post ? upsertPost(state, { ...post, ...changes }) : state;
-  });
+export function patchPost(postId: string, changes: Partial<PostEngagement>): void {
+  markUnverified([postId], 'engagement');
+  commitPosts(({ [postId]: post }) => (post ? [{ ...post, ...changes }] : []));
 }
 
 export function addPublishedPost(post: Post): void {
-  commitMutation((state) => reconcilePost(state, post, null));
+  markUnverified([post.id]);
+  commitPosts(() => [post], [post.id]);
   void refreshList(feedSources.home);
 }
 
-function removeMatchingPosts(isMatch: (post: Post) => boolean): void {
-  commitMutation((state) => {
-    const posts = Object.fromEntries(
-      Object.entries(state.posts).filter(([, post]) => !isMatch(post)),
-    );
-    return mapLists({ ...state, posts }, (list) => ({
-      ...list,
-      postIds: list.postIds.filter((postId) => postId in posts),
-    }));
-  });
-}
-
 export function removePost(postId: string): void {
-  removeMatchingPosts((post) => post.id === postId);
+  commitMutation((state) => reconcilePosts(state, [], { removedPostIds: [postId] }));
 }
 
+/** Applies a confirmed block at once. After an unblock, `requestPoll` returns the posts. */
 export function removeAuthorPosts(authorId: string): void {
-  removeMatchingPosts((post) => post.author.id === authorId);
+  usePollStore.setState((state) => ({ blockedMemberIds: [...state.blockedMemberIds, authorId] }));
+  commitMutation(reconcileStoredPosts);
+  requestPoll();
 }
 
-export function updateAuthor(author: Author): void {
-  commitMutation((state) => {
-    const posts = Object.values(state.posts).filter((post) => post.author.id === author.id);
-    return mergePosts(
-      state,
-      posts.map((post) => ({ ...post, author })),
-    );
-  });
-}
-
-/** Has every list reload when it is next shown. */
-export function invalidatePostLists(): void {
-  commitMutation((state) => mapLists(state, (list) => ({ ...list, isStale: true })));
+export function updateAuthor(author: Pick<Author, 'id'> & Partial<Author>): void {
+  const selectPosts = (posts: PostState['posts']): Post[] =>
+    Object.values(posts)
+      .filter((post) => post.author.id === author.id)
+      .map((post) => ({ ...post, author: { ...post.author, ...author } }));
+  markUnverified(selectPosts(usePostStore.getState().posts).map(({ id }) => id));
+  commitPosts(selectPosts);
 }
 
 /** Passes a request about one post through. On a `not_found` error, removes it from the store. */
@@ -97,6 +83,9 @@ export async function trackPostAvailability<Result>(
 export async function refreshPost(postId: string): Promise<void> {
   await trackPostAvailability(
     postId,
-    readIntoStore(() => fetchPost(postId), upsertPost),
+    readIntoStore(
+      () => fetchPost(postId),
+      (state, post) => reconcilePosts(state, [post]),
+    ),
   );
 }

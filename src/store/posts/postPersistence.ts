@@ -6,6 +6,7 @@ import { getUserStorageKey, type UserPersistence } from '../persistedStore';
 import { useListRequestStore } from './listRequests';
 import { usePostStore, type PostState } from './postState';
 import { createListRow, parseSavedState, selectSavedState } from './savedState';
+import { markUnverified } from './unverifiedPosts';
 
 // Each post and each list is one AsyncStorage row. A like then rewrites one small row, and no row
 // comes near the 2 MB that Android can read back.
@@ -79,6 +80,7 @@ async function loadPosts(userId: string): Promise<void> {
   const entries = await AsyncStorage.multiGet(currentKeys).catch(() => []);
   const state = parseSavedState(entries.map(([, json]) => json));
   const validRows = createRows(keyPrefix, state);
+  markUnverified(Object.keys(state.posts));
   usePostStore.setState(state);
   storage = { keyPrefix, rows: new Map(keys.map((key) => [key, validRows.get(key)])) };
   unsubscribe = usePostStore.subscribe(scheduleWrite);

@@ -1,14 +1,15 @@
-import type { LikeState, Post } from '@quadwire/contract';
+import type { LikeState, PostEngagement } from '@quadwire/contract';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
-import { hasErrorReason, isCancellation } from '../../api/apiError';
+import { ApiError, isCancellation } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
 import { sendBookmark, sendLike } from '../../api/services/posts.service';
 import { showToast } from '../../utils/toast';
+import { requestPoll } from '../sync/pollStore';
 import { patchPost, refreshPost } from './postActions';
 import { usePostStore } from './postState';
 
-interface PostToggle {
+export interface PostToggle {
   /** By post id, the value that the member last chose and the server has yet to confirm. */
   usePendingValues: UseBoundStore<StoreApi<Record<string, boolean | undefined>>>;
   /** Inverts the displayed value at once, and returns the new value. */
@@ -16,9 +17,9 @@ interface PostToggle {
 }
 
 /** Creates an optimistic toggle that keeps one request per post in flight. The last tap wins. */
-function createPostToggle(
-  field: 'isLiked' | 'isBookmarked',
-  sendValue: (postId: string, value: boolean) => Promise<Partial<Post>>,
+export function createPostToggle(
+  field: 'isLiked' | 'isBookmarked' | 'isAttending',
+  sendValue: (postId: string, value: boolean) => Promise<Partial<PostEngagement>>,
 ): PostToggle {
   const usePendingValues: PostToggle['usePendingValues'] = create(() => ({}));
 
@@ -49,8 +50,11 @@ function createPostToggle(
 
 function reportFailure(postId: string, error: unknown): void {
   showToast(getErrorMessage(error));
-  // The post was deleted or hidden. Its author can still read a hidden post, so it is reloaded.
-  if (hasErrorReason(error, 'not_found')) void Promise.allSettled([refreshPost(postId)]);
+  const status = error instanceof ApiError ? error.status : undefined;
+  // The post was deleted, hidden or changed. Its author can still read a hidden post.
+  if (status === 404 || status === 409) void Promise.allSettled([refreshPost(postId)]);
+  // The request may have been committed, in which case the poll reports it.
+  if (status === undefined || status >= 500) requestPoll();
 }
 
 export const likeToggle = createPostToggle('isLiked', sendLike);

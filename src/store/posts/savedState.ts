@@ -1,13 +1,24 @@
 import { POST_CATEGORIES, type Post } from '@quadwire/contract';
 
+import { defaultSavedLength } from './listSource';
 import type { PostList, PostState } from './postState';
 import { isSavedSource, restoreSource } from './sources/savedSources';
 
 type ListRow = Pick<PostList, 'postIds' | 'nextCursor' | 'asOf'> & { key: string };
 
-const maxSavedListLength = 100;
 /** Half of Android's 6 MB for all of AsyncStorage. The rest is for the draft and SQLite itself. */
 const maxSavedBytes = 3_000_000;
+
+/** What the posts saved by 1.0.0 lack. Version 0 makes the first poll replace them. */
+const addedPostFields: Partial<Post> = {
+  version: 0,
+  attendeeCount: 0,
+  isAttending: false,
+  isCancelled: false,
+  cancellationNote: null,
+  isAllDay: false,
+  sourceUrl: null,
+};
 
 const byteCountCache = new WeakMap<Post, number>();
 
@@ -18,12 +29,18 @@ function countBytes(post: Post): number {
   return byteCount;
 }
 
+function getMaxLength({ source }: PostList): number {
+  return source.maxSavedLength ?? defaultSavedLength;
+}
+
 /** Takes one post from each list in turn, so that every list keeps its top within the budget. */
 function selectSavedPosts(lists: PostList[], posts: PostState['posts']): PostState['posts'] {
   const savedPosts: PostState['posts'] = {};
   let byteCount = 0;
-  for (let index = 0; index < maxSavedListLength; index += 1) {
-    for (const { postIds } of lists) {
+  const idLists = lists.map((list) => list.postIds.slice(0, getMaxLength(list)));
+  const depth = Math.max(...idLists.map(({ length }) => length));
+  for (let index = 0; index < depth; index += 1) {
+    for (const postIds of idLists) {
       const post = posts[postIds[index] ?? ''];
       if (post === undefined || post.id in savedPosts) continue;
       byteCount += countBytes(post);
@@ -37,7 +54,7 @@ function selectSavedPosts(lists: PostList[], posts: PostState['posts']): PostSta
 /** Cuts `list` before its first post that is not in `posts`. The cut has no cursor of its own. */
 function truncateList(list: PostList, posts: PostState['posts']): PostList {
   const length = list.postIds.findIndex(
-    (postId, index) => index === maxSavedListLength || !(postId in posts),
+    (postId, index) => index === getMaxLength(list) || !(postId in posts),
   );
   return length === -1 ? list : { ...list, postIds: list.postIds.slice(0, length), nextCursor: '' };
 }
@@ -93,7 +110,7 @@ function isListRow(value: Partial<ListRow> | null): value is ListRow {
 function parseRow(json: string | null): { post?: Post; list?: PostList } {
   try {
     const value = JSON.parse(json ?? 'null');
-    if (!isListRow(value)) return isPost(value) ? { post: value } : {};
+    if (!isListRow(value)) return isPost(value) ? { post: { ...addedPostFields, ...value } } : {};
     const { key, postIds, nextCursor, asOf } = value;
     const source = restoreSource(key);
     return { list: source && { source, postIds, nextCursor, asOf, revision: 0, isStale: true } };

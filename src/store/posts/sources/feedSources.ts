@@ -5,7 +5,7 @@ import { compareNewestFirst } from '../postOrders';
 
 export type FeedListKey = FeedName | EventState;
 
-export function matchesFeed(key: FeedListKey, post: PostStub, nowMs: number): boolean {
+function matchesFeed(key: FeedListKey, post: Omit<PostStub, 'authorId'>, nowMs: number): boolean {
   if (key === 'home' || key === post.category) return true;
   const { eventStart, eventEnd } = post;
   return eventStart !== null && key === getEventState({ eventStart, eventEnd }, nowMs);
@@ -17,6 +17,7 @@ function createFeedSource(feed: FeedName, eventState?: EventState): ListSource {
     path: '/posts',
     params: { feed, eventState },
     includesPost: (post, { nowMs }) => matchesFeed(key, post, nowMs),
+    announcesPost: (post, nowMs) => matchesFeed(key, post, nowMs),
     order: feed === 'home' ? 'ranked' : compareNewestFirst,
   }))();
 }

@@ -1,4 +1,4 @@
-import { defineListSource } from '../listSource';
+import { defaultSavedLength, defineListSource } from '../listSource';
 import { compareNewestFirst } from '../postOrders';
 
 export const myPostsSource = defineListSource('mine', () => ({
@@ -12,4 +12,5 @@ export const bookmarksSource = defineListSource('bookmarks', () => ({
   path: '/me/bookmarks',
   includesPost: (post) => post.isBookmarked,
   order: 'lastAdded',
+  preloadLength: defaultSavedLength,
 }))();
