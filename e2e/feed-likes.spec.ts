@@ -58,7 +58,7 @@ test('a refresh whose response was built before a like does not undo it', async 
   await expect(getLikeButton(page, 'Story 1')).toHaveAccessibleName('Unlike, 1 like');
 });
 
-test('the last of nine quick taps wins, and the post rises only on refresh', async ({
+test('the last of several quick taps wins, and the post rises only on refresh', async ({
   backend,
   openApp,
 }) => {
@@ -66,8 +66,16 @@ test('the last of nine quick taps wins, and the post rises only on refresh', asy
   const [, post] = await createPosts(backend, member, 2);
   const page = await openApp(member);
   const like = await holdResponses(page, /\/like$/);
-  await getLikeButton(page, 'Story 2').click({ clickCount: 9 });
-  await Promise.all([page.waitForResponse(/\/like$/), like.release()]);
+  const waitForLikeResponse = (method: string) =>
+    page.waitForResponse(
+      (response) => response.url().endsWith('/like') && response.request().method() === method,
+    );
+  await getLikeButton(page, 'Story 2').click({ clickCount: 8 });
+  const [unlike] = await Promise.all([waitForLikeResponse('DELETE'), like.release()]);
+  expect(await unlike.json()).toEqual({ isLiked: false, likeCount: 0 });
+  await expect(getLikeButton(page, 'Story 2')).toHaveAccessibleName('Like, 0 likes');
+
+  await Promise.all([waitForLikeResponse('PUT'), getLikeButton(page, 'Story 2').click()]);
 
   await expect(getLikeButton(page, 'Story 2')).toHaveAccessibleName('Unlike, 1 like');
   const { body } = await backend.sendRequest(member, 'GET', `/posts/${post.id}`);

@@ -54,6 +54,11 @@ async function stallBatchesInBothProcesses() {
   });
 }
 
+async function countHiddenPosts() {
+  return (await sql`select from posts where status = 'hidden'`.execute(deployment.database)).rows
+    .length;
+}
+
 async function injectFaults() {
   await stallBatchesInBothProcesses();
   for (let round = 0; round < KILL_COUNT; round++) {
@@ -68,6 +73,7 @@ async function injectFaults() {
       deployment.databaseProxy.setMode('forward');
     }
   }
+  await waitUntil(async () => expect(await countHiddenPosts()).toBeGreaterThan(0));
 }
 
 beforeAll(async () => {
@@ -125,6 +131,7 @@ test('every count equals its rows, and exactly the posts with five reports are h
       or report_count <> (select count(*) from reports where post_id = posts.id)
       or (status = 'hidden') <> (report_count >= 5)`.execute(deployment.database);
   expect(rows).toEqual([]);
+  expect(await countHiddenPosts()).toBeGreaterThan(0);
 });
 
 test("every post's image is complete in every size", async () => {

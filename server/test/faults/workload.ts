@@ -88,11 +88,12 @@ export function startWorkload(deployment, processes, onPost) {
 
   function runOperation(member, { type, targetIndex }) {
     if (['news', 'photo', 'event'].includes(type)) return sendPost(member, type);
+    // Reports share one target, so that it reaches five.
     // An event is never a target, since hiding it would cancel its notification.
     const target = record.posts
       .slice(record.posts.length - (record.posts.length % TARGET_WINDOW_SIZE))
       .filter(({ category, author }) => category !== 'event' && author.id !== member.id)[
-      targetIndex
+      type === 'report' ? 0 : targetIndex
     ];
     if (!target) return undefined;
     return type === 'report'

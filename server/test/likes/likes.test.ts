@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
 import { beforeEach, expect, test } from 'vitest';
 
 import { fetchPage, setPostStatus, setUpCommunity } from '../feed/list-helpers';
 import { createMembers, insertPost } from '../support/factories';
+import { waitForBlockedQuery } from '../support/locks';
 import { ageRateLimits } from '../support/rate-limits';
 
 const community = setUpCommunity();
@@ -37,23 +39,35 @@ test('liking and unliking are idempotent', async () => {
 });
 
 test('a refresh during a like sees the heart and the count change together', async () => {
-  const [, ...pages] = await Promise.all([
-    sendLike('PUT'),
-    ...['home', 'news', 'home'].map((feed) =>
-      fetchPage(community, community.reader, '/posts', { feed }),
-    ),
-  ]);
+  const fetchItems = async (feed) =>
+    (await fetchPage(community, community.reader, '/posts', { feed })).items;
+  let like;
+  // The like has inserted its row, and cannot commit, while it waits for this table.
+  await community.database.transaction().execute(async (transaction) => {
+    await sql`lock table like_deltas in share mode`.execute(transaction);
+    like = sendLike('PUT');
+    await waitForBlockedQuery(transaction);
+    for (const feed of ['home', 'news']) {
+      expect(await fetchItems(feed)).toMatchObject([{ likeCount: 0, isLiked: false }]);
+    }
+  });
+  await like;
 
-  for (const { items } of pages) expect(items[0].likeCount).toBe(Number(items[0].isLiked));
+  for (const feed of ['home', 'news']) {
+    expect(await fetchItems(feed)).toMatchObject([{ likeCount: 1, isLiked: true }]);
+  }
   const fetchDetail = (member) => fetchPage(community, member, `/posts/${post.id}`);
   expect(await fetchDetail(community.reader)).toMatchObject({ likeCount: 1, isLiked: true });
   expect(await fetchDetail(community.author)).toMatchObject({ likeCount: 1, isLiked: false });
 });
 
-test('of nine taps, the last wins', async () => {
-  for (let index = 0; index < 9; index += 1) await sendLike(getAlternatingMethod(index));
+test.each([
+  [8, 0],
+  [9, 1],
+])('of %i taps, the last wins', async (tapCount, expectedCount) => {
+  for (let index = 0; index < tapCount; index += 1) await sendLike(getAlternatingMethod(index));
 
-  expect(await selectCounts()).toEqual({ likeCount: 1, rowCount: 1 });
+  expect(await selectCounts()).toEqual({ likeCount: expectedCount, rowCount: expectedCount });
 });
 
 test('nine concurrent likes by one member count once, in every response', async () => {

@@ -3,7 +3,7 @@ import { connect, createServer } from 'node:net';
 
 /**
  * Starts a loopback TCP proxy to the host of `targetUrl`. Its modes are `forward`, `reject` (close
- * each connection at once) and `stall` (accept each connection and never answer).
+ * each connection at once) and `stall` (accept each connection and never respond).
  */
 export async function startFaultProxy(targetUrl) {
   const url = new URL(targetUrl);
@@ -38,6 +38,10 @@ export async function startFaultProxy(targetUrl) {
     setMode(newMode) {
       mode = newMode;
       cutConnections();
+    },
+    /** Keeps the open connections open, and forwards nothing more on them. */
+    silenceConnections() {
+      for (const socket of sockets) socket.unpipe();
     },
     async close() {
       server.close();

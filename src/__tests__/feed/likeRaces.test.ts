@@ -91,14 +91,17 @@ test('shows the last tap, counted once, in every interleaving of taps and reads'
   );
 });
 
-test('sends one request for nine quick taps', async () => {
+test.each([
+  [8, false],
+  [9, true],
+])('%i quick taps send the first value, and the last if it differs', async (tapCount, isLiked) => {
   const { api, server, runRemainingSteps } = createSteppedServer();
-  for (let tapCount = 0; tapCount < 9; tapCount += 1) likeToggle.toggleValue(postId);
+  for (let index = 0; index < tapCount; index += 1) likeToggle.toggleValue(postId);
   await runRemainingSteps();
 
-  expect(server.posts[0]).toMatchObject({ isLiked: true, likeCount: otherLikeCount + 1 });
+  expect(server.posts[0]).toMatchObject({ isLiked, likeCount: otherLikeCount + Number(isLiked) });
   expect(api.getRequests('PUT /posts/:id/like')).toHaveLength(1);
-  expect(api.getRequests('DELETE /posts/:id/like')).toHaveLength(0);
+  expect(api.getRequests('DELETE /posts/:id/like')).toHaveLength(isLiked ? 0 : 1);
 });
 
 test('undoes a like that was committed but timed out, if the member has unliked since', async () => {
