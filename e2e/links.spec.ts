@@ -29,3 +29,13 @@ test('a link to an unknown post says that it is not available', async ({ backend
   const page = await openApp(await backend.createMember(), '/p/unknown');
   await expect(page.getByText('This post is no longer available')).toBeVisible();
 });
+
+test('a link with a trailing slash opens its page and its post', async ({ backend, openApp }) => {
+  const member = await backend.createMember();
+  const post = await backend.createPost(member);
+  const page = await openApp(member, `/p/${post.id}/`);
+  await expectPostDetail(page, post.title);
+
+  await page.goto(`${backend.url}/p/${post.id}/?utm_source=chat`);
+  await expect(page.locator(`a[href="quadwire://p/${post.id}"]`)).toBeVisible();
+});

@@ -56,6 +56,8 @@ export async function createServer(services: Services): Promise<Server> {
     },
     // A request that arrives on an open connection during shutdown is still served.
     return503OnClosing: false,
+    // Some messaging apps append a slash to a shared link.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
     clientErrorHandler: sendConnectionError,
   }).withTypeProvider<YupTypeProvider>();
