@@ -26,6 +26,7 @@ export class ApiError extends Error {
   readonly reason: ErrorReason | undefined;
   readonly fieldErrors: Record<string, string> | undefined;
   readonly postId: string | undefined;
+  readonly isAccountDeleted: boolean;
   /** With reason `suspended`: the suspension in force, if it could be loaded. */
   suspension: Suspension | null = null;
 
@@ -38,6 +39,7 @@ export class ApiError extends Error {
     this.reason = data?.reason;
     this.fieldErrors = data?.fieldErrors;
     this.postId = data?.postId;
+    this.isAccountDeleted = data?.isAccountDeleted === true;
   }
 }
 

@@ -17,7 +17,7 @@ declare module 'axios' {
 interface ApiListeners {
   onResponse: () => void;
   onUnreachable: () => void;
-  onSessionExpired: () => void;
+  onSessionExpired: (error: ApiError) => void;
   loadSuspension: () => Promise<Suspension | null>;
 }
 
@@ -90,7 +90,7 @@ apiClient.interceptors.response.use(
     assertSessionIsCurrent(cause.config);
 
     if (error.status === 401 && cause.config?.sessionToken !== undefined) {
-      listeners?.onSessionExpired();
+      listeners?.onSessionExpired(error);
     }
     if (error.reason === 'suspended') {
       error.suspension = (await listeners?.loadSuspension().catch(() => null)) ?? null;

@@ -4,7 +4,10 @@ import { Image } from 'expo-image';
 import { setApiToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { queryKeys } from '../api/queryKeys';
+import { i18n } from '../i18n';
+import type { PlatformServices } from '../platform/services';
 import type { TokenStorage } from '../platform/tokenStorage';
+import { showToast } from '../utils/toast';
 import type { Retention } from './persistedStore';
 import { savedUserStore, useSessionStore } from './sessionStore';
 import { scheduleRevocation } from './tokenRevocation';
@@ -62,4 +65,18 @@ export async function signOut(tokenStorage: TokenStorage): Promise<void> {
   if (token === null) return;
   await scheduleRevocation(tokenStorage, token);
   await endSession(tokenStorage);
+}
+
+/** Erases all that this device keeps for an account that the server has deleted, and says so. */
+export async function eraseDeletedAccount({
+  draftImageStorage,
+  tokenStorage,
+}: Pick<PlatformServices, 'draftImageStorage' | 'tokenStorage'>): Promise<void> {
+  const { user } = useSessionStore.getState();
+  if (user === null) return;
+  await Promise.allSettled([
+    endSession(tokenStorage, 'account'),
+    draftImageStorage.removeImages(user.id),
+  ]);
+  showToast(i18n.t('profile.account.deleted'));
 }

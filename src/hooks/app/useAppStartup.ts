@@ -9,7 +9,7 @@ import type { AppServices } from '../../platform/services';
 import { restoreCommunityConfig } from '../../store/communityConfig';
 import { checkConnection, recordApiResponse, startNetworkMonitor } from '../../store/networkStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
-import { endSession, restoreSession } from '../../store/sessionLifecycle';
+import { endSession, eraseDeletedAccount, restoreSession } from '../../store/sessionLifecycle';
 import { refreshCurrentUser, useSessionStore } from '../../store/sessionStore';
 import { useSignInStore } from '../../store/signInStore';
 import { revokeQueuedTokens } from '../../store/tokenRevocation';
@@ -18,7 +18,12 @@ import { fontSources } from '../../theme/fonts';
 import { showToast } from '../../utils/toast';
 
 /** Connects the API client and the stores. Returns true once fonts and stored state are loaded. */
-export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppServices): boolean {
+export function useAppStartup({
+  apiUrl,
+  draftImageStorage,
+  shareService,
+  tokenStorage,
+}: AppServices): boolean {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const [isStateLoaded, setIsStateLoaded] = useState(false);
 
@@ -26,7 +31,8 @@ export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppService
     configureApiClient(apiUrl, {
       onResponse: recordApiResponse,
       onUnreachable: () => void checkConnection(),
-      onSessionExpired: () => {
+      onSessionExpired: ({ isAccountDeleted }) => {
+        if (isAccountDeleted) return void eraseDeletedAccount({ draftImageStorage, tokenStorage });
         void endSession(tokenStorage);
         showToast(i18n.t('errors.reasons.invalid_session'));
       },
@@ -53,7 +59,7 @@ export function useAppStartup({ apiUrl, shareService, tokenStorage }: AppService
       stopNetworkMonitor();
       appStateSubscription.remove();
     };
-  }, [apiUrl, tokenStorage]);
+  }, [apiUrl, draftImageStorage, tokenStorage]);
 
   useEffect(
     () =>

@@ -15,7 +15,8 @@ import {
   StackHeader,
 } from '../../components/common';
 import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
-import { useAccountDeletion, useAccountExport } from '../../hooks/profile/useAccountActions';
+import { useAccountExport } from '../../hooks/profile/useAccountActions';
+import { useAccountDeletion } from '../../hooks/profile/useAccountDeletion';
 import { useIsOffline } from '../../store/networkStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
@@ -76,7 +77,7 @@ export function AccountScreen(): ReactElement {
         title={t('profile.account.deleteTitle')}
         message={t('profile.account.deleteMessage')}
         confirmLabel={t('profile.account.deleteConfirm')}
-        onConfirm={accountDeletion.mutate}
+        onConfirm={accountDeletion.startWrite}
         onCancel={() => setIsConfirmingDeletion(false)}
       />
     </Screen>

@@ -8,6 +8,7 @@ import {
 import type { Server } from '../../infrastructure/http/server';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import type { Services } from '../../infrastructure/services';
+import { findSessionError } from './deleted-account-sessions';
 import { findViewers } from './sessions';
 
 /**
@@ -39,7 +40,7 @@ function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (viewer.isSuspended) throw createSuspensionError(viewer.id);
 }
 
-export function addAccessControl(server: Server, { pool }: Services): void {
+export function addAccessControl(server: Server, { database, pool }: Services): void {
   // The requests of one turn of the event loop share a query, which starts after all of them.
   const viewerLoader = new DataLoader(
     async (tokens: readonly string[]) => {
@@ -53,8 +54,9 @@ export function addAccessControl(server: Server, { pool }: Services): void {
     const { access = 'member' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const viewer = token === undefined ? undefined : await viewerLoader.load(token);
-    if (viewer === undefined) throw createSessionError();
+    if (token === undefined) throw createSessionError();
+    const viewer = await viewerLoader.load(token);
+    if (viewer === undefined) throw await findSessionError(database, token);
     assertAccess(viewer, access);
     request.viewer = viewer;
   });

@@ -32,7 +32,7 @@ const selectViewers = prepareStatement<
   ) viewer`,
 );
 
-function hashToken(token: string): Buffer {
+export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
@@ -75,4 +75,6 @@ export async function findViewers(pool: pg.Pool, tokens: string[]): Promise<Map<
 
 export async function deleteExpiredSessions(database: Database): Promise<void> {
   await sql.raw(`delete from sessions where not (${IS_SESSION_UNEXPIRED_SQL})`).execute(database);
+  await sql`delete from deleted_account_sessions
+    where deleted_at < now() - make_interval(days => ${SESSION_IDLE_DAYS})`.execute(database);
 }

@@ -9,6 +9,7 @@ import { publishingMigration } from './migrations/0005-publishing';
 import { searchMigration } from './migrations/0006-search';
 import { postStateMigration } from './migrations/0007-post-state';
 import { changeLogMigration } from './migrations/0008-change-log';
+import { deletedAccountSessionsMigration } from './migrations/0009-deleted-account-sessions';
 import { signInMigration } from './migrations/0010-sign-in';
 import { notificationsMigration } from './migrations/0012-notifications';
 import { searchTermsMigration } from './migrations/0017-search-terms';
@@ -32,6 +33,7 @@ const migrations: Record<string, Migration> = {
   '0006-search': createMigration(searchMigration),
   '0007-post-state': createMigration(postStateMigration),
   '0008-change-log': createMigration(changeLogMigration),
+  '0009-deleted-account-sessions': createMigration(deletedAccountSessionsMigration),
   '0010-sign-in': createMigration(signInMigration),
   '0012-notifications': createMigration(notificationsMigration),
   '0017-search-terms': createMigration(searchTermsMigration),

@@ -1,6 +1,9 @@
 import { ERROR_STATUS_CODES, type ErrorReason, type ErrorResponse } from '@quadwire/contract';
 
-interface ApiErrorDetails extends Pick<ErrorResponse, 'fieldErrors' | 'postId'> {
+interface ApiErrorDetails extends Pick<
+  ErrorResponse,
+  'fieldErrors' | 'postId' | 'isAccountDeleted'
+> {
   retryAfterSeconds?: number;
   /** Logged, never sent. */
   cause?: unknown;

@@ -29,7 +29,8 @@ function convertToApiError(error: FastifyError, request: FastifyRequest): ApiErr
 }
 
 function serializeError({ reason, message, details }: ApiError): ErrorResponse {
-  return { reason, message, fieldErrors: details.fieldErrors, postId: details.postId };
+  const { fieldErrors, postId, isAccountDeleted } = details;
+  return { reason, message, fieldErrors, postId, isAccountDeleted };
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

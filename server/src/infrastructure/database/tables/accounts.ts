@@ -21,6 +21,7 @@ export interface AccountTables {
     createdAt: Generated<Date>;
     lastUsedAt: Generated<Date>;
   };
+  deletedAccountSessions: { tokenHash: Buffer; deletedAt: Generated<Date> };
   signInCodes: {
     id: Generated<string>;
     emailHash: string;
