@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { activity } from './en/activity';
 import { auth } from './en/auth';
+import { cancellation } from './en/cancellation';
 import { common } from './en/common';
 import { compose } from './en/compose';
 import { errors } from './en/errors';
@@ -18,6 +19,7 @@ import { push } from './en/push';
 const translation = {
   activity,
   auth,
+  cancellation,
   common,
   compose,
   errors,

@@ -30,6 +30,7 @@ export interface PolledChanges extends PostChanges {
 /** The values that every poll reports. They must stay small: an empty poll is under 1 KB. */
 export interface PollStatus {
   isSuspended: boolean;
+  unreadNotificationCount: number;
 }
 
 /** `GET /posts/recent` */

@@ -11,6 +11,11 @@ const { listActivity, listPushes, sendAsAuthor, moderatePost } = context;
 
 const sendAsAttendee = (...request) => context.testServer.sendRequest(context.attendee, ...request);
 
+async function getUnreadCount() {
+  const { body } = await sendAsAttendee('GET', '/posts/recent?since=2020-01-01T00:00Z');
+  return body.status.unreadNotificationCount;
+}
+
 function notifyMembers(deletedTitle, members = [context.attendee], transaction = undefined) {
   const { database, jobQueue } = context.testServer.services;
   const options = { recipientIds: members.map(({ id }) => id) };
@@ -31,7 +36,9 @@ test('pages newest first, and marks only up to the named notification as read', 
   });
   expect((await context.testServer.sendRequest(context.author, 'GET', url)).status).toBe(400);
 
+  expect(await getUnreadCount()).toBe(3);
   await sendAsAttendee('PUT', '/me/notifications/read', { newestId: firstPage.items[1].id });
+  expect(await getUnreadCount()).toBe(1);
   const listReadMarks = async (member) => (await listActivity(member)).map(({ isRead }) => isRead);
   expect(await listReadMarks(context.attendee)).toEqual([true, true, false]);
   expect(await listReadMarks(context.author)).toEqual([false, false, false]);
@@ -61,6 +68,7 @@ test('shows nothing of a post while it is hidden, and its current title afterwar
   expect(await listActivity()).toHaveLength(1);
   await moderatePost('hide');
   expect(await listActivity()).toEqual([]);
+  expect(await getUnreadCount()).toBe(0);
   await sendAsAuthor('PATCH', '', { title: 'A corrected title' });
   await moderatePost('restore');
   expect(await listActivity()).toMatchObject([{ postTitle: 'A corrected title' }]);

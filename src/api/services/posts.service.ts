@@ -1,4 +1,4 @@
-import type { LikeState, Post, ReportInput } from '@quadwire/contract';
+import type { CancellationInput, LikeState, Post, ReportInput } from '@quadwire/contract';
 
 import { apiClient } from '../client';
 
@@ -17,6 +17,15 @@ export async function sendBookmark(
 ): Promise<Pick<Post, 'isBookmarked'>> {
   await apiClient(`/posts/${postId}/bookmark`, { method: isBookmarked ? 'PUT' : 'DELETE' });
   return { isBookmarked };
+}
+
+/** A null `cancellation` undoes it. */
+export async function sendCancellation(
+  postId: string,
+  cancellation: CancellationInput | null,
+): Promise<Post> {
+  const request = cancellation ? { method: 'PUT', data: cancellation } : { method: 'DELETE' };
+  return (await apiClient<Post>(`/posts/${postId}/cancellation`, request)).data;
 }
 
 export async function deletePost(postId: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Icon, IconWeight } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
 
 import { createThemedStyles, radii, sizes, useTheme, type ColorName } from '../../theme';
+import { NewDot } from '../feed/NewDot';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
 
 interface IconButtonProps extends Omit<ScalePressableProps, 'children' | 'disabled'> {
@@ -13,6 +14,8 @@ interface IconButtonProps extends Omit<ScalePressableProps, 'children' | 'disabl
   iconSize?: number;
   /** Draws a tinted circle behind the icon. */
   hasBackground?: boolean;
+  /** Marks the icon with a dot. `label` must say what it means. */
+  hasDot?: boolean;
   isDisabled?: boolean;
 }
 
@@ -23,6 +26,7 @@ export function IconButton({
   weight,
   iconSize = sizes.icon,
   hasBackground = false,
+  hasDot = false,
   isDisabled = false,
   style,
   ...pressableProps
@@ -41,6 +45,7 @@ export function IconButton({
         weight={weight}
         color={colors[isDisabled ? 'inputBorder' : color]}
       />
+      {hasDot && <NewDot style={styles.dot} />}
     </ScalePressable>
   );
 }
@@ -54,4 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   background: { backgroundColor: colors.controlBackground },
+  dot: { position: 'absolute', top: 8, right: 8 },
 }));

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { barMaxFontScale, sizes, spacing } from '../../theme';
+import { ActivityButton } from './ActivityButton';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Logo } from './Logo';
@@ -48,6 +49,7 @@ export function TabHeader({ title, status, action }: TabHeaderProps): ReactEleme
           onPress={() => navigation.navigate('Search')}
         />
       )}
+      <ActivityButton />
       <IconButton
         icon={UserCircleIcon}
         iconSize={28}

@@ -10,8 +10,8 @@ import { BookmarkButton } from '../feed/BookmarkButton';
 import { LikeButton } from '../feed/LikeButton';
 import { postActionIcons } from './postActionIcons';
 
-/** Actions on the author, as opposed to the post, are offered in the menu only. */
-const menuOnlyActions: PostAction[] = ['block', 'member'];
+/** Rare actions, and those on the author, are offered in the menu only. */
+const menuOnlyActions: PostAction[] = ['cancel', 'block', 'member'];
 
 interface PostActionBarProps {
   post: Post;

@@ -14,6 +14,7 @@ import { IconButton, StackHeader } from '../common';
 import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
 import { MemberSheet } from '../moderation/MemberSheet';
+import { CancelEventSheet } from './CancelEventSheet';
 import { PostActionBar } from './PostActionBar';
 import { PostArticle } from './PostArticle';
 import { PostMenuSheet } from './PostMenuSheet';
@@ -86,7 +87,15 @@ export const PostDetailContent = memo(function PostDetailContent({
             onAction={startAction}
           />
           <ReportSheet {...getModalProps('report')} post={post} />
-          <PostRemovalDialog {...getModalProps('delete')} action="delete" post={post} />
+          <PostRemovalDialog
+            {...getModalProps('delete')}
+            action="delete"
+            post={post}
+            onCancelEvent={
+              actions.includes('cancel') ? (): void => startAction('cancel') : undefined
+            }
+          />
+          <CancelEventSheet {...getModalProps('cancel')} post={post} />
           <PostRemovalDialog {...getModalProps('block')} action="block" post={post} />
         </>
       )}

@@ -10,6 +10,8 @@ import { ConfirmDialog } from '../common';
 
 interface PostRemovalDialogProps extends PostModalProps {
   action: 'delete' | 'block';
+  /** If given, and anyone else is going, the dialog offers this before deleting. */
+  onCancelEvent?: () => void;
 }
 
 /** Confirms an action that removes the post from the viewer's lists, then leaves its screen. */
@@ -18,6 +20,7 @@ export function PostRemovalDialog({
   post,
   isVisible,
   onClose,
+  onCancelEvent,
 }: PostRemovalDialogProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +32,26 @@ export function PostRemovalDialog({
   function leavePost(): void {
     if (navigation.isFocused()) navigation.goBack();
     showToast(t(`post.${action}.done`, { name }));
+  }
+
+  const otherAttendeeCount = post.attendeeCount - Number(post.isAttending);
+  if (onCancelEvent && otherAttendeeCount > 0) {
+    return (
+      <ConfirmDialog
+        isVisible={isVisible}
+        title={t('cancellation.beforeDeletion.title', { count: otherAttendeeCount })}
+        message={t('cancellation.beforeDeletion.message')}
+        confirmLabel={t('cancellation.beforeDeletion.cancel')}
+        alternative={{
+          label: t('cancellation.beforeDeletion.delete'),
+          onPress: () => startWrite(),
+        }}
+        isLoading={isPending}
+        onConfirm={onCancelEvent}
+        cancelLabel={t('cancellation.keep')}
+        onCancel={onClose}
+      />
+    );
   }
 
   return (

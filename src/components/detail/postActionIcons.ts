@@ -1,4 +1,5 @@
 import type { Icon } from 'phosphor-react-native';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
@@ -12,6 +13,7 @@ import type { PostAction } from '../../utils/postActions';
 
 export const postActionIcons: Record<PostAction, Icon> = {
   edit: PencilSimpleIcon,
+  cancel: CalendarXIcon,
   delete: TrashIcon,
   report: FlagIcon,
   reported: CheckIcon,

@@ -8,6 +8,7 @@ import {
   fetchNotifications,
   markNotificationsRead,
 } from '../../api/services/notifications.service';
+import { patchPollStatus, usePollStatus } from '../../store/sync/pollStore';
 import { usePagedQuery, type PagedQuery } from '../list/usePagedQuery';
 
 interface Activity {
@@ -20,7 +21,10 @@ interface Activity {
 export function useActivity(): Activity {
   const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>(new Set());
   const isFocused = useIsFocused();
-  const { mutate: markRead } = useMutation({ mutationFn: markNotificationsRead });
+  const { mutate: markRead } = useMutation({
+    mutationFn: markNotificationsRead,
+    onSuccess: () => patchPollStatus({ unreadNotificationCount: 0 }),
+  });
   const query = usePagedQuery(queryKeys.notifications, async (cursor) => {
     const page = await fetchNotifications(cursor);
     const pageIds = page.items.filter(({ isRead }) => !isRead).map(({ id }) => id);
@@ -28,7 +32,12 @@ export function useActivity(): Activity {
     return page;
   });
 
-  const { data: notifications, dataUpdatedAt, isFetching } = query;
+  const { data: notifications, dataUpdatedAt, isFetching, refetch } = query;
+  const unreadCount = usePollStatus('unreadNotificationCount');
+  useEffect(() => {
+    if (unreadCount) void refetch({ cancelRefetch: false });
+  }, [unreadCount, refetch]);
+
   const newestId = notifications?.[0]?.id;
   const hasUnread = notifications?.some(({ isRead }) => !isRead);
   useEffect(() => {

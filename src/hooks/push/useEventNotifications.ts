@@ -1,12 +1,14 @@
+import type { User } from '@quadwire/contract';
 import { useMutation } from '@tanstack/react-query';
 
 import { getErrorMessage } from '../../api/errorMessage';
+import { findUpdatedProfile, updateProfile } from '../../api/services/account.service';
+import { sendWrite } from '../../api/writeConfirmation';
 import { useServices } from '../../platform/services';
 import { dismissNotificationPrompt } from '../../store/notificationPromptStore';
-import { useCurrentUser } from '../../store/sessionStore';
+import { setCurrentUser, useCurrentUser } from '../../store/sessionStore';
 import { showToast } from '../../utils/toast';
 import { useCommunityConfig } from '../app/useCommunityConfig';
-import { useUpdateProfile } from '../profile/useUpdateProfile';
 import { getChannelPermission, usePushTokenSyncQuery } from './usePushTokenSync';
 
 /** Why notifications cannot arrive on this device. Each value is a key of `push.errorReasons`. */
@@ -27,7 +29,12 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
   const { notifyEvents } = useCurrentUser();
   const { data: config } = useCommunityConfig();
   const { data: registration, isError, refetch } = usePushTokenSyncQuery();
-  const profileUpdate = useUpdateProfile();
+
+  function handleSaved(user: User): void {
+    setCurrentUser(user);
+    dismissNotificationPrompt();
+    onSaved?.();
+  }
 
   async function savePreference(isOn: boolean): Promise<'saved' | 'denied' | 'unavailable'> {
     if (isOn) {
@@ -36,9 +43,13 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
       if (!isGranted || data?.blockedChannels.includes('events')) return 'denied';
       if (!data?.token) return 'unavailable';
     }
-    await profileUpdate.mutateAsync({ notifyEvents: isOn });
-    dismissNotificationPrompt();
-    onSaved?.();
+    const user = await sendWrite({
+      key: ['notifyEvents'],
+      sendRequest: () => updateProfile({ notifyEvents: isOn }),
+      findResult: () => findUpdatedProfile({ notifyEvents: isOn }),
+      onLateResult: handleSaved,
+    });
+    handleSaved(user);
     return 'saved';
   }
 

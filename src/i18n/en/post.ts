@@ -33,6 +33,7 @@ export const post = {
   },
   actions: {
     edit: { short: 'Edit', long: 'Edit post' },
+    cancel: { short: 'Cancel', long: 'Cancel event' },
     delete: { short: 'Delete', long: 'Delete post' },
     report: { short: 'Report', long: 'Report post' },
     reported: { short: 'Reported', long: "You've reported this post" },

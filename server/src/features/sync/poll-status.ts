@@ -1,11 +1,14 @@
 import type { PollStatus } from '@quadwire/contract';
 
+import { UNREAD_NOTIFICATION_COUNT_SQL } from '../notifications/notification-sql';
+
 /**
  * One scalar SQL expression per field, which may use `$viewerId`, `$isModerator` and
  * `$isSuspended`. Every poll evaluates all of them, so each is an index look-up at most.
  */
 const STATUS_FIELDS_SQL: Record<keyof PollStatus, string> = {
   isSuspended: '(select $isSuspended::boolean)',
+  unreadNotificationCount: UNREAD_NOTIFICATION_COUNT_SQL,
 };
 
 export const POLL_STATUS_SQL = `json_build_object(${Object.entries(STATUS_FIELDS_SQL)
