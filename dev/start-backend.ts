@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { parseConfig } from '../server/src/infrastructure/config';
+import { markMediaVolume } from '../server/src/infrastructure/storage/media-volume';
 import { startServer } from '../server/src/start-server';
 import { createDatabaseIfAbsent } from './database';
 import { createFakePushSender } from './fakes/server/push-sender';
@@ -46,6 +47,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     PORT: String(ports.PORT),
     LOG_LEVEL: 'warn',
   });
+  // The system may have cleared its temporary directory.
+  await markMediaVolume(config.mediaDirectory);
   const server = await startServer(config, { pushSender });
   console.log('Starting Quadwire. The first start takes about a minute.');
   await (isEmpty ? insertModerator(server.services.database) : loadSeed(server));

@@ -44,5 +44,8 @@ export const AUTO_HIDE_REPORT_COUNT = 5;
 /** Retention of a deleted post's reported text, which only moderators can read. */
 export const REPORTED_TEXT_RETENTION_DAYS = 30;
 export const MAX_SUSPENSION_DAYS = 365;
+/** Retention of the blocks against a deleted account, and of the record of what it reported. */
+export const DELETED_ACCOUNT_RETENTION_DAYS = 180;
+export const IDEMPOTENCY_KEY_RETENTION_DAYS = 30;
 
 export const NOTIFICATION_RETENTION_DAYS = 60;

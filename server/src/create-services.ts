@@ -1,3 +1,4 @@
+import { accountJobs } from './features/account/jobs';
 import { authJobs } from './features/auth/jobs';
 import { eventJobs } from './features/events/jobs';
 import { feedJobs } from './features/feed/jobs';
@@ -6,6 +7,7 @@ import { moderationJobs } from './features/moderation/jobs';
 import { notificationJobs } from './features/notifications/jobs';
 import { applySearchLanguage } from './features/search/search-language';
 import { pruneChangeLogJob } from './features/sync/jobs';
+import { publishingJobs } from './features/publishing/jobs';
 import type { Config } from './infrastructure/config';
 import { createDatabase, createPool } from './infrastructure/database/connection';
 import { migrateDatabase } from './infrastructure/database/migrate';
@@ -14,9 +16,10 @@ import { createMailer } from './infrastructure/mail/mailer';
 import { createLogger } from './infrastructure/operations/logging';
 import type { PushSender } from './infrastructure/push/push-sender';
 import type { Services } from './infrastructure/services';
-import { createMediaStorage } from './infrastructure/storage/media-storage';
+import { openMediaVolume } from './infrastructure/storage/media-volume';
 
 const jobDefinitions = [
+  ...accountJobs,
   ...authJobs,
   ...eventJobs,
   ...feedJobs,
@@ -24,6 +27,7 @@ const jobDefinitions = [
   ...moderationJobs,
   ...notificationJobs,
   pruneChangeLogJob,
+  ...publishingJobs,
 ];
 
 /** Migrates on a connection of its own, which has no statement timeout. */
@@ -58,7 +62,7 @@ export async function createServices(
     pool,
     jobQueue: await createJobQueue(pool, jobDefinitions, logger),
     mailer: createMailer(config),
-    mediaStorage: await createMediaStorage(config.mediaDirectory).catch((cause) => {
+    mediaStorage: await openMediaVolume(database, config.mediaDirectory).catch((cause) => {
       throw new Error('cannot create MEDIA_DIRECTORY', { cause });
     }),
     pushSender,

@@ -33,6 +33,9 @@ export async function startServer(
   { pushSender }: Pick<Services, 'pushSender'>,
 ): Promise<RunningServer> {
   const services = await createServices(config, pushSender);
+  await services.mediaStorage.assertMounted().catch((error) => {
+    services.logger.error({ err: error }, 'the media volume is unavailable');
+  });
   const server = await createServer(services);
   const metricsServer =
     config.metricsPort === undefined ? undefined : createMetricsServer(server, services);

@@ -75,7 +75,9 @@ export interface ModerationAction {
  * `GET /moderation/members/:id`, `POST /moderation/members/:id/reset-name`, and `PUT` and
  * `DELETE /moderation/members/:id/suspension`.
  */
-export interface MemberRecord extends Omit<User, 'notifyEvents'> {
+export interface MemberRecord extends Omit<User, 'email' | 'notifyEvents'> {
+  /** Null for a deleted account. Its suspension applies if the address signs in again. */
+  email: string | null;
   /** The most recent actions on the member and their posts, newest first. */
   actions: ModerationAction[];
 }

@@ -7,7 +7,7 @@ import type { JobDefinition } from './jobs/job-definition';
 import type { JobQueue } from './jobs/job-queue';
 import type { Mailer } from './mail/mailer';
 import type { PushSender } from './push/push-sender';
-import type { MediaStorage } from './storage/media-storage';
+import type { MediaVolume } from './storage/media-volume';
 
 export interface Services {
   config: Config;
@@ -17,7 +17,7 @@ export interface Services {
   pool: pg.Pool;
   jobQueue: JobQueue<Services>;
   mailer: Mailer;
-  mediaStorage: MediaStorage;
+  mediaStorage: MediaVolume;
   /** Null if the community has no notifications. */
   pushSender: PushSender | null;
 }

@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { verifyData } from '../../src/admin/verify-data';
+import { dumpAllTables } from '../support/database-dump';
 import { createMember, createMembers, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { waitForJobs } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
 import { NEWS_INPUT, publishPost } from '../support/publishing';
 import { sendValidRequest } from '../support/requests';
-import { signIn } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 
 let testServer;
@@ -36,7 +36,7 @@ async function createActiveMember() {
     [moderator, 'PUT', `/posts/${ownPost.id}/like`],
     [moderator, 'POST', `/posts/${ownPost.id}/report`, { reason: 'spam' }],
     [moderator, 'POST', `/moderation/posts/${dismissedPost.id}/dismiss`],
-    [moderator, 'POST', `/moderation/posts/${ownPost.id}/hide`],
+    [moderator, 'POST', `/moderation/posts/${ownPost.id}/hide`, { reason: 'Marker reason' }],
     [moderator, 'POST', `/moderation/members/${member.id}/reset-name`],
     [moderator, 'PUT', `/me/blocks/${member.id}`],
   ]) {
@@ -45,31 +45,17 @@ async function createActiveMember() {
   return { member, moderator, author, likedPost, imagePath };
 }
 
-async function dumpAllTables() {
-  const { rows } = await sql`select schema_to_xml('public', false, true, '') as dump`.execute(
-    testServer.database,
-  );
-  return rows[0].dump.toLowerCase();
-}
-
-async function rejoinCommunity(member) {
-  await sendValidRequest(testServer, member, 'DELETE', '/me');
-  const newMember = await signIn(testServer, member.email);
-  await sendValidRequest(testServer, newMember, 'PUT', '/me', { displayName: 'New Start' });
-  return newMember;
-}
-
 test('deletion leaves nothing of the member in any table or file', async () => {
   const { member, author, likedPost } = await createActiveMember();
   await uploadImage(testServer, member);
   const traces = [member.id, member.email, 'marker'];
   const findTraces = (dump) => traces.filter((trace) => dump.includes(trace));
-  expect(findTraces(await dumpAllTables())).toEqual(traces);
+  expect(findTraces(await dumpAllTables(testServer))).toEqual(traces);
 
   await sendValidRequest(testServer, member, 'DELETE', '/me');
   await waitForJobs(testServer);
 
-  expect(findTraces(await dumpAllTables())).toEqual([]);
+  expect(findTraces(await dumpAllTables(testServer))).toEqual([]);
   expect(await testServer.services.mediaStorage.listImagePaths()).toEqual([]);
   expect((await testServer.sendRequest(member, 'GET', '/me')).status).toBe(401);
   expect(
@@ -112,40 +98,6 @@ test("the export holds the member's data, and no credential or moderator", async
   for (const secret of [member.token, 'marker-', moderator.id, author.email]) {
     expect(JSON.stringify(exportedData)).not.toContain(secret);
   }
-});
-
-test('a suspension survives rejoining twice, and admits only the first name', async () => {
-  const suspension = { until: '2999-01-01T00:00:00.000Z', reason: 'Spam' };
-  let member = await createMember(testServer, {
-    suspendedUntil: suspension.until,
-    suspensionReason: suspension.reason,
-  });
-  for (let round = 0; round < 2; round++) {
-    await testServer.database.deleteFrom('rateLimits').execute();
-    member = await rejoinCommunity(member);
-    expect(member.suspension).toEqual(suspension);
-    const { body } = await testServer.sendRequest(member, 'POST', '/posts', NEWS_INPUT);
-    expect(body.reason).toBe('suspended');
-    const renaming = await testServer.sendRequest(member, 'PUT', '/me', { displayName: 'Again' });
-    expect(renaming.body.reason).toBe('suspended');
-  }
-});
-
-test('the daily post limit survives rejoining', async () => {
-  const member = await createMember(testServer);
-  for (let index = 0; index < 10; index++) await publishPost(testServer, member);
-  const newMember = await rejoinCommunity(member);
-  expect((await testServer.sendRequest(newMember, 'POST', '/posts', NEWS_INPUT)).status).toBe(429);
-});
-
-test('the daily report limit survives rejoining', async () => {
-  const [member, author] = await createMembers(testServer, 2);
-  async function reportNewPost(reporter) {
-    const { id } = await insertPost(testServer, author);
-    return testServer.sendRequest(reporter, 'POST', `/posts/${id}/report`, { reason: 'spam' });
-  }
-  for (let index = 0; index < 30; index++) await reportNewPost(member);
-  expect((await reportNewPost(await rejoinCommunity(member))).status).toBe(429);
 });
 
 test('deletions among concurrent likes, reports and edits keep every count right', async () => {

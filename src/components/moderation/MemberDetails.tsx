@@ -55,7 +55,7 @@ export function MemberDetails({ memberId, onOpenTool }: MemberDetailsProps): Rea
       <DetailRow leading={<Avatar name={displayName} size={avatarSize} />}>
         <AppText weight="semibold">{displayName ?? t('moderation.member.unnamed')}</AppText>
         <AppText selectable variant="footnote" color="textSecondary">
-          {member.email}
+          {member.email ?? t('moderation.member.deleted')}
         </AppText>
         <CaptionLine
           parts={[

@@ -17,7 +17,6 @@ export const authJobs: Job[] = [
       await sql`delete from sign_in_codes where expires_at < now() - interval '1 day'`.execute(
         database,
       );
-      await sql`delete from retained_suspensions where suspended_until < now()`.execute(database);
       // Requests lock several limits in their own order; skipping locked rows avoids a deadlock.
       await sql`
         delete from rate_limits where key in (

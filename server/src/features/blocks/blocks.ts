@@ -52,6 +52,8 @@ export async function listBlockedMembers(
     .selectFrom('blocks')
     .select([sql.raw<Author>(buildAuthorJsonSql('blocked_id')).as('member'), 'createdAt'])
     .where('blockerId', '=', blockerId)
+    // A deleted account stays blocked, and is listed again once it rejoins.
+    .where(sql<boolean>`(select display_name is not null from users where id = blocked_id)`)
     .orderBy('createdAt', 'desc')
     .orderBy('blockedId', 'desc')
     .limit(limit + 1);

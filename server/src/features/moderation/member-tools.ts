@@ -38,8 +38,8 @@ export async function getMemberRecord(database: Database, memberId: string): Pro
   const member = await selectUser(database, memberId).executeTakeFirstOrThrow(() =>
     createNotFoundError('member', memberId),
   );
-  const { id, email, displayName, faculty, isModerator, createdAt, suspension } =
-    serializeUser(member);
+  const email = member.deletedAt === null ? member.email : null;
+  const { id, displayName, faculty, isModerator, createdAt, suspension } = serializeUser(member);
   const actions = await findModerationActions(database, { memberId, limit: MEMBER_ACTION_COUNT });
   return { id, email, displayName, faculty, isModerator, createdAt, suspension, actions };
 }

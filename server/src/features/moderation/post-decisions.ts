@@ -7,6 +7,7 @@ import { lockPost, type PostRow } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
 import { assertPostVersion } from '../posts/post-version';
 import { recordModerationAction } from './action-log';
+import { closeReports } from './close-reports';
 
 /**
  * Throws `post_changed` if the post has open reports that the moderator did not see, or if those
@@ -45,12 +46,7 @@ export async function applyPostDecision(
     const isAwaitingReview = post.reportCount > 0 || post.isAutoHidden || post.isEditedWhileHidden;
 
     if (isAwaitingReview || status !== post.status || hiddenReason !== post.hiddenReason) {
-      await transaction
-        .updateTable('reports')
-        .set({ status: decision === 'hide' ? 'actioned' : 'dismissed' })
-        .where('postId', '=', postId)
-        .where('status', '=', 'open')
-        .execute();
+      await closeReports(transaction, postId, decision);
       await transaction
         .updateTable('posts')
         .set({

@@ -6,6 +6,18 @@ import { notifyOfDeletion } from '../events/event-deletion';
 import { NO_IMAGE, releaseImage } from '../media/image-attachment';
 import type { PostRow } from '../posts/lock-post';
 
+/** Deletes what members added to a post, and the hash of its text. */
+async function deleteDependentData(transaction: Database, postId: string): Promise<void> {
+  // A trigger call for each row would take most of the time.
+  await sql`set local quadwire.skip_like_count = on`.execute(transaction);
+  await sql`
+    with deleted_likes as (delete from likes where post_id = ${postId}),
+      deleted_bookmarks as (delete from bookmarks where post_id = ${postId}),
+      deleted_attendances as (delete from attendances where post_id = ${postId})
+    update idempotency_keys set content_hash = null where post_id = ${postId}`.execute(transaction);
+  await sql`set local quadwire.skip_like_count = off`.execute(transaction);
+}
+
 /**
  * Erases the content of a locked post and releases its image. The row remains for its reports,
  * which keep their own copy of the text.
@@ -29,10 +41,14 @@ export async function deletePost(
       eventStart: null,
       eventEnd: null,
       eventLocation: null,
+      hiddenReason: null,
+      likeCount: 0,
+      attendeeCount: 0,
       previousEvent: null,
       cancellationNote: null,
     })
     .where('id', '=', id)
     .execute();
+  await deleteDependentData(transaction, id);
   await releaseImage(transaction, jobQueue, imagePath);
 }

@@ -20,15 +20,14 @@ export async function findRepeatedPost(
 ): Promise<Post | undefined> {
   const firstRequest = await database
     .selectFrom('idempotencyKeys')
-    .innerJoin('posts', 'posts.id', 'postId')
-    .select(['postId', 'contentHash', 'status'])
-    .where('idempotencyKeys.authorId', '=', viewer.id)
+    .select(['postId', 'contentHash'])
+    .where('authorId', '=', viewer.id)
     .where('key', '=', key)
     .executeTakeFirst();
   if (!firstRequest) return undefined;
-  const { postId, contentHash, status } = firstRequest;
+  const { postId, contentHash } = firstRequest;
   const subject = `Idempotency-Key ${JSON.stringify(key)}`;
-  if (status === 'deleted') {
+  if (contentHash === null) {
     throw new ApiError('idempotency_conflict', `${subject} created a post that is now deleted`);
   }
   if (!contentHash.equals(hashContent(input))) {

@@ -11,6 +11,7 @@ import { postStateMigration } from './migrations/0007-post-state';
 import { changeLogMigration } from './migrations/0008-change-log';
 import { deletedAccountSessionsMigration } from './migrations/0009-deleted-account-sessions';
 import { signInMigration } from './migrations/0010-sign-in';
+import { dataRetentionMigration } from './migrations/0011-data-retention';
 import { notificationsMigration } from './migrations/0012-notifications';
 import { searchTermsMigration } from './migrations/0017-search-terms';
 import { searchIndexMigration } from './migrations/0018-search-index';
@@ -35,6 +36,7 @@ const migrations: Record<string, Migration> = {
   '0008-change-log': createMigration(changeLogMigration),
   '0009-deleted-account-sessions': createMigration(deletedAccountSessionsMigration),
   '0010-sign-in': createMigration(signInMigration),
+  '0011-data-retention': createMigration(dataRetentionMigration),
   '0012-notifications': createMigration(notificationsMigration),
   '0017-search-terms': createMigration(searchTermsMigration),
   '0018-search-index': createMigration(searchIndexMigration),

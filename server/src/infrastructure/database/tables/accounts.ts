@@ -12,6 +12,8 @@ export interface AccountTables {
     verifiedAt: Date | null;
     suspendedUntil: Date | null;
     suspensionReason: string | null;
+    /** Set on a deleted account's tombstone, whose `email` is a keyed hash. */
+    deletedAt: Date | null;
     createdAt: Generated<Date>;
   };
   sessions: {
@@ -40,7 +42,6 @@ export interface AccountTables {
     codeCount: number;
     createdAt: Generated<Date>;
   };
-  retainedSuspensions: { emailHash: string; suspendedUntil: Date; suspensionReason: string | null };
   blocks: { blockerId: string; blockedId: string; createdAt: Generated<Date> };
   rateLimits: { key: string; hitTimes: Date[]; expiresAt: Date };
 }

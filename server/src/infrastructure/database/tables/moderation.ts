@@ -23,6 +23,7 @@ export interface ModerationTables {
     memberId: string | null;
     postId: string | null;
     detail: string | null;
+    deletedPostTitle: string | null;
     suspendedUntil: Date | null;
     createdAt: Generated<Date>;
   };

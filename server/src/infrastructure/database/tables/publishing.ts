@@ -10,7 +10,14 @@ export interface PublishingTables {
     thumbhash: string;
     createdAt: Generated<Date>;
   };
-  idempotencyKeys: { authorId: string; key: string; contentHash: Buffer; postId: string };
+  idempotencyKeys: {
+    authorId: string;
+    key: string;
+    /** Null once the post is deleted. */
+    contentHash: Buffer | null;
+    postId: string;
+    createdAt: Generated<Date>;
+  };
   pushTokens: {
     token: string;
     userId: string;
