@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { isDatabaseUnavailable, isLockConflict } from '../../infrastructure/database/errors';
 import type { Job, Services } from '../../infrastructure/services';
+import { revokeDeletedAccountSessions } from '../auth/deleted-account-sessions';
 import { removeReleasedImagesJob } from '../media/jobs';
 import { selectUser } from '../users/select-user';
 import {
@@ -98,7 +99,7 @@ export const completeAccountDeletionJob: Job<{ userId: string }> = {
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { database, jobQueue, logger } = services;
   await database.transaction().execute(async (transaction) => {
-    await transaction.deleteFrom('sessions').where('userId', '=', userId).execute();
+    await revokeDeletedAccountSessions(transaction, userId);
     const startTime = addSeconds(new Date(), COMPLETION_DELAY_SECONDS);
     await jobQueue.enqueueJob(transaction, completeAccountDeletionJob, { userId }, { startTime });
   });

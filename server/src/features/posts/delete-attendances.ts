@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
+import { executeWithoutCounting } from './count-triggers';
 
 /** Deletes all attendances of a post, without the trigger call that each would otherwise cost. */
 export async function deleteAttendances(transaction: Database, postId: string): Promise<void> {
@@ -9,7 +10,5 @@ export async function deleteAttendances(transaction: Database, postId: string): 
     .set({ attendeeCount: 0 })
     .where('id', '=', postId)
     .execute();
-  await sql`set local quadwire.skip_like_count = on`.execute(transaction);
-  await transaction.deleteFrom('attendances').where('postId', '=', postId).execute();
-  await sql`set local quadwire.skip_like_count = off`.execute(transaction);
+  await executeWithoutCounting(transaction, sql`delete from attendances where post_id = ${postId}`);
 }

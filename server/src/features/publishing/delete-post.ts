@@ -4,18 +4,17 @@ import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
 import { notifyOfDeletion } from '../events/event-deletion';
 import { NO_IMAGE, releaseImage } from '../media/image-attachment';
+import { executeWithoutCounting } from '../posts/count-triggers';
 import type { PostRow } from '../posts/lock-post';
 
 /** Deletes what members added to a post, and the hash of its text. */
 async function deleteDependentData(transaction: Database, postId: string): Promise<void> {
-  // A trigger call for each row would take most of the time.
-  await sql`set local quadwire.skip_like_count = on`.execute(transaction);
-  await sql`
+  const statement = sql`
     with deleted_likes as (delete from likes where post_id = ${postId}),
       deleted_bookmarks as (delete from bookmarks where post_id = ${postId}),
       deleted_attendances as (delete from attendances where post_id = ${postId})
-    update idempotency_keys set content_hash = null where post_id = ${postId}`.execute(transaction);
-  await sql`set local quadwire.skip_like_count = off`.execute(transaction);
+    update idempotency_keys set content_hash = null where post_id = ${postId}`;
+  await executeWithoutCounting(transaction, statement);
 }
 
 /**
