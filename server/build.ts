@@ -8,7 +8,11 @@ const outputDirectory = resolve(process.argv[2] ?? join(import.meta.dirname, 'di
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    admin: 'src/admin/main.ts',
+    'parser-main': 'src/features/sources/parser-main.ts',
+  },
   outdir: outputDirectory,
   bundle: true,
   // The contract is TypeScript source; every other dependency is loaded from node_modules.

@@ -8,6 +8,7 @@ import { notificationJobs } from './features/notifications/jobs';
 import { applySearchLanguage } from './features/search/search-language';
 import { pruneChangeLogJob } from './features/sync/jobs';
 import { publishingJobs } from './features/publishing/jobs';
+import { sourceJobs } from './features/sources/jobs';
 import type { Config } from './infrastructure/config';
 import { createDatabase, createPool } from './infrastructure/database/connection';
 import { migrateDatabase } from './infrastructure/database/migrate';
@@ -25,6 +26,7 @@ const jobDefinitions = [
   ...feedJobs,
   ...mediaJobs,
   ...moderationJobs,
+  ...sourceJobs,
   ...notificationJobs,
   pruneChangeLogJob,
   ...publishingJobs,

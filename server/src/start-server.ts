@@ -1,5 +1,6 @@
 import { createServer } from './app';
 import { createServices } from './create-services';
+import { createSourceMetric } from './features/sources/metrics';
 import type { Config } from './infrastructure/config';
 import type { Server } from './infrastructure/http/server';
 import { createMetricsServer } from './infrastructure/operations/metrics';
@@ -38,7 +39,9 @@ export async function startServer(
   });
   const server = await createServer(services);
   const metricsServer =
-    config.metricsPort === undefined ? undefined : createMetricsServer(server, services);
+    config.metricsPort === undefined
+      ? undefined
+      : createMetricsServer(server, services, [createSourceMetric(services)]);
   const metricsUrl = await metricsServer?.listen({ host: '127.0.0.1', port: config.metricsPort });
   const url = await server.listen({ host: config.host, port: config.port });
   await services.jobQueue.startWorkers(services);

@@ -16,6 +16,8 @@ import {
   revokeSessions,
   setModeratorRole,
 } from './commands';
+import { addSourceCommands } from './source-program';
+import { describeStats } from './stats';
 import { verifyData } from './verify-data';
 
 /** Commands scan whole tables, which no request does. */
@@ -77,6 +79,11 @@ program
   .command('verify-data')
   .description('compare the counts with their rows, and the images with their files')
   .action(() => runCommand(verifyData));
+program
+  .command('stats')
+  .description('count members, weekly active members, posts, likes and open reports')
+  .action(() => runCommand(describeStats));
+addSourceCommands(program, runCommand);
 
 try {
   await program.parseAsync();

@@ -156,7 +156,11 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
 }
 
 /** Reads the process's environment, completed by `.env` in the working directory. */
-export function loadConfig(): Config {
+export function loadEnvironment(): NodeJS.ProcessEnv {
   if (existsSync('.env')) process.loadEnvFile();
-  return parseConfig(process.env);
+  return process.env;
+}
+
+export function loadConfig(): Config {
+  return parseConfig(loadEnvironment());
 }

@@ -5,7 +5,9 @@ import { EXPORT_SECTIONS } from '../../src/features/account/export-sections';
 import { startTestServer } from '../support/test-server';
 
 /** Tables that reference `users` and are not exported, each with its reason. */
-const EXCLUSION_REASONS = {};
+const EXCLUSION_REASONS = {
+  sources: "A source's author is not a member.",
+};
 
 async function listUncoveredTables(database) {
   const { rows } = await sql`

@@ -7,6 +7,7 @@ import { getEventChangeColumns, notifyOfEdit } from '../events/event-changes';
 import { EVENT_COLUMNS } from '../events/event-summary';
 import { releaseImage, reserveImage } from '../media/image-attachment';
 import type { PostRow } from '../posts/lock-post';
+import type { PostContent } from './insert-posts';
 
 /** Returns `post` with its event times as `PostInput` has them. */
 export function formatEventTimes(post: PostRow): Omit<PostRow, keyof PostInput> & PostInput {
@@ -25,10 +26,10 @@ export async function updatePost(
   transaction: Database,
   { jobQueue }: Services,
   storedPost: PostRow,
-  content: PostInput,
+  content: PostContent,
 ): Promise<void> {
   const storedContent = formatEventTimes(storedPost);
-  const fieldNames = Object.keys(content) as (keyof PostInput)[];
+  const fieldNames = Object.keys(content) as (keyof PostContent)[];
   if (fieldNames.every((name) => content[name] === storedContent[name])) return;
 
   const isImageChanged = content.imagePath !== storedPost.imagePath;

@@ -1,13 +1,18 @@
 import fastify, { type FastifyInstance } from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Histogram, Registry, type Metric } from 'prom-client';
 
 import type { Server } from '../http/server';
 import type { Services } from '../services';
 
 /** Measures the requests of `server`, and returns a second server that serves `GET /metrics`. */
-export function createMetricsServer(server: Server, { pool }: Services): FastifyInstance {
+export function createMetricsServer(
+  server: Server,
+  { pool }: Services,
+  featureMetrics: Metric[],
+): FastifyInstance {
   const registry = new Registry();
   collectDefaultMetrics({ register: registry });
+  for (const metric of featureMetrics) registry.registerMetric(metric);
 
   const requestDuration = new Histogram({
     name: 'quadwire_http_request_duration_seconds',

@@ -45,7 +45,7 @@ export function createPeriod(
   zones: CalendarZones,
 ): EventPeriod {
   const duration =
-    endProperty && /^\d/.test(endProperty.value)
+    endProperty && !/^[+-]?P/i.test(endProperty.value)
       ? measureDuration(start, endProperty, zones)
       : parseDuration(endProperty?.value.toUpperCase() ?? 'PT0S');
   const days = duration.days + Math.round(duration.milliseconds / DAY_MS);

@@ -1,0 +1,70 @@
+import { InvalidArgumentError, Option, type Command } from 'commander';
+
+import { loadEnvironment, resolveTimeZone } from '../infrastructure/config';
+import type { Services } from '../infrastructure/services';
+import { runAddSource, runListSources, runRemoveSource, runSyncSources } from './source-commands';
+
+type CommandRunner = (command: (services: Services) => Promise<string>) => Promise<void>;
+
+/** Without a zone, `Date.parse` would take the one of the process. */
+function parseTimeOption(text: string): number {
+  const timeMs = /^\d{4}-\d\d-\d\d(T.+(Z|[+-]\d\d:\d\d))?$/.test(text) ? Date.parse(text) : NaN;
+  if (Number.isNaN(timeMs)) {
+    throw new InvalidArgumentError('It must be an ISO 8601 date, or a time with a zone.');
+  }
+  return timeMs;
+}
+
+async function printPreview(
+  location: string,
+  options: { asOf?: number; timeZone?: string },
+): Promise<void> {
+  const { asOf = Date.now(), timeZone: zoneName = loadEnvironment().COMMUNITY_TIME_ZONE } = options;
+  const timeZone = zoneName ? resolveTimeZone(zoneName) : undefined;
+  if (timeZone === null) {
+    throw new Error(`time zone must be an IANA name, such as Europe/Berlin, got "${zoneName}"`);
+  }
+  // Only this command loads the parsers into its own process.
+  const { previewSource } = await import('../features/sources/preview-source');
+  console.log(JSON.stringify(await previewSource(location, { asOf, timeZone }), null, 2));
+}
+
+export function addSourceCommands(program: Command, runCommand: CommandRunner): void {
+  program
+    .command('add-source')
+    .description('check a news feed or calendar, store it as a source and import it')
+    .argument('<url>', 'an RSS, Atom, JSON Feed or iCalendar address')
+    .requiredOption('--name <name>', "the author's name on its posts")
+    .addOption(
+      new Option('--category <category>', "of a feed's posts (default: news)").choices([
+        'news',
+        'extra',
+      ]),
+    )
+    .action((url: string, options) =>
+      runCommand((services) => runAddSource(services, { url, ...options })),
+    );
+  program
+    .command('list-sources')
+    .description("print each source's last success, last error and counts")
+    .action(() => runCommand(runListSources));
+  program
+    .command('remove-source')
+    .description('stop importing a source')
+    .argument('<id>', 'the number that list-sources prints')
+    .option('--delete-posts', 'also delete its posts, irreversibly')
+    .action((id: string, { deletePosts = false }) =>
+      runCommand((services) => runRemoveSource(services, id, deletePosts)),
+    );
+  program
+    .command('sync-sources')
+    .description('import every source now')
+    .action(() => runCommand((services) => runSyncSources(services, console.log)));
+  program
+    .command('preview-source')
+    .description('print as JSON what an import would make of a feed or calendar; needs no settings')
+    .argument('<url or file>')
+    .option('--as-of <time>', 'the time of the import (default: now)', parseTimeOption)
+    .option('--time-zone <zone>', "the campus's IANA zone (default: COMMUNITY_TIME_ZONE)")
+    .action(printPreview);
+}

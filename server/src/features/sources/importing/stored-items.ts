@@ -1,0 +1,23 @@
+import type { Selectable } from 'kysely';
+import { sql } from 'kysely';
+
+import type { Database, Tables } from '../../../infrastructure/database/connection';
+import type { PostRow } from '../../posts/lock-post';
+
+export type StoredItem = Selectable<Tables['sourceItems']> & Pick<PostRow, 'status' | 'eventStart'>;
+
+/** Lists a source's imported items that have one of `keys` or are events that have not ended. */
+export function listStoredItems(
+  database: Database,
+  sourceId: number,
+  keys: string[] = [],
+): Promise<StoredItem[]> {
+  return database
+    .selectFrom('sourceItems')
+    .innerJoin('posts', 'posts.id', 'postId')
+    .selectAll('sourceItems')
+    .select(['status', 'eventStart'])
+    .where('sourceId', '=', sourceId)
+    .where(sql<boolean>`(key = any(${keys}) or event_effective_end > now())`)
+    .execute();
+}
