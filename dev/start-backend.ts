@@ -13,6 +13,7 @@ import type { ReceivedMail } from './received-mail';
 import { loadSeed } from './seed/load-seed';
 import { insertModerator } from './seed/members';
 import { EXAMPLE_ENVIRONMENT } from './server-environment';
+import { importSampleSources } from './sources/import-samples';
 import { createPushRelay, startToolsServer } from './tools-server';
 
 interface BackendOptions {
@@ -45,6 +46,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     PUBLIC_URL: options.apiUrl,
     HOST: options.listenHost,
     PORT: String(ports.PORT),
+    COMMUNITY_TIME_ZONE: new Intl.DateTimeFormat().resolvedOptions().timeZone,
     LOG_LEVEL: 'warn',
   });
   // The system may have cleared its temporary directory.
@@ -56,6 +58,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const port = ports.DEV_TOOLS_PORT;
   const appPort = ports.DEV_APP_PORT;
   const toolsServer = await startToolsServer({ mailServer, pushSender, appPort, port });
+  if (!isEmpty) await importSampleSources(server.services, toolsServer.url);
   const lanPushRelay = createPushRelay(pushSender);
   if (lanAddress) await lanPushRelay.listen({ host: lanAddress, port });
 

@@ -3,6 +3,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 
 import type { FakePushSender } from './fakes/server/push-sender';
 import type { MailServer } from './mail-server';
+import { registerSampleSourceRoutes } from './sources/routes';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
 const MAX_MAIL_COUNT = 20;
@@ -36,7 +37,7 @@ interface ToolsServer {
   close(): Promise<void>;
 }
 
-/** Serves the push relay and the received mail. The mail holds sign-in codes, hence loopback. */
+/** Serves the push relay, sample sources and received mail, on loopback: mail has sign-in codes. */
 export async function startToolsServer({
   mailServer,
   pushSender,
@@ -54,6 +55,7 @@ export async function startToolsServer({
     }
   });
   server.get('/mail', async () => mailServer.messages.slice(-MAX_MAIL_COUNT).reverse());
+  registerSampleSourceRoutes(server);
 
   return { url: await server.listen({ host: '127.0.0.1', port }), close: () => server.close() };
 }
