@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { queryClient } from './src/api/queryClient';
 import { AppThemeProvider } from './src/components/app/AppThemeProvider';
 import { ErrorBoundary } from './src/components/app/ErrorBoundary';
+import { MinimumVersionGate } from './src/components/app/MinimumVersionGate';
 import { DoubleTapGuard, ToastHost } from './src/components/common';
 import { useAppStartup } from './src/hooks/app/useAppStartup';
 import { i18n } from './src/i18n';
@@ -30,7 +31,9 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
               <KeyboardProvider>
                 <AppThemeProvider>
                   <ErrorBoundary>
-                    <RootNavigator />
+                    <MinimumVersionGate>
+                      <RootNavigator />
+                    </MinimumVersionGate>
                   </ErrorBoundary>
                   <ToastHost />
                   <DoubleTapGuard />

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { nativeApplicationVersion } from 'expo-application';
 import { createElement } from 'react';
 
 import { App } from './App';
@@ -7,6 +8,7 @@ import { nativeServices } from './src/nativeServices';
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
 
-const services = { ...nativeServices, apiUrl };
+// The version is null only in a browser.
+const services = { ...nativeServices, apiUrl, appVersion: nativeApplicationVersion! };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { exhaustGuessLimit } from '../server/test/support/sign-in';
 import {
   expect,
   fillPostForm,
@@ -48,7 +49,13 @@ test('Sign-in, Profile setup and the policies', async ({ backend, openApp }) => 
   await getButton(page, 'Send code').click();
   await expectAccessiblePage(getField(page, 'Sign-in code'));
 
-  await getField(page, 'Sign-in code').fill(backend.mailServer.getSignInCode(email));
+  const { signInCode, backupCode } = backend.mailServer.messages.at(-1);
+  await exhaustGuessLimit(backend, email);
+  await getField(page, 'Sign-in code').fill(signInCode);
+  await expectAccessiblePage(getField(page, 'Backup code'));
+
+  await getField(page, 'Backup code').fill(backupCode);
+  await getButton(page, 'Sign in').click();
   await getButton(page, 'Agree and continue').click();
   await expectAccessiblePage(page.getByRole('alert'));
   for (const name of ['Community rules', 'Privacy notice']) {
@@ -56,6 +63,17 @@ test('Sign-in, Profile setup and the policies', async ({ backend, openApp }) => 
     await expectAccessiblePage(page.getByRole('link', { name: 'Contact us' }));
     await goBack(page);
   }
+});
+
+test.describe('below MINIMUM_APP_VERSION', () => {
+  test.use({
+    serverEnvironment: { MINIMUM_APP_VERSION: '99.0.0', PLAY_STORE_URL: 'https://apps.example' },
+  });
+
+  test('Update Quadwire', async ({ backend, openApp }) => {
+    const page = await openApp(await backend.createMember());
+    await expectAccessiblePage(getButton(page, 'Get the update'));
+  });
 });
 
 test('the feeds when full, empty, loading, failed and offline', async ({ backend, openApp }) => {

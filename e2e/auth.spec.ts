@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 
 import { resetSignInLimits } from '../server/src/features/auth/sign-in-limits';
-import { mistypeCode, verifyCode } from '../server/test/support/sign-in';
+import { exhaustGuessLimit } from '../server/test/support/sign-in';
 import { expect, getField, goOffline, goOnline, signIn, test } from './support';
 
 const email = 'student@example.edu';
@@ -97,7 +97,9 @@ test('a pasted contact, a restart, Persian digits and a lost response still sign
   await page.route('**/auth/verify', (route) => route.fetch().then(() => route.abort('timedout')));
 
   const code = backend.mailServer.getSignInCode(member.email);
-  const failedRequest = page.waitForEvent('requestfailed');
+  const failedRequest = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/verify'),
+  );
   await getCodeField(page).fill(code.replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]));
   await failedRequest;
   await expect(getCodeField(page)).toHaveValue(code);
@@ -116,8 +118,7 @@ test("after someone else's wrong guesses, the backup code signs in", async ({
   await requestCode(page, email);
   await getCodeField(page).waitFor();
   const { signInCode, backupCode } = backend.mailServer.messages.at(-1);
-  for (let index = 0; index < 10; index++)
-    await verifyCode(backend, email, mistypeCode(signInCode));
+  await exhaustGuessLimit(backend, email);
 
   await getCodeField(page).fill(signInCode);
   await expect(getField(page, 'Backup code')).toBeFocused();

@@ -2,6 +2,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { App } from '../../App';
+import packageJson from '../../package.json';
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeNotificationBanner } from '../fakes/app/notification-banner';
 import { createFakePushService } from '../fakes/app/push-service';
@@ -14,6 +15,7 @@ export function createDevApp(
   const services = {
     ...platformServices,
     apiUrl: serverUrls.apiUrl,
+    appVersion: packageJson.version,
     pushService: createFakePushService(serverUrls.pushRelayUrl),
   };
   return function DevApp(): ReactElement {

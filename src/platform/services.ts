@@ -28,6 +28,7 @@ export interface PlatformServices {
 /** What an entry point passes to `<App>`. */
 export interface AppServices extends PlatformServices {
   apiUrl: string;
+  appVersion: string;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

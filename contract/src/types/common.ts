@@ -65,4 +65,8 @@ export interface CommunityConfig {
   timeZone: string | null;
   /** Base of shared links and public pages, without a trailing slash. */
   publicUrl: string;
+  /** An app of an earlier version asks to be updated. */
+  minimumAppVersion: string | null;
+  appStoreUrl: string | null;
+  playStoreUrl: string | null;
 }

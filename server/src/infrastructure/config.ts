@@ -125,6 +125,7 @@ const configSchema = object({
   ),
   appStoreUrl: createUrlField('https'),
   playStoreUrl: createUrlField('https'),
+  minimumAppVersion: string().matches(/^\d+\.\d+\.\d+$/, 'must be a version such as 1.2.0'),
 });
 
 export type Config = InferType<typeof configSchema>;

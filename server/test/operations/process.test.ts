@@ -105,6 +105,9 @@ test('.env supplies the variables that the environment leaves unset', async () =
     isPushEnabled: false,
     timeZone: null,
     publicUrl: 'https://news.example.edu',
+    minimumAppVersion: null,
+    appStoreUrl: null,
+    playStoreUrl: null,
   });
 });
 

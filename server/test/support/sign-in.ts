@@ -35,6 +35,12 @@ export function mistypeCode(code) {
   return code.slice(0, -1) + ((Number(code.at(-1)) + 1) % 10);
 }
 
+/** Submits wrong digits for `email` until its backup code is required. */
+export async function exhaustGuessLimit(testServer, email) {
+  const wrongCode = mistypeCode(testServer.mailServer.getSignInCode(email));
+  for (let index = 0; index < 10; index++) await verifyCode(testServer, email, wrongCode);
+}
+
 /** Signs in through the real code flow, and returns the `User` with its `token`. */
 export async function signIn(testServer, email) {
   const { body } = await verifyCode(testServer, email, await receiveCode(testServer, email));

@@ -15,6 +15,12 @@ export const common = {
     title: "You're offline",
     description: "This will load as soon as you're back online.",
   },
+  update: {
+    title: 'Update Quadwire',
+    description:
+      "This version is too old to keep working. Update it in your phone's app store, and everything will be as you left it.",
+    action: 'Get the update',
+  },
   characterCount: '{{length, number}}/{{maxLength, number}}',
   unsavedChanges: {
     title: 'Discard your changes?',

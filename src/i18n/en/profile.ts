@@ -42,6 +42,6 @@ export const profile = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      "Saved posts are removed from this phone, and your draft is kept. You'll need a new code to sign in again.",
+      "Your posts and bookmarks stay in your account, and your draft stays on this phone. You'll need a new code to sign in again.",
   },
 } as const;

@@ -59,6 +59,8 @@ export async function sendSignInCode(
     const message = `the domain of email must be one of ${config.allowedEmailDomains.join(', ')}`;
     throw new ApiError('domain_not_allowed', `${message}, got ${client.email.split('@')[1]}`);
   }
+  // The wait for the transaction counts, since the app's own timeout includes it.
+  const deadlineMs = performance.now() + config.smtpTimeoutMs;
   const codes = generateCodes();
   // Committed before the mail is sent, so that SMTP holds no connection or lock.
   const codeId = await runTransaction(async (transaction) => {
@@ -71,7 +73,7 @@ export async function sendSignInCode(
     DELIVERY_TIMEOUT_MS,
   );
   try {
-    await pTimeout(delivery, { milliseconds: config.smtpTimeoutMs });
+    await pTimeout(delivery, { milliseconds: Math.max(1, deadlineMs - performance.now()) });
   } catch (error) {
     if (!(error instanceof TimeoutError)) throw await discardCode(database, codeId, error);
     logger.warn(`sign-in mail is still pending after SMTP_TIMEOUT_MS (${config.smtpTimeoutMs})`);

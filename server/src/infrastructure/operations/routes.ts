@@ -32,6 +32,9 @@ export function registerOperationsRoutes(
       isPushEnabled: pushSender !== null,
       timeZone: config.communityTimeZone ?? null,
       publicUrl: config.publicUrl,
+      minimumAppVersion: config.minimumAppVersion ?? null,
+      appStoreUrl: config.appStoreUrl ?? null,
+      playStoreUrl: config.playStoreUrl ?? null,
     }),
   );
 
