@@ -36,6 +36,7 @@ export const MAX_IMAGE_EDGE_PIXELS = 1600;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
 
 export const MAX_POSTS_PER_DAY = 10;
+export const MAX_EXPORTS_PER_DAY = 5;
 export const MAX_LIKE_ACTIONS_PER_MINUTE = 60;
 export const MAX_ATTENDANCE_ACTIONS_PER_MINUTE = 30;
 

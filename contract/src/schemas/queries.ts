@@ -66,5 +66,3 @@ export const searchQuerySchema = pageQuerySchema.shape({
 export type SearchQuery = InferType<typeof searchQuerySchema>;
 
 export const imageQuerySchema = object({ size: createEnumField(IMAGE_SIZES).default('full') });
-
-export const exportQuerySchema = object({ include: createEnumField(['images']) });

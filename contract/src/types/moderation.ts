@@ -43,6 +43,8 @@ export interface ModerationSummary {
   reportedPostCount: number;
   /** Hidden posts without open reports that were edited and await another look. */
   editedHiddenPostCount: number;
+  /** Every other moderator, if there is any, is suspended. */
+  isLastModerator: boolean;
 }
 
 export type ModerationActionType =

@@ -1,9 +1,13 @@
-import type { ShareService } from '../../../src/platform/shareService';
+interface DownloadedFile {
+  fileName: string;
+  mimeType: string;
+  content: BlobPart;
+}
 
-export const downloadFile: ShareService['shareFile'] = async ({ fileName, mimeType, content }) => {
+export async function downloadFile({ fileName, mimeType, content }: DownloadedFile): Promise<void> {
   const anchor = document.createElement('a');
   anchor.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
   anchor.download = fileName;
   anchor.click();
   URL.revokeObjectURL(anchor.href);
-};
+}

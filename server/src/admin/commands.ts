@@ -1,7 +1,11 @@
+import { writeFile } from 'node:fs/promises';
+
 import { deleteAccount } from '../features/account/delete-account';
 import { exportAccount } from '../features/account/export-account';
+import { createExportArchive } from '../features/account/export-archive';
 import { resetSignInLimits } from '../features/auth/sign-in-limits';
 import { recordModerationAction } from '../features/moderation/action-log';
+import { isLastModerator } from '../features/moderation/moderators';
 import { lockPost } from '../features/posts/lock-post';
 import type { PostViewer } from '../features/posts/post-sql';
 import { deletePost } from '../features/publishing/delete-post';
@@ -12,8 +16,6 @@ import type { Services } from '../infrastructure/services';
 
 /** Sees what a moderator sees, under an id that no member has. */
 const OPERATOR: PostViewer = { id: '00000000-0000-0000-0000-000000000000', isModerator: true };
-/** In base64, this stays below the longest string that Node can hold, 512 MB. */
-const MAX_EXPORTED_IMAGE_BYTES = 300 * 1024 * 1024;
 
 export function getUserByEmail({ database }: Services, email: string): Promise<UserRow> {
   return database
@@ -59,13 +61,22 @@ export async function resetAuthLimits(
   return `limits cleared: ${await resetSignInLimits(database, email && hashEmail(config, email))}`;
 }
 
-export async function exportUser(services: Services, user: UserRow): Promise<string> {
-  return JSON.stringify(await exportAccount(services, user.id, MAX_EXPORTED_IMAGE_BYTES), null, 2);
+/** Writes the ZIP export to `outputPath`. Without one, returns the JSON export. */
+export async function exportUser(
+  services: Services,
+  user: UserRow,
+  { output: outputPath }: { output?: string },
+): Promise<string> {
+  if (outputPath === undefined)
+    return JSON.stringify(await exportAccount(services, user.id), null, 2);
+  await writeFile(outputPath, await createExportArchive(services, user.id), { mode: 0o600 });
+  return `wrote ${outputPath}`;
 }
 
 export async function deleteUser(services: Services, user: UserRow): Promise<string> {
   await deleteAccount(services, user.id);
-  return `deleted ${user.email}`;
+  const hasNoModerator = user.isModerator && (await isLastModerator(services.database, user.id));
+  return `deleted ${user.email}${hasNoModerator ? '; no moderator is left, run grant-moderator' : ''}`;
 }
 
 export async function deletePostAsOperator(

@@ -1,5 +1,5 @@
 import { normalizeEmail } from '@quadwire/contract';
-import { Command } from 'commander';
+import { Command, type OptionValues } from 'commander';
 
 import { createServices } from '../create-services';
 import type { UserRow } from '../features/users/user-json';
@@ -37,14 +37,16 @@ async function runCommand(command: (services: Services) => Promise<string>): Pro
 function addUserCommand(
   name: string,
   description: string,
-  command: (services: Services, user: UserRow) => Promise<string>,
-): void {
-  program
+  command: (services: Services, user: UserRow, options: OptionValues) => Promise<string>,
+): Command {
+  return program
     .command(name)
     .description(description)
     .argument('<email>', "the member's e-mail address", normalizeEmail)
-    .action((email: string) =>
-      runCommand(async (services) => command(services, await getUserByEmail(services, email))),
+    .action((email: string, options: OptionValues) =>
+      runCommand(async (services) =>
+        command(services, await getUserByEmail(services, email), options),
+      ),
     );
 }
 
@@ -68,7 +70,10 @@ program
     if (Boolean(email) === all) command.error('error: give either an e-mail address or --all');
     return runCommand((services) => resetAuthLimits(services, email));
   });
-addUserCommand('export-user', "print a member's data as JSON", exportUser);
+addUserCommand('export-user', "print a member's data as JSON", exportUser).option(
+  '--output <file>',
+  'write a ZIP with the JSON and every image instead',
+);
 addUserCommand('delete-user', 'delete a member and their content, irreversibly', deleteUser);
 program
   .command('delete-post')

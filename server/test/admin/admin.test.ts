@@ -1,7 +1,11 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { startPushGateway } from '../../../dev/push-gateway';
 import { createMediaStorage } from '../../src/infrastructure/storage/media-storage';
+import { readExportArchive } from '../support/archives';
 import { createMember, insertPost } from '../support/factories';
 import { startFaultProxy } from '../support/fault-proxy';
 import { uploadImage } from '../support/images';
@@ -54,6 +58,9 @@ test('revoke-sessions, export-user and delete-user act on the named member only'
   expect(await getStatus(member, '/me')).toBe(401);
   const { stdout } = await runAdmin(['export-user', member.email]);
   expect(JSON.parse(stdout).user.id).toBe(member.id);
+  const outputPath = join(testServer.services.config.mediaDirectory, 'export.zip');
+  await runAdmin(['export-user', member.email, '--output', outputPath]);
+  expect(readExportArchive(await readFile(outputPath)).account.user.id).toBe(member.id);
 
   expect((await runAdmin(['delete-user', member.email])).exitCode).toBe(0);
   expect(await runAdmin(['export-user', member.email])).toMatchObject({

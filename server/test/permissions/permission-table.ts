@@ -60,6 +60,7 @@ export const PERMISSION_TABLE = {
   'PUT /me': { body: { displayName: 'A New Name' }, statuses: allowContributors(200) },
   'DELETE /me': { statuses: allowMembers(204) },
   'GET /me/export': { statuses: allowMembers(200) },
+  'GET /me/export.zip': { statuses: allowMembers(200) },
   'PUT /me/push-token': { body: { token: 'abc123', platform: 'ios' }, statuses: allowMembers(204) },
   'GET /me/notifications': { statuses: allowMembers(200) },
   'PUT /me/notifications/read': { body: { newestId: '1' }, statuses: allowMembers(204) },

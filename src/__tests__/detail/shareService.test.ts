@@ -20,21 +20,52 @@ test('shareLink puts the title and the link in the fields that the platform read
   expect(share).toHaveBeenCalledWith(expectedContent, { subject: title });
 });
 
-test('shareFile opens the sheet on a complete file, replacing an earlier one', async () => {
-  const sharedContents = [];
-  jest.mocked(shareAsync).mockImplementation(async (uri) => {
-    sharedContents.push(await new File(uri).text());
+describe('shareDownload', () => {
+  const download = {
+    url: 'https://news.example.edu/me/export.zip',
+    headers: { Authorization: 'Bearer token' },
+    fileName: 'export.zip',
+    mimeType: 'application/zip',
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  };
+  const file = new File(Paths.cache, 'shared-files', 'export.zip');
+  beforeEach(() => jest.mocked(shareAsync).mockClear());
+  afterEach(() => jest.restoreAllMocks());
+
+  test('lets the system write the response to a file, and shares that file', async () => {
+    const downloadFile = jest.spyOn(File, 'downloadFileAsync');
+
+    await nativeShareService.shareDownload(download);
+    await nativeShareService.shareDownload(download);
+
+    const { url, headers, signal } = download;
+    expect(downloadFile.mock.lastCall).toMatchObject([
+      url,
+      { uri: file.uri },
+      { headers, signal, idempotent: true },
+    ]);
+    expect(download.onProgress).toHaveBeenLastCalledWith(file.size);
+    expect(shareAsync).toHaveBeenNthCalledWith(2, file.uri, { mimeType: 'application/zip' });
+    await nativeShareService.removeSharedFiles();
+    expect(file.exists).toBe(false);
   });
-  const file = { fileName: 'export.json', mimeType: 'application/json' };
 
-  await nativeShareService.shareFile({ ...file, content: '{"name":"Zoë 李"}' });
-  await nativeShareService.shareFile({ ...file, content: '{}' });
+  test.each([
+    ['Unable to download a file: response has status 429', 429],
+    ['Unable to download a file: response has status: 503', 503],
+    ['unexpected end of stream', undefined],
+  ])('shares nothing and keeps no partial file after "%s"', async (message, expectedStatus) => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementation(async () => {
+      file.write('PK');
+      throw new Error(message);
+    });
 
-  expect(sharedContents).toEqual(['{"name":"Zoë 李"}', '{}']);
-  expect(shareAsync).toHaveBeenLastCalledWith(
-    new File(Paths.cache, 'shared-files', 'export.json').uri,
-    {
-      mimeType: 'application/json',
-    },
-  );
+    await expect(nativeShareService.shareDownload(download)).rejects.toMatchObject({
+      name: 'DownloadError',
+      status: expectedStatus,
+    });
+    expect(shareAsync).not.toHaveBeenCalled();
+    expect(file.exists).toBe(false);
+  });
 });

@@ -2,9 +2,6 @@ import type { ProfileUpdate, User } from '@quadwire/contract';
 
 import { apiClient } from '../client';
 
-/** An export with its images can be 14 MB. */
-const exportTimeoutMs = 120_000;
-
 export async function fetchCurrentUser(): Promise<User> {
   return (await apiClient.get<User>('/me')).data;
 }
@@ -23,11 +20,6 @@ export async function findUpdatedProfile({
     ? user.displayName !== null
     : Object.entries(fields).every(([name, value]) => user[name as keyof User] === value);
   return isUpdated ? user : null;
-}
-
-export async function fetchAccountExport(): Promise<unknown> {
-  const params = { include: 'images' };
-  return (await apiClient.get<unknown>('/me/export', { params, timeout: exportTimeoutMs })).data;
 }
 
 export async function deleteAccount(): Promise<void> {

@@ -28,13 +28,19 @@ export const profile = {
     signedInAs: 'Signed in as',
     addressVisibility: 'Only you and the moderators can see this address.',
     export: 'Export my data',
-    exportDescription: 'Your profile, posts and activity in one file.',
-    exportProgress: 'Preparing your file…',
+    exportDescription: 'Your profile, posts, photos and activity in one ZIP file.',
+    exportProgress: 'Downloading, {{megabytes}} MB so far. Stay on this screen.',
+    exportInterrupted:
+      "The download didn't finish. Check your connection and free space, and try again.",
+    exportLimit: 'You can export your data {{count}} times in 24 hours. Try again tomorrow.',
     delete: 'Delete my account',
     deleteDescription: 'Erases your profile, posts and likes for good.',
     deleteTitle: 'Delete your account?',
     deleteMessage:
       "Your profile, posts, photos, likes, bookmarks and draft will be erased. This can't be undone.",
+    lastModeratorTitle: "You're the last moderator",
+    lastModeratorMessage:
+      'Without you, nobody can review reports or restore hidden posts. Ask the people who run Quadwire to appoint another moderator first.\n\n$t(profile.account.deleteMessage)',
     deleteConfirm: 'Delete account',
     deleted: 'Your account has been deleted.',
   },

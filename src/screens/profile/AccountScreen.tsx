@@ -15,19 +15,27 @@ import {
   StackHeader,
 } from '../../components/common';
 import { PrivacyNoticeRow } from '../../components/profile/PrivacyNoticeRow';
-import { useAccountExport } from '../../hooks/profile/useAccountActions';
+import { useModerationSummary } from '../../hooks/moderation/useModerationSummary';
 import { useAccountDeletion } from '../../hooks/profile/useAccountDeletion';
+import { useAccountExport } from '../../hooks/profile/useAccountExport';
 import { useIsOffline } from '../../store/networkStore';
 import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { email } = useCurrentUser();
+  const { email, isModerator } = useCurrentUser();
   const isOffline = useIsOffline();
-  const accountExport = useAccountExport();
+  const { isExporting, downloadedByteCount, startExport } = useAccountExport();
+  const moderationSummary = useModerationSummary();
   const accountDeletion = useAccountDeletion();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isLastModerator = isModerator && moderationSummary.data?.isLastModerator;
+
+  function confirmDeletion(): void {
+    if (isModerator) void moderationSummary.refetch();
+    setIsConfirmingDeletion(true);
+  }
 
   return (
     <Screen>
@@ -48,14 +56,16 @@ export function AccountScreen(): ReactElement {
           <SettingsRow
             icon={DownloadSimpleIcon}
             label={t('profile.account.export')}
-            description={t(
-              accountExport.isPending
-                ? 'profile.account.exportProgress'
-                : 'profile.account.exportDescription',
-            )}
+            description={
+              isExporting
+                ? t('profile.account.exportProgress', {
+                    megabytes: (downloadedByteCount / 1e6).toFixed(1),
+                  })
+                : t('profile.account.exportDescription')
+            }
             trailing={null}
-            isDisabled={isOffline || accountExport.isPending}
-            onPress={() => accountExport.mutate()}
+            isDisabled={isOffline || isExporting}
+            onPress={startExport}
           />
         </RowGroup>
         <RowGroup>
@@ -66,16 +76,16 @@ export function AccountScreen(): ReactElement {
             trailing={null}
             isDestructive
             isDisabled={isOffline}
-            onPress={() => setIsConfirmingDeletion(true)}
+            onPress={confirmDeletion}
           />
         </RowGroup>
       </ScreenScrollView>
       <ConfirmDialog
         isVisible={isConfirmingDeletion}
         isDestructive
-        isLoading={accountDeletion.isPending}
-        title={t('profile.account.deleteTitle')}
-        message={t('profile.account.deleteMessage')}
+        isLoading={accountDeletion.isPending || moderationSummary.isLoading}
+        title={t(`profile.account.${isLastModerator ? 'lastModeratorTitle' : 'deleteTitle'}`)}
+        message={t(`profile.account.${isLastModerator ? 'lastModeratorMessage' : 'deleteMessage'}`)}
         confirmLabel={t('profile.account.deleteConfirm')}
         onConfirm={accountDeletion.startWrite}
         onCancel={() => setIsConfirmingDeletion(false)}

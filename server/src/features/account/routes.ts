@@ -1,14 +1,17 @@
-import { exportQuerySchema } from '@quadwire/contract';
+import { mixed, object } from 'yup';
 
 import type { Server } from '../../infrastructure/http/server';
 import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
-import { consumeRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import { consumeRateLimits, refundRateLimits } from '../../infrastructure/rate-limits/rate-limit';
 import type { Services } from '../../infrastructure/services';
-import { deleteAccount } from '../account/delete-account';
-import { exportAccount } from '../account/export-account';
+import { deleteAccount } from './delete-account';
+import { exportAccount } from './export-account';
+import { createExportArchive } from './export-archive';
 
-/** Both the server and the phone hold the whole export in memory. */
-const MAX_EXPORTED_IMAGE_BYTES = 10 * 1024 * 1024;
+// Ignoring `include=images` would give a caller no photos, and no sign of that.
+const exportQuerySchema = object({
+  include: mixed().oneOf([undefined], '${path} is replaced by GET /me/export.zip'),
+});
 
 export function registerAccountRoutes(server: Server, services: Services): void {
   const { config, database } = services;
@@ -16,13 +19,33 @@ export function registerAccountRoutes(server: Server, services: Services): void 
   server.get(
     '/me/export',
     {
-      schema: { summary: "Export the member's data", querystring: exportQuerySchema },
+      schema: {
+        summary: "Export the member's data without images",
+        querystring: exportQuerySchema,
+      },
       config: { success: [200, 'object'] },
     },
-    async ({ viewer, query }) => {
-      if (query.include !== 'images') return exportAccount(services, viewer.id, 0);
-      await consumeRateLimits(database, listDailyLimitHits(config, viewer, 'exports'));
-      return exportAccount(services, viewer.id, MAX_EXPORTED_IMAGE_BYTES);
+    ({ viewer }) => exportAccount(services, viewer.id),
+  );
+
+  server.get(
+    '/me/export.zip',
+    {
+      schema: { summary: "Export the member's data and every image" },
+      config: { success: [200, 'application/zip'] },
+      exposeHeadRoute: false,
+    },
+    async ({ viewer }, reply) => {
+      const hits = listDailyLimitHits(config, viewer, 'exports');
+      const hitTime = await consumeRateLimits(database, hits);
+      const archive = await createExportArchive(services, viewer.id).catch(async (error) => {
+        await refundRateLimits(database, hits, hitTime);
+        throw error;
+      });
+      return reply
+        .type('application/zip')
+        .header('content-disposition', 'attachment; filename="quadwire-export.zip"')
+        .send(archive);
     },
   );
 

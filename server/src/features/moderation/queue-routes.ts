@@ -1,9 +1,10 @@
-import { pageQuerySchema as querystring } from '@quadwire/contract';
+import { pageQuerySchema as querystring, type ModerationSummary } from '@quadwire/contract';
 
 import type { Server } from '../../infrastructure/http/server';
 import type { Services } from '../../infrastructure/services';
 import { listModerationLog } from './action-log';
-import { getModerationSummary, listDeletedReportedPosts, listModerationItems } from './queue';
+import { isLastModerator } from './moderators';
+import { countWaitingPosts, listDeletedReportedPosts, listModerationItems } from './queue';
 
 export function registerQueueRoutes(server: Server, services: Services): void {
   for (const [queueName, summary] of [
@@ -44,6 +45,9 @@ export function registerQueueRoutes(server: Server, services: Services): void {
       config: { access: 'moderator', success: [200, 'ModerationSummary'] },
       schema: { summary: 'Count the posts that await review' },
     },
-    () => getModerationSummary(services),
+    async ({ viewer }): Promise<ModerationSummary> => ({
+      ...(await countWaitingPosts(services)),
+      isLastModerator: await isLastModerator(services.database, viewer.id),
+    }),
   );
 }

@@ -119,7 +119,9 @@ export function listDeletedReportedPosts(
   }));
 }
 
-export function getModerationSummary({ database }: Services): Promise<ModerationSummary> {
+export function countWaitingPosts({
+  database,
+}: Services): Promise<Omit<ModerationSummary, 'isLastModerator'>> {
   const countPosts = (filter: RawBuilder<unknown>): RawBuilder<number> =>
     sql`(select count(*)::integer from posts where ${filter})`;
   const { reports, hidden } = QUEUES;

@@ -1,4 +1,4 @@
-import { MAX_POSTS_PER_DAY } from '@quadwire/contract';
+import { MAX_EXPORTS_PER_DAY, MAX_POSTS_PER_DAY } from '@quadwire/contract';
 
 import type { Config } from '../config';
 import { hashEmail } from '../identity/keyed-hash';
@@ -9,7 +9,7 @@ const DAILY_LIMITS = {
   posts: { maxCount: MAX_POSTS_PER_DAY, verb: 'publish', noun: 'posts' },
   uploads: { maxCount: 40, verb: 'upload', noun: 'photos' },
   reports: { maxCount: 30, verb: 'send', noun: 'reports' },
-  exports: { maxCount: 5, verb: 'export your data', noun: 'times' },
+  exports: { maxCount: MAX_EXPORTS_PER_DAY, verb: 'export your data', noun: 'times' },
 };
 
 export function getDailyLimit(name: keyof typeof DAILY_LIMITS): RateLimit {
