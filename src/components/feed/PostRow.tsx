@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
 import { usePostRowLabel } from '../../hooks/feed/usePostRowLabel';
+import { usePostRowText } from '../../hooks/feed/usePostRowText';
 import { usePostStore } from '../../store/posts/postState';
 import { isNewPost, useReadingStore } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
@@ -16,9 +17,7 @@ import { NewDot } from './NewDot';
 import { PostChips } from './PostChips';
 import { PostImage } from './PostImage';
 import { usePostRowStyles } from './postRowStyles';
-
-/** More than two lines hold. It spares the text engine the rest of a 5,000-character body. */
-const excerptPattern = /^.{0,240}/u;
+import { renderTextRuns } from './renderTextRuns';
 
 interface PostRowProps {
   postId: string;
@@ -49,7 +48,8 @@ function PostRowContent({
   const isNew = useReadingStore((state) => !isOwnPost && isNewPost(state, post));
   const isOpened = useReadingStore((state) => !isOwnPost && state.openedPostIds.includes(post.id));
   const age = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
-  const excerpt = excerptPattern.exec(post.body.replace(/\s+/g, ' '))?.[0] ?? '';
+  const text = usePostRowText(post);
+  const excerpt = text.excerpt.join('');
   const label = usePostRowLabel(post, excerpt, isNew);
   const hasImage = post.imagePath !== null;
   const isFeatured = canBeFeatured && hasImage;
@@ -79,7 +79,7 @@ function PostRowContent({
               variant={isFeatured ? 'featuredTitle' : 'rowTitle'}
               color={isOpened ? 'textTertiary' : 'textPrimary'}
             >
-              {post.title}
+              {renderTextRuns(text.title, 'rowTitle')}
             </AppText>
             {post.eventStart !== null && (
               <EventLine start={post.eventStart} location={post.eventLocation} />
@@ -90,7 +90,7 @@ function PostRowContent({
                 color={isOpened ? 'textTertiary' : 'textSecondary'}
                 numberOfLines={2}
               >
-                {excerpt}
+                {renderTextRuns(text.excerpt, 'excerpt')}
               </AppText>
             )}
           </View>

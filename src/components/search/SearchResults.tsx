@@ -3,20 +3,24 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SearchMatchContext } from '../../hooks/feed/usePostRowText';
+import { useStoredList } from '../../hooks/feed/useStoredList';
 import { createSearchSource } from '../../store/posts/sources/searchSource';
 import { addRecentSearch } from '../../store/recentSearchStore';
 import { EmptyState } from '../common';
 import { ListFilter } from '../feed/ListFilter';
 import { PostList } from '../feed/PostList';
+import { SearchResultsHeader } from './SearchResultsHeader';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
   const [category, setCategory] = useState<PostCategory>();
   const source = useMemo(() => createSearchSource(query, category ?? ''), [query, category]);
   const saveQuery = useCallback(() => addRecentSearch(query), [query]);
+  const metadata = useStoredList(source)?.metadata;
 
   return (
-    <>
+    <SearchMatchContext value={metadata?.matches}>
       <ListFilter
         label={t('feed.search.categoryFilter')}
         options={[
@@ -30,6 +34,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       <PostList
         source={source}
         onOpenPost={saveQuery}
+        header={metadata && <SearchResultsHeader {...metadata} />}
         emptyState={
           <EmptyState
             icon={MagnifyingGlassIcon}
@@ -44,6 +49,6 @@ export function SearchResults({ query }: { query: string }): ReactElement {
           />
         }
       />
-    </>
+    </SearchMatchContext>
   );
 }

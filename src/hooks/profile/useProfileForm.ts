@@ -55,7 +55,7 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
     // `validationSchema` would turn '' into undefined, which this schema reads as "unchanged".
     validate: (changes) =>
       profileUpdateSchema
-        .validate({ ...storedValues, ...changes }, { abortEarly: false })
+        .validate({ ...storedValues, ...changes }, { abortEarly: false, context: { storedValues } })
         .then(() => ({}), yupToFormErrors),
     onSubmit: (changes): Promise<void> =>
       write.startWrite({
@@ -66,7 +66,7 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
 
   const values = { ...storedValues, ...formik.values };
   const hasChanges = (['displayName', 'faculty'] as const).some(
-    (name) => normalizeSingleLineText(values[name]) !== storedValues[name],
+    (name) => normalizeSingleLineText(values[name]) !== normalizeSingleLineText(storedValues[name]),
   );
   return {
     values,
