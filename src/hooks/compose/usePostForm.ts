@@ -69,7 +69,11 @@ export function usePostForm({
   });
   const formik: PostFormik = useFormik({
     initialValues,
-    validate: (values) => findFormErrors(values, { storedEventStart: target?.post.eventStart }),
+    validate: (values) =>
+      findFormErrors(values, {
+        storedEventStart: target?.post.eventStart,
+        storedValues: target?.post,
+      }),
     validateOnMount: true,
     // Validation replaces all errors, and those from the server must last until the next change.
     validateOnBlur: false,

@@ -19,7 +19,7 @@ const selectCorrections = prepareStatement<{ words: string[] }, { correction: st
       and (select true from post_search where id = post_id)
     order by left(word, 1) <> left(term, 1), (
       select count(*) from (select * from post_search order by created_at desc limit ${SAMPLE_SIZE}) sample
-      where full_vector @@ (select quote_literal(word)::tsquery)
+      where vector @@ (select quote_literal(word)::tsquery)
     ) desc, abs(length(word) - length(term)), word
     limit 1
   ) as correction

@@ -1,7 +1,7 @@
 import type pg from 'pg';
 
 import { prepareStatement } from '../../infrastructure/database/named-sql';
-import type { TermForm } from './query-terms';
+import { listFormTexts, type TermForm } from './query-terms';
 
 interface Occurrence {
   postId: string;
@@ -10,16 +10,18 @@ interface Occurrence {
   positions: number[];
 }
 
-// Weight B marks the requested lexemes, so that only they are unnested.
+// Weight B marks the requested lexemes, so that only they are unnested. A prefix's lexemes are a
+// range of the sorted vector, which ends before the prefix followed by the highest code point.
 const selectOccurrences = prepareStatement<
   Record<'postIds' | 'lexemes' | 'prefixes', string[]>,
   Occurrence
 >(
   'select-search-occurrences',
   `select id as "postId", lexeme, positions
-  from post_search, unnest(ts_filter(setweight(full_vector, 'B', (select $lexemes::text[]) || array(
-    select term from (select unnest(tsvector_to_array(ts_filter(full_vector, '{a}'))) as term) terms
-    where term ^@ any((select $prefixes::text[])::text[]))), '{b}'))
+  from post_search, unnest(ts_filter(setweight(vector, 'B', (select $lexemes::text[]) || array(
+    select unnest(terms[width_bucket(prefix, terms) : width_bucket(prefix || chr(1114111), terms)])
+    from (select tsvector_to_array(vector) collate "C" as terms offset 0) sorted,
+      unnest((select $prefixes::text[])) prefix)), '{b}'))
   where id = any((select $postIds::uuid[])::uuid[])`,
 );
 
@@ -43,9 +45,7 @@ export async function findMatchedWords(
 ): Promise<Record<string, number[]>> {
   const occurrences = await selectOccurrences(pool, {
     postIds,
-    lexemes: forms.flatMap((form) =>
-      form.type === 'pair' ? [form.text, form.nextText] : form.text,
-    ),
+    lexemes: forms.flatMap(listFormTexts),
     prefixes: forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
   });
   return Object.fromEntries(

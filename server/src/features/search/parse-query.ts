@@ -3,7 +3,9 @@ import type pg from 'pg';
 import { prepareStatement } from '../../infrastructure/database/named-sql';
 import {
   applyStems,
+  listFormTexts,
   listQueryTerms,
+  type Lexeme,
   type QueryTerm,
   type QueryWord,
   type TermForm,
@@ -29,9 +31,11 @@ const selectSpellings = prepareStatement<{ text: string }, { words: QueryWord[] 
   from list_search_spellings($text) spelling`,
 );
 
-const selectStems = prepareStatement<{ texts: string[] }, { text: string; stem: string | null }>(
+const selectStems = prepareStatement<{ texts: string[] }, Lexeme>(
   'select-search-stems',
-  `select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem
+  `select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem,
+    is_spelling_word(text) and (select true from search_words where word = text limit 1) is null
+      as "isAbsent"
   from unnest((select $texts::text[])) text`,
 );
 
@@ -53,9 +57,9 @@ function formatQuery(
 /** Splits and stems `text` with the functions that index the posts. */
 export async function parseQuery(pool: pg.Pool, text: string): Promise<ParsedQuery> {
   const spellings = (await selectSpellings(pool, { text })).map((row) => listQueryTerms(row.words));
-  const texts = spellings.flat().flatMap(({ forms }) => forms.map((form) => form.text));
-  const stems = new Map((await selectStems(pool, { texts })).map((row) => [row.text, row.stem]));
-  const stemmedSpellings = spellings.map((terms) => applyStems(terms, stems));
+  const texts = spellings.flat().flatMap(({ forms }) => forms.flatMap(listFormTexts));
+  const lexemes = new Map((await selectStems(pool, { texts })).map((row) => [row.text, row]));
+  const stemmedSpellings = spellings.map((terms) => applyStems(terms, lexemes));
   return {
     exactQuery: formatQuery(spellings, (term) => `'${term.text}':A`),
     looseQuery: formatQuery(

@@ -17,12 +17,25 @@ export interface QueryTerm {
   forms: TermForm[];
 }
 
+/** What the database knows of the text of a form. */
+export interface Lexeme {
+  text: string;
+  /** Null for a stop word. */
+  stem: string | null;
+  /** True if no post holds the text as a word. */
+  isAbsent: boolean;
+}
+
 /** Longer texts are neither joined nor split, which bounds the size of a query. */
 const MAX_COMPOUND_LENGTH = 30;
 const MIN_HEAD_LENGTH = 3;
 const MIN_TAIL_LENGTH = 2;
 
 const isDigit = (character = ''): boolean => /\d/.test(character);
+
+export function listFormTexts(form: TermForm): string[] {
+  return form.type === 'pair' ? [form.text, form.nextText] : [form.text];
+}
 
 /** Lists the two-word spellings of `text`: `time table` for `timetable`, `b 214` for `b214`. */
 function listPairForms(text: string): TermForm[] {
@@ -68,17 +81,22 @@ export function listQueryTerms(words: QueryWord[]): QueryTerm[] {
 }
 
 /**
- * Adds each form's stem and removes the stop words, unless there is no other term. `stems` maps
- * the text of every form to its stem, or to null for a stop word.
+ * Adds each form's stem and removes the stop words, unless there is no other term. `lexemes` has
+ * an entry for every text of every form.
  */
-export function applyStems(terms: QueryTerm[], stems: Map<string, string | null>): QueryTerm[] {
-  const requiredTerms = terms.filter((term) => !term.isWholeWord || stems.get(term.text) !== null);
+export function applyStems(terms: QueryTerm[], lexemes: Map<string, Lexeme>): QueryTerm[] {
+  const requiredTerms = terms.filter(
+    (term) => !term.isWholeWord || lexemes.get(term.text)?.stem !== null,
+  );
   return (requiredTerms.length > 0 ? requiredTerms : terms).map((term) => ({
     ...term,
     forms: term.forms.flatMap((form): TermForm[] => {
-      const stem = stems.get(form.text);
-      // "often" is no spelling of "of ten".
-      if (form.type === 'pair') return stem === null ? [] : [form];
+      const stem = lexemes.get(form.text)?.stem;
+      if (form.type === 'pair') {
+        const isAbsent = listFormTexts(form).some((text) => lexemes.get(text)?.isAbsent);
+        // "often" is no spelling of "of ten".
+        return isAbsent || stem === null ? [] : [form];
+      }
       return stem && stem !== form.text ? [form, { type: 'lexeme', text: stem }] : [form];
     }),
   }));

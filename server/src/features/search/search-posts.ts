@@ -20,11 +20,19 @@ const EXACT_QUERY_SQL = '(select $exactQuery::tsquery)';
 const LOOSE_QUERY_SQL = '(select $looseQuery::tsquery)';
 const IS_AFTER_CURSOR_SQL = `(created_at, id) < (${AFTER_TIME_SQL}, ${AFTER_ID_SQL})`;
 
-/** The groups of results, best first. A group leaves out the matches of the one before it. */
+/** The groups of results, best first. Each excludes the matches of the one before it. */
 const MATCH_GROUPS = [
-  { column: 'title_vector', querySql: EXACT_QUERY_SQL },
-  { column: 'title_vector', querySql: LOOSE_QUERY_SQL },
-  { column: 'full_vector', querySql: LOOSE_QUERY_SQL },
+  { table: 'title_search', querySql: EXACT_QUERY_SQL, isExcludedSql: 'false' },
+  {
+    table: 'title_search',
+    querySql: LOOSE_QUERY_SQL,
+    isExcludedSql: `vector @@ ${EXACT_QUERY_SQL}`,
+  },
+  {
+    table: 'post_search',
+    querySql: LOOSE_QUERY_SQL,
+    isExcludedSql: `id in (select id from title_search where vector @@ ${LOOSE_QUERY_SQL})`,
+  },
 ];
 
 /**
@@ -33,17 +41,15 @@ const MATCH_GROUPS = [
  * scan runs first, and the index only if the page is not full. "is true" keeps the planner from
  * using a condition as an index condition.
  */
-const matchLists = MATCH_GROUPS.map(({ column, querySql }, rank): MatchList => {
-  const previous = MATCH_GROUPS[rank - 1];
-  const isMatchSql = `${column} @@
+const matchLists = MATCH_GROUPS.map(({ table, querySql, isExcludedSql }, rank): MatchList => {
+  const isMatchSql = `vector @@
     (select coalesce(${querySql} && ('@' || $category::text)::tsquery, ${querySql}))`;
-  const isIncludedSql = `${IS_LISTED_SQL}
-    ${previous ? `and not ${previous.column} @@ ${previous.querySql}` : ''}`;
+  const isIncludedSql = `${IS_LISTED_SQL} and not ${isExcludedSql}`;
   return preparePostList(
     `search-posts-${rank}`,
     `with scanned as (
       select created_at as time, id from (
-        select * from post_search where ${IS_AFTER_CURSOR_SQL}
+        select * from ${table} where ${IS_AFTER_CURSOR_SQL}
         order by created_at desc, id desc limit ${SCAN_ROW_LIMIT}
       ) posts
       where (${isMatchSql}) is true and ${isIncludedSql}
@@ -51,7 +57,7 @@ const matchLists = MATCH_GROUPS.map(({ column, querySql }, rank): MatchList => {
       limit ${ROW_LIMIT_SQL}
     ),
     indexed as materialized (
-      select created_at as time, id from post_search posts
+      select created_at as time, id from ${table} posts
       where ${isMatchSql} and ${isIncludedSql} and (${IS_AFTER_CURSOR_SQL}) is true
     )
     select ${rank} as rank, * from (

@@ -3,7 +3,7 @@
 /** Combining accents, Hebrew and Arabic vowel marks, tatweel, and invisible formatting characters. */
 const IGNORED = String.raw`\u00ad\u0300-\u036f\u0591-\u05bd\u05c1\u05c2\u0640\u064b-\u065f\u200c-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f`;
 /** Letters and digits of scripts that separate words with spaces, without their punctuation. */
-const SPACED = String.raw`a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u0669\u066e-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u177f\u1800-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff`;
+const SPACED = String.raw`a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u0669\u066e-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u167f\u1681-\u177f\u1810-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff`;
 /** Thai, Lao, Tibetan, Myanmar, Khmer, Japanese, Chinese and Korean, where words run together. */
 const UNSPACED = String.raw`\u0e00-\u109f\u1780-\u17ff\u3005\u3041-\u30fa\u30fc-\u312f\u3400-\u9fff\uac00-\ud7a3\U00020000-\U0003ffff`;
 /** A term by itself: a country's flag, an emoji with any tags (a region's flag), or an ampersand. */
@@ -48,19 +48,23 @@ end $$;
 
 -- Splits a folded word at its punctuation. A part keeps a trailing + or #.
 create function list_spaced_terms(word text) returns text[]
-  language sql immutable parallel safe
+  language plpgsql immutable parallel safe as $$
+begin
   return array(
     select truncate_search_term(part[1]) from regexp_matches(word, '[${SPACED}]+[+#]*', 'g') part);
+end $$;
 
 -- Returns the symbols of a folded word, and each character and adjacent pair of an unspaced script.
 create function list_unspaced_terms(word text) returns text[]
-  language sql immutable parallel safe
+  language plpgsql immutable parallel safe as $$
+begin
   return array(
     select symbol[1] from regexp_matches(word, '${SYMBOL}', 'g') symbol
     union all
     select unnest(array[head, concat(head, successor)])
     from regexp_matches(word, '[${UNSPACED}]+', 'g') run,
       string_to_array(run[1], null) letters, unnest(letters, letters[2:]) pairs (head, successor));
+end $$;
 
 -- Adds a word's parts joined, in pairs and all together, and without + and #.
 create function list_indexed_terms(word text) returns text[]
@@ -82,11 +86,10 @@ declare
   stemmer regdictionary := (select search_settings.stemmer from search_settings);
 begin
   return (
-    select coalesce(string_agg(concat(
-      quote_literal(term), ':', number, 'A ',
-      quote_literal(left(term, 1) || '*'), ' ', quote_literal(left(term, 2) || '*'), ' ',
-      quote_literal(nullif(nullif((ts_lexize(stemmer, term))[1], term), '')) || ':' || number
-    ), ' '), '')::tsvector
+    select coalesce(string_agg(
+      term || ':' || number::text || 'A ' || left(term, 1) || '* ' || left(term, 2) || '* ' || coalesce(
+        nullif(nullif((ts_lexize(stemmer, term))[1], term), '') || ':' || number::text, ''),
+      ' '), '')::tsvector
     from list_search_spellings(content) words, unnest(words) with ordinality numbered (word, number),
       -- Most words are plain letters and digits, and need no regular expression.
       unnest(case
