@@ -1,4 +1,4 @@
-import type { NotificationKind, PushPlatform } from '@quadwire/contract';
+import { formatDisplayText, type NotificationKind, type PushPlatform } from '@quadwire/contract';
 
 import type { Database } from '../../infrastructure/database/connection';
 import { MAX_BATCH_TOKEN_COUNT, type PushMessage } from '../../infrastructure/push/push-sender';
@@ -34,7 +34,8 @@ async function loadPushMessage(
   });
   return {
     ...text,
-    title,
+    title: formatDisplayText(title),
+    body: formatDisplayText(text.body),
     channel,
     collapseKey: `${collapseGroup}:${postId ?? notificationId}`,
     data: { notificationId, kind, ...(postId !== null && { postId }) },
