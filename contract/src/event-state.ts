@@ -2,7 +2,7 @@ export const EVENT_STATES = ['upcoming', 'ongoing', 'past'] as const;
 export type EventState = (typeof EVENT_STATES)[number];
 
 /** Duration of an event that has no end. */
-const DEFAULT_EVENT_DURATION_HOURS = 24;
+export const DEFAULT_EVENT_DURATION_HOURS = 24;
 
 export interface EventPeriod {
   eventStart: string;

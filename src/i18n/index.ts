@@ -10,6 +10,7 @@ import { cancellation } from './en/cancellation';
 import { common } from './en/common';
 import { compose } from './en/compose';
 import { errors } from './en/errors';
+import { events } from './en/events';
 import { feed } from './en/feed';
 import { moderation } from './en/moderation';
 import { post } from './en/post';
@@ -23,6 +24,7 @@ const translation = {
   common,
   compose,
   errors,
+  events,
   feed,
   moderation,
   post,

@@ -12,6 +12,11 @@ const savedConfigStore = createDeviceStore<CommunityConfig | null>({
   initialState: null,
 });
 
+/** Null if the community has set none. Cheaper than `useCommunityConfig`, so that rows can call it. */
+export function useCampusTimeZone(): string | null {
+  return savedConfigStore((config) => config?.timeZone ?? null);
+}
+
 export async function refreshCommunityConfig(): Promise<CommunityConfig> {
   const config = await fetchCommunityConfig();
   savedConfigStore.setState(config, true);

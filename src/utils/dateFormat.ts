@@ -1,6 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 import { getCalendars } from 'expo-localization';
 
@@ -8,7 +7,7 @@ import { i18n } from '../i18n';
 
 // Every function formats in the device's time zone.
 
-type DateInput = string | number | Date;
+export type DateInput = string | number | Date;
 
 const maxRelativeAgeMs = 30 * millisecondsInDay;
 const relativeUnits = [
@@ -18,17 +17,21 @@ const relativeUnits = [
 ] as const;
 
 /** Cached, because `getCalendars` is a synchronous native call. */
-let timePattern: string | undefined;
+let is24HourClock: boolean | undefined;
 
 /** Has the device's 12- or 24-hour setting read again. */
 export function resetTimePattern(): void {
-  timePattern = undefined;
+  is24HourClock = undefined;
+}
+
+export function uses24HourClock(): boolean {
+  is24HourClock ??= getCalendars()[0].uses24hourClock !== false;
+  return is24HourClock;
 }
 
 /** "19:30" or "7:30 PM" */
 export function formatTime(date: DateInput): string {
-  timePattern ??= getCalendars()[0].uses24hourClock === false ? 'h:mm\u00A0a' : 'HH:mm';
-  return format(date, timePattern);
+  return format(date, uses24HourClock() ? 'HH:mm' : 'h:mm\u00A0a');
 }
 
 /** "15 Jan", with the year unless it is the current one. */
@@ -36,20 +39,14 @@ function formatDate(date: DateInput, nowMs: number): string {
   return format(date, isSameYear(date, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** "Fri 15 Jan, 19:30" */
-export function formatDateTime(date: DateInput, nowMs = Date.now()): string {
-  return `${format(date, 'EEE')} ${formatDate(date, nowMs)}, ${formatTime(date)}`;
+/** "Fri 15 Jan" */
+export function formatWeekdayDate(date: DateInput, nowMs: number): string {
+  return `${format(date, 'EEE')} ${formatDate(date, nowMs)}`;
 }
 
-/** "Fri 15 Jan, 19:30 – 23:00". An end on another day includes its date. */
-export function formatEventRange(
-  start: DateInput,
-  end: DateInput | null,
-  nowMs = Date.now(),
-): string {
-  const startText = formatDateTime(start, nowMs);
-  if (end === null) return startText;
-  return `${startText} – ${isSameDay(start, end) ? formatTime(end) : formatDateTime(end, nowMs)}`;
+/** "Fri 15 Jan, 19:30" */
+export function formatDateTime(date: DateInput, nowMs = Date.now()): string {
+  return `${formatWeekdayDate(date, nowMs)}, ${formatTime(date)}`;
 }
 
 /** "3h", or "3 hours ago" in the long style; the date after 30 days. A future time reads "now". */

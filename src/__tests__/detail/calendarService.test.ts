@@ -12,6 +12,7 @@ const event = {
   title: 'Winter jazz night',
   startDate: new Date('2040-01-13T18:30:00Z'),
   endDate: new Date('2040-01-13T22:00:00Z'),
+  allDay: false,
   location: 'Union Hall',
   notes: 'Three student bands.',
 };
@@ -31,6 +32,23 @@ test.each(Platform.select({ ios: ['17.0', '26.1'], android: [24, 36] }))(
     expect(requestCalendarPermissionsAsync).not.toHaveBeenCalled();
   },
 );
+
+test("an all-day event's times have its dates both on the device and in UTC", async () => {
+  setSystemVersion(Platform.select({ ios: '17.0', android: 36 }));
+  const day = new Date(2040, 0, 13);
+
+  await nativeCalendarService.openEventEditor({
+    ...event,
+    allDay: true,
+    startDate: day,
+    endDate: day,
+  });
+
+  const [{ allDay, startDate, endDate }] = jest.mocked(createEventInCalendarAsync).mock.lastCall;
+  expect([allDay, endDate > startDate]).toEqual([true, true]);
+  for (const date of [startDate, endDate])
+    expect([date.getDate(), date.getUTCDate()]).toEqual([13, 13]);
+});
 
 if (Platform.OS === 'ios') {
   test.each([

@@ -2,12 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 
 import { useEventState } from '../../hooks/feed/useEventState';
-import {
-  formatDateTime,
-  formatEventRange,
-  formatRelativeTime,
-  resetTimePattern,
-} from '../../utils/dateFormat';
+import { formatDateTime, formatRelativeTime, resetTimePattern } from '../../utils/dateFormat';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
@@ -34,14 +29,6 @@ test.each([
   const createdAtMs = nowMs - ageMinutes * minuteMs;
   expect(formatRelativeTime(createdAtMs, nowMs)).toBe(expectedShortText);
   expect(formatRelativeTime(createdAtMs, nowMs, 'long')).toBe(expectedLongText);
-});
-
-test.each([
-  [null, 'Fri 15 Jan, 19:30'],
-  ['2027-01-15T23:00', 'Fri 15 Jan, 19:30 – 23:00'],
-  ['2028-01-16T01:00', 'Fri 15 Jan, 19:30 – Sun 16 Jan 2028, 01:00'],
-])('formats an event that ends at %s', (end, expectedText) => {
-  expect(formatEventRange('2027-01-15T19:30', end, nowMs)).toBe(expectedText);
 });
 
 test("follows the device's 12-hour clock", () => {

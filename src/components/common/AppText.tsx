@@ -10,6 +10,7 @@ interface AppTextProps extends TextProps {
   /** Overrides the weight of `variant`. */
   weight?: 'regular' | 'semibold' | 'bold';
   isCentered?: boolean;
+  isStruckThrough?: boolean;
 }
 
 function formatChildren(children: ReactNode): ReactNode {
@@ -23,6 +24,7 @@ export function AppText({
   color = 'textPrimary',
   weight,
   isCentered = false,
+  isStruckThrough = false,
   style,
   children,
   ...textProps
@@ -35,6 +37,7 @@ export function AppText({
         styles[variant],
         weight && styles[weight],
         isCentered && styles.centered,
+        isStruckThrough && styles.struckThrough,
         { color: colors[color] },
         style,
       ]}
@@ -49,5 +52,6 @@ const styles = StyleSheet.create({
   regular: { fontFamily: fontFamilies.regular },
   semibold: { fontFamily: fontFamilies.semibold },
   bold: { fontFamily: fontFamilies.bold },
+  struckThrough: { textDecorationLine: 'line-through' },
   centered: { textAlign: 'center' },
 });

@@ -18,6 +18,7 @@ import {
 } from '../common';
 import { EndedEventWarning } from './EndedEventWarning';
 import { EventTimeField } from './EventTimeField';
+import { EventTimeNotes } from './EventTimeNotes';
 import { PhotoField } from './PhotoField';
 import { PostTextField } from './PostTextField';
 import { UploadProgress } from './UploadProgress';
@@ -145,6 +146,7 @@ export function PostForm({
                 <EventTimeField form={form} name="eventStart" />
                 <EventTimeField form={form} name="eventEnd" />
               </View>
+              <EventTimeNotes eventStart={values.eventStart} eventEnd={values.eventEnd} />
               {hasNewTimes && <EndedEventWarning form={form} />}
               <View ref={hasFirstError('eventLocation') ? firstErrorRef : null}>
                 <PostTextField form={form} name="eventLocation" />

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import type { RemoteChanges } from '../../hooks/compose/useEditForm';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { formatEventRange } from '../../utils/dateFormat';
+import { formatEventRange } from '../../utils/eventTimeFormat';
 import type { FieldGroup } from '../../utils/postEdit';
 import { AppText, Button } from '../common';
 import { PostImage } from '../feed/PostImage';
@@ -15,12 +15,12 @@ import { PostImage } from '../feed/PostImage';
 const thumbnailSize = 64;
 
 function getGroupText(group: FieldGroup, post: Post, t: TFunction): string | null {
-  const { eventStart, eventEnd } = post;
+  const { eventStart } = post;
   switch (group) {
     case 'category':
       return t(`compose.category.${post.category}`);
     case 'eventTimes':
-      return eventStart && formatEventRange(eventStart, eventEnd);
+      return eventStart && formatEventRange({ ...post, eventStart }, Date.now(), null);
     case 'photo':
       return post.imagePath && (post.imageAltText ?? t('compose.changes.noDescription'));
     default:

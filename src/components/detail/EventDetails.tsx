@@ -1,38 +1,35 @@
-import type { EventPeriod, Post } from '@quadwire/contract';
 import type { Icon } from 'phosphor-react-native';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
-import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAddToCalendar } from '../../hooks/detail/usePostExport';
+import { useEventTimeText } from '../../hooks/events/useEventTimeText';
+import { useCampusTimeZone } from '../../store/communityConfig';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
-import { formatEventRange } from '../../utils/dateFormat';
-import { AppText, Button, DetailRow, detailRowLeadingSize } from '../common';
+import type { EventPost } from '../../utils/eventDays';
+import { formatCampusRange, formatEventRange } from '../../utils/eventTimeFormat';
+import { AppText, DetailRow, detailRowLeadingSize } from '../common';
+import { EventActions } from './EventActions';
 
-export function EventDetails({ post }: { post: Post & EventPeriod }): ReactElement {
+export function EventDetails({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
-  const { mutate: addToCalendar, isPending } = useAddToCalendar();
+  const rangeText = useEventTimeText(post, formatEventRange);
+  const campusTimeZone = useCampusTimeZone();
   return (
     <>
       <EventField
         icon={CalendarBlankIcon}
         label={t('post.event.when')}
-        value={formatEventRange(post.eventStart, post.eventEnd)}
+        value={rangeText}
+        note={formatCampusRange(post, campusTimeZone)}
+        isStruckThrough={post.isCancelled}
       />
       {post.eventLocation !== null && (
         <EventField icon={MapPinIcon} label={t('post.event.where')} value={post.eventLocation} />
       )}
-      <Button
-        label={t('post.event.addToCalendar')}
-        icon={CalendarPlusIcon}
-        variant="secondary"
-        size="medium"
-        isLoading={isPending}
-        onPress={() => addToCalendar(post)}
-      />
+      {!post.isCancelled && <EventActions event={post} />}
     </>
   );
 }
@@ -40,10 +37,22 @@ export function EventDetails({ post }: { post: Post & EventPeriod }): ReactEleme
 interface EventFieldProps {
   icon: Icon;
   label: string;
-  value: string;
+  value: string | null;
+  /** Highlighted after the value, such as "was Union Hall". */
+  change?: string | null;
+  /** A line under the value. */
+  note?: string | null;
+  isStruckThrough?: boolean;
 }
 
-function EventField({ icon: FieldIcon, label, value }: EventFieldProps): ReactElement {
+function EventField({
+  icon: FieldIcon,
+  label,
+  value,
+  change,
+  note,
+  isStruckThrough,
+}: EventFieldProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
@@ -57,9 +66,25 @@ function EventField({ icon: FieldIcon, label, value }: EventFieldProps): ReactEl
       <AppText variant="caption" color="textTertiary">
         {label}
       </AppText>
-      <AppText selectable weight="semibold">
+      <AppText
+        selectable
+        weight="semibold"
+        color={isStruckThrough ? 'textTertiary' : 'textPrimary'}
+        isStruckThrough={isStruckThrough}
+      >
         {value}
+        {change && <AppText color="eventChipText">{` · ${change}`}</AppText>}
       </AppText>
+      {note && (
+        <AppText
+          selectable
+          variant="footnote"
+          color="textSecondary"
+          isStruckThrough={isStruckThrough}
+        >
+          {note}
+        </AppText>
+      )}
     </DetailRow>
   );
 }

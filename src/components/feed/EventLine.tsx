@@ -1,36 +1,40 @@
+import type { Post } from '@quadwire/contract';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../hooks/common/useClock';
+import { useEventTimeText } from '../../hooks/events/useEventTimeText';
 import { useIsLargeText, useTheme } from '../../theme';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatEventStart } from '../../utils/eventTimeFormat';
 import { AppText } from '../common';
-
-interface EventLineProps {
-  start: string;
-  location: string | null;
-}
 
 /** Keeps the separator beside the date when the location is written right to left. */
 const leftToRightMark = '\u200E';
 
 /** An event's start and location. The location is shortened, and left out in large text. */
-export function EventLine({ start, location }: EventLineProps): ReactElement {
+export function EventLine({ event }: { event: Post }): ReactElement {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const startText = useClock((nowMs) => formatDateTime(start, nowMs));
+  const startText = useEventTimeText(event, formatEventStart);
+  const { eventLocation, isCancelled } = event;
+  const color = isCancelled ? 'textTertiary' : 'textPrimary';
+  const textProps = {
+    variant: 'footnote',
+    weight: 'semibold',
+    color,
+    isStruckThrough: isCancelled,
+  } as const;
   return (
     <View style={styles.line}>
       <View>
-        <CalendarBlankIcon size={16} color={colors.textPrimary} />
+        <CalendarBlankIcon size={16} color={colors[color]} />
       </View>
-      <AppText variant="footnote" weight="semibold" style={styles.start}>
+      <AppText {...textProps} style={styles.start}>
         {startText}
       </AppText>
-      {location !== null && !isLargeText && (
-        <AppText variant="footnote" weight="semibold" numberOfLines={1} style={styles.location}>
-          {`${leftToRightMark} · ${location}`}
+      {eventLocation !== null && !isLargeText && (
+        <AppText {...textProps} numberOfLines={1} style={styles.location}>
+          {`${leftToRightMark} · ${eventLocation}`}
         </AppText>
       )}
     </View>

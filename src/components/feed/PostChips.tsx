@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventState } from '../../hooks/feed/useEventState';
 import { Chip, ChipRow, type ChipTone } from '../common';
+import { AttendanceChip } from '../events/AttendanceChip';
 
 const chipTones: Record<PostCategory | EventState, ChipTone> = {
   news: 'news',
   event: 'event',
   extra: 'neutral',
-  upcoming: 'inverted',
+  upcoming: 'outlined',
   ongoing: 'ongoing',
   past: 'neutral',
 };
@@ -20,16 +21,17 @@ interface PostChipsProps {
   children?: ReactNode;
 }
 
-/** The category, an event's current state, and the label of a hidden post. */
+/** The category, an event's current state and attendance, and the label of a hidden post. */
 export function PostChips({ post, children }: PostChipsProps): ReactElement {
   const { t } = useTranslation();
   const eventState = useEventState(post);
   return (
     <ChipRow>
       <Chip label={t(`feed.categories.${post.category}`)} tone={chipTones[post.category]} />
-      {eventState && (
+      {eventState && !post.isCancelled && (
         <Chip label={t(`feed.eventStates.${eventState}`)} tone={chipTones[eventState]} />
       )}
+      {eventState && (eventState !== 'past' || post.isCancelled) && <AttendanceChip event={post} />}
       {post.status === 'hidden' && <Chip label={t('feed.hiddenByModerator')} tone="error" />}
       {children}
     </ChipRow>

@@ -54,6 +54,7 @@ function PostRowContent({
   const hasImage = post.imagePath !== null;
   const isFeatured = canBeFeatured && hasImage;
   const isImageAboveText = useIsLargeText() || isFeatured;
+  const leadTitleVariant = isImageAboveText ? 'featuredTitle' : 'detailTitle';
 
   return (
     <View role="article" testID="post-row" style={styles.row}>
@@ -76,14 +77,12 @@ function PostRowContent({
             <PostChips post={post}>{isNew && <NewDot />}</PostChips>
             <AppText
               testID="post-title"
-              variant={isFeatured ? 'featuredTitle' : 'rowTitle'}
+              variant={canBeFeatured ? leadTitleVariant : 'rowTitle'}
               color={isOpened ? 'textTertiary' : 'textPrimary'}
             >
               {renderTextRuns(text.title, 'rowTitle')}
             </AppText>
-            {post.eventStart !== null && (
-              <EventLine start={post.eventStart} location={post.eventLocation} />
-            )}
+            {post.eventStart !== null && <EventLine event={post} />}
             {excerpt !== '' && (
               <AppText
                 variant="excerpt"

@@ -1,10 +1,11 @@
-import { buildPostLink, type EventPeriod, type Post } from '@quadwire/contract';
+import { buildPostLink, type Post } from '@quadwire/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { addHours } from 'date-fns/addHours';
 
 import { getErrorMessage } from '../../api/errorMessage';
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
+import { getEventDays, type EventPost } from '../../utils/eventDays';
 import { showToast } from '../../utils/toast';
 import { useCommunityConfig } from '../app/useCommunityConfig';
 
@@ -25,15 +26,19 @@ export function useSharePost(): UseMutationResult<void, Error, Post> {
 }
 
 /** Opens the calendar's editor for an event post. Offline, the notes may lack the post's link. */
-export function useAddToCalendar(): UseMutationResult<void, Error, Post & EventPeriod> {
+export function useAddToCalendar(): UseMutationResult<void, Error, EventPost> {
   const { calendarService } = useServices();
   const { data: config } = useCommunityConfig();
   return useMutation({
-    mutationFn: async ({ id, title, body, eventStart, eventEnd, eventLocation }) => {
+    mutationFn: async (event) => {
+      const { id, title, body, eventStart, eventEnd, eventLocation, isAllDay } = event;
+      const { firstDayMs, lastDayMs } = getEventDays(event, config?.timeZone ?? null);
+      const end = eventEnd ?? addHours(eventStart, defaultEntryDurationHours);
       const result = await calendarService.openEventEditor({
         title,
-        startDate: new Date(eventStart),
-        endDate: eventEnd ? new Date(eventEnd) : addHours(eventStart, defaultEntryDurationHours),
+        startDate: new Date(isAllDay ? firstDayMs : eventStart),
+        endDate: new Date(isAllDay ? lastDayMs : end),
+        allDay: isAllDay,
         location: eventLocation ?? '',
         notes: config ? `${body}\n\n${buildPostLink(config.publicUrl, id)}` : body,
       });

@@ -1,0 +1,67 @@
+export const events = {
+  days: { today: 'Today', tomorrow: 'Tomorrow' },
+  allDay: 'All day',
+  allDayOn: '{{day}}, all day',
+  campusTime: '{{range}} on campus',
+  cancelled: 'Cancelled',
+  going: {
+    label: 'Going',
+    action: "I'm going",
+    undoHint: "Tap if you're no longer going",
+    count: '{{count, number}} going',
+    reminder: "We'll remind you an hour before",
+    allDayReminder: "We'll remind you that morning",
+    privacy: 'Nobody sees who is going',
+  },
+  form: {
+    timeZone: "Times are in your phone's time zone, {{timeZone}}.",
+    campusTime: "That's {{campusRange}}.",
+    noEnd: 'Without an end, the event counts as on for {{hours}} hours.',
+  },
+  postAgain: {
+    replaceTitle: 'Replace your draft?',
+    replaceMessage:
+      'You have an unpublished draft in Submit. Posting this event again replaces it.',
+    replace: 'Replace draft',
+    keep: 'Keep my draft',
+    draftIsPublishing: 'Your draft is still being published. Try again in a moment.',
+    photoFailed: "The event's photo couldn't be copied. Check your connection and try again.",
+  },
+  agenda: {
+    title: 'Agenda',
+    filter: 'Filter the agenda',
+    everything: 'Everything',
+    emptyDay: '{{day}}, nothing on',
+    until: 'Until',
+    now: 'Now',
+    alsoToday: 'Also on today: {{titles}}',
+    alsoOn: 'Also on: {{titles}}',
+    andMore: '{{title}} and {{count}} more',
+    end: {
+      all: "That's everything announced so far.",
+      going: "That's everything you're going to.",
+    },
+    empty: {
+      all: {
+        title: 'Nothing is coming up',
+        description: 'Events appear here by day as they are announced.',
+      },
+      going: {
+        title: 'No plans yet',
+        description: "Tap “I'm going” on an event to keep it here.",
+        action: 'Show everything',
+      },
+    },
+    line: {
+      summary: '{{today}} today, {{week}} this week',
+      weekSummary: '{{week}} this week',
+      nothing: 'nothing this week',
+      atLeast: '{{count}}+',
+      onNow: 'On now:',
+      allDay: 'All day:',
+      today: 'today',
+      moreToday: 'and {{more}} more today',
+      hint: '{{text}}. Open the agenda',
+    },
+  },
+} as const;
