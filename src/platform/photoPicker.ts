@@ -1,5 +1,6 @@
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE_PIXELS } from '@quadwire/contract';
 import { randomUUID } from 'expo-crypto';
+import { Image, type ImageSource } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import {
   getMediaLibraryPermissionsAsync,
@@ -13,6 +14,10 @@ import type { DraftImageStorage } from './draftImageStorage';
 
 const jpegQuality = 0.85;
 const mimeTypesWithAlpha = ['image/png', 'image/webp', 'image/gif'];
+
+interface PhotoSource extends Pick<ImagePickerAsset, 'mimeType'> {
+  uri: Parameters<typeof ImageManipulator.manipulate>[0];
+}
 
 interface PixelSize {
   width: number;
@@ -43,7 +48,7 @@ function getReducedSize({ width, height }: PixelSize): PixelSize | null {
 }
 
 /** JPEG turns transparent pixels black, so a source that may have some is tried as PNG first. */
-function listOutputFormats({ mimeType = '' }: ImagePickerAsset): SaveFormat[] {
+function listOutputFormats({ mimeType = '' }: PhotoSource): SaveFormat[] {
   return mimeTypesWithAlpha.includes(mimeType)
     ? [SaveFormat.PNG, SaveFormat.JPEG]
     : [SaveFormat.JPEG];
@@ -54,7 +59,7 @@ function listOutputFormats({ mimeType = '' }: ImagePickerAsset): SaveFormat[] {
  * key, or null if it exceeds `MAX_IMAGE_BYTES` in every format. Rejects if it cannot be decoded.
  */
 export async function importPhoto(
-  asset: ImagePickerAsset,
+  asset: PhotoSource,
   storage: DraftImageStorage,
   directory: string,
 ): Promise<string | null> {
@@ -79,4 +84,14 @@ export async function importPhoto(
     // A decoded camera photo holds about 50 MB of native memory until it is released.
     for (const sharedObject of [context, original, reduced]) sharedObject?.release();
   }
+}
+
+/** Like `importPhoto`, for an opaque image on a server. */
+export async function downloadPhoto(
+  source: ImageSource,
+  storage: DraftImageStorage,
+  directory: string,
+): Promise<string | null> {
+  const image = await Image.loadAsync(source);
+  return importPhoto({ uri: image }, storage, directory).finally(() => image.release());
 }

@@ -2,7 +2,16 @@ import { getEventState, type Post, type User } from '@quadwire/contract';
 
 /** `reported` is the disabled form of `report`. */
 export type PostAction =
-  'edit' | 'cancel' | 'delete' | 'report' | 'reported' | 'block' | 'hide' | 'restore' | 'member';
+  | 'edit'
+  | 'postAgain'
+  | 'cancel'
+  | 'delete'
+  | 'report'
+  | 'reported'
+  | 'block'
+  | 'hide'
+  | 'restore'
+  | 'member';
 
 function isCancellable({ eventStart, eventEnd, isCancelled }: Post): boolean {
   if (eventStart === null || isCancelled) return false;
@@ -16,6 +25,7 @@ export function listPostActions(post: Post, viewer: User): PostAction[] {
   if (viewer.isModerator) actions.push(isVisible ? 'hide' : 'restore');
   if (post.author.id === viewer.id) {
     actions.push('edit');
+    if (isVisible && post.category === 'event') actions.push('postAgain');
     if (isCancellable(post)) actions.push('cancel');
     return [...actions, 'delete'];
   }

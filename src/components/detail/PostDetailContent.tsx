@@ -4,18 +4,24 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { memo, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
+import { usePostAgain } from '../../hooks/detail/usePostAgain';
 import { useSharePost } from '../../hooks/detail/usePostExport';
 import { usePostDecision } from '../../hooks/moderation/usePostDecision';
+import { getDraftValues } from '../../store/draftStore';
 import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
+import { useTheme } from '../../theme';
 import { listPostActions, type PostAction } from '../../utils/postActions';
+import { hasContent } from '../../utils/postFormValues';
 import { IconButton, StackHeader } from '../common';
 import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
 import { MemberSheet } from '../moderation/MemberSheet';
 import { CancelEventSheet } from './CancelEventSheet';
 import { PostActionBar } from './PostActionBar';
+import { PostAgainDialog } from './PostAgainDialog';
 import { PostArticle } from './PostArticle';
 import { PostMenuSheet } from './PostMenuSheet';
 import { PostRemovalDialog } from './PostRemovalDialog';
@@ -33,6 +39,8 @@ export const PostDetailContent = memo(function PostDetailContent({
   const navigation = useNavigation();
   const viewer = useCurrentUser();
   const actions = listPostActions(post, viewer);
+  const { colors } = useTheme();
+  const postAgain = usePostAgain(post);
   const share = useSharePost();
   const decision = usePostDecision(post.id);
   // Undefined until a modal is first opened. They then stay mounted, and keep what was typed.
@@ -49,6 +57,10 @@ export const PostDetailContent = memo(function PostDetailContent({
   }
 
   function startAction(action: PostAction): void {
+    if (action === 'postAgain' && !hasContent(getDraftValues())) {
+      setVisibleModal(null);
+      return postAgain.mutate();
+    }
     setVisibleModal(action === 'edit' || action === 'restore' ? null : action);
     if (action === 'edit') navigation.navigate('EditPost', { postId: post.id });
     if (action === 'restore') void decision.startWrite({ post, decision: 'restore' });
@@ -59,6 +71,9 @@ export const PostDetailContent = memo(function PostDetailContent({
       <StackHeader
         actions={
           <>
+            {postAgain.isPending && (
+              <ActivityIndicator aria-label={t('common.loading')} color={colors.textTertiary} />
+            )}
             {post.status === 'visible' && (
               <IconButton
                 icon={ExportIcon}
@@ -86,6 +101,7 @@ export const PostDetailContent = memo(function PostDetailContent({
             actions={actions}
             onAction={startAction}
           />
+          <PostAgainDialog {...getModalProps('postAgain')} onConfirm={postAgain.mutate} />
           <ReportSheet {...getModalProps('report')} post={post} />
           <PostRemovalDialog
             {...getModalProps('delete')}

@@ -6,6 +6,7 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 
@@ -13,6 +14,7 @@ import type { PostAction } from '../../utils/postActions';
 
 export const postActionIcons: Record<PostAction, Icon> = {
   edit: PencilSimpleIcon,
+  postAgain: RepeatIcon,
   cancel: CalendarXIcon,
   delete: TrashIcon,
   report: FlagIcon,

@@ -33,6 +33,7 @@ export const post = {
   },
   actions: {
     edit: { short: 'Edit', long: 'Edit post' },
+    postAgain: { short: 'Post again', long: 'Post again' },
     cancel: { short: 'Cancel', long: 'Cancel event' },
     delete: { short: 'Delete', long: 'Delete post' },
     report: { short: 'Report', long: 'Report post' },
