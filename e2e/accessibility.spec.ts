@@ -16,6 +16,7 @@ import {
   test,
 } from './support';
 import { expectAccessiblePage } from './support/accessibility';
+import { getAgendaEvent, getAgendaLine, openAgenda } from './support/agenda';
 import {
   createSpamReports,
   fileReports,
@@ -89,7 +90,10 @@ test('the feeds when full, empty, loading, failed and offline', async ({ backend
   await expectAccessiblePage(getButton(getPostRow(page, post.title), 'Unlike, 1 like'));
 
   await openTab(page, 'Events');
-  await expectAccessiblePage(page.getByTestId('today-events'));
+  await expectAccessiblePage(getAgendaLine(page));
+  await openAgenda(page);
+  await expectAccessiblePage(getAgendaEvent(page, post.title));
+  await goBack(page);
   await page.getByRole('radio', { name: 'Past' }).click();
   await expectAccessiblePage(page.getByText('No past events'));
 

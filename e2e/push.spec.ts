@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectPostDetail, getButton, openTab, signIn, signOut, test } from './support';
+import {
+  expect,
+  expectPostDetail,
+  getButton,
+  goBack,
+  openTab,
+  signIn,
+  signOut,
+  test,
+} from './support';
+import { openAgenda } from './support/agenda';
 import { STORY, TITLE } from './support/post-form';
 
 const getToggle = (page: Page) => page.getByRole('switch', { name: 'New event notifications' });
@@ -10,17 +20,19 @@ const listPushTokens = ({ database }) =>
 
 async function acceptPrompt(page: Page) {
   await openTab(page, 'Events');
+  await openAgenda(page);
   await getButton(page, 'Turn on').click();
   await expect(page.getByText("You'll be notified about new events.")).toBeVisible();
+  await expect(getButton(page, 'Turn on')).toBeHidden();
+  await goBack(page);
 }
 
-test('the Events prompt turns notifications on, and a tap opens the event', async ({
+test('the Agenda prompt turns notifications on, and a tap opens the event', async ({
   backend,
   openApp,
 }) => {
   const page = await openApp(await backend.createMember());
   await acceptPrompt(page);
-  await expect(getButton(page, 'Turn on')).toBeHidden();
 
   const event = { title: TITLE, body: STORY, category: 'event', eventStart: '2099-01-15T19:30Z' };
   await backend.sendRequest(await backend.createMember(), 'POST', '/posts', event);
@@ -31,11 +43,12 @@ test('the Events prompt turns notifications on, and a tap opens the event', asyn
 test('a dismissed prompt stays dismissed after a restart', async ({ backend, openApp }) => {
   const page = await openApp(await backend.createMember());
   await openTab(page, 'Events');
+  await openAgenda(page);
   await getButton(page, 'Not now').click();
 
   await Promise.all([page.waitForResponse('**/config'), page.reload()]);
   await openTab(page, 'Events');
-  await expect(page.getByRole('radio', { name: 'Upcoming' })).toBeVisible();
+  await openAgenda(page);
   await expect(getButton(page, 'Turn on')).toBeHidden();
 });
 

@@ -16,6 +16,7 @@ export const typography = {
   detailTitle: { fontFamily: bold, fontSize: 26, lineHeight: 30 },
   featuredTitle: { fontFamily: bold, fontSize: 22, lineHeight: 28 },
   rowTitle: { fontFamily: semibold, fontSize: 18, lineHeight: 23 },
+  agendaTitle: { fontFamily: semibold, fontSize: 17, lineHeight: 22 },
   detailBody: { fontFamily: regular, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   excerpt: { fontFamily: regular, fontSize: 15, lineHeight: 20 },

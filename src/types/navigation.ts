@@ -17,6 +17,7 @@ export type RootStackParamList = {
   PostDetail: { postId: string };
   EditPost: { postId: string };
   Search: undefined;
+  Agenda: undefined;
   Activity: undefined;
   Profile: undefined;
   EditProfile: undefined;

@@ -63,6 +63,7 @@ export async function renderApp({ user = testUser, routes = {}, services = {} } 
     'PUT /me': ({ body }) => ({ body: { ...useSessionStore.getState().user, ...body } }),
     'DELETE /auth/session': { status: 204 },
     'GET /posts': emptyPage,
+    'GET /events': emptyPage,
     ...routes,
   });
   if (user) await startSession(memoryTokenStorage, { token: testToken, user });

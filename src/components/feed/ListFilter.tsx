@@ -7,6 +7,8 @@ import { SegmentedControl } from '../common';
 
 interface ListFilterProps<Value extends string> {
   label: string;
+  /** Replaces "All". */
+  allLabel?: string;
   options: readonly { value: Value; label: string }[];
   /** Undefined selects "All". */
   value: Value | undefined;
@@ -16,6 +18,7 @@ interface ListFilterProps<Value extends string> {
 /** A segmented control above a list: "All", then `options`. */
 export function ListFilter<Value extends string>({
   label,
+  allLabel,
   options,
   value,
   onChange,
@@ -24,7 +27,7 @@ export function ListFilter<Value extends string>({
   return (
     <SegmentedControl<Value | 'all'>
       label={label}
-      options={[{ value: 'all', label: t('feed.all') }, ...options]}
+      options={[{ value: 'all', label: allLabel ?? t('feed.all') }, ...options]}
       value={value ?? 'all'}
       onChange={(selectedValue) => onChange(selectedValue === 'all' ? undefined : selectedValue)}
       style={styles.filter}

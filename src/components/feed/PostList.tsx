@@ -20,6 +20,7 @@ import { clearListError } from '../../store/posts/listRequests';
 import type { ListSource } from '../../store/posts/listSource';
 import { ThemedRefreshControl } from '../common';
 import { RecyclingList } from '../list/RecyclingList';
+import { FeedHeader } from './FeedHeader';
 import { ListUpdateButton } from './ListUpdateButton';
 import { FirstPageStatus, NextPageStatus, RefreshStatus } from './PostListStatus';
 import { getRowType, PostRow } from './PostRow';
@@ -69,6 +70,7 @@ export function PostList({
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<string>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   // State, so that the scroll waits for the render of the rows that were just loaded.
   const [scrollTarget, setScrollTarget] = useState<{ index: number }>();
   const isAtTop = useCallback(
@@ -141,7 +143,9 @@ export function PostList({
           keyExtractor={getRowKey}
           getItemType={getRowType}
           maintainVisibleContentPosition={scrollAnchoring}
-          ListHeaderComponent={list && header}
+          ListHeaderComponent={
+            list && header && <FeedHeader isAtTop={!isScrolled}>{header}</FeedHeader>
+          }
           ListEmptyComponent={
             list ? emptyState : <FirstPageStatus error={refreshError} onRetry={retryRequest} />
           }
@@ -150,7 +154,10 @@ export function PostList({
           }
           onEndReached={request === undefined ? loadMorePosts : undefined}
           onEndReachedThreshold={prefetchScreenCount}
-          onScroll={onScroll}
+          onScroll={(event) => {
+            setIsScrolled(header !== undefined && !isAtTop());
+            onScroll?.(event);
+          }}
           onCommitLayoutEffect={restoreScrollAnchor}
           refreshControl={
             <ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshFromTop} />

@@ -60,11 +60,6 @@ export const feed = {
     past: 'No past events',
     extra: 'Nothing in Extra yet — posts without a category land here',
   },
-  today: {
-    title: 'Today',
-    ongoing: 'On now',
-    ongoingUntil: 'On now, until {{time}}',
-  },
   myPosts: {
     title: 'My Posts',
     emptyTitle: "You haven't posted yet",

@@ -1,19 +1,19 @@
 import { EVENT_STATES, type EventState } from '@quadwire/contract';
+import { daysInWeek } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, TabHeader } from '../../components/common';
+import { WeekLine } from '../../components/events/WeekLine';
 import { FeedList } from '../../components/feed/FeedList';
 import { ListFilter } from '../../components/feed/ListFilter';
-import { TodayEvents } from '../../components/feed/TodayEvents';
-import { NotificationPromptRow } from '../../components/push/NotificationPromptRow';
+import { refreshAgenda, useAgendaList } from '../../hooks/events/useAgendaList';
 import { showTabBar } from '../../hooks/feed/useTabBarVisibility';
-import { useTodayEvents } from '../../hooks/feed/useTodayEvents';
 
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const [eventState, setEventState] = useState<EventState>();
-  const { events, refreshEvents, loadMoreEvents } = useTodayEvents();
+  useAgendaList('all', daysInWeek);
 
   function selectEventState(selectedState: EventState | undefined): void {
     setEventState(selectedState);
@@ -29,19 +29,7 @@ export function EventsScreen(): ReactElement {
         value={eventState}
         onChange={selectEventState}
       />
-      <FeedList
-        feed="event"
-        listKey={eventState}
-        onRefresh={refreshEvents}
-        header={
-          <>
-            <NotificationPromptRow />
-            {eventState === undefined && (
-              <TodayEvents events={events} onEndReached={loadMoreEvents} />
-            )}
-          </>
-        }
-      />
+      <FeedList feed="event" listKey={eventState} onRefresh={refreshAgenda} header={<WeekLine />} />
     </Screen>
   );
 }

@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { Screen, TabHeader } from '../../components/common';
+import { TodayLine } from '../../components/events/TodayLine';
 import { FeedList } from '../../components/feed/FeedList';
+import { refreshAgenda, useAgendaList } from '../../hooks/events/useAgendaList';
 
 export function HomeScreen(): ReactElement {
+  // Both are loaded from the start, so that the Agenda reads offline before it is ever opened.
+  useAgendaList('all', 1);
+  useAgendaList('going', 1);
   return (
     <Screen>
       <TabHeader />
-      <FeedList feed="home" />
+      <FeedList feed="home" header={<TodayLine />} onRefresh={refreshAgenda} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { isCancellation } from '../../api/apiError';
-import { parseListKey } from './listSource';
+import { getListName } from './listSource';
 
 export interface ListRequest {
   kind: 'refresh' | 'reload' | 'nextPage';
@@ -22,8 +22,7 @@ export function isListLoading(key: string): boolean {
 export function useIsListRefreshing(name: string): boolean {
   return useListRequestStore((requests) =>
     Object.entries(requests).some(
-      ([key, { kind, isPending }]) =>
-        kind === 'refresh' && isPending && parseListKey(key).name === name,
+      ([key, { kind, isPending }]) => kind === 'refresh' && isPending && getListName(key) === name,
     ),
   );
 }

@@ -38,24 +38,17 @@ export interface ListSource<Metadata = unknown> extends ListDefinition<Metadata>
   key: string;
 }
 
-export interface ListSourceFactory<Args extends string[] = never, Metadata = unknown> {
-  (...args: Args): ListSource<Metadata>;
-  listName: string;
-}
-
 /** Declares a kind of list. `name` is unique in the app, and each set of arguments is one list. */
 export function defineListSource<Args extends string[], Metadata = unknown>(
   name: string,
   createDefinition: (...args: Args) => ListDefinition<Metadata>,
-): ListSourceFactory<Args, Metadata> {
-  function createSource(...args: Args): ListSource<Metadata> {
+): (...args: Args) => ListSource<Metadata> {
+  return (...args) => {
     const key = args.length === 0 ? name : `${name}:${JSON.stringify(args)}`;
     return { ...createDefinition(...args), name, key };
-  }
-  return Object.assign(createSource, { listName: name });
+  };
 }
 
-export function parseListKey(key: string): { name: string; args: string[] } {
-  const [name = ''] = key.split(':', 1);
-  return { name, args: JSON.parse(key.slice(name.length + 1) || '[]') };
+export function getListName(key: string): string {
+  return key.split(':', 1)[0]!;
 }

@@ -2,7 +2,7 @@ import { POST_CATEGORIES, type Post } from '@quadwire/contract';
 
 import { defaultSavedLength } from './listSource';
 import type { PostList, PostState } from './postState';
-import { isSavedSource, restoreSource } from './sources/savedSources';
+import { findSavedSource } from './sources/savedSources';
 
 type ListRow = Pick<PostList, 'postIds' | 'nextCursor' | 'asOf'> & { key: string };
 
@@ -65,14 +65,8 @@ function createBoundedState(lists: PostList[], availablePosts: PostState['posts'
   return { posts, lists: Object.fromEntries(listEntries) };
 }
 
-/** Returns the most recently loaded list of each saved source. */
 export function listSavedLists({ lists }: PostState): PostList[] {
-  const listsByName = new Map<string, PostList>();
-  for (const list of Object.values(lists)) {
-    const isLatest = (list.asOf ?? '') >= (listsByName.get(list.source.name)?.asOf ?? '');
-    if (isLatest && isSavedSource(list.source)) listsByName.set(list.source.name, list);
-  }
-  return [...listsByName.values()];
+  return Object.values(lists).filter(({ source }) => findSavedSource(source.key));
 }
 
 /** Returns the part of the state that is kept on the device. */
@@ -112,7 +106,7 @@ function parseRow(json: string | null): { post?: Post; list?: PostList } {
     const value = JSON.parse(json ?? 'null');
     if (!isListRow(value)) return isPost(value) ? { post: { ...addedPostFields, ...value } } : {};
     const { key, postIds, nextCursor, asOf } = value;
-    const source = restoreSource(key);
+    const source = findSavedSource(key);
     return { list: source && { source, postIds, nextCursor, asOf, revision: 0, isStale: true } };
   } catch {
     return {};

@@ -1,23 +1,16 @@
-import { parseListKey, type ListSource, type ListSourceFactory } from '../listSource';
+import type { ListSource } from '../listSource';
+import { agendaSources } from './agendaSources';
 import { feedSources } from './feedSources';
 import { bookmarksSource, myPostsSource } from './memberSources';
-import { createTodaySource } from './todaySource';
 
-// The lists that are saved on the device. Of a factory's lists, the one loaded last is kept.
-const savedSources = [...Object.values(feedSources), myPostsSource, bookmarksSource];
-const savedFactories: ListSourceFactory[] = [createTodaySource];
+const savedSources = [
+  ...Object.values(feedSources),
+  ...Object.values(agendaSources),
+  myPostsSource,
+  bookmarksSource,
+];
 
-const factoriesByName = new Map<string, (...args: never) => ListSource>([
-  ...savedSources.map((source) => [source.name, () => source] as const),
-  ...savedFactories.map((factory) => [factory.listName, factory] as const),
-]);
-
-export function isSavedSource({ name }: ListSource): boolean {
-  return factoriesByName.has(name);
-}
-
-/** Returns undefined if no saved source has the name in `key`. */
-export function restoreSource(key: string): ListSource | undefined {
-  const { name, args } = parseListKey(key);
-  return factoriesByName.get(name)?.(...(args as never));
+/** Returns undefined unless the list with this key is saved on the device. */
+export function findSavedSource(key: string): ListSource | undefined {
+  return savedSources.find((source) => source.key === key);
 }
