@@ -3,7 +3,7 @@ import type { RunningServer } from '../../server/src/start-server';
 
 export type SendRequest = <Body>(
   userId: string,
-  method: 'POST' | 'PUT',
+  method: 'POST' | 'PUT' | 'PATCH',
   url: string,
   payload?: object,
 ) => Promise<Body>;

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { processImage } from '../../server/src/features/media/process-image';
 import type { Services } from '../../server/src/infrastructure/services';
 import type { RunningServer } from '../../server/src/start-server';
+import { changeEvents } from './activity';
 import { createApiClient } from './api-client';
 import { renderIllustration } from './illustrations';
 import { insertMembers } from './members';
@@ -22,7 +23,10 @@ async function insertSeed(server: RunningServer): Promise<void> {
   const members = await insertMembers(database);
   const context = { ...members, services, sendRequest: createApiClient(server), now: new Date() };
   const limitConcurrency = pLimit(4);
-  await Promise.all(SEED_POSTS.map((seedPost) => limitConcurrency(publishPost, context, seedPost)));
+  const posts = await Promise.all(
+    SEED_POSTS.map((seedPost) => limitConcurrency(publishPost, context, seedPost)),
+  );
+  await changeEvents(database, context.sendRequest, posts);
 
   // The posts are backdated, so they must not count against the daily limit.
   await database.deleteFrom('rateLimits').execute();

@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 
 import { beforeAll, expect, test } from 'vitest';
 
+import { listActivity } from '../../server/test/support/notifications';
 import { startTestServer } from '../../server/test/support/test-server';
 import { loadSeed } from '../seed/load-seed';
 import { SEED_POSTS } from '../seed/posts';
@@ -50,6 +51,12 @@ test.each(['upcoming', 'ongoing', 'past'])('there are %s events', async (eventSt
 test('the student is going to events, among other members', async () => {
   expect(await listItems('/events?isAttending=true')).toContainEqual(
     expect.objectContaining({ title: 'Winter jazz night', attendeeCount: 86, isAttending: true }),
+  );
+});
+
+test("the student's Activity has a cancellation and a change of room", async () => {
+  expect((await listActivity(testServer, student)).map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['event_cancelled', 'event_changed']),
   );
 });
 
