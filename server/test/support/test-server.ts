@@ -22,6 +22,8 @@ export async function createTemplateDatabase() {
     LOG_LEVEL: 'error',
   });
   const { pool } = await createServices(config, null);
+  // Each copy has a media directory of its own, which its first start must mark.
+  await pool.query('delete from media_volume');
   await pool.end();
   await rm(config.mediaDirectory, { recursive: true });
   return templateDatabase;
