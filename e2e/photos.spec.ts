@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import sharp from 'sharp';
 
 import { expect, getButton, test } from './support';
@@ -50,6 +52,22 @@ test('black on a transparent PNG is published as black on white', async ({ backe
   expect(luminances).toHaveLength(200 * 100);
   expect(luminances.at(0)).toBeLessThan(10);
   expect(luminances.at(-1)).toBeGreaterThan(245);
+});
+
+test('the transparent part of a PNG over 5 MB is published as white', async ({ backend, page }) => {
+  const raw = { width: 1600, height: 1600, channels: 4 };
+  const rowByteCount = raw.width * raw.channels;
+  const pixels = randomBytes(rowByteCount * raw.height).fill(0, 0, rowByteCount * 100);
+  await addPhoto(
+    page,
+    await sharp(pixels, { raw }).png({ compressionLevel: 1 }).toBuffer(),
+    'image/png',
+  );
+  await publishDraft(page);
+
+  const luminances = await (await loadPublishedImage(backend)).greyscale().raw().toBuffer();
+  expect(luminances.length).toBeGreaterThanOrEqual(1100 * 1100);
+  expect(luminances.at(0)).toBeGreaterThan(245);
 });
 
 test('an unreadable file is rejected, and another photo can be chosen', async ({ page }) => {

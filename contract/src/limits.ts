@@ -34,6 +34,8 @@ export const SESSION_LIFETIME_DAYS = 180;
 
 export const MAX_IMAGE_EDGE_PIXELS = 1600;
 export const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
+/** The time that the largest image takes at 160 kbit/s. The app and the server both allow it. */
+export const UPLOAD_TIMEOUT_MS = Math.ceil(MAX_IMAGE_BYTES / 20_000) * 1000;
 
 export const MAX_POSTS_PER_DAY = 10;
 export const MAX_EXPORTS_PER_DAY = 5;

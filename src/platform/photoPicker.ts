@@ -14,6 +14,8 @@ import type { DraftImageStorage } from './draftImageStorage';
 
 const jpegQuality = 0.85;
 const mimeTypesWithAlpha = ['image/png', 'image/webp', 'image/gif'];
+/** The long edges to try. At the last one, even incompressible RGBA fits in `MAX_IMAGE_BYTES`. */
+const longEdgeSteps = [MAX_IMAGE_EDGE_PIXELS, 1350, 1100];
 
 interface PhotoSource extends Pick<ImagePickerAsset, 'mimeType'> {
   uri: Parameters<typeof ImageManipulator.manipulate>[0];
@@ -39,24 +41,22 @@ export async function getPendingPhoto(): Promise<ImagePickerAsset | null> {
   return result?.assets?.[0] ?? null;
 }
 
-/** Returns the size with a long edge of `MAX_IMAGE_EDGE_PIXELS`, or null if the image fits. */
-function getReducedSize({ width, height }: PixelSize): PixelSize | null {
-  const scale = MAX_IMAGE_EDGE_PIXELS / Math.max(width, height);
+/** Returns the size with a long edge of `longEdgePixels`, or null if the image fits. */
+function getReducedSize({ width, height }: PixelSize, longEdgePixels: number): PixelSize | null {
+  const scale = longEdgePixels / Math.max(width, height);
   if (scale >= 1) return null;
   const scaleEdge = (edge: number): number => Math.max(1, Math.round(edge * scale));
   return { width: scaleEdge(width), height: scaleEdge(height) };
 }
 
-/** JPEG turns transparent pixels black, so a source that may have some is tried as PNG first. */
-function listOutputFormats({ mimeType = '' }: PhotoSource): SaveFormat[] {
-  return mimeTypesWithAlpha.includes(mimeType)
-    ? [SaveFormat.PNG, SaveFormat.JPEG]
-    : [SaveFormat.JPEG];
+/** JPEG turns transparent pixels black, so a source that may have some is never saved as JPEG. */
+function getOutputFormat({ mimeType = '' }: ImagePickerAsset): SaveFormat {
+  return mimeTypesWithAlpha.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
 }
 
 /**
  * Stores `asset` under `directory` as an upright JPEG or PNG within the upload limits. Returns its
- * key, or null if it exceeds `MAX_IMAGE_BYTES` in every format. Rejects if it cannot be decoded.
+ * key, or null if it exceeds `MAX_IMAGE_BYTES` at every size. Rejects if it cannot be decoded.
  */
 export async function importPhoto(
   asset: PhotoSource,
@@ -64,15 +64,17 @@ export async function importPhoto(
   directory: string,
 ): Promise<string | null> {
   const context = ImageManipulator.manipulate(asset.uri);
-  let original: ImageRef | undefined;
-  let reduced: ImageRef | undefined;
+  const format = getOutputFormat(asset);
+  const images: ImageRef[] = [];
   try {
     // The decoded image is measured because the picker reports 0 for a size that it cannot read.
-    original = await context.renderAsync();
-    const reducedSize = getReducedSize(original);
-    if (reducedSize !== null) reduced = await context.resize(reducedSize).renderAsync();
+    const original = await context.renderAsync();
+    images.push(original);
 
-    for (const format of listOutputFormats(asset)) {
+    for (const longEdgePixels of longEdgeSteps) {
+      const reducedSize = getReducedSize(original, longEdgePixels);
+      const reduced = reducedSize && (await context.resize(reducedSize).renderAsync());
+      if (reduced) images.push(reduced);
       const { uri } = await (reduced ?? original).saveAsync({ format, compress: jpegQuality });
       if ((await storage.getByteCount(uri)) > MAX_IMAGE_BYTES) continue;
       const imageKey = `${directory}/${randomUUID()}.${format}`;
@@ -82,7 +84,7 @@ export async function importPhoto(
     return null;
   } finally {
     // A decoded camera photo holds about 50 MB of native memory until it is released.
-    for (const sharedObject of [context, original, reduced]) sharedObject?.release();
+    for (const sharedObject of [context, ...images]) sharedObject.release();
   }
 }
 

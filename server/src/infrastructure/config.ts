@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 
+import { UPLOAD_TIMEOUT_MS } from '@quadwire/contract';
 import ipaddr from 'ipaddr.js';
 import { array, number, object, string, ValidationError } from 'yup';
 import type { AnyObject, InferType, NumberSchema, Schema, StringSchema } from 'yup';
@@ -98,7 +99,7 @@ const configSchema = object({
   databasePoolSize: createNumberField(2, 500).default(10),
   maxQueuedQueries: createNumberField(1, 100_000).default(1000),
   statementTimeoutMs: createNumberField(100, 600_000).default(5000),
-  requestTimeoutMs: createNumberField(100, 600_000).default(120_000),
+  requestTimeoutMs: createNumberField(100, 600_000).default(UPLOAD_TIMEOUT_MS),
   // The app abandons a request after 8 s.
   smtpTimeoutMs: createNumberField(100, 7000).default(6000),
 

@@ -1,7 +1,9 @@
+import { subMinutes } from 'date-fns';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
+import { createCursorCodec } from '../../src/infrastructure/http/cursor';
 import { insertPost } from '../support/factories';
-import { fetchPage, getTimeHoursAgo, setUpCommunity } from './list-helpers';
+import { fetchPage, getTimeHoursAgo, HOUR_MS, setUpCommunity } from './list-helpers';
 
 const community = setUpCommunity();
 
@@ -70,9 +72,20 @@ test.each([
   ['event', 61, [200, undefined]],
 ])('a cursor of %s after %i minutes gives %j', async (feed, ageMinutes, expectedOutcome) => {
   const page = await fetchPage(community, community.reader, '/posts', { feed, limit: 1 });
-  vi.spyOn(Date, 'now').mockReturnValue(Date.parse(page.asOf) + ageMinutes * 60_000);
+  const scope = ['feed', community.reader.id, JSON.stringify({ feed })];
+  const codec = createCursorCodec(community.services.config.authSecret, scope);
+  const { origin, after } = codec.decodeCursor(page.nextCursor);
+  const asOf = subMinutes(origin.asOf, ageMinutes).toISOString();
+  const cursor = codec.encodeCursor({ origin: { ...origin, asOf }, after });
 
-  expect(await fetchOutcome('/posts', { feed, cursor: page.nextCursor })).toEqual(expectedOutcome);
+  expect(await fetchOutcome('/posts', { feed, cursor })).toEqual(expectedOutcome);
+});
+
+test("the server's own clock does not expire a cursor of Home", async () => {
+  const cursor = await fetchCursor('/posts');
+  vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * HOUR_MS);
+
+  expect(await fetchOutcome('/posts', { cursor })).toEqual([200, undefined]);
 });
 
 test.each([{ limit: 0 }, { limit: 51 }, { feed: 'sport' }, { feed: 'news', eventState: 'past' }])(

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-import { IMAGE_SIZES, MAX_IMAGE_BYTES } from '@quadwire/contract';
+import { IMAGE_SIZES, MAX_IMAGE_BYTES, UPLOAD_TIMEOUT_MS } from '@quadwire/contract';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
@@ -195,4 +195,8 @@ describe('rejections', () => {
     await ageRateLimits(testServer, 24 * 3600);
     await uploadImage(testServer, member, photo);
   });
+});
+
+test('the server waits for an upload as long as the app does', () => {
+  expect(testServer.server.server.requestTimeout).toBe(UPLOAD_TIMEOUT_MS);
 });

@@ -45,15 +45,16 @@ test.each([
     { mimeType: 'image/png', byteCounts: { png: MAX_IMAGE_BYTES } },
     '.png',
   ],
-  [
-    'a PNG over 5 MB as JPEG',
-    { mimeType: 'image/png', byteCounts: { png: MAX_IMAGE_BYTES + 1 } },
-    '.jpeg',
-  ],
 ])('stores %s', async (_description, photo, expectedExtension) => {
   const { imageKey } = await importStubbedPhoto(photo);
   const file = new File(await nativeDraftImageStorage.getImageUri(imageKey));
   expect(file.extension).toBe(expectedExtension);
+});
+
+test('a PNG over 5 MB is tried at smaller sizes, and never as JPEG', async () => {
+  const byteCounts = { png: MAX_IMAGE_BYTES + 1 };
+  const { encodings } = await importStubbedPhoto({ mimeType: 'image/png', byteCounts });
+  expect(encodings).toMatchObject([1600, 1350, 1100].map((width) => ({ width, format: 'png' })));
 });
 
 test('rejects a photo that exceeds 5 MB after compression', async () => {

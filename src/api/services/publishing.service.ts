@@ -1,5 +1,5 @@
 import {
-  MAX_IMAGE_BYTES,
+  UPLOAD_TIMEOUT_MS,
   type Post,
   type PostInput,
   type PostPatch,
@@ -7,10 +7,6 @@ import {
 } from '@quadwire/contract';
 
 import { apiClient } from '../client';
-
-/** 160 kbit/s, at which the largest image takes about four and a half minutes. */
-const minUploadBytesPerSecond = 20_000;
-const uploadTimeoutMs = Math.ceil(MAX_IMAGE_BYTES / minUploadBytesPerSecond) * 1000;
 
 /** Returns the `imagePath` of the upload. `onProgress` receives a fraction from 0 to 1. */
 export async function uploadImage(
@@ -21,7 +17,7 @@ export async function uploadImage(
   const formData = new FormData();
   formData.append('file', formPart);
   const response = await apiClient.post<UploadResponse>('/media', formData, {
-    timeout: uploadTimeoutMs,
+    timeout: UPLOAD_TIMEOUT_MS,
     signal,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });

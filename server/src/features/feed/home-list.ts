@@ -2,7 +2,7 @@ import { ApiError } from '../../infrastructure/http/api-error';
 import { IS_LISTED_SQL } from '../posts/post-sql';
 import { buildNewestFirstSql } from './chronological-lists';
 import type { ScrollOrigin } from './page-response';
-import { fillPage, preparePostList, type PostList } from './post-page';
+import { fillPage, preparePostList, type PostList, type PostPage } from './post-page';
 import {
   FIRST_RANKED_POSITIONS_SQL,
   LATER_RANKED_POSITIONS_SQL,
@@ -26,8 +26,10 @@ const listUnrankedPosts = preparePostList<{ asOf: string }>(
   ),
 );
 
-function assertUnexpired({ asOf }: ScrollOrigin): void {
-  if (Date.now() - Date.parse(asOf) <= HOME_CURSOR_LIFETIME_MINUTES * 60_000) return;
+/** Both times are the database's, whose clock also prunes the like history. */
+function assertUnexpired({ asOf }: ScrollOrigin, page: PostPage): PostPage {
+  if (Date.parse(page.asOf) - Date.parse(asOf) <= HOME_CURSOR_LIFETIME_MINUTES * 60_000)
+    return page;
   throw new ApiError(
     'cursor_expired',
     `cursor of feed=home lasts ${HOME_CURSOR_LIFETIME_MINUTES} minutes, got one from ${asOf}`,
@@ -37,15 +39,19 @@ function assertUnexpired({ asOf }: ScrollOrigin): void {
 /** Lists the ranking window by score as of the scroll's first page, then older posts by time. */
 export const listHomePosts: PostList<{ origin: ScrollOrigin | null }> = async (pool, request) => {
   const { origin, after, viewerId, limit } = request;
-  if (origin !== null) {
-    assertUnexpired(origin);
-    if (after?.rank === undefined)
-      return listUnrankedPosts(pool, { asOf: origin.asOf, ...request });
+  if (origin !== null && after?.rank === undefined) {
+    return assertUnexpired(
+      origin,
+      await listUnrankedPosts(pool, { asOf: origin.asOf, ...request }),
+    );
   }
   const rankedPage =
     origin === null
       ? await listFirstRankedPosts(pool, { viewerId, limit, after })
-      : await listLaterRankedPosts(pool, { viewerId, limit, after, ...origin });
+      : assertUnexpired(
+          origin,
+          await listLaterRankedPosts(pool, { viewerId, limit, after, ...origin }),
+        );
   const { asOf } = origin ?? rankedPage;
   return fillPage(rankedPage, limit, (remainingCount) =>
     listUnrankedPosts(pool, { viewerId, limit: remainingCount, asOf, after: null }),

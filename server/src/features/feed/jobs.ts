@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Job } from '../../infrastructure/services';
 import { HOME_CURSOR_LIFETIME_MINUTES } from './home-list';
 
-/** Twice a cursor's lifetime: a delta can predate a snapshot that does not see it, and clocks differ. */
+/** Twice a cursor's lifetime: a delta can predate a snapshot that does not see it. */
 const LIKE_DELTA_RETENTION_MINUTES = 2 * HOME_CURSOR_LIFETIME_MINUTES;
 
 export const pruneLikeDeltasJob: Job = {
