@@ -5,6 +5,7 @@ import { addSource } from '../../src/features/sources/add-source';
 import { removeSource } from '../../src/features/sources/remove-source';
 import { createMember } from '../support/factories';
 import { sendValidRequest } from '../support/requests';
+import { startPolling } from '../sync/poll-helpers';
 import { createRss } from './documents';
 import { getTime, HOUR_MS, setUpSources } from './support';
 
@@ -121,6 +122,19 @@ test('a future story is dated now, and an undated one is new only after the firs
     ['Later', 0],
     ['Undated', 720],
   ]);
+});
+
+test('the poll brings every imported post, and reports only a recent one as new', async () => {
+  const sendPoll = await startPolling(context.testServer, await createMember(context.testServer));
+  const source = await context.addTestSource(
+    createRss({ title: 'Recent', pubDate: getTime(-1).toUTCString() }, { title: 'Undated' }),
+  );
+  const [recentPost, undatedPost] = await source.listPosts();
+
+  const { items, changes } = await sendPoll();
+
+  expect(items).toMatchObject([{ id: recentPost.id }]);
+  expect(changes.addedPostIds.sort()).toEqual([recentPost.id, undatedPost.id].sort());
 });
 
 test.each([false, true])(

@@ -25,9 +25,16 @@ function buildStubsSql(conditionSql: string, limit: number): string {
   limit ${limit})`;
 }
 
+/** An import dates what is not news, such as a feed's archive, further back than this. */
+const MAX_NEW_POST_AGE_SQL = `interval '1 day'`;
+
 const selectStubsById = prepareStatement<object, PostStub>(
   'select-stubs-by-id',
-  buildStubsSql('id = any((select $ids::uuid[])::uuid[])', MAX_RECENT_POST_COUNT),
+  buildStubsSql(
+    `id = any((select $ids::uuid[])::uuid[])
+      and (created_at > now() - ${MAX_NEW_POST_AGE_SQL}) is true`,
+    MAX_RECENT_POST_COUNT,
+  ),
 );
 
 const selectStubsSince = prepareStatement<object, PostStub>(
