@@ -4,6 +4,7 @@ import { MAX_SUSPENSION_DAYS, TEXT_LIMITS } from '../limits';
 import { normalizeText } from '../text';
 import { REPORT_REASONS } from '../types/moderation';
 import {
+  createBooleanField,
   createDateTimeField,
   createEnumField,
   createIntegerField,
@@ -45,6 +46,7 @@ export const suspensionSchema = object({
   reason: createNullableTextField(TEXT_LIMITS.moderationReason).required(
     'Tell the member why they are suspended',
   ),
+  shouldHidePosts: createBooleanField(),
   /** The `until` of the suspension that the moderator saw; null if there was none. */
   expectedSuspendedUntil: createDateTimeField().nullable(),
 });

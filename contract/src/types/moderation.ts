@@ -22,10 +22,12 @@ export interface ReportSummary {
 
 /**
  * Page item of `GET /moderation/reports` (open reports; automatically hidden posts first) and of
- * `GET /moderation/hidden` (reports that were not dismissed; edited posts first).
+ * `GET /moderation/hidden` (reports since the post was last restored; edited posts first), and the
+ * response of `GET /moderation/posts/:id`.
  */
 export interface ModerationItem extends ReportSummary {
   post: Post;
+  authorJoinedAt: string;
   isAutoHidden: boolean;
   /** The author edited the post while it was hidden. Any decision clears the mark. */
   isEditedWhileHidden: boolean;
@@ -35,14 +37,20 @@ export interface ModerationItem extends ReportSummary {
 export interface DeletedReportedPost extends ReportSummary {
   postId: string;
   author: Author;
+  /** `author` is then a placeholder, which can still be suspended. */
+  isAuthorDeleted: boolean;
   deletedAt: string;
 }
 
-/** `GET /moderation/summary` */
-export interface ModerationSummary {
+/** The numbers of posts that await a moderator. */
+export interface ReviewCounts {
   reportedPostCount: number;
   /** Hidden posts without open reports that were edited and await another look. */
   editedHiddenPostCount: number;
+}
+
+/** `GET /moderation/summary` */
+export interface ModerationSummary extends ReviewCounts {
   /** Every other moderator, if there is any, is suspended. */
   isLastModerator: boolean;
 }
@@ -67,6 +75,8 @@ export interface ModerationAction {
   member: Author | null;
   /** Null for actions on a member and once the post is deleted. */
   post: Pick<Post, 'id' | 'title'> | null;
+  /** Replaces `post` once that is deleted. `title` is null after `REPORTED_TEXT_RETENTION_DAYS`. */
+  deletedPost: { title: string | null; createdAt: string } | null;
   /** The moderator's reason; for `reset_name`, the previous display name. */
   detail: string | null;
   suspendedUntil: string | null;

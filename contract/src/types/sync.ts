@@ -1,3 +1,4 @@
+import type { ReviewCounts } from './moderation';
 import type { Post, PostStub } from './post';
 import type { Author } from './user';
 
@@ -30,6 +31,8 @@ export interface PolledChanges extends PostChanges {
 /** The values that every poll reports. They must stay small: an empty poll is under 1 KB. */
 export interface PollStatus {
   isSuspended: boolean;
+  /** Null unless the caller can moderate. */
+  reviewCounts: ReviewCounts | null;
   unreadNotificationCount: number;
 }
 

@@ -86,12 +86,12 @@ export async function deletePostAsOperator(
   validateInput(idParamsSchema, { id: postId });
   await database.transaction().execute(async (transaction) => {
     const post = await lockPost(transaction, OPERATOR, postId);
-    await deletePost(transaction, jobQueue, post);
     await recordModerationAction(transaction, {
       type: 'delete_post',
       postId,
       memberId: post.authorId,
     });
+    await deletePost(transaction, jobQueue, post);
   });
   return `deleted post ${postId}`;
 }

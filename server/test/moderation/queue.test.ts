@@ -11,6 +11,12 @@ beforeEach(async () => {
 });
 afterEach(() => testServer.close());
 
+async function expireReportsAfter(dayCount) {
+  const deletedAt = new Date(Date.now() - dayCount * 86_400_000);
+  await testServer.database.updateTable('posts').set({ deletedAt }).execute();
+  await reportExpiryJob.run(testServer.services, {});
+}
+
 test('the queue pages through hidden posts first, then by report count', async () => {
   let moderationCase;
   for (const reportCount of [1, 5, 3, 1, 0]) {
@@ -67,11 +73,6 @@ test('an edited hidden post stays hidden and is marked until the next decision',
 
 test("a deleted post's reported text is kept for 30 days", async () => {
   const { post, sendReports, sendAsAuthor, findQueueItem } = await createModerationCase(testServer);
-  const expireReportsAfter = async (dayCount) => {
-    const deletedAt = new Date(Date.now() - dayCount * 86_400_000);
-    await testServer.database.updateTable('posts').set({ deletedAt }).execute();
-    await reportExpiryJob.run(testServer.services, {});
-  };
   await sendReports(5);
   await sendAsAuthor('DELETE');
   expect(await findQueueItem('reports')).toBeUndefined();
@@ -103,4 +104,37 @@ test('the log pages through who did what, newest first', async () => {
     { ...target, type: 'hide', moderator: { displayName: 'Morgan' }, detail: 'Spam' },
     { ...target, type: 'auto_hide', moderator: null },
   ]);
+});
+
+test.each([[['restore']], [['hide', 'restore']]])(
+  'the reports before %j are not counted again',
+  async (decisions) => {
+    const { author, post, sendReports, sendDecision, findQueueItem, getAsModerator } =
+      await createModerationCase(testServer);
+    await sendReports(5);
+    for (const decision of decisions) await sendDecision(decision);
+    expect((await getAsModerator(`/moderation/posts/${post.id}`)).reportCount).toBe(0);
+    await sendReports(5);
+
+    const item = await getAsModerator(`/moderation/posts/${post.id}`);
+    expect(item).toMatchObject({ reportCount: 5, authorJoinedAt: author.createdAt.toISOString() });
+    expect([await findQueueItem('reports'), await findQueueItem('hidden')]).toEqual([item, item]);
+  },
+);
+
+test('the log names a deleted post by its title for 30 days, and then by its date', async () => {
+  const { post, sendDecision, sendAsAuthor, getAsModerator } =
+    await createModerationCase(testServer);
+  await sendDecision('hide');
+  await sendAsAuthor('DELETE');
+
+  for (const [dayCount, title] of [
+    [29, post.title],
+    [31, null],
+  ]) {
+    await expireReportsAfter(dayCount);
+    expect((await getAsModerator('/moderation/log')).items).toMatchObject([
+      { post: null, deletedPost: { title, createdAt: post.createdAt.toISOString() } },
+    ]);
+  }
 });

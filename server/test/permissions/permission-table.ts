@@ -111,6 +111,7 @@ export const PERMISSION_TABLE = {
     },
   },
 
+  'GET /moderation/posts/{id}': { statuses: DECIDE_POST },
   'POST /moderation/posts/{id}/hide': { statuses: DECIDE_POST },
   'POST /moderation/posts/{id}/restore': { statuses: DECIDE_POST },
   'POST /moderation/posts/{id}/dismiss': { statuses: DECIDE_POST },

@@ -31,13 +31,13 @@ declare module 'fastify' {
 
 function assertAccess(viewer: Viewer, access: AccessLevel): void {
   if (access === 'member') return;
+  if (viewer.isSuspended) throw createSuspensionError(viewer.id);
   if (access === 'moderator' && !viewer.isModerator) {
     throw new ApiError('not_moderator', `user ${viewer.id} is not a moderator`);
   }
   if (!viewer.isProfileComplete) {
     throw new ApiError('profile_incomplete', 'displayName must be set with PUT /me first');
   }
-  if (viewer.isSuspended) throw createSuspensionError(viewer.id);
 }
 
 export function addAccessControl(server: Server, { database, pool }: Services): void {

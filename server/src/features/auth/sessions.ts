@@ -22,7 +22,8 @@ const selectViewers = prepareStatement<
   'select-viewers',
   `select viewer.*, ordinality::integer - 1 as "tokenIndex"
   from unnest((select $tokenHashes::bytea[])) with ordinality tokens (hash), lateral (
-    select users.id, sessions.id as "sessionId", email, is_moderator as "isModerator",
+    select users.id, sessions.id as "sessionId", email,
+      is_moderator and (suspended_until > now()) is not true as "isModerator",
       display_name is not null as "isProfileComplete",
       coalesce(suspended_until > now(), false) as "isSuspended",
       last_used_at < now() - interval '1 hour' as "isLastUseStale"

@@ -5,7 +5,11 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../../infrastructure/database/connection';
 import { createCursorCodec, createPage } from '../../infrastructure/http/cursor';
 import type { Services } from '../../infrastructure/services';
-import { buildAuthorJsonSql } from '../posts/post-sql';
+import { buildAuthorJsonSql, formatTimeSql } from '../posts/post-sql';
+
+const DELETED_POST_JSON_SQL = `(select json_build_object(
+    'title', deleted_post_title, 'createdAt', ${formatTimeSql('posts.created_at')})
+  from posts where posts.id = post_id and status = 'deleted')`;
 
 /** Appends to the moderation log. Omit `moderatorId` for automatic and operator actions. */
 export async function recordModerationAction(
@@ -38,6 +42,7 @@ export async function findModerationActions(
           .whereRef('posts.id', '=', 'postId')
           .where('status', '<>', 'deleted'),
       ).as('post'),
+      sql.raw<ModerationAction['deletedPost']>(DELETED_POST_JSON_SQL).as('deletedPost'),
     ])
     .orderBy('id', 'desc')
     .limit(limit);

@@ -1,4 +1,5 @@
 import type { PostDecision } from '@quadwire/contract';
+import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
 
@@ -9,15 +10,17 @@ export const ERASED_REPORT_TEXT = {
 };
 
 /**
- * Closes the open reports of a locked post. A report keeps its copy of the post's text only while
+ * Closes the open reports of locked posts. A report keeps its copy of the post's text only while
  * it is open or is a reason why the post is hidden.
  */
 export async function closeReports(
   transaction: Database,
-  postId: string,
+  postIds: string[],
   decision: PostDecision,
 ): Promise<void> {
-  const postReports = transaction.updateTable('reports').where('postId', '=', postId);
+  const postReports = transaction
+    .updateTable('reports')
+    .where(sql<boolean>`post_id = any(${postIds})`);
   await postReports
     .set(
       decision === 'hide' ? { status: 'actioned' } : { status: 'dismissed', ...ERASED_REPORT_TEXT },

@@ -11,6 +11,7 @@ import { ApiError, createNotFoundError } from '../../infrastructure/http/api-err
 import { selectUser } from '../users/select-user';
 import { getActiveSuspension, serializeUser, type UserRow } from '../users/user-json';
 import { findModerationActions, recordModerationAction } from './action-log';
+import { hideMemberPosts } from './hide-member-posts';
 
 const MEMBER_ACTION_COUNT = 50;
 const DAY_MS = 24 * 3_600_000;
@@ -19,6 +20,7 @@ interface MemberChange {
   type: ModerationActionType;
   columns: Updateable<Tables['users']>;
   detail?: string;
+  shouldHidePosts?: boolean;
 }
 
 /** What the moderator saw of the member. An absent field is not checked. */
@@ -55,9 +57,18 @@ export function planNameReset({ id, displayName, faculty }: UserRow): MemberChan
   };
 }
 
-export function planSuspension({ durationDays, reason }: SuspensionInput): MemberChange {
+export function planSuspension({
+  durationDays,
+  reason,
+  shouldHidePosts,
+}: SuspensionInput): MemberChange {
   const suspendedUntil = new Date(Date.now() + durationDays * DAY_MS);
-  return { type: 'suspend', columns: { suspendedUntil, suspensionReason: reason }, detail: reason };
+  return {
+    type: 'suspend',
+    columns: { suspendedUntil, suspensionReason: reason },
+    detail: reason,
+    shouldHidePosts,
+  };
 }
 
 export function planSuspensionLift(member: UserRow): MemberChange | null {
@@ -77,12 +88,15 @@ export async function changeMember(
     throw new ApiError('own_account', `id must name another member, got the caller's ${memberId}`);
   }
   return database.transaction().execute(async (transaction) => {
-    const member = await selectUser(transaction, memberId).forNoKeyUpdate().executeTakeFirst();
+    // The lock waits for a post that the member is publishing, and a later one sees the change.
+    const member = await selectUser(transaction, memberId).forUpdate().executeTakeFirst();
     if (member) assertMemberState(member, expected);
     const change = member && planChange(member);
     if (change) {
       const { type, columns, detail } = change;
       await transaction.updateTable('users').set(columns).where('id', '=', memberId).execute();
+      if (change.shouldHidePosts)
+        await hideMemberPosts(transaction, moderatorId, memberId, detail ?? null);
       await recordModerationAction(transaction, {
         type,
         moderatorId,

@@ -46,7 +46,7 @@ export async function applyPostDecision(
     const isAwaitingReview = post.reportCount > 0 || post.isAutoHidden || post.isEditedWhileHidden;
 
     if (isAwaitingReview || status !== post.status || hiddenReason !== post.hiddenReason) {
-      await closeReports(transaction, postId, decision);
+      await closeReports(transaction, [postId], decision);
       await transaction
         .updateTable('posts')
         .set({

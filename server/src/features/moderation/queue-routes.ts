@@ -1,33 +1,34 @@
-import { pageQuerySchema as querystring, type ModerationSummary } from '@quadwire/contract';
+import { pageQuerySchema as querystring } from '@quadwire/contract';
 
 import type { Server } from '../../infrastructure/http/server';
+import { idParamsSchema } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
 import { listModerationLog } from './action-log';
-import { isLastModerator } from './moderators';
-import { countWaitingPosts, listDeletedReportedPosts, listModerationItems } from './queue';
+import { getModerationItem, getModerationSummary, listQueueItems } from './queue';
 
 export function registerQueueRoutes(server: Server, services: Services): void {
-  for (const [queueName, summary] of [
-    ['reports', 'List posts with open reports, automatically hidden ones first'],
-    ['hidden', 'List hidden posts, those edited since first'],
+  for (const [queueName, itemType, summary] of [
+    ['reports', 'ModerationItem', 'List posts with open reports, automatically hidden ones first'],
+    ['hidden', 'ModerationItem', 'List hidden posts, those edited since first'],
+    ['deleted', 'DeletedReportedPost', 'List reported posts that have since been deleted'],
   ] as const) {
     server.get(
       `/moderation/${queueName}`,
       {
-        config: { access: 'moderator', success: [200, 'Page<ModerationItem>'] },
+        config: { access: 'moderator', success: [200, `Page<${itemType}>`] },
         schema: { summary, querystring },
       },
-      ({ viewer, query }) => listModerationItems(services, viewer.id, queueName, query),
+      ({ viewer, query }) => listQueueItems(services, viewer.id, queueName, query),
     );
   }
 
   server.get(
-    '/moderation/deleted',
+    '/moderation/posts/:id',
     {
-      config: { access: 'moderator', success: [200, 'Page<DeletedReportedPost>'] },
-      schema: { summary: 'List reported posts that have since been deleted', querystring },
+      config: { access: 'moderator', success: [200, 'ModerationItem'] },
+      schema: { summary: 'Get a post with its current reports', params: idParamsSchema },
     },
-    ({ viewer, query }) => listDeletedReportedPosts(services, viewer.id, query),
+    ({ viewer, params }) => getModerationItem(services.database, viewer.id, params.id),
   );
 
   server.get(
@@ -45,9 +46,6 @@ export function registerQueueRoutes(server: Server, services: Services): void {
       config: { access: 'moderator', success: [200, 'ModerationSummary'] },
       schema: { summary: 'Count the posts that await review' },
     },
-    async ({ viewer }): Promise<ModerationSummary> => ({
-      ...(await countWaitingPosts(services)),
-      isLastModerator: await isLastModerator(services.database, viewer.id),
-    }),
+    ({ viewer }) => getModerationSummary(services.database, viewer.id),
   );
 }

@@ -1,59 +1,57 @@
 import type {
-  DeletedReportedPost,
   ModerationItem,
   ModerationSummary,
   Page,
   PageQuery,
-  Post,
+  ReviewCounts,
 } from '@quadwire/contract';
 import { sql, type RawBuilder } from 'kysely';
 
-import type { ReportStatus } from '../../infrastructure/database/tables/moderation';
+import type { Database } from '../../infrastructure/database/connection';
+import { createNotFoundError } from '../../infrastructure/http/api-error';
 import { createCursorCodec, createPage } from '../../infrastructure/http/cursor';
 import type { Services } from '../../infrastructure/services';
-import type { PostRow } from '../posts/lock-post';
-import { selectPostJson } from '../posts/post-sql';
-import { summarizeReports, type ReportRow } from './report-summary';
+import { isLastModerator } from './moderators';
+import {
+  createDeletedItem,
+  createModerationItem,
+  loadQueueEntries,
+  type QueueEntry,
+} from './queue-entries';
+import { IS_REPORTED_SQL, REVIEW_COUNTS_SQL } from './review-sql';
 
 interface Queue {
   filter: RawBuilder<boolean>;
   /** Numbers that order the queue, descending. */
   sortKey: RawBuilder<unknown>;
-  /** The reports shown with each post. */
-  reportStatuses: ReportStatus[];
+  createItem: (entry: QueueEntry) => object;
 }
 
 const QUEUES = {
   reports: {
-    filter: sql`report_count > 0 and status <> 'deleted' or status = 'hidden' and is_auto_hidden`,
+    filter: sql.raw(IS_REPORTED_SQL),
     sortKey: sql`is_auto_hidden::integer, report_count, extract(epoch from created_at)`,
-    reportStatuses: ['open'],
+    createItem: createModerationItem,
   },
   hidden: {
     filter: sql`status = 'hidden'`,
     sortKey: sql`is_edited_while_hidden::integer, extract(epoch from hidden_at)`,
-    reportStatuses: ['open', 'actioned'],
+    createItem: createModerationItem,
   },
   deleted: {
     filter: sql`status = 'deleted' and exists (
-      select from reports where post_id = posts.id and reports.status <> 'dismissed')`,
+      select from reports where post_id = posts.id and reported_title <> '')`,
     sortKey: sql`extract(epoch from deleted_at)`,
-    reportStatuses: ['open', 'actioned'],
+    createItem: createDeletedItem,
   },
 } satisfies Record<string, Queue>;
 
-interface QueueEntry extends Pick<PostRow, 'isAutoHidden' | 'isEditedWhileHidden' | 'deletedAt'> {
-  post: Post;
-  reports: ReportRow[];
-}
-
-async function listQueueEntries<Item>(
+export async function listQueueItems(
   { config, database }: Services,
   moderatorId: string,
   queueName: keyof typeof QUEUES,
   { cursor, limit }: PageQuery,
-  createItem: (entry: QueueEntry) => Item,
-): Promise<Page<Item>> {
+): Promise<Page<object>> {
   const queue: Queue = QUEUES[queueName];
   const codec = createCursorCodec<[sortKey: string, postId: string]>(config.authSecret, [
     'moderation',
@@ -65,9 +63,8 @@ async function listQueueEntries<Item>(
 
   let query = database
     .selectFrom('posts')
-    .select(['id', 'isAutoHidden', 'isEditedWhileHidden', 'deletedAt'])
-    .select([selectPostJson(moderatorId).as('post'), sql<string>`${sortKey}::text`.as('sortKey')])
-    .where(sql<boolean>`(${queue.filter})`)
+    .select(['id', sql<string>`${sortKey}::text`.as('sortKey')])
+    .where(queue.filter)
     .orderBy(sortKey, 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
@@ -77,60 +74,29 @@ async function listQueueEntries<Item>(
     row.id,
   ]);
 
-  const reports = await database
-    .selectFrom('reports')
-    .selectAll()
-    .where('postId', '=', sql<string>`any(${page.items.map(({ id }) => id)})`)
-    .where('status', 'in', queue.reportStatuses)
-    .orderBy('createdAt')
-    .execute();
-  return {
-    ...page,
-    items: page.items.map((row) =>
-      createItem({ ...row, reports: reports.filter(({ postId }) => postId === row.id) }),
-    ),
-  };
+  const postIds = page.items.map(({ id }) => id);
+  const entries = await loadQueueEntries(database, moderatorId, postIds);
+  // A post can be deleted between the two reads.
+  const currentEntries = entries.filter(({ deletedAt }) => queueName === 'deleted' || !deletedAt);
+  return { ...page, items: currentEntries.map(queue.createItem) };
 }
 
-export function listModerationItems(
-  services: Services,
+export async function getModerationItem(
+  database: Database,
   moderatorId: string,
-  queueName: 'reports' | 'hidden',
-  query: PageQuery,
-): Promise<Page<ModerationItem>> {
-  return listQueueEntries(services, moderatorId, queueName, query, (entry) => ({
-    post: entry.post,
-    isAutoHidden: entry.isAutoHidden,
-    isEditedWhileHidden: entry.isEditedWhileHidden,
-    ...summarizeReports(entry.reports, entry.post),
-  }));
+  postId: string,
+): Promise<ModerationItem> {
+  const [entry] = await loadQueueEntries(database, moderatorId, [postId]);
+  if (entry === undefined || entry.deletedAt) throw createNotFoundError('post', postId);
+  return createModerationItem(entry);
 }
 
-export function listDeletedReportedPosts(
-  services: Services,
+export async function getModerationSummary(
+  database: Database,
   moderatorId: string,
-  query: PageQuery,
-): Promise<Page<DeletedReportedPost>> {
-  return listQueueEntries(services, moderatorId, 'deleted', query, (entry) => ({
-    postId: entry.post.id,
-    author: entry.post.author,
-    deletedAt: (entry.deletedAt as Date).toISOString(),
-    ...summarizeReports(entry.reports, null),
-  }));
-}
-
-export function countWaitingPosts({
-  database,
-}: Services): Promise<Omit<ModerationSummary, 'isLastModerator'>> {
-  const countPosts = (filter: RawBuilder<unknown>): RawBuilder<number> =>
-    sql`(select count(*)::integer from posts where ${filter})`;
-  const { reports, hidden } = QUEUES;
-  return database
-    .selectNoFrom([
-      countPosts(reports.filter).as('reportedPostCount'),
-      countPosts(sql`${hidden.filter} and is_edited_while_hidden and not (${reports.filter})`).as(
-        'editedHiddenPostCount',
-      ),
-    ])
+): Promise<ModerationSummary> {
+  const { counts } = await database
+    .selectNoFrom(sql.raw<ReviewCounts>(REVIEW_COUNTS_SQL).as('counts'))
     .executeTakeFirstOrThrow();
+  return { ...counts, isLastModerator: await isLastModerator(database, moderatorId) };
 }

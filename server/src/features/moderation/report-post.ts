@@ -6,15 +6,12 @@ import type { Viewer } from '../../infrastructure/identity/viewer';
 import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
 import { consumeRateLimits } from '../../infrastructure/rate-limits/rate-limit';
 import type { Services } from '../../infrastructure/services';
+import { createNotification } from '../notifications/create-notification';
 import { lockPost, type PostRow } from '../posts/lock-post';
 import { recordModerationAction } from './action-log';
-import { autoHideMailJob } from './jobs';
+import { enqueueReviewMails } from './review-mail';
 
-async function autoHidePost(
-  transaction: Database,
-  jobQueue: Services['jobQueue'],
-  post: PostRow,
-): Promise<void> {
+async function autoHidePost(transaction: Database, post: PostRow): Promise<void> {
   const postId = post.id;
   await transaction
     .updateTable('posts')
@@ -22,16 +19,6 @@ async function autoHidePost(
     .where('id', '=', postId)
     .execute();
   await recordModerationAction(transaction, { type: 'auto_hide', postId, memberId: post.authorId });
-
-  const moderators = await transaction
-    .selectFrom('users')
-    .select('id')
-    .where('isModerator', '=', true)
-    .execute();
-  // One job each, so that a rejected address does not repeat the mail to the others.
-  for (const { id: moderatorId } of moderators) {
-    await jobQueue.enqueueJob(transaction, autoHideMailJob, { postId, moderatorId });
-  }
 }
 
 /** Stores a report with a copy of the post's text, and hides the post at the threshold. */
@@ -64,9 +51,11 @@ export async function reportPost(
       );
     await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'reports'));
 
-    const openReportCount = post.reportCount + 1;
-    if (post.status === 'visible' && openReportCount >= AUTO_HIDE_REPORT_COUNT) {
-      await autoHidePost(transaction, jobQueue, post);
-    }
+    const isFirstReport = post.reportCount === 0;
+    const shouldHide = post.status === 'visible' && post.reportCount + 1 >= AUTO_HIDE_REPORT_COUNT;
+    if (shouldHide) await autoHidePost(transaction, post);
+    if (isFirstReport)
+      await createNotification(transaction, jobQueue, { kind: 'report_received', postId });
+    if (isFirstReport || shouldHide) await enqueueReviewMails(transaction, jobQueue);
   });
 }

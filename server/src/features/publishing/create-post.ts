@@ -4,7 +4,7 @@ import type { Post, PostInput } from '@quadwire/contract';
 
 import { isDatabaseUnavailable } from '../../infrastructure/database/errors';
 import { prepareStatement, type Executor } from '../../infrastructure/database/named-sql';
-import { createSessionError } from '../../infrastructure/http/api-error';
+import { createSessionError, createSuspensionError } from '../../infrastructure/http/api-error';
 import { hashEmail } from '../../infrastructure/identity/keyed-hash';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import { getDailyLimit } from '../../infrastructure/rate-limits/daily-limits';
@@ -29,23 +29,25 @@ const POST_LIMIT = getDailyLimit('posts');
  */
 const insertMemberPost = prepareStatement<
   { viewerId: string; emailHash: string; posts: string; key: string | null; contentHash: Buffer },
-  { retryAfterSeconds: number; post: Post | null }
+  { retryAfterSeconds: number; isSuspended: boolean; post: Post | null }
 >(
   'insert-member-post',
   `with rate_limit as (
-    select ${buildRateLimitSql(POST_LIMIT, '$emailHash')} as retry_after_seconds
-    from (select from users where id = $viewerId for key share) member
+    select ${buildRateLimitSql(POST_LIMIT, '$emailHash')} as retry_after_seconds, is_suspended
+    from (select (suspended_until > now()) is true as is_suspended
+      from users where id = $viewerId for key share) member
     where not exists (select from idempotency_keys where author_id = $viewerId and key = $key)
   ),
   new_post as (
-    ${INSERT_POSTS_SQL} where (select retry_after_seconds from rate_limit) = 0
+    ${INSERT_POSTS_SQL} where (select retry_after_seconds = 0 and not is_suspended from rate_limit)
     returning id, ${POST_JSON_SQL} as post
   ),
   new_key as (
     insert into idempotency_keys (author_id, key, content_hash, post_id)
     select $viewerId, $key, $contentHash, id from new_post where $key is not null
   )
-  select retry_after_seconds as "retryAfterSeconds", (select post from new_post) from rate_limit`,
+  select retry_after_seconds as "retryAfterSeconds", is_suspended as "isSuspended",
+    (select post from new_post) from rate_limit`,
 );
 
 function publishPost(
@@ -66,6 +68,7 @@ function publishPost(
       contentHash: hashContent(input),
     });
     if (!result) throw createSessionError();
+    if (result.isSuspended) throw createSuspensionError(viewer.id);
     if (!result.post) throw createRateLimitError(POST_LIMIT, result.retryAfterSeconds);
     return result.post;
   }

@@ -18,8 +18,8 @@ async function deleteDependentData(transaction: Database, postId: string): Promi
 }
 
 /**
- * Erases the content of a locked post and releases its image. The row remains for its reports,
- * which keep their own copy of the text.
+ * Erases the content of a locked post and releases its image. The row remains for its reports
+ * and log entries, which keep their own copy of the text or title for a time.
  */
 export async function deletePost(
   transaction: Database,
@@ -49,5 +49,10 @@ export async function deletePost(
     .where('id', '=', id)
     .execute();
   await deleteDependentData(transaction, id);
+  await transaction
+    .updateTable('moderationActions')
+    .set({ deletedPostTitle: post.title })
+    .where('postId', '=', id)
+    .execute();
   await releaseImage(transaction, jobQueue, imagePath);
 }

@@ -1,5 +1,6 @@
 import type { PollStatus } from '@quadwire/contract';
 
+import { REVIEW_COUNTS_SQL } from '../moderation/review-sql';
 import { UNREAD_NOTIFICATION_COUNT_SQL } from '../notifications/notification-sql';
 
 /**
@@ -8,6 +9,7 @@ import { UNREAD_NOTIFICATION_COUNT_SQL } from '../notifications/notification-sql
  */
 const STATUS_FIELDS_SQL: Record<keyof PollStatus, string> = {
   isSuspended: '(select $isSuspended::boolean)',
+  reviewCounts: `case when (select $isModerator::boolean) then ${REVIEW_COUNTS_SQL} end`,
   unreadNotificationCount: UNREAD_NOTIFICATION_COUNT_SQL,
 };
 

@@ -3,6 +3,7 @@ export interface Viewer {
   id: string;
   sessionId: string;
   email: string;
+  /** False while a moderator is suspended. */
   isModerator: boolean;
   isProfileComplete: boolean;
   isSuspended: boolean;

@@ -12,6 +12,7 @@ export interface AccountTables {
     verifiedAt: Date | null;
     suspendedUntil: Date | null;
     suspensionReason: string | null;
+    reviewMailSentAt: Date | null;
     /** Set on a deleted account's tombstone, whose `email` is a keyed hash. */
     deletedAt: Date | null;
     createdAt: Generated<Date>;
