@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
+import { useCampusTimeZone } from '../../store/communityConfig';
 import { createThemedStyles, radii, sizes, spacing, useTheme } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';
 import { AppText, OpacityPressable, SkeletonBlock } from '../common';
@@ -27,10 +28,11 @@ export function ActivityRow({ notification, isUnread }: ActivityRowProps): React
   const styles = useStyles();
   const navigation = useNavigation();
   const { postId, postTitle, createdAt } = notification;
+  const timeZone = useCampusTimeZone();
   const nowMs = useClock((timeMs) => startOfMinute(timeMs).getTime());
   const age = useClock((timeMs) => formatRelativeTime(createdAt, timeMs));
   const spokenAge = useClock((timeMs) => formatRelativeTime(createdAt, timeMs, 'long'));
-  const description = describeNotification(notification, { nowMs });
+  const description = describeNotification(notification, { nowMs, timeZone });
   if (description === null) return null;
 
   const { icon: KindIcon, tone, title, details = [] } = description;

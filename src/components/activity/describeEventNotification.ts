@@ -5,7 +5,7 @@ import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 
 import { i18n } from '../../i18n';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatEventRange, formatEventStart } from '../../utils/eventTimeFormat';
 import type { FormatContext, NotificationDescription } from './notificationDescription';
 
 /** From this many minutes before the start, a reminder still reads "in an hour". */
@@ -13,7 +13,7 @@ const minMinutesReadAsHour = 50;
 
 /** "Today, 19:30 · Great Hall" */
 export function listEventParts(event: EventSummary, context: FormatContext): (string | null)[] {
-  return [formatDateTime(event.eventStart, context.nowMs), event.eventLocation];
+  return [formatEventStart(event, context.nowMs, context.timeZone), event.eventLocation];
 }
 
 /** A reminder stays in Activity, so its title follows the clock. */
@@ -43,12 +43,12 @@ export function describeReminder(
 export function describeEventChange(
   previousEvent: EventSummary,
   event: EventSummary,
-  { nowMs }: FormatContext,
+  { nowMs, timeZone }: FormatContext,
 ): NotificationDescription {
   const { isTimeChanged, isLocationChanged } = compareEvents(previousEvent, event);
   const subject = isTimeChanged ? (isLocationChanged ? 'timeAndPlace' : 'time') : 'place';
   const previousValues = [
-    isTimeChanged && formatDateTime(previousEvent.eventStart, nowMs),
+    isTimeChanged && formatEventRange(previousEvent, nowMs, timeZone),
     isLocationChanged && previousEvent.eventLocation,
   ];
   const value = previousValues.filter(Boolean).join(', ');
@@ -56,7 +56,7 @@ export function describeEventChange(
     icon: isTimeChanged ? ClockIcon : MapPinIcon,
     tone: 'event',
     title: i18n.t(`activity.change.${subject}`, {
-      time: formatDateTime(event.eventStart, nowMs),
+      time: formatEventRange(event, nowMs, timeZone),
       place: event.eventLocation ?? i18n.t('activity.change.noPlace'),
     }),
     details: [value && i18n.t('activity.was', { value })],

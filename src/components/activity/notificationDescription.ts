@@ -12,4 +12,6 @@ export interface NotificationDescription {
 
 export interface FormatContext {
   nowMs: number;
+  /** The campus's zone, in which an all-day event's days are counted. */
+  timeZone: string | null;
 }

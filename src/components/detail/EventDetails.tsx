@@ -5,31 +5,47 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useClock } from '../../hooks/common/useClock';
 import { useEventTimeText } from '../../hooks/events/useEventTimeText';
+import { useEventState } from '../../hooks/feed/useEventState';
 import { useCampusTimeZone } from '../../store/communityConfig';
 import { createThemedStyles, radii, sizes, useTheme } from '../../theme';
 import type { EventPost } from '../../utils/eventDays';
 import { formatCampusRange, formatEventRange } from '../../utils/eventTimeFormat';
 import { AppText, DetailRow, detailRowLeadingSize } from '../common';
+import { CancellationNotice } from './CancellationNotice';
 import { EventActions } from './EventActions';
 
 export function EventDetails({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
   const rangeText = useEventTimeText(post, formatEventRange);
   const campusTimeZone = useCampusTimeZone();
+  const isOver = useEventState(post) === 'past' || post.isCancelled;
+  const { time: previousTime, location: previousLocation } = post.previousEvent ?? {};
+  const previousRangeText = useClock((nowMs) =>
+    previousTime ? formatEventRange(previousTime, nowMs, campusTimeZone) : null,
+  );
+  const describeChange = (value: string | null | undefined): string | null =>
+    value && !isOver ? t('activity.was', { value }) : null;
   return (
     <>
       <EventField
         icon={CalendarBlankIcon}
         label={t('post.event.when')}
         value={rangeText}
+        change={describeChange(previousRangeText)}
         note={formatCampusRange(post, campusTimeZone)}
         isStruckThrough={post.isCancelled}
       />
       {post.eventLocation !== null && (
-        <EventField icon={MapPinIcon} label={t('post.event.where')} value={post.eventLocation} />
+        <EventField
+          icon={MapPinIcon}
+          label={t('post.event.where')}
+          value={post.eventLocation}
+          change={describeChange(previousLocation)}
+        />
       )}
-      {!post.isCancelled && <EventActions event={post} />}
+      {post.isCancelled ? <CancellationNotice post={post} /> : <EventActions event={post} />}
     </>
   );
 }
