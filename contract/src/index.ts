@@ -1,3 +1,4 @@
+export * from './check-marks';
 export * from './display-text';
 export * from './email';
 export * from './event-state';

@@ -7,6 +7,7 @@ import { registerAccountRoutes } from './features/account/routes';
 import { registerAttendanceRoutes } from './features/attendance/routes';
 import { addAccessControl } from './features/auth/access-control';
 import { registerAuthRoutes } from './features/auth/routes';
+import { registerAuthorRoutes } from './features/authors/routes';
 import { registerBlockRoutes } from './features/blocks/routes';
 import { registerBookmarkRoutes } from './features/bookmarks/routes';
 import { registerEventRoutes } from './features/events/routes';
@@ -77,6 +78,7 @@ export async function createServer(services: Services): Promise<Server> {
   registerAccountRoutes(server, services);
   registerAttendanceRoutes(server, services);
   registerAuthRoutes(server, services);
+  registerAuthorRoutes(server, services);
   registerBlockRoutes(server, services);
   registerBookmarkRoutes(server, services);
   registerEventRoutes(server, services);

@@ -7,6 +7,7 @@ import { initReactI18next } from 'react-i18next';
 import { activity } from './en/activity';
 import { auth } from './en/auth';
 import { cancellation } from './en/cancellation';
+import { author } from './en/author';
 import { common } from './en/common';
 import { compose } from './en/compose';
 import { errors } from './en/errors';
@@ -20,6 +21,7 @@ import { push } from './en/push';
 const translation = {
   activity,
   auth,
+  author,
   cancellation,
   common,
   compose,

@@ -12,6 +12,7 @@ import { useCommunityConfig } from '../hooks/app/useCommunityConfig';
 import { ActivityScreen } from '../screens/activity/ActivityScreen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AuthorScreen } from '../screens/author/AuthorScreen';
 import { AgendaScreen } from '../screens/feed/AgendaScreen';
 import { SearchScreen } from '../screens/feed/SearchScreen';
 import { ModerationQueueScreen } from '../screens/moderation/ModerationQueueScreen';
@@ -59,6 +60,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="PostDetail" component={PostDetailScreen} />
             <Stack.Screen name="EditPost" component={EditPostScreen} />
+            <Stack.Screen name="Author" component={AuthorScreen} />
             <Stack.Screen name="Search" component={SearchScreen} />
             <Stack.Screen name="Agenda" component={AgendaScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />

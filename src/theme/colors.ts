@@ -28,6 +28,10 @@ export const lightColors = {
   eventChipBackground: '#FFF2E5',
   ongoingBadgeText: '#06753A',
   ongoingBadgeBackground: '#E6F7EC',
+  violetAvatarText: '#6B34C4',
+  violetAvatarBackground: '#F2ECFF',
+  tealAvatarText: '#066A75',
+  tealAvatarBackground: '#E2F6F8',
   toastBackground: '#0C1015',
   backdrop: 'rgba(0, 0, 0, 0.4)',
 };
@@ -54,6 +58,10 @@ export const darkColors: Colors = {
   eventChipBackground: '#35230F',
   ongoingBadgeText: '#5FD68F',
   ongoingBadgeBackground: '#0F2C1B',
+  violetAvatarText: '#C4A5FF',
+  violetAvatarBackground: '#281A45',
+  tealAvatarText: '#62D2DE',
+  tealAvatarBackground: '#0C2B30',
   toastBackground: '#343D49',
   backdrop: 'rgba(0, 0, 0, 0.68)',
 };

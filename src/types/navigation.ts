@@ -16,6 +16,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   PostDetail: { postId: string };
   EditPost: { postId: string };
+  Author: { memberId: string };
   Search: undefined;
   Agenda: undefined;
   Activity: undefined;

@@ -9,6 +9,7 @@ export type PostAction =
   | 'report'
   | 'reported'
   | 'block'
+  | 'unblock'
   | 'hide'
   | 'restore'
   | 'member';
@@ -19,7 +20,7 @@ function isCancellable({ eventStart, eventEnd, isCancelled }: Post): boolean {
 }
 
 /** Returns what `viewer` can do to `post` besides liking, bookmarking and sharing it. */
-export function listPostActions(post: Post, viewer: User): PostAction[] {
+export function listPostActions(post: Post, viewer: User, isAuthorBlocked: boolean): PostAction[] {
   const isVisible = post.status === 'visible';
   const actions: PostAction[] = [];
   if (viewer.isModerator) actions.push(isVisible ? 'hide' : 'restore');
@@ -31,5 +32,5 @@ export function listPostActions(post: Post, viewer: User): PostAction[] {
   }
   if (viewer.isModerator) actions.push('member');
   if (isVisible) actions.push(post.isReportedByViewer ? 'reported' : 'report');
-  return [...actions, 'block'];
+  return [...actions, isAuthorBlocked ? 'unblock' : 'block'];
 }

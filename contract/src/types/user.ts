@@ -14,6 +14,7 @@ export interface User {
   displayName: string | null;
   faculty: string | null;
   isModerator: boolean;
+  isVerified: boolean;
   notifyEvents: boolean;
   createdAt: string;
   /** Null unless a suspension is in force. */
@@ -25,7 +26,15 @@ export interface Author {
   id: string;
   displayName: string;
   faculty: string | null;
-  isVerified?: boolean;
+  isVerified: boolean;
+}
+
+/** `GET /members/:id` */
+export interface AuthorProfile extends Author {
+  /** `YYYY-MM` */
+  joinedMonth: string;
+  /** Counts visible posts. */
+  postCount: number;
 }
 
 /** `POST /auth/verify` */

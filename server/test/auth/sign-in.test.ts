@@ -52,6 +52,7 @@ test('a first sign-in creates an account without a profile', async () => {
     displayName: null,
     faculty: null,
     isModerator: false,
+    isVerified: false,
     notifyEvents: false,
     createdAt: expect.any(String),
     suspension: null,

@@ -69,6 +69,8 @@ export const PERMISSION_TABLE = {
   'DELETE /me/blocks/{userId}': { statuses: allowMembers(204) },
   'GET /me/posts': { statuses: allowMembers(200) },
   'GET /me/bookmarks': { statuses: allowMembers(200) },
+  'GET /members/{id}': { statuses: allowMembers(200) },
+  'GET /members/{id}/posts': { statuses: allowMembers(200) },
 
   'GET /posts': { statuses: allowMembers(200) },
   'GET /posts/recent': { query: '?since=2020-01-01T00:00Z', statuses: allowMembers(200) },

@@ -14,6 +14,7 @@ export const testUser: User = {
   displayName: 'Sam Student',
   faculty: 'Faculty of Music',
   isModerator: false,
+  isVerified: false,
   notifyEvents: false,
   createdAt: '2027-01-01T00:00:00.000Z',
   suspension: null,

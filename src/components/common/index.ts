@@ -1,4 +1,5 @@
 export { AppText } from './AppText';
+export { AuthorName } from './AuthorName';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { BottomSheet } from './BottomSheet';
@@ -20,6 +21,7 @@ export { Logo } from './Logo';
 export { ModalLayer } from './ModalLayer';
 export { OfflineState } from './OfflineState';
 export { OpacityPressable } from './OpacityPressable';
+export { profileAvatarSize, ProfileHeading } from './ProfileHeading';
 export { RadioGroup } from './RadioGroup';
 export { RowGroup } from './RowGroup';
 export { ScalePressable } from './ScalePressable';

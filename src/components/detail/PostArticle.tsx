@@ -4,28 +4,27 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../hooks/common/useClock';
 import { useCurrentUser } from '../../store/sessionStore';
 import { sizes, spacing } from '../../theme';
-import { formatRelativeTime } from '../../utils/dateFormat';
-import { AppText, Avatar, Banner, CaptionLine, DetailRow, detailRowLeadingSize } from '../common';
+import { AppText, Banner } from '../common';
 import { PostChips } from '../feed/PostChips';
+import { BlockedAuthorBanner } from './BlockedAuthorBanner';
 import { EventDetails } from './EventDetails';
 import { PostBody } from './PostBody';
+import { PostByline } from './PostByline';
 import { PostPhoto } from './PostPhoto';
-import { formatPostOrigin, SourceLink } from './SourceLink';
+import { SourceLink } from './SourceLink';
 
 /** Beyond this, common words in the title are wider than a phone's screen. */
 const titleMaxFontScale = 1.5;
 
 /** The scrolling content of Post detail. */
 export const PostArticle = memo(function PostArticle({ post }: { post: Post }): ReactElement {
-  const { t } = useTranslation();
   const { author, eventStart } = post;
-  const postedTime = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       {post.status === 'hidden' && <HiddenNotice post={post} />}
+      <BlockedAuthorBanner author={author} />
       <PostPhoto post={post} />
       <View style={styles.heading}>
         <PostChips post={post} />
@@ -38,16 +37,7 @@ export const PostArticle = memo(function PostArticle({ post }: { post: Post }): 
           {post.title}
         </AppText>
       </View>
-      <DetailRow leading={<Avatar name={author.displayName} size={detailRowLeadingSize} />}>
-        <AppText weight="semibold">{author.displayName}</AppText>
-        <CaptionLine
-          parts={[
-            formatPostOrigin(post) ?? author.faculty,
-            postedTime,
-            post.editedAt && t('post.edited'),
-          ]}
-        />
-      </DetailRow>
+      <PostByline post={post} />
       {eventStart !== null && <EventDetails post={{ ...post, eventStart }} />}
       {post.body !== '' && <PostBody body={post.body} />}
       <SourceLink post={post} />

@@ -9,6 +9,7 @@ import { ActivityIndicator } from 'react-native';
 import { usePostAgain } from '../../hooks/detail/usePostAgain';
 import { useSharePost } from '../../hooks/detail/usePostExport';
 import { usePostDecision } from '../../hooks/moderation/usePostDecision';
+import { useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
 import { getDraftValues } from '../../store/draftStore';
 import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
@@ -38,7 +39,8 @@ export const PostDetailContent = memo(function PostDetailContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useCurrentUser();
-  const actions = listPostActions(post, viewer);
+  const actions = listPostActions(post, viewer, useIsBlocked(post.author.id));
+  const unblock = useUnblockMember(post.author);
   const { colors } = useTheme();
   const postAgain = usePostAgain(post);
   const share = useSharePost();
@@ -62,6 +64,7 @@ export const PostDetailContent = memo(function PostDetailContent({
       return postAgain.mutate();
     }
     setVisibleModal(action === 'edit' || action === 'restore' ? null : action);
+    if (action === 'unblock') void unblock.startWrite();
     if (action === 'edit') navigation.navigate('EditPost', { postId: post.id });
     if (action === 'restore') void decision.startWrite({ post, decision: 'restore' });
   }

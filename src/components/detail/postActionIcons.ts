@@ -20,6 +20,7 @@ export const postActionIcons: Record<PostAction, Icon> = {
   report: FlagIcon,
   reported: CheckIcon,
   block: ProhibitIcon,
+  unblock: ProhibitIcon,
   hide: EyeSlashIcon,
   restore: EyeIcon,
   member: UserIcon,

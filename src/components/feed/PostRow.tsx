@@ -10,7 +10,7 @@ import { isNewPost, useReadingStore } from '../../store/readingStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { useIsLargeText } from '../../theme';
 import { formatRelativeTime } from '../../utils/dateFormat';
-import { AppText, Avatar } from '../common';
+import { AuthorName, AppText, Avatar } from '../common';
 import { EventLine } from './EventLine';
 import { LikeButton } from './LikeButton';
 import { NewDot } from './NewDot';
@@ -98,10 +98,14 @@ function PostRowContent({
           )}
         </View>
         <View style={styles.byline}>
-          <Avatar name={post.author.displayName} size={20} />
-          <AppText variant="caption" color="textTertiary" numberOfLines={1} style={styles.author}>
-            {post.author.displayName}
-          </AppText>
+          <Avatar memberId={post.author.id} name={post.author.displayName} size={20} />
+          <AuthorName
+            author={post.author}
+            variant="caption"
+            color="textTertiary"
+            numberOfLines={1}
+            style={styles.author}
+          />
           <AppText variant="caption" color="textTertiary" style={styles.age}>{` · ${age}`}</AppText>
         </View>
       </Pressable>

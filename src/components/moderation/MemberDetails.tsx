@@ -9,6 +9,7 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import {
+  AuthorName,
   AppText,
   Avatar,
   Banner,
@@ -52,8 +53,11 @@ export function MemberDetails({ memberId, onOpenTool }: MemberDetailsProps): Rea
   const { displayName, suspension, actions } = member;
   return (
     <>
-      <DetailRow leading={<Avatar name={displayName} size={avatarSize} />}>
-        <AppText weight="semibold">{displayName ?? t('moderation.member.unnamed')}</AppText>
+      <DetailRow leading={<Avatar memberId={memberId} name={displayName} size={avatarSize} />}>
+        <AuthorName
+          author={{ ...member, displayName: displayName ?? t('moderation.member.unnamed') }}
+          weight="semibold"
+        />
         <AppText selectable variant="footnote" color="textSecondary">
           {member.email ?? t('moderation.member.deleted')}
         </AppText>

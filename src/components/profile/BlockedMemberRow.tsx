@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { useUnblockMember } from '../../hooks/profile/useBlocks';
 import { createThemedStyles, radii, sizes, spacing, useIsLargeText } from '../../theme';
-import { showToast } from '../../utils/toast';
-import { AppText, Avatar, Button, SkeletonBlock } from '../common';
+import { AuthorName, AppText, Avatar, Button, SkeletonBlock } from '../common';
 
 const avatarSize = 44;
 
@@ -15,13 +14,13 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactEl
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const { id, displayName: name, faculty } = member;
-  const unblock = useUnblockMember(id, () => showToast(t('profile.blocks.unblocked', { name })));
+  const unblock = useUnblockMember(member);
 
   return (
     <View style={[styles.row, isLargeText && styles.stacked]}>
-      <Avatar name={name} size={avatarSize} />
+      <Avatar memberId={id} name={name} size={avatarSize} />
       <View style={styles.names}>
-        <AppText weight="semibold">{name}</AppText>
+        <AuthorName author={member} weight="semibold" />
         {faculty !== null && (
           <AppText variant="caption" color="textTertiary">
             {faculty}
@@ -29,8 +28,8 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactEl
         )}
       </View>
       <Button
-        label={t('profile.blocks.unblock')}
-        aria-label={t('profile.blocks.unblockLabel', { name })}
+        label={t('post.actions.unblock.short')}
+        aria-label={t('post.actions.unblock.long', { name })}
         variant="secondary"
         size="small"
         isLoading={unblock.isPending}

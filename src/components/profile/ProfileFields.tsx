@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { ProfileForm, ProfileValues } from '../../hooks/profile/useProfileForm';
+import { useCurrentUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import { Avatar, Button, FormField } from '../common';
 
@@ -14,6 +15,7 @@ interface ProfileFieldsProps {
 
 export function ProfileFields({ form, submitLabel }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const memberId = useCurrentUser().id;
   const facultyInputRef = useRef<TextInput>(null);
 
   function getFieldProps(name: keyof ProfileValues): ComponentProps<typeof FormField> {
@@ -32,7 +34,7 @@ export function ProfileFields({ form, submitLabel }: ProfileFieldsProps): ReactE
   return (
     <View style={styles.fields}>
       <View style={styles.avatar}>
-        <Avatar name={form.values.displayName} size={96} />
+        <Avatar memberId={memberId} name={form.values.displayName} size={96} />
       </View>
       <FormField
         {...getFieldProps('displayName')}

@@ -1,6 +1,7 @@
 import type { Post } from '@quadwire/contract';
 import { useTranslation } from 'react-i18next';
 
+import { formatAuthorLabel } from '../../utils/authorLabel';
 import { formatRelativeTime } from '../../utils/dateFormat';
 import { formatEventStart } from '../../utils/eventTimeFormat';
 import { useClock } from '../common/useClock';
@@ -22,7 +23,7 @@ export function usePostRowLabel(post: Post, excerpt: string, isNew: boolean): st
     post.isAttending && !post.isCancelled && eventState !== 'past' && t('events.going.label'),
     startText,
     post.eventLocation,
-    post.author.displayName,
+    formatAuthorLabel(post.author),
     age,
     excerpt,
   ]

@@ -1,3 +1,4 @@
+import type { Author } from '@quadwire/contract';
 import { queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import {
@@ -5,9 +6,15 @@ import {
   fetchIsMemberBlocked,
   unblockMember,
 } from '../../api/services/blocks.service';
+import { i18n } from '../../i18n';
 import { removeAuthorPosts } from '../../store/posts';
-import { requestPoll } from '../../store/sync/pollStore';
+import { usePollStore, requestPoll } from '../../store/sync/pollStore';
+import { showToast } from '../../utils/toast';
 import { useWrite, type WriteState } from '../common/useWrite';
+
+export function useIsBlocked(memberId: string): boolean {
+  return usePollStore(({ blockedMemberIds }) => blockedMemberIds.includes(memberId));
+}
 
 /** Blocks a member and removes their posts from every list. */
 export function useBlockMember(memberId: string, onBlocked: () => void): WriteState {
@@ -24,14 +31,14 @@ export function useBlockMember(memberId: string, onBlocked: () => void): WriteSt
 }
 
 /** Unblocks a member. It stays pending until the block list is reloaded. */
-export function useUnblockMember(memberId: string, onUnblocked: () => void): WriteState {
+export function useUnblockMember({ id: memberId, displayName: name }: Author): WriteState {
   return useWrite({
     key: ['block', memberId],
     sendRequest: () => unblockMember(memberId),
     findResult: async () => ((await fetchIsMemberBlocked(memberId)) ? null : undefined),
     onSuccess() {
       requestPoll();
-      onUnblocked();
+      showToast(i18n.t('profile.blocks.unblocked', { name }));
       return queryClient.invalidateQueries({ queryKey: queryKeys.blocks });
     },
   });

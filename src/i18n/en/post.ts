@@ -39,6 +39,7 @@ export const post = {
     report: { short: 'Report', long: 'Report post' },
     reported: { short: 'Reported', long: "You've reported this post" },
     block: { short: 'Block', long: 'Block {{name}}' },
+    unblock: { short: 'Unblock', long: 'Unblock {{name}}' },
     hide: { short: 'Hide', long: 'Hide post' },
     restore: { short: 'Restore', long: 'Restore post' },
     member: { short: 'Member', long: 'Member details' },

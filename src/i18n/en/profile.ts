@@ -12,8 +12,6 @@ export const profile = {
     emptyTitle: "You haven't blocked anyone",
     emptyDescription:
       'To stop seeing a member, open one of their posts and choose Block from its menu.',
-    unblock: 'Unblock',
-    unblockLabel: 'Unblock {{name}}',
     unblocked: '{{name}} is unblocked',
   },
   policies: {

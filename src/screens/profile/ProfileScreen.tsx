@@ -5,11 +5,9 @@ import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
-  Avatar,
+  ProfileHeading,
   Button,
   ConnectionBanner,
   RowGroup,
@@ -25,13 +23,12 @@ import { SignOutRow } from '../../components/profile/SignOutRow';
 import { NotificationToggleRow } from '../../components/push/NotificationToggleRow';
 import { useCurrentUserRefresh } from '../../hooks/app/useCurrentUserRefresh';
 import { useCurrentUser } from '../../store/sessionStore';
-import { spacing, useIsLargeText } from '../../theme';
 import type { RootStackScreenProps } from '../../types/navigation';
 
 export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
-  const { displayName, faculty, isModerator, suspension } = useCurrentUser();
-  const isLargeText = useIsLargeText();
+  const user = useCurrentUser();
+  const { isModerator, suspension } = user;
   useCurrentUserRefresh();
 
   return (
@@ -39,13 +36,7 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
       <StackHeader title={t('common.profile')} />
       <ConnectionBanner />
       <ScreenScrollView>
-        <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
-          <View style={styles.names}>
-            <AppText variant="featuredTitle">{displayName}</AppText>
-            {faculty !== null && <AppText color="textSecondary">{faculty}</AppText>}
-          </View>
-          <Avatar name={displayName} size={72} />
-        </View>
+        <ProfileHeading member={user} />
         {suspension ? (
           <SuspensionBanner />
         ) : (
@@ -95,9 +86,3 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  stackedIdentity: { flexDirection: 'column-reverse', gap: spacing.sm },
-  names: { flexGrow: 1, flexShrink: 1, gap: 2 },
-});

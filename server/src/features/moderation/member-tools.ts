@@ -41,9 +41,20 @@ export async function getMemberRecord(database: Database, memberId: string): Pro
     createNotFoundError('member', memberId),
   );
   const email = member.deletedAt === null ? member.email : null;
-  const { id, displayName, faculty, isModerator, createdAt, suspension } = serializeUser(member);
+  const { id, displayName, faculty, isModerator, isVerified, createdAt, suspension } =
+    serializeUser(member);
   const actions = await findModerationActions(database, { memberId, limit: MEMBER_ACTION_COUNT });
-  return { id, email, displayName, faculty, isModerator, createdAt, suspension, actions };
+  return {
+    id,
+    email,
+    displayName,
+    faculty,
+    isModerator,
+    isVerified,
+    createdAt,
+    suspension,
+    actions,
+  };
 }
 
 /** Replaces the name with a neutral one and clears the faculty, which can impersonate too. */

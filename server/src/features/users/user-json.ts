@@ -19,6 +19,7 @@ export function serializeUser(row: UserRow): User {
     displayName: row.displayName,
     faculty: row.faculty,
     isModerator: row.isModerator,
+    isVerified: row.verifiedAt !== null,
     notifyEvents: row.notifyEvents,
     createdAt: row.createdAt.toISOString(),
     suspension: getActiveSuspension(row),

@@ -1,0 +1,40 @@
+import type { Author, User } from '@quadwire/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useIsLargeText } from '../../theme';
+import { AppText } from './AppText';
+import { AuthorName } from './AuthorName';
+import { Avatar } from './Avatar';
+
+export const profileAvatarSize = 72;
+
+interface ProfileHeadingProps {
+  member: Author | User;
+  /** Further lines beneath the faculty. */
+  children?: ReactNode;
+}
+
+export function ProfileHeading({ member, children }: ProfileHeadingProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? styles.column : styles.row}>
+      <View style={styles.text}>
+        <AuthorName
+          author={member}
+          role="heading"
+          variant={isLargeText ? 'featuredTitle' : 'detailTitle'}
+        />
+        {member.faculty !== null && <AppText color="textSecondary">{member.faculty}</AppText>}
+        {children}
+      </View>
+      <Avatar memberId={member.id} name={member.displayName} size={profileAvatarSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  column: { flexDirection: 'column-reverse', gap: spacing.sm },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+});

@@ -1,0 +1,15 @@
+export const author = {
+  verified: 'Verified',
+  verifiedName: '{{name}}, verified',
+  verifiedBy: "Verified by {{community}}'s moderators",
+  openHint: "Opens the author's page",
+  postCount_one: '{{count, number}} post',
+  postCount_other: '{{count, number}} posts',
+  joined: 'joined {{month}}',
+  emptyTitle: 'No posts yet',
+  emptyDescription: 'Anything they post will appear here.',
+  blockedTitle: "You've blocked {{name}}",
+  blockedDescription: "Their posts stay out of your feeds. They aren't told.",
+  unavailableTitle: 'This member is no longer here',
+  unavailableDescription: 'Their account has been deleted.',
+} as const;
