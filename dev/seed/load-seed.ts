@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { processImage } from '../../server/src/features/media/process-image';
 import type { Services } from '../../server/src/infrastructure/services';
+import { markMediaVolume } from '../../server/src/infrastructure/storage/media-volume';
 import type { RunningServer } from '../../server/src/start-server';
 import { changeEvents } from './activity';
 import { createApiClient } from './api-client';
@@ -33,7 +34,8 @@ async function insertSeed(server: RunningServer): Promise<void> {
   await database.schema.createTable(MARKER_TABLE).execute();
 }
 
-async function restoreMissingImages({ database, mediaStorage }: Services): Promise<void> {
+async function restoreMissingImages({ config, database, mediaStorage }: Services): Promise<void> {
+  await markMediaVolume(config.mediaDirectory);
   const posts = await database.selectFrom('posts').select(['imagePath', 'imageAltText']).execute();
   for (const { imagePath, imageAltText } of posts) {
     const image = SEED_POSTS.find((seedPost) => seedPost.image?.altText === imageAltText)?.image;
