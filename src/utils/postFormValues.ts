@@ -77,10 +77,19 @@ function getImagePath({ imageKey, imagePath }: PostFormValues): string | null {
   return imagePath ?? (imageKey === null ? null : pendingImagePath);
 }
 
+/** Edit compares the same three sets of values several times for each keystroke. */
+const inputsByValues = new WeakMap<PostFormValues, PostInput>();
+
 /** Returns `values` as the server would store them. They need not be valid. */
-export function getPostInput(values: PostFormValues): PostInput {
-  const imagePath = getImagePath(values);
-  return postInputSchema.cast({ ...values, imagePath }, { stripUnknown: true, assert: false });
+export function getPostInput(values: Readonly<PostFormValues>): PostInput {
+  const input =
+    inputsByValues.get(values) ??
+    postInputSchema.cast(
+      { ...values, imagePath: getImagePath(values) },
+      { stripUnknown: true, assert: false },
+    );
+  inputsByValues.set(values, input);
+  return input;
 }
 
 /** Replaces formik's `validationSchema`, which turns '' into undefined and sets its own context. */
