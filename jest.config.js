@@ -15,7 +15,7 @@ const untranspiledPackages = [
 const platformIndependentTests = [
   'app/(network|persistedStore|session|storageUpgrade)',
   'auth/signInCode',
-  'compose/(drafts|editing|publishing)',
+  'compose/(drafts|editing|postEdit|publishing)',
   'detail/textLinks',
   'feed/.*',
 ].map((pattern) => `/__tests__/${pattern}\\.test\\.tsx?$`);

@@ -17,6 +17,7 @@ import {
 } from './support';
 import { expectAccessiblePage } from './support/accessibility';
 import { getAgendaEvent, getAgendaLine, openAgenda } from './support/agenda';
+import { delayNextRequest } from './support/lost-responses';
 import {
   createSpamReports,
   fileReports,
@@ -161,7 +162,12 @@ test('Submit, My Posts, a hidden post and Edit post', async ({ backend, openApp 
   await expectAccessiblePage(getButton(page, 'Edit'));
   await expectAccessibleModal(page, 'Delete', 'Delete this post?');
   await getButton(page, 'Edit').click();
-  await expectAccessiblePage(getButton(page, 'Save'));
+  await getField(page, 'Title').fill('Spring jazz night');
+  const resumeRequest = await delayNextRequest(page, `PATCH /posts/${post.id}`);
+  await getButton(page, 'Save').click();
+  await backend.sendRequest(author, 'PATCH', `/posts/${post.id}`, { title: 'Autumn jazz night' });
+  resumeRequest('continue');
+  await expectAccessiblePage(getButton(page, 'Keep mine'));
 });
 
 test('Profile and its screens', async ({ backend, openApp }) => {

@@ -88,3 +88,23 @@ test('a member without a profile reads, but cannot post, like or report', async 
     });
   }
 });
+
+test('keeps the first of two simultaneous profile setups', async () => {
+  const member = await createMember(testServer, { displayName: null });
+  const profiles = [
+    { displayName: 'Ana Lima', faculty: 'Law' },
+    { displayName: 'Ana', faculty: 'Music' },
+  ];
+
+  const [first, second] = await Promise.all(
+    profiles.map((profile) =>
+      testServer.sendRequest(member, 'PUT', '/me', { ...profile, isInitialSetup: true }),
+    ),
+  );
+
+  expect(second.body).toEqual(first.body);
+  expect(profiles).toContainEqual({
+    displayName: first.body.displayName,
+    faculty: first.body.faculty,
+  });
+});

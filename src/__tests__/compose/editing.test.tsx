@@ -64,14 +64,17 @@ test.each([[['Save']], [['Back', 'Discard changes']]])(
 test.each([
   ['unchanged', null, 0],
   ['edited elsewhere', '2027-01-07T12:00:00.000Z', 1],
-])('opens the changes that release 1.0.0 stored for a post that is %s', async (_state, editedAt, expectedConflictCount) => {
-  const values = { ...getFormValues(createPostResponse({}).body), title: changedTitle };
-  await AsyncStorage.setItem(
-    `quadwire:user:${testUser.id}:unsavedEdit`,
-    JSON.stringify({ version: 1, state: { edit: { id: 'post-1', editedAt: null, values } } }),
-  );
-  await renderEditor({ editedAt });
+])(
+  'opens the changes that release 1.0.0 stored for a post that is %s',
+  async (_state, editedAt, expectedConflictCount) => {
+    const values = { ...getFormValues(createPostResponse({}).body), title: changedTitle };
+    await AsyncStorage.setItem(
+      `quadwire:user:${testUser.id}:unsavedEdit`,
+      JSON.stringify({ version: 1, state: { edit: { id: 'post-1', editedAt: null, values } } }),
+    );
+    await renderEditor({ editedAt });
 
-  expect(await screen.findByLabelText('Title')).toHaveDisplayValue(changedTitle);
-  expect(screen.queryAllByText('Keep mine')).toHaveLength(expectedConflictCount);
-});
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(changedTitle);
+    expect(screen.queryAllByText('Keep mine')).toHaveLength(expectedConflictCount);
+  },
+);
