@@ -29,6 +29,8 @@ export const MAX_COMMIT_DELAY_SECONDS = 60;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const SIGN_IN_CODE_RESEND_SECONDS = 30;
+/** How long a wrong sign-in code counts against the guess limits. */
+export const GUESS_WINDOW_DAYS = 7;
 export const SESSION_IDLE_DAYS = 30;
 export const SESSION_LIFETIME_DAYS = 180;
 

@@ -1,4 +1,10 @@
-import { SESSION_IDLE_DAYS, SESSION_LIFETIME_DAYS } from '../limits';
+import {
+  GUESS_WINDOW_DAYS,
+  IDEMPOTENCY_KEY_RETENTION_DAYS,
+  NOTIFICATION_RETENTION_DAYS,
+  SESSION_IDLE_DAYS,
+  SESSION_LIFETIME_DAYS,
+} from '../limits';
 import { describeRetainedData } from './delete-account';
 import type { Community, PolicyDocument } from './document';
 
@@ -10,24 +16,26 @@ export function createPrivacyNotice({ communityName, contactEmail }: Community):
       {
         heading: 'What we keep',
         paragraphs: [
-          'Your account: your university e-mail address, display name and faculty, your notification setting, and when you joined and accepted the rules.',
-          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, and any action that a moderator takes on your posts or account. A report keeps a copy of the post as it read at the time. Location and camera details are removed from every photo.',
-          `Your sign-ins: when each phone signed in and was last used, and its notification token if you turn notifications on. A sign-in ends after ${SESSION_IDLE_DAYS} days without use, and after ${SESSION_LIFETIME_DAYS} days at the latest.`,
-          'To stop abuse, we count recent sign-in attempts, posts, uploads, likes, reports and data exports for about a day. Sign-in attempts are counted against keyed hashes of your e-mail address and your IP address, not the addresses themselves.',
+          'Your account: your university e-mail address, display name and faculty, whether a moderator has verified you, your notification setting, and when you joined and accepted the rules.',
+          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, the events that you are going to, and any action that a moderator takes on your posts or account. Location and camera details are removed from every photo.',
+          `A report keeps a copy of the post as it read at the time, until the report is dismissed or the post is restored. So that a post can't be published twice by accident, we keep a hash of its first text for ${IDEMPOTENCY_KEY_RETENTION_DAYS} days, or until you delete it.`,
+          `Activity keeps your notifications, and whether you have read them, for ${NOTIFICATION_RETENTION_DAYS} days. So that your other phones stay current, we also note for about two hours which post or member you last acted on.`,
+          `Your sign-ins: when each phone signed in and was last used, and its notification token and time zone if you turn notifications on. A sign-in ends after ${SESSION_IDLE_DAYS} days without use, and after ${SESSION_LIFETIME_DAYS} days at the latest.`,
+          `To stop abuse, we count recent sign-in requests, posts, uploads, likes, taps on Going, reports and data exports for about a day, and wrong sign-in codes for ${GUESS_WINDOW_DAYS} days. Sign-in requests and wrong codes are counted against keyed hashes of your e-mail address and your IP address, not the addresses themselves.`,
         ],
       },
       {
         heading: 'Who sees it',
         paragraphs: [
-          "Signed-in members see your posts with your display name and faculty. They see how many likes a post has, but not who gave them. They don't see your e-mail address, bookmarks, reports or blocks. A shared link shows nothing of a post to someone who isn't signed in.",
+          "Signed-in members see your posts with your display name and faculty. They also see the month in which you joined, whether you are verified, and an event's previous time or place after you change it. They see how many like a post or are going to an event, but nobody sees who, not even its author or the moderators. Members don't see your e-mail address, Activity, bookmarks, reports or blocks. A shared link shows nothing of a post to someone who isn't signed in.",
           'Moderators also see your e-mail address, your hidden posts and earlier actions on your account. They read reports and their notes without seeing who sent them.',
-          'The people who run the server can reach everything stored on it. Sign-in codes pass through their mail service. If you turn notifications on, your notification token and the title of each new event pass through Apple or Google on the way to your phone.',
+          'The people who run the server can reach everything stored on it. Sign-in codes, and the titles of reported posts, pass through their mail service. If you turn notifications on, your notification token and the text of each notification pass through Apple or Google on the way to your phone.',
         ],
       },
       {
         heading: 'What stays on your phone',
         paragraphs: [
-          'Your draft, your recent searches, your appearance setting and the posts saved for reading offline are stored on your phone.',
+          'Your phone stores the posts saved for reading offline, which posts you have opened and your recent searches. Signing out erases them. Your draft and unsaved edits stay until you delete your account, and your appearance setting until you remove the app.',
         ],
       },
       {

@@ -1,3 +1,4 @@
+import { GUESS_WINDOW_DAYS } from '@quadwire/contract';
 import { sql } from 'kysely';
 
 import type { Config } from '../../infrastructure/config';
@@ -7,8 +8,6 @@ import { buildScopeSql, type Scope } from './sign-in-limits';
 
 // A wrong guess counts once for each valid code that it is compared with, so that each count is
 // one chance in a million. docs/sign-in.md derives the chance of a year's attack from that.
-
-export const GUESS_WINDOW_DAYS = 7;
 
 type Rule = [scope: Scope, maxCount: number, windowDays: number];
 

@@ -1,7 +1,7 @@
+import { GUESS_WINDOW_DAYS } from '@quadwire/contract';
 import { sql } from 'kysely';
 
 import type { Job } from '../../infrastructure/services';
-import { GUESS_WINDOW_DAYS } from './guess-limits';
 import { deleteExpiredSessions } from './sessions';
 
 export const authJobs: Job[] = [
