@@ -58,5 +58,7 @@ test('the app config agrees with the contract and the theme', () => {
       ],
     },
   });
-  expect(Object.fromEntries(config.plugins)['expo-notifications'].color).toBe(lightColors.likeIcon);
+  expect(Object.fromEntries(config.plugins.filter(Array.isArray))['expo-notifications'].color).toBe(
+    lightColors.likeIcon,
+  );
 });

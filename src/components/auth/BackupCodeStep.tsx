@@ -36,6 +36,7 @@ export function BackupCodeStep({ flow }: { flow: SignInFlow }): ReactElement {
     <CodeStepFrame
       flow={flow}
       title={t('auth.backupCode.title')}
+      explanation={t('auth.backupCode.explanation')}
       description={t('auth.backupCode.description', { email: flow.email })}
       canSubmit={text !== ''}
       onSubmit={submitCode}

@@ -12,6 +12,7 @@ import { StepHeading } from './StepHeading';
 interface CodeStepFrameProps {
   flow: SignInFlow;
   title: string;
+  explanation?: string;
   /** A sentence that ends with the address. */
   description: string;
   canSubmit: boolean;
@@ -24,6 +25,7 @@ interface CodeStepFrameProps {
 export function CodeStepFrame({
   flow,
   title,
+  explanation,
   description,
   canSubmit,
   onSubmit,
@@ -35,6 +37,7 @@ export function CodeStepFrame({
   return (
     <>
       <StepHeading title={title}>
+        {explanation !== undefined && <AppText color="textSecondary">{explanation}</AppText>}
         <View style={styles.recipient}>
           <AppText color="textSecondary" style={styles.recipientText}>
             {description}
@@ -56,7 +59,7 @@ export function CodeStepFrame({
           isLoading={flow.isVerifyingCode}
           onPress={() => onSubmit()}
         />
-        <ResendButton key={flow.resendAtMs} flow={flow} />
+        <ResendButton flow={flow} />
       </View>
     </>
   );

@@ -24,8 +24,9 @@ export const auth = {
   },
   backupCode: {
     title: 'Enter your backup code',
-    description:
-      'Too many wrong codes were tried, perhaps by someone else. Use the letters at the bottom of our e-mail to {{email}}.',
+    explanation:
+      'Too many wrong codes were tried, perhaps by someone else. Use the letters at the bottom of the same e-mail instead.',
+    description: 'We sent it to {{email}}.',
     label: 'Backup code',
     malformed: 'Enter the {{length}} letters at the bottom of the e-mail',
   },

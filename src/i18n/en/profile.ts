@@ -46,6 +46,6 @@ export const profile = {
     label: 'Sign out',
     title: 'Sign out?',
     message:
-      "Your posts and bookmarks stay in your account, and your draft stays on this phone. You'll need a new code to sign in again.",
+      "Your posts and bookmarks stay in your account, and your draft stays on this phone. You'll sign in with a new code.",
   },
 } as const;

@@ -48,7 +48,7 @@ export function SignInScreen({ navigation }: RootStackScreenProps<'SignIn'>): Re
         </View>
         <ConnectionBanner error={flow.error} />
         <View style={styles.form}>
-          {/* The key empties the field when a new code is sent. */}
+          {/* A new code changes the key, which empties the field and restarts the countdown. */}
           <Step key={flow.resendAtMs} flow={flow} />
         </View>
         {flow.step === 'email' && (
