@@ -80,6 +80,18 @@ test('an occurrence becomes a post 7 days ahead, also while the calendar is unch
   ]);
 });
 
+test('of many occurrences that become due together, ten are dated as new', async () => {
+  const events = Array.from({ length: 30 }, (_, index) =>
+    createEvent(`Lecture ${index}`, 7 * 24, 'RRULE:FREQ=WEEKLY'),
+  );
+  const source = await context.addTestSource(createCalendar(...events));
+  const postedTimes = (await source.listPosts()).map(({ createdAt }) => createdAt);
+  expect(postedTimes.sort((first, second) => second - first)).toEqual([
+    ...Array(10).fill(getTime(0)),
+    ...Array(20).fill(getTime(-24)),
+  ]);
+});
+
 test('an all-day event is stored as one', async () => {
   const date = formatCalendarTime(72).slice(0, 8);
   const source = await context.addTestSource(createCalendar(['SUMMARY:Fair', `DTSTART:${date}`]));

@@ -3,8 +3,9 @@ import { getSeriesKey, type SourceItem } from '../source-item';
 
 /** The age given to a story that must not count as new, which keeps it out of Home's ranking. */
 const UNDATED_STORY_AGE_DAYS = 30;
-/** Half of Home's first page: the posts that one import may date within the last day. */
+/** Half of Home's first page: the posts that one import may date as new. */
 const MAX_RECENTLY_DATED_COUNT = 10;
+const HOUR_MS = DAY_MS / 24;
 
 export type DatedItem = SourceItem & { postedAt: string };
 
@@ -14,21 +15,15 @@ export interface ImportTime {
   isFirstImport: boolean;
 }
 
-/** Returns the time that follows from `item` alone, if there is one. */
-function findFixedTime(item: SourceItem, asOf: number): number | undefined {
-  if (item.eventStart === null) {
-    const publishedMs = Date.parse(item.publishedAt ?? '');
-    return publishedMs <= asOf ? publishedMs : undefined;
-  }
-  const isOccurrence = getSeriesKey(item.key) !== item.key;
-  return isOccurrence ? Date.parse(item.eventStart) - OCCURRENCE_LEAD_DAYS * DAY_MS : undefined;
+function isOccurrence({ key }: SourceItem): boolean {
+  return getSeriesKey(key) !== key;
 }
 
-/** Returns the time of an item that is not new. Stories keep their order in the feed. */
-function getBackdatedTime({ eventStart }: SourceItem, index: number, asOf: number): number {
-  return eventStart === null
-    ? asOf - UNDATED_STORY_AGE_DAYS * DAY_MS - index * 1000
-    : Date.parse(eventStart) - EVENT_WINDOW_DAYS * DAY_MS;
+/** Returns the time of an item that is not dated by itself. Stories keep their order in the feed. */
+function getDefaultTime(item: SourceItem, index: number, asOf: number): number {
+  if (item.eventStart === null) return asOf - UNDATED_STORY_AGE_DAYS * DAY_MS - index * 1000;
+  const leadDays = isOccurrence(item) ? OCCURRENCE_LEAD_DAYS : EVENT_WINDOW_DAYS;
+  return Date.parse(item.eventStart) - leadDays * DAY_MS;
 }
 
 /**
@@ -41,16 +36,25 @@ export function assignPostedTimes(
 ): DatedItem[] {
   let recentlyDatedCount = 0;
 
+  function isOverLimit(timeMs: number, maxAgeMs: number): boolean {
+    const isRecent = timeMs <= asOf && timeMs > asOf - maxAgeMs;
+    return isRecent && ++recentlyDatedCount > MAX_RECENTLY_DATED_COUNT;
+  }
+
   function chooseTime(item: SourceItem, index: number): number {
-    const backdatedMs = getBackdatedTime(item, index, asOf);
-    if (isFirstImport && item.publishedAt === null) return backdatedMs;
-    const timeMs = isFirstImport ? Math.min(Date.parse(item.publishedAt!), asOf) : asOf;
-    const isRecent = timeMs > asOf - DAY_MS;
-    return isRecent && ++recentlyDatedCount > MAX_RECENTLY_DATED_COUNT ? backdatedMs : timeMs;
+    const publishedMs = Date.parse(item.publishedAt ?? '');
+    if (item.eventStart === null && publishedMs <= asOf) return publishedMs;
+    if (!isOccurrence(item) && !(isFirstImport && item.publishedAt === null)) {
+      const timeMs = isFirstImport ? Math.min(publishedMs, asOf) : asOf;
+      if (!isOverLimit(timeMs, DAY_MS)) return timeMs;
+    }
+    // Many events start at the same hour, and so become due together.
+    const defaultMs = getDefaultTime(item, index, asOf);
+    return isOverLimit(defaultMs, HOUR_MS) ? defaultMs - DAY_MS : defaultMs;
   }
 
   return items.map((item, index) => ({
     ...item,
-    postedAt: new Date(findFixedTime(item, asOf) ?? chooseTime(item, index)).toISOString(),
+    postedAt: new Date(chooseTime(item, index)).toISOString(),
   }));
 }
