@@ -50,7 +50,7 @@ function getReducedSize({ width, height }: PixelSize, longEdgePixels: number): P
 }
 
 /** JPEG turns transparent pixels black, so a source that may have some is never saved as JPEG. */
-function getOutputFormat({ mimeType = '' }: ImagePickerAsset): SaveFormat {
+function getOutputFormat({ mimeType = '' }: PhotoSource): SaveFormat {
   return mimeTypesWithAlpha.includes(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
 }
 
