@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns';
+
 import { expect, getButton, getPostRow, goBack, goOffline, test } from './support';
 import { holdResponses } from './support/lists';
 import { createPostWithReader, openPostDetail } from './support/post-detail';
@@ -25,11 +27,32 @@ test('Going shows at once, ends on the last of several taps, and takes the exact
     .toMatchObject({ attendeeCount: 1, isAttending: false });
   await getButton(detail, "I'm going").click();
   await expect(detail.getByText(/^2 going/)).toBeVisible();
+  await expect(detail).not.toContainText('remind');
+  await getButton(page, 'Turn on notifications').click();
+  await expect(detail).toContainText("2 going · We'll remind you an hour before");
   await goBack(page);
   await expect(getPostRow(page, post.title).getByText('Going')).toBeVisible();
   await openPostDetail(page, post.title);
   await goOffline(page);
   await expect(getButton(detail, 'Going')).toBeDisabled();
+});
+
+test('no reminder is promised for an event that starts within the hour', async ({
+  backend,
+  openApp,
+}) => {
+  const eventStart = addMinutes(new Date(), 45);
+  const { post, reader } = await createPostWithReader(backend, { ...eventColumns, eventStart });
+  const page = await openApp(reader);
+  const detail = await openPostDetail(page, post.title);
+
+  await getButton(detail, "I'm going").click();
+  const registration = page.waitForResponse('**/me/push-token');
+  await getButton(page, 'Turn on notifications').click();
+  await registration;
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(detail).toContainText('1 going · Nobody sees who is going');
 });
 
 test('Going on an event that was cancelled meanwhile is explained and shows the cancellation', async ({

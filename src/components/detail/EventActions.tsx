@@ -3,7 +3,7 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -32,11 +32,20 @@ export function EventActions({ event }: { event: EventPost }): ReactElement {
   const reminderKey = event.isAllDay ? 'allDayReminder' : 'reminder';
   const willRemind = isAttending && canRemind && isReminderAhead;
   const note = t(`events.going.${willRemind ? reminderKey : 'privacy'}`);
+  const hasTappedRef = useRef(false);
+
+  // The offer waits for the server, which may reject the attendance.
+  const offerAfterTap = useEffectEvent(() => {
+    if (hasTappedRef.current && isAttending) offerNotifications();
+  });
+  useEffect(() => {
+    if (event.isAttending) offerAfterTap();
+  }, [event.isAttending]);
 
   function toggleAttendance(): void {
     if (!toggleValue()) return;
     void impactAsync(ImpactFeedbackStyle.Light);
-    offerNotifications();
+    hasTappedRef.current = true;
   }
 
   return (
