@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 import type { AgendaItem } from '../../utils/agendaItems';
@@ -17,6 +17,7 @@ export function useSelectedDay(
   items: AgendaItem[],
 ): DaySelection {
   const [chosenDayMs, setChosenDayMs] = useState(0);
+  const previousOffsetRef = useRef(0);
 
   const jumpToDay = useCallback(
     (dayMs: number) => {
@@ -34,9 +35,12 @@ export function useSelectedDay(
     jumpToDay,
     handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
       const topDayMs = items[listRef.current?.getFirstVisibleIndex() ?? 0]?.dayMs ?? 0;
-      // The last days cannot reach the top, so one that was picked stays selected at the end.
+      // The last days cannot reach the top, so one that was picked stays selected until the
+      // member scrolls up.
       const isAtEnd = contentOffset.y + layoutMeasurement.height >= contentSize.height - 1;
-      setChosenDayMs((dayMs) => (isAtEnd ? Math.max(dayMs, topDayMs) : topDayMs));
+      const isScrollingUp = contentOffset.y < previousOffsetRef.current && !isAtEnd;
+      previousOffsetRef.current = contentOffset.y;
+      setChosenDayMs((dayMs) => (isScrollingUp ? topDayMs : Math.max(dayMs, topDayMs)));
     },
   };
 }
