@@ -5,10 +5,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useClock } from '../../hooks/common/useClock';
 import type { PostFormState } from '../../hooks/compose/usePostForm';
 import { useServices } from '../../platform/services';
 import { spacing } from '../../theme';
-import { formatDateTime } from '../../utils/dateFormat';
+import { formatEventDateTime } from '../../utils/eventTimeFormat';
 import { AppText, FieldFrame, IconButton } from '../common';
 
 /** At the default text size. Two fields that do not fit side by side are stacked. */
@@ -27,8 +28,9 @@ export function EventTimeField({ form, name }: EventTimeFieldProps): ReactElemen
   const value = values[name];
   const isEnd = name === 'eventEnd';
   const label = t(`compose.fields.${name}.label`);
-  const valueText =
-    value === null ? t(`compose.fields.${name}.placeholder`) : formatDateTime(value);
+  const valueText = useClock((nowMs) =>
+    value === null ? t(`compose.fields.${name}.placeholder`) : formatEventDateTime(value, nowMs),
+  );
 
   function getDefaultValue(): Date {
     const { eventStart } = values;
