@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             target: route.key,
             canPreventDefault: true,
           });
-          if (!isActive && !event.defaultPrevented) navigation.navigate(name);
+          if (!isActive && !event.defaultPrevented) navigation.navigate(name, route.params);
         }
 
         return <TabBarItem key={route.key} name={name} isActive={isActive} onPress={selectTab} />;

@@ -10,10 +10,14 @@ import { ExtraScreen } from '../screens/feed/ExtraScreen';
 import { HomeScreen } from '../screens/feed/HomeScreen';
 import { NewsScreen } from '../screens/feed/NewsScreen';
 import { SubmitScreen } from '../screens/post/SubmitScreen';
-import type { TabParamList } from '../types/navigation';
+import type { CategoryTabParams, TabParamList } from '../types/navigation';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
+
+function getTabId({ params }: { params: CategoryTabParams }): string | undefined {
+  return params?.publishedPostId;
+}
 
 /** The bottom of the signed-in stack. It is mounted once per session, and so are its hooks. */
 export function TabNavigator(): ReactElement {
@@ -25,9 +29,9 @@ export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="News" component={NewsScreen} />
-      <Tab.Screen name="Events" component={EventsScreen} />
-      <Tab.Screen name="Extra" component={ExtraScreen} />
+      <Tab.Screen name="News" component={NewsScreen} getId={getTabId} />
+      <Tab.Screen name="Events" component={EventsScreen} getId={getTabId} />
+      <Tab.Screen name="Extra" component={ExtraScreen} getId={getTabId} />
       <Tab.Screen name="Submit" component={SubmitScreen} />
     </Tab.Navigator>
   );

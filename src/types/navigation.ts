@@ -2,11 +2,14 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** A new value remounts the tab, at its top and without a filter, where that post is. */
+export type CategoryTabParams = { publishedPostId: string } | undefined;
+
 export type TabParamList = {
   Home: undefined;
-  News: undefined;
-  Events: undefined;
-  Extra: undefined;
+  News: CategoryTabParams;
+  Events: CategoryTabParams;
+  Extra: CategoryTabParams;
   Submit: undefined;
 };
 

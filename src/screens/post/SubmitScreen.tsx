@@ -9,11 +9,11 @@ import { useDraftForm } from '../../hooks/compose/useDraftForm';
 import { useDraftGeneration, useDraftWriteStatus } from '../../store/draftStore';
 import { addPublishedPost } from '../../store/posts';
 import { barMaxFontScale } from '../../theme';
-import type { TabParamList, TabScreenProps } from '../../types/navigation';
+import type { TabScreenProps } from '../../types/navigation';
 import { hasContent } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
 
-const tabsByCategory: Record<PostCategory, keyof TabParamList> = {
+const tabsByCategory: Record<PostCategory, 'News' | 'Events' | 'Extra'> = {
   news: 'News',
   event: 'Events',
   extra: 'Extra',
@@ -33,7 +33,7 @@ function DraftEditor({ navigation }: TabScreenProps<'Submit'>): ReactElement {
     addPublishedPost(post);
     // A member who went on reading during a slow upload is not interrupted.
     if (!navigation.isFocused()) return showToast(t('compose.submit.published'));
-    navigation.navigate(tabsByCategory[post.category]);
+    navigation.navigate(tabsByCategory[post.category], { publishedPostId: post.id });
     navigation.navigate('PostDetail', { postId: post.id });
   }
 
