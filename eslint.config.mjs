@@ -132,6 +132,11 @@ export default defineConfig([
           allowTypeImports: true,
           message: 'The barrel bundles every icon. Import phosphor-react-native/src/icons/<Name>.',
         },
+        {
+          name: '@shopify/flash-list',
+          importNames: ['FlashList'],
+          message: 'FlashList can throw after its data shrinks. Use RecyclingList.',
+        },
       ],
     },
   },

@@ -95,6 +95,20 @@ test('cuts a list before a corrupt post, and loads the rest again', async () => 
   expect(getList('home').postIds).toEqual(['post-1', 'post-2', 'post-3']);
 });
 
+test('opens the lists that 1.0.0 saved, and gives their posts the newer fields', async () => {
+  const { version, attendeeCount, isAttending, isCancelled, ...post } = createPosts(1)[0];
+  const list = { key: 'news', path: '/posts', params: { feed: 'news' }, postIds: [post.id] };
+  await AsyncStorage.multiSet([
+    [`quadwire:user:${userId}:posts:v1:post:${post.id}`, JSON.stringify(post)],
+    [`quadwire:user:${userId}:posts:v1:list:news`, JSON.stringify({ ...list, nextCursor: null })],
+  ]);
+  await loadUserStores(userId);
+
+  expect(getList('news')).toMatchObject({ source: feedSources.news, postIds: [post.id] });
+  const addedFields = { version: 0, attendeeCount: 0, isAttending: false, isCancelled: false };
+  expect(usePostStore.getState().posts[post.id]).toMatchObject({ ...post, ...addedFields });
+});
+
 test('erases saved posts when the session ends, also with a write in flight', async () => {
   await loadWholeLists(createPosts(3));
   patchPost('post-1', { likeCount: 5 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { showToast } from '../../utils/toast';
 
@@ -13,15 +13,15 @@ interface DisabledReasonProps {
 export function DisabledReason({ reason, children }: DisabledReasonProps): ReactElement {
   if (reason === null) return children;
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={() => showToast(reason)}
-      style={styles.target}
-    >
+    <View>
       {children}
-    </Pressable>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => showToast(reason)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
-
-const styles = StyleSheet.create({ target: { pointerEvents: 'box-only' } });

@@ -1,4 +1,5 @@
 import {
+   
   FlashList,
   useFlashListContext,
   type FlashListProps,

@@ -5,6 +5,8 @@ import { queryKeys } from '../../api/queryKeys';
 import { useIsOffline } from '../../store/networkStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { pollServer } from '../../store/sync/poll';
+import { requestPoll } from '../../store/sync/pollStore';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 
 const pollIntervalMs = 30_000;
 const retryIntervalMs = 5000;
@@ -33,6 +35,9 @@ export function usePolling(): void {
     enabled: !useIsOffline(),
     refetchInterval: ({ state }) =>
       isConnectionError(state.error) ? retryIntervalMs : pollIntervalMs,
+    refetchOnWindowFocus: false,
     notifyOnChangeProps: [],
   });
+  // Unlike the query's own refetch, this replaces a poll that was in flight when the app left.
+  useForegroundEffect(requestPoll);
 }
