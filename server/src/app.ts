@@ -15,6 +15,7 @@ import { registerFeedRoutes } from './features/feed/routes';
 import { registerLikeRoutes } from './features/likes/routes';
 import { registerMediaRoutes } from './features/media/routes';
 import { registerModerationRoutes } from './features/moderation/routes';
+import { registerNoticeRoutes } from './features/notices/routes';
 import { registerNotificationRoutes } from './features/notifications/routes';
 import { registerPageRoutes } from './features/pages/routes';
 import { registerPostRoutes } from './features/publishing/routes';
@@ -86,6 +87,7 @@ export async function createServer(services: Services): Promise<Server> {
   registerLikeRoutes(server, services);
   registerMediaRoutes(server, services);
   registerModerationRoutes(server, services);
+  registerNoticeRoutes(server, services);
   registerNotificationRoutes(server, services);
   registerOperationsRoutes(server, services);
   registerPageRoutes(server, services);

@@ -1,10 +1,12 @@
-import { object, type InferType } from 'yup';
+import { type TestConfig, object, type InferType } from 'yup';
 
+import { removeCheckMarks } from '../check-marks';
 import { normalizeEmail } from '../email';
 import { SIGN_IN_CODE_LENGTH, TEXT_LIMITS } from '../limits';
 import { isBackupCode, isShortCode, normalizeSignInCode } from '../sign-in-code';
 import { PUSH_PLATFORMS } from '../types/user';
 import {
+  isStoredText,
   createBooleanField,
   createEnumField,
   createNullableTextField,
@@ -31,10 +33,17 @@ export const codeVerificationSchema = codeRequestSchema.shape({
 });
 export type CodeVerification = InferType<typeof codeVerificationSchema>;
 
+const CHECK_MARK_TEST: TestConfig<string | null | undefined> = {
+  name: 'check-mark',
+  message: "Leave out the check mark. It's how verified accounts are shown.",
+  test: (text, { path, options }) =>
+    !text || removeCheckMarks(text) === text || isStoredText(text, path, options.context),
+};
+
 /** Body of `PUT /me` and schema of the profile form. An absent field stays unchanged. */
 export const profileUpdateSchema = object({
-  displayName: createTextField(TEXT_LIMITS.displayName),
-  faculty: createNullableTextField(TEXT_LIMITS.faculty),
+  displayName: createTextField(TEXT_LIMITS.displayName).test(CHECK_MARK_TEST),
+  faculty: createNullableTextField(TEXT_LIMITS.faculty).test(CHECK_MARK_TEST),
   notifyEvents: createBooleanField(),
   /** Changes nothing if profile setup is already complete, as it may be on another device. */
   isInitialSetup: createBooleanField(),

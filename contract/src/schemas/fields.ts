@@ -83,7 +83,7 @@ export interface TextValidationContext {
   storedValues?: object;
 }
 
-function isStoredText(
+export function isStoredText(
   text: unknown,
   path: string | undefined,
   context?: TextValidationContext,

@@ -32,9 +32,9 @@ export const hideSchema = decisionSchema.shape({
 });
 export type HideInput = InferType<typeof hideSchema>;
 
-/** Optional body of `POST /moderation/members/:id/reset-name`: the name that the moderator saw. */
-export const nameResetSchema = object({ expectedDisplayName: createStringField() });
-export type NameResetInput = InferType<typeof nameResetSchema>;
+/** Optional body of a name reset or a verification: the name that the moderator saw. */
+export const expectedNameSchema = object({ expectedDisplayName: createStringField() });
+export type ExpectedName = InferType<typeof expectedNameSchema>;
 
 /** Query of `DELETE /moderation/members/:id/suspension`: the `until` that the moderator saw. */
 export const suspensionLiftSchema = object({ expectedSuspendedUntil: createDateTimeField() });

@@ -61,6 +61,15 @@ export type ModerationActionType =
   | 'reset_name'
   | 'suspend'
   | 'lift_suspension'
+  | 'verify'
+  | 'unverify'
+  | 'auto_unverify'
+  | 'operator_verify'
+  | 'operator_unverify'
+  | 'publish_notice'
+  | 'announce_notice'
+  | 'remove_notice'
+  | 'auto_remove_notice'
   | 'grant_moderator'
   | 'revoke_moderator'
   | 'delete_post';
@@ -69,7 +78,7 @@ export type ModerationActionType =
 export interface ModerationAction {
   id: string;
   type: ModerationActionType;
-  /** Null for `auto_hide`, for the operator's commands, and once the account is deleted. */
+  /** Null for automatic actions, for the operator's commands, and once the account is deleted. */
   moderator: Author | null;
   /** The member acted on, or the post's author; null once the account is deleted. */
   member: Author | null;
@@ -92,4 +101,11 @@ export interface MemberRecord extends Omit<User, 'email' | 'notifyEvents'> {
   email: string | null;
   /** The most recent actions on the member and their posts, newest first. */
   actions: ModerationAction[];
+}
+
+/** `GET /moderation/members/:id/similar-names` */
+export interface SimilarNames {
+  /** At most 20. */
+  members: (Author & Pick<User, 'email'>)[];
+  totalCount: number;
 }

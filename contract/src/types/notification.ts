@@ -2,6 +2,13 @@ import type { EventSummary } from '../event-summary';
 
 /** The kind of a notification in Activity, with the values that its text needs. */
 export type NotificationContent =
+  | { kind: 'campus_notice' }
+  | { kind: 'post_hidden'; reason: string | null; isAutomatic: boolean }
+  /** The member's posts were hidden with their suspension. */
+  | { kind: 'posts_hidden'; postCount: number; reason: string | null }
+  | { kind: 'post_restored' }
+  | { kind: 'name_reset' }
+  | { kind: 'account_verified' }
   | { kind: 'event_reminder'; event: EventSummary }
   | { kind: 'event_changed'; event: EventSummary; previousEvent: EventSummary }
   | { kind: 'event_cancelled'; note: string | null }

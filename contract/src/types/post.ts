@@ -36,6 +36,8 @@ export interface Post extends LikeState, AttendanceState {
   status: 'visible' | 'hidden';
   /** The moderator's explanation; null if the post is visible or none was given. */
   hiddenReason: string | null;
+  /** Hidden after reports, and not yet reviewed by a moderator. */
+  isAutoHidden: boolean;
   author: Author;
   imagePath: string | null;
   imageWidth: number | null;

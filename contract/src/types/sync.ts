@@ -1,4 +1,5 @@
 import type { ReviewCounts } from './moderation';
+import type { CampusNotice } from './notice';
 import type { Post, PostStub } from './post';
 import type { Author } from './user';
 
@@ -31,6 +32,7 @@ export interface PolledChanges extends PostChanges {
 /** The values that every poll reports. They must stay small: an empty poll is under 1 KB. */
 export interface PollStatus {
   isSuspended: boolean;
+  notice: CampusNotice | null;
   /** Null unless the caller can moderate. */
   reviewCounts: ReviewCounts | null;
   unreadNotificationCount: number;

@@ -17,6 +17,7 @@ import {
 } from './commands';
 import { addSourceCommands } from './source-program';
 import { describeStats } from './stats';
+import { unverifyUser, verifyUser } from './verification-commands';
 import { verifyData } from './verify-data';
 
 /** Commands scan whole tables, which no request does. */
@@ -59,6 +60,8 @@ addUserCommand('grant-moderator', 'make a member a moderator', (services, user) 
 addUserCommand('revoke-moderator', "remove a member's moderator role", (services, user) =>
   setModeratorRole(services, user, false),
 );
+addUserCommand('verify-user', 'give an office or a society the verified mark', verifyUser);
+addUserCommand('unverify-user', "remove a member's verified mark", unverifyUser);
 addUserCommand('revoke-sessions', 'sign a member out on every phone', revokeSessions);
 program
   .command('reset-auth-limits')

@@ -51,6 +51,18 @@ test('a role change applies to the next request and is logged', async () => {
   expect(await listActionTypes(member)).toEqual(['grant_moderator', 'revoke_moderator']);
 });
 
+test('verify-user lists similar names, and it and unverify-user are logged', async () => {
+  const office = await createMember(testServer, { displayName: 'Academic Registry' });
+  const imitator = await createMember(testServer, { displayName: 'academic registry' });
+  const getIsVerified = async () =>
+    (await testServer.sendRequest(office, 'GET', '/me')).body.isVerified;
+  expect((await runAdmin(['verify-user', office.email])).stdout).toContain(imitator.email);
+  expect(await getIsVerified()).toBe(true);
+  await runAdmin(['unverify-user', office.email]);
+  expect(await getIsVerified()).toBe(false);
+  expect(await listActionTypes(office)).toEqual(['operator_verify', 'operator_unverify']);
+});
+
 test('revoke-sessions, export-user and delete-user act on the named member only', async () => {
   const member = await createMember(testServer);
   const otherMember = await createMember(testServer);

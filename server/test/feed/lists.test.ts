@@ -36,6 +36,7 @@ test('a post has the same fields in a list and in detail, and no e-mail address'
     id,
     status: 'visible',
     hiddenReason: null,
+    isAutoHidden: false,
     author: { id: author.id, displayName: author.displayName, faculty: 'Law', isVerified: false },
     imagePath: null,
     imageWidth: null,

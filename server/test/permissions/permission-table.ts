@@ -69,6 +69,7 @@ export const PERMISSION_TABLE = {
   'DELETE /me/blocks/{userId}': { statuses: allowMembers(204) },
   'GET /me/posts': { statuses: allowMembers(200) },
   'GET /me/bookmarks': { statuses: allowMembers(200) },
+  'GET /notice/posts': { statuses: allowMembers(200) },
   'GET /members/{id}': { statuses: allowMembers(200) },
   'GET /members/{id}/posts': { statuses: allowMembers(200) },
 
@@ -129,4 +130,17 @@ export const PERMISSION_TABLE = {
     statuses: allowModerators(200),
   },
   'DELETE /moderation/members/{id}/suspension': { statuses: allowModerators(200) },
+  'GET /moderation/members/{id}/similar-names': { statuses: allowModerators(200) },
+  'PUT /moderation/members/{id}/verification': { statuses: allowModerators(204) },
+  'DELETE /moderation/members/{id}/verification': { statuses: allowModerators(204) },
+  'GET /moderation/posts/{id}/notice-audience': { statuses: DECIDE_POST },
+  'PUT /moderation/notice': {
+    createBody: (post) => ({ postId: post.id, durationHours: 1 }),
+    statuses: {
+      visible: allowModerators(204),
+      hidden: allowModerators(409),
+      deleted: allowModerators(404),
+    },
+  },
+  'DELETE /moderation/notice': { statuses: allowModerators(204) },
 };

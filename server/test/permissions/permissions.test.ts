@@ -46,13 +46,21 @@ async function createScenario(role, postStatus, postInput) {
 }
 
 async function getResponseStatus(route, role, postStatus) {
-  const { body, query = '', isUpload, postInput } = PERMISSION_TABLE[route];
+  const {
+    body,
+    createBody = () => body,
+    query = '',
+    isUpload,
+    postInput,
+  } = PERMISSION_TABLE[route];
   const { caller, post } = await createScenario(role, postStatus, postInput);
   const otherMember = await createMember(testServer);
   const [method, path] = route.split(' ');
   const url =
     path === '/media/{id}' ? post.imagePath : path.replace(/\{\w+\}/, (post ?? otherMember).id);
-  const payload = isUpload ? createUploadForm(await createCanvas().jpeg().toBuffer()) : body;
+  const payload = isUpload
+    ? createUploadForm(await createCanvas().jpeg().toBuffer())
+    : createBody(post);
   return (await testServer.sendRequest(caller, method, url + query, payload)).status;
 }
 

@@ -17,6 +17,7 @@ export function createPost(number: number, fields: Partial<Post> = {}): Post {
     category: 'news',
     status: 'visible',
     hiddenReason: null,
+    isAutoHidden: false,
     author: { id: 'author-1', displayName: 'Library Services', faculty: null, isVerified: false },
     imagePath: null,
     imageWidth: null,

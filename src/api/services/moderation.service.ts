@@ -5,7 +5,7 @@ import type {
   ModerationAction,
   ModerationItem,
   ModerationSummary,
-  NameResetInput,
+  ExpectedName,
   Page,
   Post,
   PostDecision,
@@ -49,7 +49,7 @@ export async function fetchMember(memberId: string): Promise<MemberRecord> {
 
 export async function resetMemberName(
   memberId: string,
-  input: NameResetInput,
+  input: ExpectedName,
 ): Promise<MemberRecord> {
   return (await apiClient.post(`/moderation/members/${memberId}/reset-name`, input)).data;
 }

@@ -12,10 +12,14 @@ const operatorActionTypes: ModerationAction['type'][] = [
   'grant_moderator',
   'revoke_moderator',
   'delete_post',
+  'operator_verify',
+  'operator_unverify',
 ];
 
 function describeActor({ type, moderator }: ModerationAction): string {
   if (moderator) return i18n.t('moderation.log.byModerator', { name: moderator.displayName });
+  if (type === 'auto_unverify') return i18n.t('moderation.log.byNameChange');
+  if (type === 'auto_remove_notice') return i18n.t('moderation.log.byEdit');
   if (type === 'auto_hide') {
     return i18n.t('moderation.log.byReports', { count: AUTO_HIDE_REPORT_COUNT });
   }

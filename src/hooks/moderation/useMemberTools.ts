@@ -1,7 +1,7 @@
 import type {
   MemberRecord,
   ModerationActionType,
-  NameResetInput,
+  ExpectedName,
   SuspensionInput,
   SuspensionLiftInput,
 } from '@quadwire/contract';
@@ -86,7 +86,7 @@ function useMemberWrite<Input>(
 export function useResetMemberName(
   memberId: string,
   onFinished: FinishHandler,
-): WriteState<NameResetInput> {
+): WriteState<ExpectedName> {
   return useMemberWrite(memberId, {
     type: 'reset_name',
     sendRequest: resetMemberName,

@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
+import type { Services } from '../../infrastructure/services';
+import { createNotification } from '../notifications/create-notification';
 import { closeReports } from './close-reports';
 import { IS_AWAITING_REVIEW_SQL } from './review-sql';
 
@@ -10,7 +12,8 @@ import { IS_AWAITING_REVIEW_SQL } from './review-sql';
  */
 export async function hideMemberPosts(
   transaction: Database,
-  moderatorId: string,
+  jobQueue: Services['jobQueue'],
+  moderatorId: string | null,
   memberId: string,
   reason: string | null,
 ): Promise<void> {
@@ -28,5 +31,12 @@ export async function hideMemberPosts(
     transaction,
     rows.map(({ postId }) => postId),
     'hide',
+  );
+  if (rows.length === 0) return;
+  await createNotification(
+    transaction,
+    jobQueue,
+    { kind: 'posts_hidden', postCount: rows.length, reason },
+    { recipientIds: [memberId] },
   );
 }

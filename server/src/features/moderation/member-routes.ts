@@ -1,4 +1,4 @@
-import { nameResetSchema, suspensionLiftSchema, suspensionSchema } from '@quadwire/contract';
+import { expectedNameSchema, suspensionLiftSchema, suspensionSchema } from '@quadwire/contract';
 import type { FastifyContextConfig } from 'fastify';
 
 import type { Server } from '../../infrastructure/http/server';
@@ -12,13 +12,13 @@ import {
   planSuspensionLift,
 } from './member-tools';
 
-export function registerMemberToolRoutes(server: Server, { database }: Services): void {
+export function registerMemberToolRoutes(server: Server, services: Services): void {
   const config: FastifyContextConfig = { access: 'moderator', success: [200, 'MemberRecord'] };
 
   server.get(
     '/moderation/members/:id',
     { config, schema: { summary: "Read a member's address and moderation history", params } },
-    (request) => getMemberRecord(database, request.params.id),
+    (request) => getMemberRecord(services.database, request.params.id),
   );
 
   server.post(
@@ -28,24 +28,24 @@ export function registerMemberToolRoutes(server: Server, { database }: Services)
       schema: {
         summary: "Replace a member's name with a neutral one",
         params,
-        body: nameResetSchema,
+        body: expectedNameSchema,
       },
     },
     ({ viewer, params: { id }, body }) =>
-      changeMember(database, viewer.id, id, planNameReset, body),
+      changeMember(services, viewer.id, id, planNameReset, body),
   );
 
   server.put(
     '/moderation/members/:id/suspension',
     { config, schema: { summary: 'Suspend a member', params, body: suspensionSchema } },
     ({ viewer, params: { id }, body }) =>
-      changeMember(database, viewer.id, id, () => planSuspension(body), body),
+      changeMember(services, viewer.id, id, () => planSuspension(body), body),
   );
 
   server.delete(
     '/moderation/members/:id/suspension',
     { config, schema: { summary: 'Lift a suspension', params, querystring: suspensionLiftSchema } },
     ({ viewer, params: { id }, query }) =>
-      changeMember(database, viewer.id, id, planSuspensionLift, query),
+      changeMember(services, viewer.id, id, planSuspensionLift, query),
   );
 }

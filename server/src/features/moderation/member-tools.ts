@@ -1,13 +1,15 @@
 import type {
   MemberRecord,
   ModerationActionType,
-  NameResetInput,
+  ExpectedName,
   SuspensionInput,
 } from '@quadwire/contract';
 import type { Updateable } from 'kysely';
 
 import type { Database, Tables } from '../../infrastructure/database/connection';
 import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error';
+import type { Services } from '../../infrastructure/services';
+import { createNotification, type NewNotification } from '../notifications/create-notification';
 import { selectUser } from '../users/select-user';
 import { getActiveSuspension, serializeUser, type UserRow } from '../users/user-json';
 import { findModerationActions, recordModerationAction } from './action-log';
@@ -16,15 +18,17 @@ import { hideMemberPosts } from './hide-member-posts';
 const MEMBER_ACTION_COUNT = 50;
 const DAY_MS = 24 * 3_600_000;
 
-interface MemberChange {
+export interface MemberChange {
   type: ModerationActionType;
   columns: Updateable<Tables['users']>;
   detail?: string;
+  /** Sent to the member. */
+  notification?: NewNotification;
   shouldHidePosts?: boolean;
 }
 
 /** What the moderator saw of the member. An absent field is not checked. */
-type ExpectedMember = NameResetInput & Pick<SuspensionInput, 'expectedSuspendedUntil'>;
+type ExpectedMember = ExpectedName & Pick<SuspensionInput, 'expectedSuspendedUntil'>;
 
 function assertMemberState(member: UserRow, expected: ExpectedMember): void {
   for (const [name, storedValue] of [
@@ -63,8 +67,9 @@ export function planNameReset({ id, displayName, faculty }: UserRow): MemberChan
   if (displayName === null || (displayName === neutralName && faculty === null)) return null;
   return {
     type: 'reset_name',
-    columns: { displayName: neutralName, faculty: null },
+    columns: { displayName: neutralName, faculty: null, verifiedAt: null },
     detail: displayName,
+    notification: { kind: 'name_reset' },
   };
 }
 
@@ -89,8 +94,8 @@ export function planSuspensionLift(member: UserRow): MemberChange | null {
 
 /** Applies and logs the change that `planChange` returns for the locked row; null is a no-op. */
 export async function changeMember(
-  database: Database,
-  moderatorId: string,
+  { database, jobQueue }: Services,
+  moderatorId: string | null,
   memberId: string,
   planChange: (member: UserRow) => MemberChange | null,
   expected: ExpectedMember = {},
@@ -104,10 +109,10 @@ export async function changeMember(
     if (member) assertMemberState(member, expected);
     const change = member && planChange(member);
     if (change) {
-      const { type, columns, detail } = change;
+      const { type, columns, detail, notification } = change;
       await transaction.updateTable('users').set(columns).where('id', '=', memberId).execute();
       if (change.shouldHidePosts)
-        await hideMemberPosts(transaction, moderatorId, memberId, detail ?? null);
+        await hideMemberPosts(transaction, jobQueue, moderatorId, memberId, detail ?? null);
       await recordModerationAction(transaction, {
         type,
         moderatorId,
@@ -115,6 +120,9 @@ export async function changeMember(
         detail,
         suspendedUntil: columns.suspendedUntil,
       });
+      if (notification) {
+        await createNotification(transaction, jobQueue, notification, { recipientIds: [memberId] });
+      }
     }
     return getMemberRecord(transaction, memberId);
   });

@@ -1,13 +1,14 @@
 import type { HideInput, Post, PostDecision } from '@quadwire/contract';
 
-import type { Database } from '../../infrastructure/database/connection';
 import { ApiError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
+import type { Services } from '../../infrastructure/services';
 import { lockPost, type PostRow } from '../posts/lock-post';
 import { loadPost } from '../posts/post-sql';
 import { assertPostVersion } from '../posts/post-version';
 import { recordModerationAction } from './action-log';
 import { closeReports } from './close-reports';
+import { notifyOfVisibility } from './notify-author';
 
 /**
  * Throws `post_changed` if the post has open reports that the moderator did not see, or if those
@@ -30,7 +31,7 @@ function isHiddenAfter(decision: PostDecision, post: PostRow): boolean {
  * Without `reason`, a post that is already hidden keeps its reason.
  */
 export async function applyPostDecision(
-  database: Database,
+  { database, jobQueue }: Services,
   moderator: Viewer,
   postId: string,
   decision: PostDecision,
@@ -46,14 +47,13 @@ export async function applyPostDecision(
     const isAwaitingReview = post.reportCount > 0 || post.isAutoHidden || post.isEditedWhileHidden;
 
     if (isAwaitingReview || status !== post.status || hiddenReason !== post.hiddenReason) {
+      const visibility = { status, hiddenReason, isAutoHidden: false } as const;
       await closeReports(transaction, [postId], decision);
       await transaction
         .updateTable('posts')
         .set({
-          status,
-          hiddenReason,
+          ...visibility,
           hiddenAt: isHidden ? (post.hiddenAt ?? new Date()) : null,
-          isAutoHidden: false,
           isEditedWhileHidden: false,
           ...(isHidden && post.status === 'hidden' && { version: post.version + 1 }),
         })
@@ -66,6 +66,7 @@ export async function applyPostDecision(
         postId,
         detail: reason,
       });
+      await notifyOfVisibility(transaction, jobQueue, post, visibility);
     }
     return loadPost(transaction, moderator, postId);
   });

@@ -9,16 +9,23 @@ import type { Services } from '../../infrastructure/services';
 import { createNotification } from '../notifications/create-notification';
 import { lockPost, type PostRow } from '../posts/lock-post';
 import { recordModerationAction } from './action-log';
+import { notifyOfVisibility } from './notify-author';
 import { enqueueReviewMails } from './review-mail';
 
-async function autoHidePost(transaction: Database, post: PostRow): Promise<void> {
+async function autoHidePost(
+  transaction: Database,
+  jobQueue: Services['jobQueue'],
+  post: PostRow,
+): Promise<void> {
   const postId = post.id;
+  const visibility = { status: 'hidden', hiddenReason: null, isAutoHidden: true } as const;
   await transaction
     .updateTable('posts')
-    .set({ status: 'hidden', isAutoHidden: true, hiddenAt: new Date() })
+    .set({ ...visibility, hiddenAt: new Date() })
     .where('id', '=', postId)
     .execute();
   await recordModerationAction(transaction, { type: 'auto_hide', postId, memberId: post.authorId });
+  await notifyOfVisibility(transaction, jobQueue, post, visibility);
 }
 
 /** Stores a report with a copy of the post's text, and hides the post at the threshold. */
@@ -53,7 +60,7 @@ export async function reportPost(
 
     const isFirstReport = post.reportCount === 0;
     const shouldHide = post.status === 'visible' && post.reportCount + 1 >= AUTO_HIDE_REPORT_COUNT;
-    if (shouldHide) await autoHidePost(transaction, post);
+    if (shouldHide) await autoHidePost(transaction, jobQueue, post);
     if (isFirstReport)
       await createNotification(transaction, jobQueue, { kind: 'report_received', postId });
     if (isFirstReport || shouldHide) await enqueueReviewMails(transaction, jobQueue);

@@ -8,6 +8,7 @@ import { registerMemberToolRoutes } from './member-routes';
 import { applyPostDecision } from './post-decisions';
 import { registerQueueRoutes } from './queue-routes';
 import { reportPost } from './report-post';
+import { registerVerificationRoutes } from './verification-routes';
 
 export function registerModerationRoutes(server: Server, services: Services): void {
   server.post(
@@ -28,7 +29,7 @@ export function registerModerationRoutes(server: Server, services: Services): vo
     '/moderation/posts/:id/hide',
     { config, schema: { summary: 'Hide a post and close its reports', params, body: hideSchema } },
     (request) =>
-      applyPostDecision(services.database, request.viewer, request.params.id, 'hide', request.body),
+      applyPostDecision(services, request.viewer, request.params.id, 'hide', request.body),
   );
 
   for (const [decision, summary] of [
@@ -39,16 +40,11 @@ export function registerModerationRoutes(server: Server, services: Services): vo
       `/moderation/posts/:id/${decision}`,
       { config, schema: { summary, params, body: decisionSchema } },
       (request) =>
-        applyPostDecision(
-          services.database,
-          request.viewer,
-          request.params.id,
-          decision,
-          request.body,
-        ),
+        applyPostDecision(services, request.viewer, request.params.id, decision, request.body),
     );
   }
 
   registerQueueRoutes(server, services);
   registerMemberToolRoutes(server, services);
+  registerVerificationRoutes(server, services);
 }

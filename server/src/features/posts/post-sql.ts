@@ -58,6 +58,7 @@ export function buildAuthorJsonSql(userIdSql: string): string {
 export const POST_FIELDS_SQL = `
   select posts.id, posts.title, posts.body, posts.category, posts.status, posts.version,
     case when posts.status = 'hidden' then posts.hidden_reason end as "hiddenReason",
+    posts.is_auto_hidden as "isAutoHidden",
     ${buildAuthorJsonSql('posts.author_id')} as author,
     posts.image_path as "imagePath",
     posts.image_width as "imageWidth",

@@ -1,6 +1,7 @@
 import type { PollStatus } from '@quadwire/contract';
 
 import { REVIEW_COUNTS_SQL } from '../moderation/review-sql';
+import { NOTICE_JSON_SQL } from '../notices/notice-sql';
 import { UNREAD_NOTIFICATION_COUNT_SQL } from '../notifications/notification-sql';
 
 /**
@@ -10,6 +11,7 @@ import { UNREAD_NOTIFICATION_COUNT_SQL } from '../notifications/notification-sql
 const STATUS_FIELDS_SQL: Record<keyof PollStatus, string> = {
   isSuspended: '(select $isSuspended::boolean)',
   reviewCounts: `case when (select $isModerator::boolean) then ${REVIEW_COUNTS_SQL} end`,
+  notice: NOTICE_JSON_SQL,
   unreadNotificationCount: UNREAD_NOTIFICATION_COUNT_SQL,
 };
 

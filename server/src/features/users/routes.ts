@@ -17,6 +17,8 @@ export function registerUserRoutes(server: Server, { database }: Services): void
     '/me',
     {
       schema: { summary: 'Update the profile', body: profileUpdateSchema },
+      // `updateProfile` validates the body, since the rules exempt the stored values.
+      validatorCompiler: () => (body: unknown) => ({ value: body ?? {} }),
       config: { success: [200, 'User'] },
     },
     async ({ viewer, body }) => serializeUser(await updateProfile(database, viewer.id, body)),

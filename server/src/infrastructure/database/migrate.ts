@@ -13,6 +13,7 @@ import { deletedAccountSessionsMigration } from './migrations/0009-deleted-accou
 import { signInMigration } from './migrations/0010-sign-in';
 import { dataRetentionMigration } from './migrations/0011-data-retention';
 import { notificationsMigration } from './migrations/0012-notifications';
+import { campusNoticeMigration } from './migrations/0014-campus-notice';
 import { reviewMailMigration } from './migrations/0015-review-mail';
 import { sourcesMigration } from './migrations/0016-sources';
 import { searchTermsMigration } from './migrations/0017-search-terms';
@@ -40,6 +41,7 @@ const migrations: Record<string, Migration> = {
   '0010-sign-in': createMigration(signInMigration),
   '0011-data-retention': createMigration(dataRetentionMigration),
   '0012-notifications': createMigration(notificationsMigration),
+  '0014-campus-notice': createMigration(campusNoticeMigration),
   '0015-review-mail': createMigration(reviewMailMigration),
   '0016-sources': createMigration(sourcesMigration),
   '0017-search-terms': createMigration(searchTermsMigration),

@@ -16,6 +16,13 @@ export interface ModerationTables {
     reportedEventLocation: string | null;
     createdAt: Generated<Date>;
   };
+  campusNotice: {
+    isSingleton: Generated<boolean>;
+    id: string;
+    postId: string;
+    expiresAt: Date;
+    isAnnounced: boolean;
+  };
   moderationActions: {
     id: Generated<string>;
     type: ModerationActionType;
