@@ -205,7 +205,10 @@ test('the moderation queue and its sheets', async ({ backend, openApp }) => {
   await expectAccessiblePage(queueButton);
   await queueButton.click();
   await expectAccessiblePage(getQueueRows(page));
-  await expectAccessibleModal(page, 'Hide', 'Hide this post');
+  await expectAccessibleModal(page, 'Keep hidden', `Keep “${post.title}” hidden`);
+  await getQueueRows(page).getByText(post.title).click();
+  await expectAccessiblePage(page.getByTestId('review-panel'));
+  await goBack(page);
 
   for (const [listLabel, expectedText] of [
     ['Deleted', 'Text as reported'],
@@ -220,7 +223,7 @@ test('the moderation queue and its sheets', async ({ backend, openApp }) => {
   await memberButton.click();
   await expectAccessiblePage(page.getByText('Earlier actions'));
   await getButton(page, 'Suspend').click();
-  await expectAccessiblePage(page.getByRole('dialog', { name: 'Suspend this member' }));
+  await expectAccessiblePage(page.getByRole('dialog', { name: 'Suspend Jazz Society' }));
   await page.keyboard.press('Escape');
   await getButton(page.getByRole('dialog', { name: 'Member details' }), 'Close').click();
   await expect(memberButton).toBeFocused();

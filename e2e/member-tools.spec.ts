@@ -28,7 +28,10 @@ test('the member sheet shows the address, resets the name and records it', async
   await expect(sheet).toContainText('No moderator has acted on this member');
 
   await getButton(sheet, 'Reset name').click();
-  await getButton(page.getByRole('dialog', { name: 'Reset this name?' }), 'Reset name').click();
+  await getButton(
+    page.getByRole('dialog', { name: 'Reset the name “Jazz Society”?' }),
+    'Reset name',
+  ).click();
   await expect(sheet).toContainText(/Name reset.*Was “Jazz Society”.*By Mina Park/);
   await getButton(sheet, 'Close').click();
   await expect(detail.getByText(/^Member \w{4}$/)).toBeVisible();
@@ -45,7 +48,8 @@ test('a suspended member still reads, is told why and until when, and can report
   const authorPage = await openAppOnNewDevice(author);
   const page = await openApp(await backend.createModerator());
   await openModerationQueue(page);
-  await getButton(page, 'Member details: Jazz Society').click();
+  await page.getByTestId('queue-byline').click();
+  await getButton(page, 'Member details').click();
 
   await getButton(page, 'Suspend').click();
   await page.getByRole('radio', { name: '30 days' }).click();

@@ -63,8 +63,10 @@ test('the queue lists auto-hidden posts first, and logs each decision', async ({
 
   await getButton(rows.last(), 'Dismiss reports').click();
   await expect(rows).toHaveCount(1);
-  await getButton(rows, 'Hide').click();
-  await getButton(page, 'Hide post').click();
+  await expect(page.getByText('Reports dismissed: Lectures are cancelled')).toBeVisible();
+  await getButton(rows, 'Keep hidden').click();
+  const sheet = page.getByRole('dialog', { name: 'Keep “Winter jazz night” hidden' });
+  await getButton(sheet, 'Keep hidden').click();
   await expect(page.getByText('Nothing to review')).toBeVisible();
 
   await selectQueueList(page, 'Hidden');
@@ -106,8 +108,10 @@ test('the reported text outlives an edit and a deletion', async ({ backend, open
   await expect(page.getByText('This post has been deleted in the meantime.')).toBeVisible();
   await expect(page.getByText('No hidden posts')).toBeVisible();
   await selectQueueList(page, 'Deleted');
-  await expect(row).toHaveText(/Post by Jazz Society.*Winter jazz night/);
+  await expect(row).toHaveText(/Deleted .*Jazz Society.*Winter jazz night/);
   await expect(row).toContainText(post.body);
+  await selectQueueList(page, 'Log');
+  await expect(row).toHaveText(/Post hidden.*A harmless title \(deleted\)/);
 });
 
 test('long reports start collapsed, and a row opens its post', async ({ backend, openApp }) => {

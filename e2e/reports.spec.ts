@@ -77,5 +77,10 @@ test('the fifth report hides the post and mails the moderators a link to it', as
     ]);
   const [postPath] = backend.mailServer.messages[0].text.match(/\/p\/\S+/);
   const moderatorPage = await openApp(moderator, postPath);
-  await expect(getButton(moderatorPage, 'Restore')).toBeVisible();
+  const panel = moderatorPage.getByTestId('review-panel');
+  await expect(panel).toContainText(/5 reports.*Hidden automatically.*Spam 5/);
+  await expect(panel.getByRole('button')).toHaveText(['Keep hidden', 'Restore', 'Dismiss reports']);
+  await getButton(moderatorPage, 'Restore').click();
+  await expect(moderatorPage.getByText(`Post restored: ${post.title}`)).toBeVisible();
+  await expect(panel).toBeHidden();
 });

@@ -38,7 +38,7 @@ export async function openTab(page: Page, name: 'Home' | 'News' | 'Events' | 'Ex
 
 /** Opens Profile from a tab, then its row whose name starts with `rowName`, if one is given. */
 export async function openProfile(page: Page, rowName?: string) {
-  await page.getByRole('button', { name: 'Profile', exact: true }).click();
+  await page.getByRole('button', { name: /^Profile(, \d+ to review)?$/ }).click();
   if (rowName) await page.getByRole('button', { name: new RegExp(`^${rowName}`) }).click();
 }
 

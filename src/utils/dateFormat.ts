@@ -35,7 +35,7 @@ export function formatTime(date: DateInput): string {
 }
 
 /** "15 Jan", with the year unless it is the current one. */
-function formatDate(date: DateInput, nowMs: number): string {
+export function formatDate(date: DateInput, nowMs: number): string {
   return format(date, isSameYear(date, nowMs) ? 'd MMM' : 'd MMM yyyy');
 }
 

@@ -1,4 +1,9 @@
-import type { MemberRecord, ModerationAction, ModerationActionType } from '@quadwire/contract';
+import type {
+  MemberRecord,
+  ModerationAction,
+  ModerationActionType,
+  User,
+} from '@quadwire/contract';
 
 /** How far the phone's clock may be ahead of the server's. */
 const maxClockSkewMs = 60_000;
@@ -9,12 +14,16 @@ interface SentAction {
   sentAtMs: number;
 }
 
+export function canModerate({ isModerator, suspension }: User): boolean {
+  return isModerator && suspension === null;
+}
+
 /** Returns the latest action on the member's post with `postId`, or without it on the account. */
 export function findLatestAction(
   member: MemberRecord,
   postId?: string,
 ): ModerationAction | undefined {
-  return member.actions.find(({ post }) => post?.id === postId);
+  return member.actions.find(({ post, deletedPost }) => !deletedPost && post?.id === postId);
 }
 
 /** True if `action` is the log entry of a request whose response was lost. */

@@ -1,5 +1,7 @@
 import { getEventState, type Post, type User } from '@quadwire/contract';
 
+import { canModerate } from './moderationActions';
+
 /** `reported` is the disabled form of `report`. */
 export type PostAction =
   | 'edit'
@@ -23,14 +25,14 @@ function isCancellable({ eventStart, eventEnd, isCancelled }: Post): boolean {
 export function listPostActions(post: Post, viewer: User, isAuthorBlocked: boolean): PostAction[] {
   const isVisible = post.status === 'visible';
   const actions: PostAction[] = [];
-  if (viewer.isModerator) actions.push(isVisible ? 'hide' : 'restore');
+  if (canModerate(viewer)) actions.push(isVisible ? 'hide' : 'restore');
   if (post.author.id === viewer.id) {
     actions.push('edit');
     if (isVisible && post.category === 'event') actions.push('postAgain');
     if (isCancellable(post)) actions.push('cancel');
     return [...actions, 'delete'];
   }
-  if (viewer.isModerator) actions.push('member');
+  if (canModerate(viewer)) actions.push('member');
   if (isVisible) actions.push(post.isReportedByViewer ? 'reported' : 'report');
   return [...actions, isAuthorBlocked ? 'unblock' : 'block'];
 }

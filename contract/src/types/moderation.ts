@@ -28,6 +28,8 @@ export interface ReportSummary {
 export interface ModerationItem extends ReportSummary {
   post: Post;
   authorJoinedAt: string;
+  /** The post is in `GET /moderation/reports`. */
+  isReported: boolean;
   isAutoHidden: boolean;
   /** The author edited the post while it was hidden. Any decision clears the mark. */
   isEditedWhileHidden: boolean;

@@ -8,6 +8,8 @@ import { renderApp } from '../support/renderApp';
 const route = 'GET /moderation/reports';
 const item = {
   post: createPost(1),
+  authorJoinedAt: '2026-09-01T09:00:00.000Z',
+  isReported: true,
   isAutoHidden: false,
   isEditedWhileHidden: false,
   reportCount: 1,

@@ -35,6 +35,10 @@ export async function fetchModerationPage<Name extends ModerationListName>(
   return (await apiClient.get(`/moderation/${listName}`, { params: { cursor } })).data;
 }
 
+export async function fetchModerationItem(postId: string): Promise<ModerationItem> {
+  return (await apiClient.get<ModerationItem>(`/moderation/posts/${postId}`)).data;
+}
+
 export async function sendPostDecision(
   postId: string,
   decision: PostDecision,

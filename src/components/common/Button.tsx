@@ -24,8 +24,8 @@ export interface ButtonAction {
 interface ButtonProps extends Omit<ScalePressableProps, 'children' | 'disabled'> {
   label: string;
   variant?: ButtonVariant;
-  /** Heights of 52, 44 and 36 pt. The touch target is never under 44 pt. */
-  size?: 'large' | 'medium' | 'small';
+  /** Heights of 52, 44, 44 with less padding, and 36 pt. The touch target is never under 44 pt. */
+  size?: 'large' | 'medium' | 'compact' | 'small';
   icon?: Icon;
   isDisabled?: boolean;
   /** Shows a spinner in place of the label and ignores presses. */
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   surface: { justifyContent: 'center', borderRadius: radii.full, paddingVertical: spacing.xs },
   large: { minHeight: sizes.primaryButton, paddingHorizontal: spacing.xxl },
   medium: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.xl },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   small: { minHeight: 36, paddingHorizontal: spacing.lg },
   content: {
     flexDirection: 'row',

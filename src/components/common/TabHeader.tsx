@@ -5,6 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useModerationCount } from '../../hooks/moderation/useModerationCount';
 import { barMaxFontScale, sizes, spacing } from '../../theme';
 import { ActivityButton } from './ActivityButton';
 import { AppText } from './AppText';
@@ -23,6 +24,7 @@ interface TabHeaderProps {
 export function TabHeader({ title, status, action }: TabHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const reviewCount = useModerationCount();
   return (
     <View style={styles.header}>
       <View style={styles.titleGroup}>
@@ -53,7 +55,12 @@ export function TabHeader({ title, status, action }: TabHeaderProps): ReactEleme
       <IconButton
         icon={UserCircleIcon}
         iconSize={28}
-        label={t('common.profile')}
+        label={
+          reviewCount > 0
+            ? t('moderation.profileWithCount', { count: reviewCount })
+            : t('common.profile')
+        }
+        hasDot={reviewCount > 0}
         onPress={() => navigation.navigate('Profile')}
       />
     </View>

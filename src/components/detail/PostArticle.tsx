@@ -18,12 +18,21 @@ import { SourceLink } from './SourceLink';
 /** Beyond this, common words in the title are wider than a phone's screen. */
 const titleMaxFontScale = 1.5;
 
+interface PostArticleProps {
+  post: Post;
+  /** Replaces the notice that the post is hidden. */
+  header: ReactElement | null;
+}
+
 /** The scrolling content of Post detail. */
-export const PostArticle = memo(function PostArticle({ post }: { post: Post }): ReactElement {
+export const PostArticle = memo(function PostArticle({
+  post,
+  header,
+}: PostArticleProps): ReactElement {
   const { author, eventStart } = post;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      {post.status === 'hidden' && <HiddenNotice post={post} />}
+      {header ?? (post.status === 'hidden' && <HiddenNotice post={post} />)}
       <BlockedAuthorBanner author={author} />
       <PostPhoto post={post} />
       <View style={styles.heading}>

@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { usePostAgain } from '../../hooks/detail/usePostAgain';
 import { useSharePost } from '../../hooks/detail/usePostExport';
+import { usePendingReview } from '../../hooks/moderation/usePendingReview';
 import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import { useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
 import { getDraftValues } from '../../store/draftStore';
@@ -20,6 +21,7 @@ import { IconButton, StackHeader } from '../common';
 import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
 import { MemberSheet } from '../moderation/MemberSheet';
+import { ReviewPanel } from '../moderation/ReviewPanel';
 import { CancelEventSheet } from './CancelEventSheet';
 import { PostActionBar } from './PostActionBar';
 import { PostAgainDialog } from './PostAgainDialog';
@@ -39,7 +41,11 @@ export const PostDetailContent = memo(function PostDetailContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useCurrentUser();
-  const actions = listPostActions(post, viewer, useIsBlocked(post.author.id));
+  const review = usePendingReview(post);
+  // The review panel offers the decisions, with the reports that they close.
+  const actions = listPostActions(post, viewer, useIsBlocked(post.author.id)).filter(
+    (action) => !review || (action !== 'hide' && action !== 'restore'),
+  );
   const unblock = useUnblockMember(post.author);
   const { colors } = useTheme();
   const postAgain = usePostAgain(post);
@@ -94,7 +100,10 @@ export const PostDetailContent = memo(function PostDetailContent({
         }
       />
       <OfflineBanner />
-      <PostArticle post={post} />
+      <PostArticle
+        post={post}
+        header={review && <ReviewPanel item={review} onHide={() => startAction('hide')} />}
+      />
       <PostActionBar post={post} actions={actions} onAction={startAction} />
       {visibleModal !== undefined && (
         <>
@@ -120,7 +129,7 @@ export const PostDetailContent = memo(function PostDetailContent({
       )}
       {visibleModal !== undefined && viewer.isModerator && (
         <>
-          <HideSheet {...getModalProps('hide')} post={post} />
+          <HideSheet {...getModalProps('hide')} post={post} reportCount={review?.reportCount} />
           <MemberSheet {...getModalProps('member')} memberId={post.author.id} />
         </>
       )}

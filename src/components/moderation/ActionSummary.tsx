@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/dateFormat';
-import { AppText, CaptionLine } from '../common';
+import { AppText, AuthorName, CaptionLine } from '../common';
 import { Quotation } from './Quotation';
 
 const operatorActionTypes: ModerationAction['type'][] = [
@@ -28,6 +28,13 @@ function describeActor({ type, moderator }: ModerationAction): string {
     : i18n.t('moderation.log.byFormerModerator');
 }
 
+function describePost({ post, deletedPost }: ModerationAction): string | undefined {
+  if (!deletedPost) return post?.title;
+  return deletedPost.title === null
+    ? i18n.t('moderation.log.deletedPostByTime', { time: formatDateTime(deletedPost.createdAt) })
+    : i18n.t('moderation.log.deletedPostByTitle', { title: deletedPost.title });
+}
+
 interface ActionSummaryProps {
   action: ModerationAction;
   /** Names the member acted on, where the context does not. */
@@ -37,7 +44,8 @@ interface ActionSummaryProps {
 /** One entry of the moderation log: what was done, to what, why, by whom and when. */
 export function ActionSummary({ action, isMemberShown = false }: ActionSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { type, member, post, detail, suspendedUntil } = action;
+  const { type, member, detail, suspendedUntil } = action;
+  const postText = describePost(action);
   return (
     <View style={styles.summary}>
       <AppText weight="semibold">
@@ -45,15 +53,17 @@ export function ActionSummary({ action, isMemberShown = false }: ActionSummaryPr
           until: suspendedUntil ? formatDateTime(suspendedUntil) : '',
         })}
       </AppText>
-      {post && (
+      {postText !== undefined && (
         <AppText variant="excerpt" numberOfLines={2}>
-          {post.title}
+          {postText}
         </AppText>
       )}
       {isMemberShown && (
-        <AppText variant="excerpt" color="textSecondary">
-          {member?.displayName ?? t('moderation.log.formerMember')}
-        </AppText>
+        <AuthorName
+          author={member ?? { displayName: t('moderation.log.formerMember'), isVerified: false }}
+          variant="excerpt"
+          color="textSecondary"
+        />
       )}
       {detail !== null && (
         <Quotation

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../utils/dateFormat';
-import { AppText, CaptionLine, Chip, ChipRow } from '../common';
+import { AppText, Chip, ChipRow } from '../common';
+import { QueueByline } from './QueueByline';
 import { QueueRow } from './QueueRow';
 import { ReportDetails } from './ReportDetails';
 
@@ -16,22 +17,25 @@ export function DeletedPostRow({ item, onOpenMember }: DeletedPostRowProps): Rea
   const { t } = useTranslation();
   return (
     <QueueRow
-      member={item.author}
-      onOpenMember={onOpenMember}
       heading={
         <>
           <ChipRow>
             <Chip label={t('moderation.reportCount', { count: item.reportCount })} tone="error" />
           </ChipRow>
           <AppText variant="rowTitle">
-            {t('moderation.deletedPost', { name: item.author.displayName })}
+            {t('moderation.deletedTime', { time: formatDateTime(item.deletedAt) })}
           </AppText>
-          <CaptionLine
-            parts={[t('moderation.deletedTime', { time: formatDateTime(item.deletedAt) })]}
-          />
         </>
       }
     >
+      {item.isAuthorDeleted ? (
+        <QueueByline
+          author={{ ...item.author, displayName: t('moderation.log.formerMember') }}
+          onPress={() => onOpenMember(item.author.id)}
+        />
+      ) : (
+        <QueueByline author={item.author} />
+      )}
       <ReportDetails postId={item.postId} summary={item} />
     </QueueRow>
   );

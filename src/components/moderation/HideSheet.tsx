@@ -14,18 +14,20 @@ interface HideSheetProps extends PostModalProps {
 
 export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetProps): ReactElement {
   const { t } = useTranslation();
-  // The sheet covers the post, so a version that arrives while it is open has not been seen.
-  const [seenPost, setSeenPost] = useState(post);
-  if (!isVisible && seenPost !== post) setSeenPost(post);
+  // The sheet covers the post, so a change that arrives while it is open has not been seen.
+  const [seen, setSeen] = useState({ post, reportCount });
+  if (!isVisible && (seen.post !== post || seen.reportCount !== reportCount))
+    setSeen({ post, reportCount });
+  const isHidden = seen.post.status === 'hidden';
   const { startWrite, isPending, successCount } = usePostDecision(post.id, onClose);
   const form = useFormik({
     initialValues: { reason: '' },
     validationSchema: hideSchema,
     onSubmit: (values) =>
       startWrite({
-        post: seenPost,
+        post: seen.post,
         decision: 'hide',
-        expectedReportCount: reportCount,
+        expectedReportCount: seen.reportCount,
         reason: hideSchema.cast(values).reason,
       }),
   });
@@ -35,7 +37,9 @@ export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetPr
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t('moderation.hide.title')}
+      title={t(isHidden ? 'moderation.hide.keepTitle' : 'moderation.hide.title', {
+        title: seen.post.title,
+      })}
       description={t('moderation.hide.description')}
       onClose={onClose}
     >
@@ -49,7 +53,11 @@ export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetPr
         error={form.errors.reason}
         onChangeText={form.handleChange('reason')}
       />
-      <Button label={t('moderation.hide.submit')} isLoading={isPending} onPress={form.submitForm} />
+      <Button
+        label={t(isHidden ? 'moderation.decisions.keepHidden' : 'moderation.hide.submit')}
+        isLoading={isPending}
+        onPress={form.submitForm}
+      />
     </BottomSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useResetMemberName } from '../../hooks/moderation/useMemberTools';
+import { getMemberName, useResetMemberName } from '../../hooks/moderation/useMemberTools';
 import { BottomSheet, ConfirmDialog } from '../common';
 import { MemberDetails } from './MemberDetails';
 import type { MemberTool } from './MemberTools';
@@ -20,6 +20,7 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
   const [openTool, setOpenTool] = useState<MemberTool | null>(null);
   const closeTool = (): void => setOpenTool(null);
   const nameReset = useResetMemberName(memberId, closeTool);
+  const memberName = getMemberName(memberId);
 
   return (
     <>
@@ -32,7 +33,7 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
       </BottomSheet>
       <ConfirmDialog
         isVisible={openTool?.name === 'resetName'}
-        title={t('moderation.resetName.title')}
+        title={t('moderation.resetName.title', { name: memberName })}
         message={t('moderation.resetName.message')}
         confirmLabel={t('moderation.resetName.action')}
         isDestructive
@@ -45,6 +46,7 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
       <SuspendSheet
         key={memberId}
         memberId={memberId}
+        memberName={memberName}
         isVisible={openTool?.name === 'suspend'}
         onClose={closeTool}
       />

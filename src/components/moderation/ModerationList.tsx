@@ -28,10 +28,13 @@ interface ModerationListProps<Name extends ModerationListName> {
   listName: Name;
   keyExtractor: (item: ModerationListItems[Name]) => string;
   renderItem: ListRenderItem<ModerationListItems[Name]>;
+  /** Replaces the list's own empty state. */
+  emptyState?: ReactElement;
 }
 
 export function ModerationList<Name extends ModerationListName>({
   listName,
+  emptyState,
   ...listProps
 }: ModerationListProps<Name>): ReactElement {
   const { t } = useTranslation();
@@ -44,13 +47,15 @@ export function ModerationList<Name extends ModerationListName>({
       query={query}
       SkeletonRow={QueueSkeletonRow}
       emptyState={
-        <EmptyState
-          icon={emptyIcons[listName]}
-          title={t(`${textKey}.emptyTitle`)}
-          description={t(`${textKey}.emptyDescription`, {
-            retentionDays: REPORTED_TEXT_RETENTION_DAYS,
-          })}
-        />
+        emptyState ?? (
+          <EmptyState
+            icon={emptyIcons[listName]}
+            title={t(`${textKey}.emptyTitle`)}
+            description={t(`${textKey}.emptyDescription`, {
+              retentionDays: REPORTED_TEXT_RETENTION_DAYS,
+            })}
+          />
+        )
       }
     />
   );

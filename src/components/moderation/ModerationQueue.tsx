@@ -1,11 +1,14 @@
 import type { ModerationItem } from '@quadwire/contract';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ModerationListName } from '../../api/services/moderation.service';
+import { useSelectedList } from '../../hooks/moderation/useSelectedList';
+import { usePollStatus } from '../../store/sync/pollStore';
 import { sizes } from '../../theme';
-import { SegmentedControl } from '../common';
+import { EmptyState, SegmentedControl } from '../common';
 import { DeletedPostRow } from './DeletedPostRow';
 import { HideSheet } from './HideSheet';
 import { LogRow } from './LogRow';
@@ -18,7 +21,8 @@ const listNames: ModerationListName[] = ['reports', 'hidden', 'deleted', 'log'];
 /** The four moderation lists. The sheets are held here, since a refetch can unmount any row. */
 export function ModerationQueue(): ReactElement {
   const { t } = useTranslation();
-  const [listName, setListName] = useState<ModerationListName>('reports');
+  const [listName, setListName] = useSelectedList();
+  const editedPostCount = usePollStatus('reviewCounts')?.editedHiddenPostCount ?? 0;
   // The subject outlives `isVisible`, so that a sheet keeps its content while it closes.
   const [sheet, setSheet] = useState<{
     isVisible: boolean;
@@ -46,10 +50,21 @@ export function ModerationQueue(): ReactElement {
       {(listName === 'reports' || listName === 'hidden') && (
         <ModerationList
           listName={listName}
+          emptyState={
+            listName === 'reports' && editedPostCount > 0 ? (
+              <EmptyState
+                icon={EyeSlashIcon}
+                title={t('moderation.editedPosts.title')}
+                description={t('moderation.editedPosts.description', { count: editedPostCount })}
+                action={{
+                  label: t('moderation.editedPosts.action'),
+                  onPress: () => setListName('hidden'),
+                }}
+              />
+            ) : undefined
+          }
           keyExtractor={({ post }) => post.id}
-          renderItem={({ item }) => (
-            <ModerationItemRow item={item} onHide={openHideSheet} onOpenMember={openMemberSheet} />
-          )}
+          renderItem={({ item }) => <ModerationItemRow item={item} onHide={openHideSheet} />}
         />
       )}
       {listName === 'deleted' && (

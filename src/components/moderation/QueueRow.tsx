@@ -1,30 +1,20 @@
-import type { Author } from '@quadwire/contract';
-import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
-import { IconButton, OpacityPressable, SkeletonBlock } from '../common';
+import { OpacityPressable, SkeletonBlock } from '../common';
 
 interface QueueRowProps {
   heading: ReactNode;
   /** Makes `heading` a button. */
   onOpenPost?: () => void;
-  member: Author | null;
-  onOpenMember: (memberId: string) => void;
+  /** Shown beside `heading`. */
+  trailing?: ReactNode;
   children?: ReactNode;
 }
 
-/** The frame of a row in any moderation list: a heading beside the member's button, then details. */
-export function QueueRow({
-  heading,
-  onOpenPost,
-  member,
-  onOpenMember,
-  children,
-}: QueueRowProps): ReactElement {
-  const { t } = useTranslation();
+/** The frame of a row in any moderation list: a heading, then details. */
+export function QueueRow({ heading, onOpenPost, trailing, children }: QueueRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View testID="moderation-row" style={styles.row}>
@@ -36,15 +26,7 @@ export function QueueRow({
         ) : (
           <View style={styles.heading}>{heading}</View>
         )}
-        {member && (
-          <IconButton
-            icon={UserIcon}
-            iconSize={sizes.smallIcon}
-            hasBackground
-            label={t('moderation.openMember', { name: member.displayName })}
-            onPress={() => onOpenMember(member.id)}
-          />
-        )}
+        {trailing}
       </View>
       {children}
     </View>

@@ -4,21 +4,27 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSuspendMember } from '../../hooks/moderation/useMemberTools';
-import { BottomSheet, Button, FormField, RadioGroup } from '../common';
+import { BottomSheet, Button, FormField, RadioGroup, RowGroup, SwitchRow } from '../common';
 
 const durationChoicesDays = [1, 7, 30, MAX_SUSPENSION_DAYS];
 
 interface SuspendSheetProps {
   memberId: string;
+  memberName: string;
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps): ReactElement {
+export function SuspendSheet({
+  memberId,
+  memberName,
+  isVisible,
+  onClose,
+}: SuspendSheetProps): ReactElement {
   const { t } = useTranslation();
   const { startWrite, isPending, successCount } = useSuspendMember(memberId, onClose);
   const form = useFormik({
-    initialValues: { durationDays: 7, reason: '' },
+    initialValues: { durationDays: 7, reason: '', shouldHidePosts: false },
     validationSchema: suspensionSchema,
     // Suspend is offered only for a member who is not suspended.
     onSubmit: (values) =>
@@ -36,7 +42,7 @@ export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t('moderation.suspend.title')}
+      title={t('moderation.suspend.title', { name: memberName })}
       description={t('moderation.suspend.description')}
       onClose={closeSheet}
     >
@@ -46,6 +52,14 @@ export function SuspendSheet({ memberId, isVisible, onClose }: SuspendSheetProps
         value={form.values.durationDays}
         onChange={(durationDays) => form.setFieldValue('durationDays', durationDays)}
       />
+      <RowGroup>
+        <SwitchRow
+          label={t('moderation.suspend.hidePosts')}
+          description={t('moderation.suspend.hidePostsDescription')}
+          value={form.values.shouldHidePosts}
+          onChange={(shouldHidePosts) => form.setFieldValue('shouldHidePosts', shouldHidePosts)}
+        />
+      </RowGroup>
       <FormField
         label={t('moderation.reason')}
         placeholder={t('moderation.suspend.reasonPlaceholder')}

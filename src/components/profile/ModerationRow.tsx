@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useModerationCount } from '../../hooks/moderation/useModerationCount';
+import { requestPoll } from '../../store/sync/pollStore';
 import { createThemedStyles, radii } from '../../theme';
 import { AppText, SettingsRow } from '../common';
 
@@ -13,6 +14,7 @@ export function ModerationRow(): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const count = useModerationCount();
+  useFocusEffect(requestPoll);
   const countProps = count > 0 && {
     'aria-label': t('profile.moderationQueueWithCount', { count }),
     trailing: (

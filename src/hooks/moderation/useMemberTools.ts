@@ -44,6 +44,12 @@ export function useMemberRecord(memberId: string): UseQueryResult<MemberRecord> 
   });
 }
 
+/** Returns the name in the record that `useMemberRecord` has loaded. */
+export function getMemberName(memberId: string): string {
+  const member = queryClient.getQueryData<MemberRecord>(queryKeys.moderation('member', memberId));
+  return member?.displayName ?? i18n.t('moderation.log.formerMember');
+}
+
 function storeMemberRecord(member: MemberRecord): void {
   const { id, displayName, faculty } = member;
   queryClient.setQueryData(queryKeys.moderation('member', id), member);
@@ -66,10 +72,12 @@ function useMemberWrite<Input>(
         : null;
     },
     onSuccess(member) {
+      showToast(
+        i18n.t('moderation.outcome', { outcome: successMessage, subject: getMemberName(memberId) }),
+      );
       storeMemberRecord(member);
       void invalidateModerationQueries();
       onFinished?.();
-      showToast(successMessage);
     },
     async onError(error) {
       if (!hasErrorReason(error, 'member_changed')) {

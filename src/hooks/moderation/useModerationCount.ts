@@ -1,13 +1,8 @@
-import { useCurrentUser } from '../../store/sessionStore';
-import { useRefetchOnScreenFocus } from '../common/useRefetchOnScreenFocus';
-import { useModerationSummary } from './useModerationSummary';
+import { usePollStore } from '../../store/sync/pollStore';
 
-/** Returns the number of posts that await a moderator; 0 until loaded and for other members. */
+/** Returns the number of posts that await a moderator; 0 for other members. */
 export function useModerationCount(): number {
-  const { isModerator } = useCurrentUser();
-  const query = useModerationSummary();
-  useRefetchOnScreenFocus(query);
-  return isModerator && query.data
-    ? query.data.reportedPostCount + query.data.editedHiddenPostCount
-    : 0;
+  return usePollStore(({ status: { reviewCounts: counts } }) =>
+    counts ? counts.reportedPostCount + counts.editedHiddenPostCount : 0,
+  );
 }

@@ -60,7 +60,8 @@ export function usePostDecision(
       // The store moves a post between lists only if it held the previous version.
       upsertPosts([seenPost, post]);
       onFinished?.();
-      showToast(i18n.t(`moderation.outcomes.${decision}`));
+      const outcome = i18n.t(`moderation.outcomes.${decision}`);
+      showToast(i18n.t('moderation.outcome', { outcome, subject: post.title }));
       return invalidateModerationQueries();
     },
     async onError(error, { post: seenPost }) {

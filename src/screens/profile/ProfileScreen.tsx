@@ -21,6 +21,7 @@ import { AppearanceRow } from '../../components/profile/AppearanceRow';
 import { ModerationRow } from '../../components/profile/ModerationRow';
 import { SignOutRow } from '../../components/profile/SignOutRow';
 import { NotificationToggleRow } from '../../components/push/NotificationToggleRow';
+import { ReportNotificationRow } from '../../components/push/ReportNotificationRow';
 import { useCurrentUserRefresh } from '../../hooks/app/useCurrentUserRefresh';
 import { useCurrentUser } from '../../store/sessionStore';
 import type { RootStackScreenProps } from '../../types/navigation';
@@ -59,6 +60,7 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
             onPress={() => navigation.navigate('Bookmarks')}
           />
           {isModerator && <ModerationRow />}
+          {isModerator && <ReportNotificationRow />}
         </RowGroup>
         <RowGroup>
           <NotificationToggleRow />

@@ -6,12 +6,14 @@ import type { PostRow } from '../posts/lock-post';
 import { selectPostJson } from '../posts/post-sql';
 import { ERASED_REPORT_TEXT } from './close-reports';
 import { summarizeReports, type ReportRow } from './report-summary';
+import { IS_REPORTED_SQL } from './review-sql';
 
 export interface QueueEntry extends Pick<
   PostRow,
   'isAutoHidden' | 'isEditedWhileHidden' | 'deletedAt'
 > {
   post: Post;
+  isReported: boolean;
   authorJoinedAt: Date;
   authorDeletedAt: Date | null;
   /** The reports that are open, or are the reason why the post is hidden. */
@@ -29,6 +31,7 @@ export async function loadQueueEntries(
     .innerJoin('users as authors', 'authors.id', 'authorId')
     .select(['isAutoHidden', 'isEditedWhileHidden', 'posts.deletedAt'])
     .select(['authors.createdAt as authorJoinedAt', 'authors.deletedAt as authorDeletedAt'])
+    .select(sql.raw<boolean>(IS_REPORTED_SQL).as('isReported'))
     .select(selectPostJson(moderatorId).as('post'))
     .where(sql<boolean>`posts.id = any(${postIds})`)
     .orderBy(sql`array_position(${postIds}::uuid[], posts.id)`)
@@ -50,6 +53,7 @@ export function createModerationItem(entry: QueueEntry): ModerationItem {
   return {
     post: entry.post,
     authorJoinedAt: entry.authorJoinedAt.toISOString(),
+    isReported: entry.isReported,
     isAutoHidden: entry.isAutoHidden,
     isEditedWhileHidden: entry.isEditedWhileHidden,
     ...summarizeReports(entry.reports, entry.post),
