@@ -5,11 +5,16 @@ export interface SeedAuthor {
   displayName: string;
   faculty: string | null;
   isModerator?: boolean;
+  verifiedAt?: Date;
 }
 
 function createAuthor(displayName: string, faculty: string | null = null): SeedAuthor {
   const localPart = displayName.toLowerCase().replaceAll(' ', '.');
   return { email: `${localPart}@example.edu`, displayName, faculty };
+}
+
+function createVerifiedAuthor(displayName: string, faculty?: string): SeedAuthor {
+  return { ...createAuthor(displayName, faculty), verifiedAt: new Date() };
 }
 
 export const AUTHORS = {
@@ -20,27 +25,27 @@ export const AUTHORS = {
     isModerator: true,
   },
 
-  careers: createAuthor('Careers Office'),
-  dining: createAuthor('Campus Dining'),
-  estates: createAuthor('Estates and Transport'),
-  itServices: createAuthor('IT Services'),
-  library: createAuthor('Library Services'),
-  registry: createAuthor('Academic Registry'),
-  research: createAuthor('Research Office'),
-  sport: createAuthor('University Sport'),
-  union: createAuthor('Student Union'),
-  wellbeing: createAuthor('Student Wellbeing'),
+  careers: createVerifiedAuthor('Careers Office'),
+  dining: createVerifiedAuthor('Campus Dining'),
+  estates: createVerifiedAuthor('Estates and Transport'),
+  itServices: createVerifiedAuthor('IT Services'),
+  library: createVerifiedAuthor('Library Services'),
+  registry: createVerifiedAuthor('Academic Registry'),
+  research: createVerifiedAuthor('Research Office'),
+  sport: createVerifiedAuthor('University Sport'),
+  union: createVerifiedAuthor('Student Union'),
+  wellbeing: createVerifiedAuthor('Student Wellbeing'),
 
-  astronomy: createAuthor('Astronomy Society', 'School of Physics'),
-  boatClub: createAuthor('Boat Club'),
-  chemistry: createAuthor('Chemistry Society', 'Faculty of Science'),
+  astronomy: createVerifiedAuthor('Astronomy Society', 'School of Physics'),
+  boatClub: createVerifiedAuthor('Boat Club'),
+  chemistry: createVerifiedAuthor('Chemistry Society', 'Faculty of Science'),
   chess: createAuthor('Chess Club'),
-  computing: createAuthor('Computing Society', 'School of Computer Science'),
-  film: createAuthor('Film Society', 'Faculty of Arts'),
+  computing: createVerifiedAuthor('Computing Society', 'School of Computer Science'),
+  film: createVerifiedAuthor('Film Society', 'Faculty of Arts'),
   greenCampus: createAuthor('Green Campus'),
   hiking: createAuthor('Hiking Club'),
-  international: createAuthor('International Society'),
-  jazz: createAuthor('Jazz Society', 'Faculty of Music'),
+  international: createVerifiedAuthor('International Society'),
+  jazz: createVerifiedAuthor('Jazz Society', 'Faculty of Music'),
   running: createAuthor('Running Club'),
 
   amira: createAuthor('Amira Haddad', 'School of Medicine'),

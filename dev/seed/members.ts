@@ -1,3 +1,5 @@
+import { subMonths } from 'date-fns/subMonths';
+
 import type { Database } from '../../server/src/infrastructure/database/connection';
 import { AUTHORS, type SeedAuthor } from './authors';
 
@@ -17,9 +19,11 @@ export interface SeedMembers {
 
 /** Returns the ids in the order of `members`. An existing account keeps its id and profile. */
 async function upsertMembers(database: Database, members: SeedAuthor[]): Promise<string[]> {
+  // Earlier than any seed post.
+  const createdAt = subMonths(new Date(), 4);
   const rows = await database
     .insertInto('users')
-    .values(members.map((member) => ({ ...member, rulesAcceptedAt: new Date() })))
+    .values(members.map((member) => ({ ...member, createdAt, rulesAcceptedAt: createdAt })))
     .onConflict((conflict) =>
       conflict.column('email').doUpdateSet(({ ref }) => ({ email: ref('excluded.email') })),
     )

@@ -6,17 +6,19 @@ import { initReactI18next } from 'react-i18next';
 
 import { activity } from './en/activity';
 import { auth } from './en/auth';
-import { cancellation } from './en/cancellation';
 import { author } from './en/author';
+import { cancellation } from './en/cancellation';
 import { common } from './en/common';
 import { compose } from './en/compose';
 import { errors } from './en/errors';
 import { events } from './en/events';
 import { feed } from './en/feed';
 import { moderation } from './en/moderation';
+import { notice } from './en/notice';
 import { post } from './en/post';
 import { profile } from './en/profile';
 import { push } from './en/push';
+import { verification } from './en/verification';
 
 const translation = {
   activity,
@@ -29,9 +31,11 @@ const translation = {
   events,
   feed,
   moderation,
+  notice,
   post,
   profile,
   push,
+  verification,
 };
 
 declare module 'i18next' {

@@ -1,4 +1,5 @@
 import { draftStore } from './draftStore';
+import { useNoticeStore } from './noticeStore';
 import { useNotificationPromptStore } from './notificationPromptStore';
 import type { Retention, UserPersistence } from './persistedStore';
 import { usePhotoPickStore } from './photoPickStore';
@@ -15,6 +16,7 @@ const userPersistences: UserPersistence[] = [
   unsavedEditStore.persistence,
   usePhotoPickStore.persistence,
   useNotificationPromptStore.persistence,
+  useNoticeStore.persistence,
   useReadingStore.persistence,
   useRecentSearchStore.persistence,
   useNewPostStore.persistence,

@@ -14,6 +14,7 @@ export type PostAction =
   | 'unblock'
   | 'hide'
   | 'restore'
+  | 'notice'
   | 'member';
 
 function isCancellable({ eventStart, eventEnd, isCancelled }: Post): boolean {
@@ -26,6 +27,7 @@ export function listPostActions(post: Post, viewer: User, isAuthorBlocked: boole
   const isVisible = post.status === 'visible';
   const actions: PostAction[] = [];
   if (canModerate(viewer)) actions.push(isVisible ? 'hide' : 'restore');
+  if (canModerate(viewer) && isVisible) actions.push('notice');
   if (post.author.id === viewer.id) {
     actions.push('edit');
     if (isVisible && post.category === 'event') actions.push('postAgain');

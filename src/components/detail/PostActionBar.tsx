@@ -11,7 +11,14 @@ import { LikeButton } from '../feed/LikeButton';
 import { postActionIcons } from './postActionIcons';
 
 /** Rare actions, and those on the author, are offered in the menu only. */
-const menuOnlyActions: PostAction[] = ['postAgain', 'cancel', 'block', 'unblock', 'member'];
+const menuOnlyActions: PostAction[] = [
+  'postAgain',
+  'cancel',
+  'block',
+  'unblock',
+  'notice',
+  'member',
+];
 
 interface PostActionBarProps {
   post: Post;

@@ -54,10 +54,17 @@ export const PostArticle = memo(function PostArticle({
   );
 });
 
-function HiddenNotice({ post: { author, hiddenReason: reason } }: { post: Post }): ReactElement {
+function HiddenNotice({ post }: { post: Post }): ReactElement {
+  const { author, hiddenReason: reason, isAutoHidden } = post;
   const { t } = useTranslation();
   const audience = t(`post.hidden.${useCurrentUser().id === author.id ? 'author' : 'moderator'}`);
-  const message = reason ? `${audience}\n${t('post.hidden.reason', { reason })}` : audience;
+  const message = [
+    isAutoHidden && t('post.hidden.automatic'),
+    audience,
+    reason && t('post.hidden.reason', { reason }),
+  ]
+    .filter(Boolean)
+    .join('\n');
   return <Banner message={message} icon={EyeSlashIcon} tone="error" isRounded />;
 }
 

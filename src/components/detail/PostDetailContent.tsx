@@ -22,6 +22,7 @@ import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
 import { MemberSheet } from '../moderation/MemberSheet';
 import { ReviewPanel } from '../moderation/ReviewPanel';
+import { NoticeSheet } from '../notice/NoticeSheet';
 import { CancelEventSheet } from './CancelEventSheet';
 import { PostActionBar } from './PostActionBar';
 import { PostAgainDialog } from './PostAgainDialog';
@@ -130,6 +131,7 @@ export const PostDetailContent = memo(function PostDetailContent({
       {visibleModal !== undefined && viewer.isModerator && (
         <>
           <HideSheet {...getModalProps('hide')} post={post} reportCount={review?.reportCount} />
+          <NoticeSheet {...getModalProps('notice')} post={post} />
           <MemberSheet {...getModalProps('member')} memberId={post.author.id} />
         </>
       )}

@@ -4,6 +4,7 @@ import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { RepeatIcon } from 'phosphor-react-native/src/icons/Repeat';
@@ -23,5 +24,6 @@ export const postActionIcons: Record<PostAction, Icon> = {
   unblock: ProhibitIcon,
   hide: EyeSlashIcon,
   restore: EyeIcon,
+  notice: MegaphoneIcon,
   member: UserIcon,
 };

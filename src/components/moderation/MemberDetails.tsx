@@ -9,18 +9,16 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { radii, sizes, spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dateFormat';
 import {
-  AuthorName,
   AppText,
-  Avatar,
   Banner,
   CaptionLine,
-  DetailRow,
   EmptyState,
   ErrorState,
   Skeleton,
   SkeletonBlock,
 } from '../common';
 import { ActionSummary } from './ActionSummary';
+import { MemberIdentity } from './MemberIdentity';
 import { MemberTools, type MemberTool } from './MemberTools';
 
 const avatarSize = 56;
@@ -50,17 +48,10 @@ export function MemberDetails({ memberId, onOpenTool }: MemberDetailsProps): Rea
     );
   }
 
-  const { displayName, suspension, actions } = member;
+  const { suspension, actions } = member;
   return (
     <>
-      <DetailRow leading={<Avatar memberId={memberId} name={displayName} size={avatarSize} />}>
-        <AuthorName
-          author={{ ...member, displayName: displayName ?? t('moderation.member.unnamed') }}
-          weight="semibold"
-        />
-        <AppText selectable variant="footnote" color="textSecondary">
-          {member.email ?? t('moderation.member.deleted')}
-        </AppText>
+      <MemberIdentity member={member} avatarSize={avatarSize}>
         <CaptionLine
           parts={[
             member.isModerator ? t('moderation.member.moderator') : null,
@@ -68,7 +59,7 @@ export function MemberDetails({ memberId, onOpenTool }: MemberDetailsProps): Rea
             t('moderation.member.joined', { date: formatDateTime(member.createdAt) }),
           ]}
         />
-      </DetailRow>
+      </MemberIdentity>
       {suspension && (
         <Banner
           message={t('moderation.member.suspension', {

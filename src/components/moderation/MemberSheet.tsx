@@ -6,6 +6,7 @@ import { BottomSheet, ConfirmDialog } from '../common';
 import { MemberDetails } from './MemberDetails';
 import type { MemberTool } from './MemberTools';
 import { SuspendSheet } from './SuspendSheet';
+import { VerificationModals } from './VerificationModals';
 
 interface MemberSheetProps {
   memberId: string;
@@ -42,6 +43,12 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
           nameReset.startWrite({ expectedDisplayName: openTool?.member.displayName ?? undefined })
         }
         onCancel={closeTool}
+      />
+      <VerificationModals
+        memberId={memberId}
+        openTool={openTool}
+        onCloseTool={closeTool}
+        onLeave={onClose}
       />
       <SuspendSheet
         key={memberId}

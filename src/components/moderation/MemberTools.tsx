@@ -2,6 +2,7 @@ import type { MemberRecord } from '@quadwire/contract';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { PauseCircleIcon } from 'phosphor-react-native/src/icons/PauseCircle';
 import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +10,10 @@ import { useLiftSuspension } from '../../hooks/moderation/useMemberTools';
 import { RowGroup, SettingsRow } from '../common';
 
 /** An open tool, and the member as the moderator saw them when opening it. */
-export type MemberTool = { name: 'resetName' | 'suspend'; member: MemberRecord };
+export type MemberTool = {
+  name: 'verify' | 'unverify' | 'resetName' | 'suspend';
+  member: MemberRecord;
+};
 
 interface MemberToolsProps {
   member: MemberRecord;
@@ -22,6 +26,12 @@ export function MemberTools({ member, onOpenTool }: MemberToolsProps): ReactElem
 
   return (
     <RowGroup>
+      <SettingsRow
+        icon={SealCheckIcon}
+        label={t(member.isVerified ? 'verification.removal.action' : 'verification.action')}
+        isDisabled={member.displayName === null}
+        onPress={() => onOpenTool({ name: member.isVerified ? 'unverify' : 'verify', member })}
+      />
       <SettingsRow
         icon={ArrowCounterClockwiseIcon}
         label={t('moderation.resetName.action')}

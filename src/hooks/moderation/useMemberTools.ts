@@ -51,13 +51,14 @@ export function getMemberName(memberId: string): string {
 }
 
 function storeMemberRecord(member: MemberRecord): void {
-  const { id, displayName, faculty } = member;
+  const { id, displayName, faculty, isVerified } = member;
   queryClient.setQueryData(queryKeys.moderation('member', id), member);
-  if (displayName !== null) updateAuthor({ id, displayName, faculty });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.author(id) });
+  if (displayName !== null) updateAuthor({ id, displayName, faculty, isVerified });
 }
 
 /** Sends a change to a member's account, and shows the outcome in a toast. */
-function useMemberWrite<Input>(
+export function useMemberWrite<Input>(
   memberId: string,
   { type, sendRequest, successMessage, conflictMessage, onFinished }: MemberWriteOptions<Input>,
 ): WriteState<Input> {

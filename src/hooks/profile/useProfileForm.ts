@@ -28,6 +28,9 @@ export interface ProfileForm {
   write: WriteState<ProfileUpdate>;
   setFieldValue: (name: keyof ProfileValues, text: string) => void;
   submitForm: () => void;
+  /** The submitted name would remove the verified mark, and has not been sent. */
+  isAwaitingConfirmation: boolean;
+  resolveConfirmation: (shouldSave: boolean) => void;
 }
 
 /** The form shared by Profile setup and Edit profile. It sends only the fields that were changed. */
@@ -35,6 +38,7 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
   const user = useCurrentUser();
   const showFormError = useFormErrorToast();
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const [pendingUpdate, setPendingUpdate] = useState<ProfileUpdate | null>(null);
   const storedValues = { displayName: user.displayName ?? '', faculty: user.faculty ?? '' };
   const write = useWrite<ProfileUpdate, User>({
     key: ['profile'],
@@ -57,11 +61,15 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
       profileUpdateSchema
         .validate({ ...storedValues, ...changes }, { abortEarly: false, context: { storedValues } })
         .then(() => ({}), yupToFormErrors),
-    onSubmit: (changes): Promise<void> =>
-      write.startWrite({
+    async onSubmit(changes): Promise<void> {
+      const update = {
         ...profileUpdateSchema.cast(changes),
         ...(user.displayName === null && { isInitialSetup: true }),
-      }),
+      };
+      const { displayName = user.displayName } = update;
+      if (user.isVerified && displayName !== user.displayName) setPendingUpdate(update);
+      else await write.startWrite(update);
+    },
   });
 
   const values = { ...storedValues, ...formik.values };
@@ -79,5 +87,10 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
       void formik.setFieldValue(name, text === storedValues[name] ? undefined : text);
     },
     submitForm: () => void formik.submitForm(),
+    isAwaitingConfirmation: pendingUpdate !== null,
+    resolveConfirmation(shouldSave) {
+      setPendingUpdate(null);
+      if (shouldSave && pendingUpdate) void write.startWrite(pendingUpdate);
+    },
   };
 }

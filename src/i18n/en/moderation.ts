@@ -99,7 +99,8 @@ export const moderation = {
   resetName: {
     action: 'Reset name',
     title: 'Reset the name “{{name}}”?',
-    message: 'Their posts will show a neutral name and no faculty until they choose new ones.',
+    message:
+      "Their posts will show a neutral name and no faculty until they choose new ones. They can't take this name again.",
     done: 'Name reset',
     conflict: 'This name has changed in the meantime, so it was not reset.',
   },

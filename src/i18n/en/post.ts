@@ -17,6 +17,8 @@ export const post = {
   hidden: {
     author: 'Only you and the moderators can see this post.',
     moderator: 'Only its author and the moderators can see this post.',
+    automatic:
+      'This happened automatically after several members reported it. It awaits review by a moderator.',
     reason: 'Reason: {{reason}}',
   },
   unavailable: {
@@ -42,6 +44,7 @@ export const post = {
     unblock: { short: 'Unblock', long: 'Unblock {{name}}' },
     hide: { short: 'Hide', long: 'Hide post' },
     restore: { short: 'Restore', long: 'Restore post' },
+    notice: { short: 'Notice', long: 'Campus notice' },
     member: { short: 'Member', long: 'Member details' },
   },
   delete: {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen, TabHeader } from '../../components/common';
 import { TodayLine } from '../../components/events/TodayLine';
 import { FeedList } from '../../components/feed/FeedList';
+import { NoticeBanner } from '../../components/notice/NoticeBanner';
 import { refreshAgenda, useAgendaList } from '../../hooks/events/useAgendaList';
 
 export function HomeScreen(): ReactElement {
@@ -12,7 +13,16 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader />
-      <FeedList feed="home" header={<TodayLine />} onRefresh={refreshAgenda} />
+      <FeedList
+        feed="home"
+        header={
+          <>
+            <NoticeBanner />
+            <TodayLine />
+          </>
+        }
+        onRefresh={refreshAgenda}
+      />
     </Screen>
   );
 }

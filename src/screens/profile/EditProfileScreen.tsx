@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  ConfirmDialog,
   ConnectionBanner,
   Screen,
   ScreenScrollView,
@@ -22,6 +23,15 @@ export function EditProfileScreen(): ReactElement {
       <ScreenScrollView>
         <ProfileFields form={form} submitLabel={t('common.save')} />
       </ScreenScrollView>
+      <ConfirmDialog
+        isVisible={form.isAwaitingConfirmation}
+        title={t('verification.nameChange.title')}
+        message={t('verification.nameChange.message')}
+        confirmLabel={t('verification.nameChange.confirm')}
+        isDestructive
+        onConfirm={() => form.resolveConfirmation(true)}
+        onCancel={() => form.resolveConfirmation(false)}
+      />
       <UnsavedChangesGuard hasChanges={form.hasChanges} isSaved={form.isSaved} write={form.write} />
     </Screen>
   );

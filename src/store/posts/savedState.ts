@@ -13,6 +13,7 @@ const maxSavedBytes = 3_000_000;
 const addedPostFields: Partial<Post> = {
   version: 0,
   attendeeCount: 0,
+  isAutoHidden: false,
   isAttending: false,
   isCancelled: false,
   cancellationNote: null,

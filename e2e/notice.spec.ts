@@ -1,0 +1,102 @@
+import {
+  expect,
+  expectPostDetail,
+  getButton,
+  getPostRow,
+  goBack,
+  goOffline,
+  test,
+} from './support';
+import { expectAccessiblePage } from './support/accessibility';
+import { createPosts, waitForSavedList } from './support/lists';
+import { chooseMenuAction, createPostWithReader, openPostDetail } from './support/post-detail';
+
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+const TITLE = 'North campus is closed until 14:00';
+const getNotice = (page) => page.getByTestId('campus-notice');
+
+async function publishNotice(backend, { id: postId }) {
+  const moderator = await backend.createModerator();
+  await backend.sendRequest(moderator, 'PUT', '/moderation/notice', { postId, durationHours: 2 });
+}
+
+test('a notice reaches an open app, and leaves it when taken down', async ({
+  backend,
+  page: readerPage,
+  openApp,
+  openAppOnNewDevice,
+}) => {
+  const { reader } = await createPostWithReader(backend, { title: TITLE });
+  await readerPage.clock.install();
+  await openApp(reader);
+  await expect(getPostRow(readerPage, TITLE)).toBeVisible();
+
+  const page = await openAppOnNewDevice(await backend.createModerator());
+  await openPostDetail(page, TITLE);
+  await chooseMenuAction(page, 'Campus notice');
+  await page.getByRole('switch', { name: 'Notify everyone' }).click();
+  await expectAccessiblePage(getButton(page, 'Put up notice'));
+  await getButton(page, 'Put up notice').click();
+  const confirmation = page.getByRole('dialog', { name: 'Notify 3 members?' });
+  await getButton(confirmation, 'Put up and notify').click();
+  await expect(confirmation).toBeHidden();
+
+  await expect(async () => {
+    await readerPage.clock.fastForward('01:00');
+    await expect(getButton(readerPage, 'Activity, 1 unread')).toBeVisible({ timeout: 3000 });
+  }).toPass();
+  await expectAccessiblePage(getNotice(readerPage).getByText(TITLE));
+
+  await chooseMenuAction(page, 'Campus notice');
+  await getButton(page, 'Take down notice').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await readerPage.clock.fastForward('01:00');
+  await expect(getNotice(readerPage)).toBeHidden();
+});
+
+test('a dismissal persists across a restart, and does not apply to the next notice', async ({
+  backend,
+  openApp,
+}) => {
+  const { author, post, reader } = await createPostWithReader(backend, { title: TITLE });
+  const otherPost = await backend.createPost(author, { title: 'North campus has reopened' });
+  await publishNotice(backend, post);
+  const page = await openApp(reader);
+  await expect(getNotice(page)).toContainText(TITLE);
+  await getButton(page, 'Dismiss notice').click();
+  await expect(getNotice(page)).toBeHidden();
+
+  await openApp(reader);
+  await expect(getPostRow(page, TITLE)).toBeVisible();
+  await expect(getNotice(page)).toBeHidden();
+
+  await publishNotice(backend, otherPost);
+  await openApp(reader);
+  await expect(getNotice(page)).toContainText(otherPost.title);
+});
+
+test('a notice that no feed has loaded opens offline, and expires there', async ({
+  backend,
+  page,
+  openApp,
+}) => {
+  const { author, post, reader } = await createPostWithReader(backend, {
+    title: TITLE,
+    ageHours: 2000,
+  });
+  await createPosts(backend, author, 70);
+  await publishNotice(backend, post);
+  await page.clock.install();
+  await openApp(reader);
+  await waitForSavedList(page, 'notice', 1);
+  await goOffline(page);
+  await page.reload();
+
+  await getNotice(page).getByText(TITLE).click();
+  await expectPostDetail(page, TITLE);
+  await goBack(page);
+  await expect(getNotice(page)).toBeVisible();
+  await page.clock.fastForward('02:02:00');
+  await expect(getNotice(page)).toBeHidden();
+});
