@@ -179,6 +179,24 @@ test('an address is not added twice', async () => {
   );
 });
 
+test('a name that looks like a verified one is rejected', async () => {
+  await context.addTestSource(createRss(), { name: 'Student Paper' });
+  await expect(context.addTestSource(createRss(), { name: 'student-paper' })).rejects.toThrow(
+    'verified',
+  );
+});
+
+test('a removed source resumes at its address under a new name, still verified', async () => {
+  const { services, database } = context.testServer;
+  const source = await context.addTestSource(createRss());
+  await removeSource(services, source.id, { shouldDeletePosts: false });
+  await addSource(services, { url: source.url, name: 'The Gazette' });
+  const query = database.selectFrom('users').selectAll().where('id', '=', source.authorId);
+  expect(await query.execute()).toMatchObject([
+    { displayName: 'The Gazette', verifiedAt: expect.any(Date) },
+  ]);
+});
+
 test('a suspended source imports nothing', async () => {
   const source = await context.addTestSource(createRss());
   const moderator = await createMember(context.testServer, { isModerator: true });

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 import { validateInput } from '../../infrastructure/http/validation';
 import type { Services } from '../../infrastructure/services';
+import { assertNameAvailable } from '../users/name-availability';
 import { getDatabaseTime } from './database-time';
 import { fetchFirstDocument } from './fetching/fetch-document';
 import type { Source } from './importing/import-run';
@@ -39,6 +40,7 @@ async function storeSource(
   if (previousSource?.url) throw new Error(`url is already that of source ${previousSource.id}`);
 
   const authorId = previousSource?.authorId ?? randomUUID();
+  await assertNameAvailable(transaction, authorId, name);
   const profile = { displayName: name, verifiedAt: new Date() };
   await transaction
     .insertInto('users')
