@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { GUESS_WINDOW_DAYS } from '@quadwire/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
-import { GUESS_WINDOW_DAYS } from '../../src/features/auth/guess-limits';
 import { identifyClient } from '../../src/features/auth/sign-in-client';
 import { resetSignInLimits } from '../../src/features/auth/sign-in-limits';
 import { createMember } from '../support/factories';

@@ -235,6 +235,6 @@ test('requires a display name in Profile setup, and sends normalized values', as
   await findActiveTab('Home');
   expect(api.getRequests('PUT /me')[0].body).toEqual({
     displayName: 'Jazz Society',
-    faculty: null,
+    isInitialSetup: true,
   });
 });
