@@ -18,6 +18,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   const source = useMemo(() => createSearchSource(query, category ?? ''), [query, category]);
   const saveQuery = useCallback(() => addRecentSearch(query), [query]);
   const metadata = useStoredList(source)?.metadata;
+  const hasAuthors = Boolean(metadata?.authors.length);
 
   return (
     <SearchMatchContext value={metadata?.matches}>
@@ -34,12 +35,12 @@ export function SearchResults({ query }: { query: string }): ReactElement {
       <PostList
         source={source}
         onOpenPost={saveQuery}
-        header={metadata && <SearchResultsHeader {...metadata} />}
+        header={metadata && <SearchResultsHeader metadata={metadata} onOpenAuthor={saveQuery} />}
         emptyState={
           <EmptyState
             icon={MagnifyingGlassIcon}
-            title={t('feed.search.emptyTitle', { query })}
-            description={t('feed.search.emptyDescription')}
+            title={t(hasAuthors ? 'feed.search.noPostsTitle' : 'feed.search.emptyTitle', { query })}
+            description={t(hasAuthors ? 'feed.search.noPostsDescription' : 'feed.search.emptyDescription')}
             action={
               category && {
                 label: t('feed.search.searchAll'),

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { SearchMetadata } from '../../store/posts/sources/searchSource';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { AppText } from '../common';
+import { AuthorResults } from './AuthorResults';
 
-export function SearchResultsHeader({ correctedQuery }: SearchMetadata): ReactElement {
+interface SearchResultsHeaderProps {
+  metadata: SearchMetadata;
+  onOpenAuthor: () => void;
+}
+
+export function SearchResultsHeader({ metadata: { authors, correctedQuery }, onOpenAuthor }: SearchResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -18,6 +24,7 @@ export function SearchResultsHeader({ correctedQuery }: SearchMetadata): ReactEl
           </AppText>
         </AppText>
       )}
+      {authors.length > 0 && <AuthorResults authors={authors} onOpen={onOpenAuthor} />}
     </>
   );
 }

@@ -81,6 +81,7 @@ export const feed = {
     authors: 'Authors',
     showAllAuthors: 'Show all {{count}} authors',
     noPostsTitle: 'No posts mention “{{query}}”',
+    noPostsDescription: 'Open an author to see what they have posted.',
     emptyTitle: 'No results for “{{query}}”',
     emptyDescription: 'Check the spelling, or try fewer words.',
     searchAll: 'Search all sections',
