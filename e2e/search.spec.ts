@@ -67,14 +67,20 @@ test('pages through results, and remembers the searches that were used', async (
   await expect(page.getByText('Find a post')).toBeVisible();
 });
 
-test('shows the matched passage, and says when it tried a near spelling', async ({ backend, openApp }) => {
+test('shows the matched passage, and says when it tried a near spelling', async ({
+  backend,
+  openApp,
+}) => {
   const member = await backend.createMember();
   await backend.createPost(member, {
     title: 'Changes for the exam season',
     body: `${'Much stays as it was last term. '.repeat(20)}Both libraries get faster Wi-Fi.`,
     image: 'library',
   });
-  await backend.createPost(member, { title: 'Library hours', body: 'Open until midnight this week.' });
+  await backend.createPost(member, {
+    title: 'Library hours',
+    body: 'Open until midnight this week.',
+  });
   const page = await openApp(member);
   const searchField = await openSearch(page);
   const matchedWords = page.getByTestId('matched-word');
@@ -88,7 +94,10 @@ test('shows the matched passage, and says when it tried a near spelling', async 
   await expect(matchedWords).toHaveText(['Library', 'libraries']);
 });
 
-test('lists matching authors above the posts, verified first, and opens their pages', async ({ backend, openApp }) => {
+test('lists matching authors above the posts, verified first, and opens their pages', async ({
+  backend,
+  openApp,
+}) => {
   for (const columns of [
     { displayName: 'Jazz Society fan' },
     { displayName: 'Jazz Society alumni', faculty: 'Graduates' },
@@ -99,7 +108,9 @@ test('lists matching authors above the posts, verified first, and opens their pa
   }
   const page = await openApp(await backend.createMember({ displayName: 'Jazz Society reader' }));
   await (await openSearch(page)).fill('Jazz Society');
-  const authors = page.getByRole('group', { name: 'Authors' }).getByRole('button', { name: /Jazz/ });
+  const authors = page
+    .getByRole('group', { name: 'Authors' })
+    .getByRole('button', { name: /Jazz/ });
   await expect(authors).toHaveCount(3);
 
   await page.getByRole('button', { name: 'Show all 4 authors' }).click();

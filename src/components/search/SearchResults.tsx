@@ -40,7 +40,9 @@ export function SearchResults({ query }: { query: string }): ReactElement {
           <EmptyState
             icon={MagnifyingGlassIcon}
             title={t(hasAuthors ? 'feed.search.noPostsTitle' : 'feed.search.emptyTitle', { query })}
-            description={t(hasAuthors ? 'feed.search.noPostsDescription' : 'feed.search.emptyDescription')}
+            description={t(
+              hasAuthors ? 'feed.search.noPostsDescription' : 'feed.search.emptyDescription',
+            )}
             action={
               category && {
                 label: t('feed.search.searchAll'),

@@ -11,7 +11,10 @@ interface SearchResultsHeaderProps {
   onOpenAuthor: () => void;
 }
 
-export function SearchResultsHeader({ metadata: { authors, correctedQuery }, onOpenAuthor }: SearchResultsHeaderProps): ReactElement {
+export function SearchResultsHeader({
+  metadata: { authors, correctedQuery },
+  onOpenAuthor,
+}: SearchResultsHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
