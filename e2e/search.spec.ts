@@ -91,7 +91,10 @@ test('shows the matched passage, and says when it tried a near spelling', async 
 
   await searchField.fill('libary');
   await expect(page.getByText('Showing results for library')).toBeVisible();
-  await expect(matchedWords).toHaveText(['Library', 'libraries']);
+  // Recycled rows are not in the document in the order shown.
+  await expect
+    .poll(async () => (await matchedWords.allInnerTexts()).sort())
+    .toEqual(['Library', 'libraries']);
 });
 
 test('lists matching authors above the posts, verified first, and opens their pages', async ({

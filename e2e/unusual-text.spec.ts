@@ -17,11 +17,12 @@ test('stored direction overrides, stacked marks and empty lines disturb nothing'
   });
   const page = await openApp(await backend.createMember());
 
-  const rowText = await getPostRow(page, 'Jazz night').innerText();
+  const shownTitle = `Jazz night ${STACKED_LETTER.slice(0, 5)}`;
+  const rowText = await getPostRow(page, shownTitle).innerText();
   expect(rowText).toMatch(/Jazz night Z\p{M}{4}\n[^]*Great Hall[^]*Ada Byron/u);
   expect(rowText).not.toContain('\u202e');
 
-  const detail = await openPostDetail(page, 'Jazz night');
+  const detail = await openPostDetail(page, shownTitle);
   await expect(detail.getByRole('link')).toHaveText(['example.edu', 'example.edu/a']);
   expect(await detail.innerText()).toContain('Tickets: example.edu\n\n「example.edu/a」です');
   expect(await detail.innerText()).not.toContain('\u202e');
