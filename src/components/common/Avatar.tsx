@@ -1,4 +1,3 @@
-import { hasVisibleCharacter } from '@quadwire/contract';
 import { removeCheckMarks } from '@quadwire/contract';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
