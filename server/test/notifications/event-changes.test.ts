@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { skipStartDelays, waitForJobs } from '../support/jobs';
+import { listPendingJobs, skipRetryDelays, skipStartDelays, waitForJobs } from '../support/jobs';
+import { waitUntil } from '../support/polling';
 import { EVENT, setUpAttendedEvent } from './support';
 
 const context = setUpAttendedEvent();
@@ -99,6 +100,22 @@ test('after two changes, further ones wait and arrive as one', async () => {
     select round(extract(epoch from start_after - created_on) / 60)::integer as minutes
     from pgboss.job where name = 'dispatch-notification'`.execute(context.testServer.database);
   expect(rows).toEqual([{ minutes: 8 }]);
+});
+
+test('a push that is retried never replaces that of a later change', async () => {
+  const { testServer, gateway, attendee } = context;
+  gateway.tokenErrors.set(attendee.pushToken, 'ServiceUnavailable');
+  for (const [index, eventLocation] of ['Room 1', 'Room 2'].entries()) {
+    await editEvent({ eventLocation });
+    await waitUntil(async () => {
+      const expectedJobs = Array(index + 1).fill({ state: 'retry' });
+      expect(await listPendingJobs(testServer)).toMatchObject(expectedJobs);
+    });
+  }
+  gateway.tokenErrors.clear();
+  await skipRetryDelays(testServer);
+  expect(await listActivity()).toHaveLength(2);
+  expect(listPushes()).toMatchObject([{ message: 'New place: Room 2 (was Room 1)' }]);
 });
 
 test('after any edits, the notifications lead without a gap to the current place', async () => {

@@ -49,18 +49,22 @@ export function ActivityRow({ notification, isUnread }: ActivityRowProps): React
         <KindIcon size={sizes.smallIcon} color={colors[toneColors[tone].text]} />
       </View>
       <View style={styles.text}>
-        <AppText weight="semibold">{title}</AppText>
+        <View style={styles.heading}>
+          <AppText weight="semibold" style={styles.title}>
+            {title}
+          </AppText>
+          <View style={styles.age}>
+            <AppText variant="caption" color="textTertiary">
+              {age}
+            </AppText>
+            {isUnread && <NewDot />}
+          </View>
+        </View>
         {detail !== '' && (
           <AppText variant="excerpt" color="textSecondary">
             {detail}
           </AppText>
         )}
-      </View>
-      <View style={styles.age}>
-        <AppText variant="caption" color="textTertiary">
-          {age}
-        </AppText>
-        {isUnread && <NewDot />}
       </View>
     </>
   );
@@ -107,6 +111,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.full,
   },
   text: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  title: { flex: 1 },
   skeletonText: { flex: 1, gap: spacing.sm },
   age: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

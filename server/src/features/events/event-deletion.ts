@@ -19,6 +19,8 @@ export async function notifyOfDeletion(
     .set({ details: {} })
     .where('postId', '=', postId)
     .where('kind', '<>', 'event_deleted')
+    // This skips `event_withdrawn`, whose job locks the notification and then the post.
+    .where('details', '<>', {})
     .execute();
   if (post.attendeeCount === 0 || !isCurrentEvent(post)) return;
 

@@ -29,7 +29,8 @@ export async function listDevices(
   const { audienceSql, isCurrentSql, isPushOnly, shouldIgnoreBlocks } = getKindDefinition(kind);
   const conditions = [
     IS_SESSION_UNEXPIRED_SQL,
-    isPushOnly ? (audienceSql ?? 'false') : IS_RECIPIENT_SQL,
+    // `sessionIds` come from the recorded recipients, who do not change.
+    isPushOnly ? (audienceSql ?? 'false') : !sessionIds && IS_RECIPIENT_SQL,
     isCurrentSql,
     buildIsPermittedSql('users.id', IS_ACTIVE_MODERATOR_SQL),
     !shouldIgnoreBlocks && buildHasNoBlockSql('users.id'),

@@ -71,7 +71,10 @@ export const EVENT_KINDS: KindDefinitions<'new_event' | (NotificationKind & `eve
   },
   event_changed: {
     audienceSql: IS_OTHER_ATTENDEE_SQL,
-    isCurrentSql: IS_ACTIVE_EVENT_SQL,
+    // A retried push would otherwise replace that of a later change on the phone.
+    isCurrentSql: `${IS_ACTIVE_EVENT_SQL} and not exists (select from notifications later
+      where later.post_id = posts.id and later.kind = 'event_changed'
+        and later.id > notifications.id and later.dispatched_at is not null)`,
     buildPush: (content, context) => ({
       title: context.postTitle,
       body: describeChange(content, context),
