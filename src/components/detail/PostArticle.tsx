@@ -36,7 +36,7 @@ export const PostArticle = memo(function PostArticle({
       <BlockedAuthorBanner author={author} />
       <PostPhoto post={post} />
       <View style={styles.heading}>
-        <PostChips post={post} />
+        <PostChips post={post} showsAttendance={false} />
         <AppText
           selectable
           role="heading"

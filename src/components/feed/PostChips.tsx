@@ -17,21 +17,28 @@ const chipTones: Record<PostCategory | EventState, ChipTone> = {
 
 interface PostChipsProps {
   post: Post;
+  /** False where the Going button already shows it. */
+  showsAttendance?: boolean;
   /** Drawn after the chips. */
   children?: ReactNode;
 }
 
 /** The category, an event's current state and attendance, and the label of a hidden post. */
-export function PostChips({ post, children }: PostChipsProps): ReactElement {
+export function PostChips({
+  post,
+  showsAttendance = true,
+  children,
+}: PostChipsProps): ReactElement {
   const { t } = useTranslation();
   const eventState = useEventState(post);
+  const hasAttendanceChip = post.isCancelled || (showsAttendance && eventState !== 'past');
   return (
     <ChipRow>
       <Chip label={t(`feed.categories.${post.category}`)} tone={chipTones[post.category]} />
       {eventState && !post.isCancelled && (
         <Chip label={t(`feed.eventStates.${eventState}`)} tone={chipTones[eventState]} />
       )}
-      {eventState && (eventState !== 'past' || post.isCancelled) && <AttendanceChip event={post} />}
+      {eventState && hasAttendanceChip && <AttendanceChip event={post} />}
       {post.status === 'hidden' && <Chip label={t('feed.hiddenByModerator')} tone="error" />}
       {children}
     </ChipRow>
