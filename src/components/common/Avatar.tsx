@@ -1,4 +1,4 @@
-import { removeCheckMarks } from '@quadwire/contract';
+import { hasVisibleCharacter, removeCheckMarks } from '@quadwire/contract';
 import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,11 +19,7 @@ export function Avatar({ memberId, name, size }: AvatarProps): ReactElement {
   const tint = getAvatarTint(memberId);
   const backgroundColor = colors[tint.background];
   // Array.from splits by code point, so a surrogate pair stays whole.
-  const initial = Array.from(
-    removeCheckMarks(name ?? '')
-      .trim()
-      .toUpperCase(),
-  )[0];
+  const initial = Array.from(removeCheckMarks(name ?? '').toUpperCase()).find(hasVisibleCharacter);
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       {initial === undefined ? (
