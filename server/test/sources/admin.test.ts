@@ -1,5 +1,7 @@
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { once } from 'node:events';
+import { readFile, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:https';
+import { join, resolve } from 'node:path';
 
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
@@ -79,6 +81,22 @@ test('preview-source needs no setting, and lists occurrences that are not yet du
     ],
     skipped: [{ title: 'Undated', reason: 'VEVENT has no DTSTART' }],
   });
+});
+
+test('webcal uses TLS where the server has it, and only with a trusted certificate', async () => {
+  const certificatePath = resolve('server/test/auth/loopback-certificate.pem');
+  const pem = await readFile(certificatePath);
+  const server = createServer({ key: pem, cert: pem }, (_request, response) =>
+    response.end(CALENDAR),
+  );
+  onTestFinished(() => server.close());
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `webcal://127.0.0.1:${server.address().port}`;
+  const runPreview = (environment) =>
+    spawnScript(build, ['admin.js', 'preview-source', url, '--time-zone', 'UTC'], environment).exit;
+
+  expect((await runPreview({ NODE_EXTRA_CA_CERTS: certificatePath })).stdout).toContain('Undated');
+  expect((await runPreview({})).stderr).toContain('SELF_SIGNED_CERT');
 });
 
 test.each([

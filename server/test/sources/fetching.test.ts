@@ -113,7 +113,7 @@ test('a webcal address works with its credentials and Last-Modified', async () =
     requestHeaders.push(headers);
     response.writeHead(200, { 'last-modified': lastModified }).end(CALENDAR);
   });
-  const url = `${context.site.url.replace('http://', 'webcal://ada:p%40ss@')}/private`;
+  const url = `${context.site.url.replace('http://127.0.0.1', 'webcal://ada:p%40ss@localhost')}/private`;
   const source = await context.addTestSource('', { url });
   await source.syncDocument();
 

@@ -5,6 +5,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { startSourceServer } from '../../../dev/source-server';
 import * as limits from '../../src/features/sources/limits';
+import { findSource } from '../../src/features/sources/list-sources';
+import { syncSource } from '../../src/features/sources/sync-source';
 import { createMember } from '../support/factories';
 import { createRss } from './documents';
 import { setUpSources } from './support';
@@ -79,6 +81,33 @@ test('an image that an import has no time for comes with the next one', async ()
   const source = await context.addTestSource(createFeed(serveFile(await createImage(300))));
   timeout.mockRestore();
   expect(await source.listPosts()).toMatchObject([{ imagePath: null }]);
+  await source.syncDocument();
+  expect(await source.listPosts()).toMatchObject([{ imageWidth: 300 }]);
+});
+
+test('an image that could not be stored comes with the next import', async () => {
+  const { mediaStorage } = context.testServer.services;
+  vi.spyOn(mediaStorage, 'writeImage').mockRejectedValueOnce(new Error('ENOSPC'));
+  const source = await context.addTestSource(createFeed(serveFile(await createImage(300))));
+  expect(await source.listPosts()).toMatchObject([{ imagePath: null }]);
+  await source.syncDocument();
+  expect(await source.listPosts()).toMatchObject([{ imageWidth: 300 }]);
+});
+
+test('a shutdown interrupts a download without a fault, and the next import completes', async () => {
+  const { services, database } = context.testServer;
+  const source = await context.addTestSource(createRss());
+  const shutdown = new AbortController();
+  context.site.responses.set('/slow.png', () => shutdown.abort());
+  context.site.responses.set(source.path, createFeed('/slow.png'));
+
+  const result = syncSource(services, await findSource(database, source.id), {
+    signal: shutdown.signal,
+  });
+
+  await expect(result).rejects.toThrow('aborted');
+  expect(await findSource(database, source.id)).toMatchObject({ lastError: null });
+  context.site.responses.set('/slow.png', await createImage(300));
   await source.syncDocument();
   expect(await source.listPosts()).toMatchObject([{ imageWidth: 300 }]);
 });

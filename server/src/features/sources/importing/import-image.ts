@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 
+import { ApiError } from '../../../infrastructure/http/api-error';
 import type { Services } from '../../../infrastructure/services';
 import { releaseImage } from '../../media/image-attachment';
 import { storeImage, type StoredImage } from '../../media/store-image';
@@ -39,13 +40,17 @@ async function importCandidate(
   return null;
 }
 
-/** Stores the first of `candidates` that is a usable photo. Returns null if none is. */
+/**
+ * Stores the first of `candidates` that is a usable photo. Returns null if none is, and 'deferred'
+ * if the import is out of time for images or the media pipeline is unavailable.
+ */
 export async function importImage(
   services: Services,
   run: ImportRun,
   candidates: ImageCandidate[],
   currentImageHash: string | null,
-): Promise<ImportedImage | null> {
+): Promise<ImportedImage | 'deferred' | null> {
+  if (Date.now() > run.imageDeadlineMs) return 'deferred';
   for (const candidate of candidates) {
     try {
       const importedImage = await importCandidate(services, run, candidate, currentImageHash);
@@ -53,6 +58,7 @@ export async function importImage(
     } catch (error) {
       run.signal?.throwIfAborted();
       services.logger.warn({ sourceId: run.source.id, err: error }, 'source image not imported');
+      if (error instanceof ApiError && error.statusCode === 503) return 'deferred';
     }
   }
   return null;

@@ -33,14 +33,12 @@ export async function resolveItemImage(
     const postFields = { ...NO_IMAGE, imageAltText: null };
     return { postFields, itemColumns: { contentHash, imageUrls, imageHash: null } };
   }
-  return limitImages(async () => {
-    if (Date.now() > run.imageDeadlineMs) {
-      return { itemColumns: { contentHash: null, imageUrls: triedUrls, imageHash } };
-    }
-    const imported = await importImage(services, run, images, imageHash);
-    return {
-      postFields: imported?.image && { ...imported.image, imageAltText: imported.altText },
-      itemColumns: { contentHash, imageUrls, imageHash: imported?.imageHash ?? imageHash },
-    };
-  });
+  const imported = await limitImages(importImage, services, run, images, imageHash);
+  if (imported === 'deferred') {
+    return { itemColumns: { contentHash: null, imageUrls: triedUrls, imageHash } };
+  }
+  return {
+    postFields: imported?.image && { ...imported.image, imageAltText: imported.altText },
+    itemColumns: { contentHash, imageUrls, imageHash: imported?.imageHash ?? imageHash },
+  };
 }

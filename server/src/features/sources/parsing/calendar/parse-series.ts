@@ -44,6 +44,7 @@ export function parseSeries(
   const result: ParsedItems = {
     items: [],
     skipped: duplicates.map((component) => {
+      // The key of the series itself would mark all of its occurrences as unreadable.
       const item = { key: createItemKey(uid, 'duplicate'), title: findPublicTitle([component]) };
       return createSkippedItem(item, 'a later VEVENT has the same UID', context);
     }),
