@@ -143,10 +143,10 @@ test('without push, Activity holds a reminder and takes what arrives while it is
   await scheduleRemindersJob.run(backend.services, {});
   await returnToApp(page, backend);
   await expect(getActivityRows(page)).toHaveText([
-    /^Starts in an hourWinter jazz night · .* · Union Hall/,
-    /^New place: Great HallWho owns the Moon\? · was Union Hall/,
-    /^No longer an eventPlant swap/,
-    /^Event removedBlitz chess/,
+    /^Starts in an hour.*Winter jazz night · .* · Union Hall/,
+    /^New place: Great Hall.*Who owns the Moon\? · was Union Hall/,
+    /^No longer an event.*Plant swap/,
+    /^Event removed.*Blitz chess/,
   ]);
   await expectAccessiblePage(getActivityRows(page));
   await expect(getActivityRows(page).getByTestId('new-dot')).toHaveCount(4);
@@ -173,6 +173,19 @@ test('notifications are offered once, and no reminder is promised without them',
   await getButton(page, "I'm going").click();
   await expect(getButton(page, 'Going')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('with the permission denied, the offer leads to the settings', async ({
+  backend,
+  openApp,
+}) => {
+  const { post } = await createAttendedEvent(backend);
+  const page = await openApp(await backend.createMember());
+  await getButton(page, 'Activity').waitFor();
+  await page.evaluate(() => globalThis.fakePush.setPermission('denied'));
+  await page.goto(`/p/${post.id}`);
+  await getButton(page, "I'm going").click();
+  await expect(getButton(page.getByRole('dialog'), 'Open settings')).toBeVisible();
 });
 
 test('a cancellation whose response is lost is confirmed, and can be undone', async ({
