@@ -49,6 +49,12 @@ test('a notice reaches an open app, and leaves it when taken down', async ({
   await expectAccessiblePage(getNotice(readerPage).getByText(TITLE));
 
   await chooseMenuAction(page, 'Campus notice');
+  await page.getByRole('switch', { name: 'Notify everyone' }).click();
+  await getButton(page, 'Update notice').click();
+  await getButton(
+    page.getByRole('dialog', { name: 'Everyone was already notified' }),
+    'Cancel',
+  ).click();
   await getButton(page, 'Take down notice').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await readerPage.clock.fastForward('01:00');
@@ -67,12 +73,12 @@ test('a dismissal persists across a restart, and does not apply to the next noti
   await getButton(page, 'Dismiss notice').click();
   await expect(getNotice(page)).toBeHidden();
 
-  await openApp(reader);
+  await page.reload();
   await expect(getPostRow(page, TITLE)).toBeVisible();
   await expect(getNotice(page)).toBeHidden();
 
   await publishNotice(backend, otherPost);
-  await openApp(reader);
+  await page.reload();
   await expect(getNotice(page)).toContainText(otherPost.title);
 });
 

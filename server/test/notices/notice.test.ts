@@ -70,12 +70,14 @@ test('repeated requests notify the counted members once, and keep the id', async
     await createMember(testServer, { displayName: null }),
     await createMember(testServer, { email: `source:${randomUUID()}` }),
   ];
-  const audience = await getBody(moderator, `/moderation/posts/${post.id}/notice-audience`);
+  const getAudience = () => getBody(moderator, `/moderation/posts/${post.id}/notice-audience`);
+  const audience = await getAudience();
   await publishNotice();
   const { id } = await pollNotice();
   await Promise.all([1, 2, 3].map(() => publishNotice({ shouldNotify: true })));
 
   expect((await pollNotice()).id).toBe(id);
+  expect(await getAudience()).toEqual({ recipientCount: 0 });
   const activity = await listActivity(testServer, reader);
   expect(activity).toMatchObject([{ kind: 'campus_notice', postId: post.id }]);
   expect(listPushes(gateway, reader)).toMatchObject([{ message: 'Campus closed today' }]);

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBlockMember, useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
 import { useCurrentUser } from '../../store/sessionStore';
+import { canModerate } from '../../utils/moderationActions';
 import { showToast } from '../../utils/toast';
 import { BottomSheet, ConfirmDialog, IconButton, RowGroup, SettingsRow } from '../common';
 import { MemberSheet } from '../moderation/MemberSheet';
@@ -14,7 +15,7 @@ import { MemberSheet } from '../moderation/MemberSheet';
 /** The header buttons of another member's page, with the sheets and the dialog that they open. */
 export function AuthorActions({ author }: { author: Author }): ReactElement {
   const { t } = useTranslation();
-  const { isModerator } = useCurrentUser();
+  const viewer = useCurrentUser();
   const { id, displayName: name } = author;
   const [visibleModal, setVisibleModal] = useState<'menu' | 'block' | 'member' | null>(null);
   const closeModal = (): void => setVisibleModal(null);
@@ -32,7 +33,7 @@ export function AuthorActions({ author }: { author: Author }): ReactElement {
 
   return (
     <>
-      {isModerator && (
+      {canModerate(viewer) && (
         <>
           <IconButton
             icon={UserGearIcon}

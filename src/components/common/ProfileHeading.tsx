@@ -1,4 +1,4 @@
-import type { Author, User } from '@quadwire/contract';
+import { removeCheckMarks, type Author, type User } from '@quadwire/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,9 @@ export function ProfileHeading({ member, children }: ProfileHeadingProps): React
           role="heading"
           variant={isLargeText ? 'featuredTitle' : 'detailTitle'}
         />
-        {member.faculty !== null && <AppText color="textSecondary">{member.faculty}</AppText>}
+        {member.faculty !== null && (
+          <AppText color="textSecondary">{removeCheckMarks(member.faculty)}</AppText>
+        )}
         {children}
       </View>
       <Avatar memberId={member.id} name={member.displayName} size={profileAvatarSize} />

@@ -32,11 +32,12 @@ export const PostArticle = memo(function PostArticle({
   const { author, eventStart } = post;
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-      {header ?? (post.status === 'hidden' && <HiddenNotice post={post} />)}
+      {header}
       <BlockedAuthorBanner author={author} />
       <PostPhoto post={post} />
       <View style={styles.heading}>
         <PostChips post={post} showsAttendance={false} />
+        {post.status === 'hidden' && header === null && <HiddenNotice post={post} />}
         <AppText
           selectable
           role="heading"

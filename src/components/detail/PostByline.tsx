@@ -1,4 +1,4 @@
-import type { Post } from '@quadwire/contract';
+import { removeCheckMarks, type Post } from '@quadwire/contract';
 import { useNavigation } from '@react-navigation/native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
@@ -39,7 +39,7 @@ export function PostByline({ post }: { post: Post }): ReactElement {
           <AuthorName author={post.author} weight="semibold" />
           <CaptionLine
             parts={[
-              formatPostOrigin(post) ?? faculty,
+              formatPostOrigin(post) ?? removeCheckMarks(faculty ?? ''),
               postedTime,
               post.editedAt && t('post.edited'),
             ]}

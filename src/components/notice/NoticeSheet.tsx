@@ -39,6 +39,7 @@ export function NoticeSheet({ post, isVisible, onClose }: PostModalProps): React
     onSuccess: () => setIsConfirming(isVisible),
     onError: showErrorToast,
   });
+  const recipientCount = audience.data?.recipientCount ?? 0;
   const publishNotice = (): Promise<void> => write.startWrite({ durationHours, shouldNotify });
 
   function closeSheet(): void {
@@ -99,9 +100,9 @@ export function NoticeSheet({ post, isVisible, onClose }: PostModalProps): React
       </BottomSheet>
       <ConfirmDialog
         isVisible={isVisible && isConfirming}
-        title={t('notice.confirmation.title', { count: audience.data?.recipientCount ?? 0 })}
-        message={t('notice.confirmation.message', { title })}
-        confirmLabel={t('notice.confirmation.confirm')}
+        title={t('notice.confirmation.title', { count: recipientCount })}
+        message={t('notice.confirmation.message', { title, count: recipientCount })}
+        confirmLabel={t('notice.confirmation.confirm', { count: recipientCount })}
         isLoading={write.isPending}
         onConfirm={publishNotice}
         onCancel={() => setIsConfirming(false)}

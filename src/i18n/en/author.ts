@@ -9,7 +9,7 @@ export const author = {
   emptyTitle: 'No posts yet',
   emptyDescription: 'Anything they post will appear here.',
   blockedTitle: "You've blocked {{name}}",
-  blockedDescription: "Their posts stay out of your feeds. They aren't told.",
+  blockedDescription: "You won't see their posts or be notified of their events. They aren't told.",
   unavailableTitle: 'This member is no longer here',
   unavailableDescription: 'Their account has been deleted.',
 } as const;

@@ -16,9 +16,12 @@ export const notice = {
   remove: 'Take down notice',
   removed: '“{{title}}” is no longer the campus notice',
   confirmation: {
+    title_zero: 'Everyone was already notified',
     title_one: 'Notify {{count, number}} member?',
     title_other: 'Notify {{count, number}} members?',
+    message_zero: "“{{title}}” won't be sent a second time. Only its period will change.",
     message: "“{{title}}” goes to their Activity and their phones. This can't be taken back.",
+    confirm_zero: 'Change period',
     confirm: 'Put up and notify',
   },
 } as const;

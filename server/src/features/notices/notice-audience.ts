@@ -11,15 +11,18 @@ import {
   type PostAccess,
   type PostViewer,
 } from '../posts/post-sql';
+import { buildCurrentNoticeSql } from './notice-sql';
 
 const selectAudience = prepareStatement<PostAccess, NoticeAudience>(
   'select-notice-audience',
   `select (select count(*)::integer from users
-    where ${IS_MEMBER_SQL} and ${buildIsUnblockedSql('users.id')}) as "recipientCount"
+    where ${IS_MEMBER_SQL} and ${buildIsUnblockedSql('users.id')}
+      and ${buildCurrentNoticeSql('is_announced and post_id = posts.id')} is not true
+  ) as "recipientCount"
   from posts where id = $postId and ${IS_READABLE_SQL}`,
 );
 
-/** Counts the members who would be notified if the post became the notice. */
+/** Counts the members whom a notice of the post would notify: none if they already were. */
 export async function getNoticeAudience(
   pool: pg.Pool,
   moderator: PostViewer,
