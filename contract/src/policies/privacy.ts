@@ -17,7 +17,7 @@ export function createPrivacyNotice({ communityName, contactEmail }: Community):
         heading: 'What we keep',
         paragraphs: [
           'Your account: your university e-mail address, display name and faculty, whether a moderator has verified you, your notification setting, and when you joined and accepted the rules.',
-          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, the events that you are going to, and any action that a moderator takes on your posts or account. Location and camera details are removed from every photo.',
+          'What you do: your posts and photos, likes, bookmarks, reports and blocked members, the events that you are going to, and any action that a moderator takes on your posts or account, including a name that they reset. Location and camera details are removed from every photo.',
           `A report keeps a copy of the post as it read at the time, until the report is dismissed or the post is restored. So that a post can't be published twice by accident, we keep a hash of its first text for ${IDEMPOTENCY_KEY_RETENTION_DAYS} days, or until you delete it.`,
           `Activity keeps your notifications, and whether you have read them, for ${NOTIFICATION_RETENTION_DAYS} days. So that your other phones stay current, we also note for about two hours which post or member you last acted on.`,
           `Your sign-ins: when each phone signed in and was last used, and its notification token and time zone if you turn notifications on. A sign-in ends after ${SESSION_IDLE_DAYS} days without use, and after ${SESSION_LIFETIME_DAYS} days at the latest.`,
@@ -27,7 +27,7 @@ export function createPrivacyNotice({ communityName, contactEmail }: Community):
       {
         heading: 'Who sees it',
         paragraphs: [
-          "Signed-in members see your posts with your display name and faculty. They also see the month in which you joined, whether you are verified, and an event's previous time or place after you change it. They see how many like a post or are going to an event, but nobody sees who, not even its author or the moderators. Members don't see your e-mail address, Activity, bookmarks, reports or blocks. A shared link shows nothing of a post to someone who isn't signed in.",
+          "Signed-in members see your posts with your display name and faculty. They also see the month in which you joined, your number of posts, whether you are verified, and an event's previous time or place after you change it. They see how many like a post or are going to an event, but nobody sees who, not even its author or the moderators. Members don't see your e-mail address, Activity, bookmarks, reports or blocks. A shared link shows nothing of a post to someone who isn't signed in.",
           'Moderators also see your e-mail address, your hidden posts and earlier actions on your account. They read reports and their notes without seeing who sent them.',
           'The people who run the server can reach everything stored on it. Sign-in codes, and the titles of reported posts, pass through their mail service. If you turn notifications on, your notification token and the text of each notification pass through Apple or Google on the way to your phone.',
         ],

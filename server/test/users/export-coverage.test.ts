@@ -6,6 +6,7 @@ import { startTestServer } from '../support/test-server';
 
 /** Tables that reference `users` and are not exported, each with its reason. */
 const EXCLUSION_REASONS = {
+  authorSearch: 'It is an index of the display name, which is exported.',
   sources: "A source's author is not a member.",
 };
 

@@ -10,6 +10,7 @@ import { NEWS_INPUT, publishPost } from '../support/publishing';
 import { sendValidRequest } from '../support/requests';
 import { signIn } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
+import { startPolling } from '../sync/poll-helpers';
 
 let testServer;
 beforeAll(async () => {
@@ -60,6 +61,7 @@ test('a block applies again after rejoining, and can be lifted', async () => {
   const listIds = async (url) =>
     (await sendValidRequest(testServer, blocker, 'GET', url)).items.map(({ id }) => id);
   await sendValidRequest(testServer, blocker, 'PUT', `/me/blocks/${member.id}`);
+  const sendPoll = await startPolling(testServer, blocker);
   await deleteAccount(member);
   expect(await listIds('/me/blocks')).toEqual([]);
   await advanceDays(179);
@@ -69,6 +71,7 @@ test('a block applies again after rejoining, and can be lifted', async () => {
   expect(newMember.id).not.toBe(member.id);
   expect(await listIds('/posts?feed=news')).not.toContain(post.id);
   expect(await listIds('/me/blocks')).toEqual([newMember.id]);
+  expect((await sendPoll()).blockedMemberIds).toEqual([newMember.id]);
   await sendValidRequest(testServer, blocker, 'DELETE', `/me/blocks/${newMember.id}`);
   expect(await listIds('/posts?feed=news')).toContain(post.id);
 });

@@ -26,10 +26,16 @@ interface PostActionBarProps {
   onAction: (action: PostAction) => void;
 }
 
-export function PostActionBar({ post, actions, onAction }: PostActionBarProps): ReactElement {
+export function PostActionBar({
+  post,
+  actions,
+  onAction,
+}: PostActionBarProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const barActions = actions.filter((action) => !menuOnlyActions.includes(action));
+  if (post.status !== 'visible' && barActions.length === 0) return null;
 
   function renderAction(action: PostAction): ReactElement {
     const ActionIcon = postActionIcons[action];
@@ -58,9 +64,7 @@ export function PostActionBar({ post, actions, onAction }: PostActionBarProps): 
           <BookmarkButton post={post} />
         </>
       )}
-      <View style={styles.actions}>
-        {actions.filter((action) => !menuOnlyActions.includes(action)).map(renderAction)}
-      </View>
+      <View style={styles.actions}>{barActions.map(renderAction)}</View>
     </View>
   );
 }

@@ -30,6 +30,9 @@ export function ReportDetails({ postId, summary }: ReportDetailsProps): ReactEle
   const { reportCount, reasonCounts, reportNotes, reportedVersions } = summary;
   if (reportCount === 0) return null;
 
+  const reasons = REPORT_REASONS.filter((reason) => reasonCounts[reason] > 0).sort(
+    (first, second) => reasonCounts[second] - reasonCounts[first],
+  );
   const isExpandable =
     reportNotes.length > collapsedNoteCount ||
     reportedVersions.length > 1 ||
@@ -37,7 +40,7 @@ export function ReportDetails({ postId, summary }: ReportDetailsProps): ReactEle
   return (
     <>
       <ChipRow>
-        {REPORT_REASONS.filter((reason) => reasonCounts[reason] > 0).map((reason) => (
+        {reasons.map((reason) => (
           <Chip
             key={reason}
             label={t(`moderation.reasonCounts.${reason}`, { count: reasonCounts[reason] })}

@@ -68,6 +68,9 @@ async function deleteUserRow(
   await transaction.deleteFrom('rateLimits').where('key', 'like', `%:${userId}`).execute();
   // Foreign keys remove the other rows and release the images; triggers correct the counts.
   await transaction.deleteFrom('users').where('id', '=', userId).execute();
+  await sql`delete from change_log where ${userId} in (recipient_id, subject_id)`.execute(
+    transaction,
+  );
   await services.jobQueue.enqueueJob(transaction, removeReleasedImagesJob, {});
 }
 

@@ -64,11 +64,12 @@ export async function createTombstone(
     })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await transaction
-    .updateTable('blocks')
-    .set({ blockedId: id })
-    .where('blockedId', '=', user.id)
-    .execute();
+  // An insert, unlike an update, reaches the blockers' phones through the change log.
+  await sql`
+    insert into blocks (blocker_id, blocked_id, created_at)
+    select blocker_id, ${id}, created_at from blocks where blocked_id = ${user.id}`.execute(
+    transaction,
+  );
   await retainOwnReports(transaction, user.id, id);
   await retainReportedPosts(transaction, user.id, id);
   await transaction.deleteFrom('users').where('id', '=', id).where(isExpiredTombstone).execute();
