@@ -5,7 +5,7 @@ import { createMember, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { EVENT_INPUT, publishPost } from '../support/publishing';
 import { createDeployment } from './deployment';
-import { generateRequests } from './request-arbitraries';
+import { generateRequests, NOTICE_POST_ID } from './request-arbitraries';
 
 const RUNS_PER_ROUTE = 40;
 /** These need a file name, a mailed code or an image, which no generated request has. */
@@ -39,6 +39,7 @@ beforeAll(async () => {
   reader = await createMember(deployment, { isModerator: true });
   otherMember = await createMember(deployment);
   imagePath = await uploadImage(server, reader);
+  await insertPost(deployment, reader, { id: NOTICE_POST_ID });
   // With two items, every list issues a cursor at limit=1.
   await addItemToEveryList();
   await addItemToEveryList();
@@ -47,9 +48,11 @@ afterAll(() => deployment.close());
 
 async function createResourceId(method, path, viewer) {
   if (path.startsWith('/media/')) return imagePath.split('/').at(-1);
+  if (path.startsWith('/members/')) return reader.id;
+  if (path.startsWith('/moderation/members/')) return (await createMember(deployment)).id;
   if (!path.includes('/posts/{')) return otherMember.id;
-  const isAuthorRoute = method !== 'GET' && path === '/posts/{id}';
-  return (await insertPost(deployment, isAuthorRoute ? viewer : otherMember)).id;
+  const isAuthorRoute = method !== 'GET' && /^\/posts\/{id}(\/cancellation)?$/.test(path);
+  return (await insertPost(deployment, isAuthorRoute ? viewer : otherMember, EVENT_INPUT)).id;
 }
 
 /** A write is sent by a new moderator, who passes every access check and rate limit. */

@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 
 import { EVENT_INPUT } from '../support/publishing';
 
+export const NOTICE_POST_ID = '11111111-1111-4111-8111-111111111111';
+
 /** A valid value for each input that is not an enumeration, so that requests pass validation. */
 const VALID_VALUES = {
   ...EVENT_INPUT,
@@ -12,6 +14,18 @@ const VALID_VALUES = {
   token: 'device-token',
   imagePath: null,
   durationDays: 7,
+  durationHours: 6,
+  postId: NOTICE_POST_ID,
+  newestId: '1',
+  shouldNotify: true,
+  shouldHidePosts: true,
+  isAttending: false,
+  isInitialSetup: false,
+  timeZone: 'Europe/Berlin',
+  expectedVersion: 1,
+  expectedReportCount: 0,
+  expectedDisplayName: 'Test Member',
+  expectedSuspendedUntil: null,
   limit: 1,
   cursor: '',
   q: 'library',
