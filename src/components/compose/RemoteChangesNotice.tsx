@@ -13,6 +13,8 @@ import { AppText, Button } from '../common';
 import { PostImage } from '../feed/PostImage';
 
 const thumbnailSize = 64;
+/** Unless the member must choose between two versions, a long story is shortened to this. */
+const previewLineCount = 6;
 
 function getGroupText(group: FieldGroup, post: Post, t: TFunction): string | null {
   const { eventStart } = post;
@@ -55,7 +57,11 @@ export function RemoteChangesNotice({
         <View key={group} style={styles.item}>
           <AppText variant="fieldLabel">{t(`compose.changes.labels.${group}`)}</AppText>
           {group === 'photo' && <PostImage post={post} size="thumbnail" style={styles.thumbnail} />}
-          <AppText selectable variant="excerpt">
+          <AppText
+            selectable
+            variant="excerpt"
+            numberOfLines={hasConflict ? undefined : previewLineCount}
+          >
             {getGroupText(group, post, t) ?? t('compose.changes.removed')}
           </AppText>
         </View>
