@@ -112,7 +112,10 @@ for (const isRestarted of [false, true]) {
   });
 }
 
-test('the notification switch is on if the server stored that', async ({ backend, openApp }) => {
+test('the notification switch is on if the server has both the setting and a token', async ({
+  backend,
+  openApp,
+}) => {
   const page = await openApp(await backend.createMember({ notifyEvents: false }));
   await openProfile(page);
   const toggle = page.getByRole('switch', { name: /^New event notifications/ });
@@ -124,6 +127,13 @@ test('the notification switch is on if the server stored that', async ({ backend
   await dropNextResponse(page, 'PUT /me');
   await toggle.click();
   await expect(toggle).toBeChecked();
+
+  await backend.database.deleteFrom('pushTokens').execute();
+  await page.route('**/me/push-token', (route) => route.abort());
+  await page.reload();
+  await openProfile(page);
+  await expect(page.getByText("couldn't be set up for notifications")).toBeVisible();
+  await expect(toggle).not.toBeChecked();
 });
 
 test('a report and a block are confirmed, and Report reopens without its error', async ({
