@@ -96,7 +96,9 @@ test('no generated path, query, cursor or body gets a 5xx', { timeout: 600_000 }
     for (const [lowercaseMethod, operation] of Object.entries(operations)) {
       const method = lowercaseMethod.toUpperCase();
       const route = `${method} ${path}`;
-      const isPaged = operation.parameters?.some(({ name }) => name === 'cursor');
+      // The notice's list has one post at most.
+      const isPaged =
+        path !== '/notice/posts' && operation.parameters?.some(({ name }) => name === 'cursor');
       routesWithoutSuccess.add(route);
       const property = fc.asyncProperty(generateRequests(operation), async (request) => {
         for (const { status, body } of await sendGeneratedRequest(method, path, request)) {
