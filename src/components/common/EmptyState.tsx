@@ -1,8 +1,9 @@
 import type { Icon } from 'phosphor-react-native';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme';
+import { joinLastWords } from '../../utils/lineBreaks';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 
@@ -23,6 +24,7 @@ export function EmptyState({
   role,
 }: EmptyStateProps): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const styles = useStyles();
   return (
     <ScrollView
@@ -35,11 +37,11 @@ export function EmptyState({
       </View>
       <View role={role} style={styles.text}>
         <AppText variant="rowTitle" isCentered>
-          {title}
+          {joinLastWords(title, fontScale)}
         </AppText>
         {description !== undefined && (
           <AppText variant="excerpt" color="textSecondary" isCentered>
-            {description}
+            {joinLastWords(description, fontScale)}
           </AppText>
         )}
       </View>
