@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '../../theme/colors';
-import { tabRole } from '../support/userActions';
+import { testUser } from '../support/apiStub';
+import { pressControl, tabRole } from '../support/userActions';
 import {
   createPost,
   createPosts,
@@ -73,4 +74,16 @@ test('dims the title of an opened post, also after a restart', async () => {
 
   expect(screen.getByText('Post 1')).toHaveStyle({ color: lightColors.textTertiary });
   expect(screen.getByText('Post 2')).toHaveStyle({ color: lightColors.textPrimary });
+});
+
+test.each([
+  ['Bookmarks', 'GET /me/bookmarks', { isBookmarked: true }],
+  ['My Posts', 'GET /me/posts', { author: testUser }],
+])('%s does not dim an opened post', async (screenName, route, fields) => {
+  const posts = createPosts(1, fields);
+  const { api } = await renderFeed(posts);
+  api.setRoute(route, { body: { items: posts, nextCursor: null } });
+  for (const name of [/^Post 1\./, 'Back', 'Profile', screenName]) await pressControl(name);
+
+  expect(await screen.findByText('Post 1')).toHaveStyle({ color: lightColors.textPrimary });
 });

@@ -145,3 +145,11 @@ test("features Home's first image, and caches each image on disk under its URL",
     });
   }
 });
+
+test('a row shows and announces that its post was edited', async () => {
+  await renderFeed([createPost(1, { editedAt: '2020-06-01T12:00:00.000Z' }), createPost(2)]);
+
+  expect(getRow('Post 1').getByText(/· edited$/)).toBeVisible();
+  expect(getRow('Post 1').getByRole('button', { name: /\. edited\. / })).toBeVisible();
+  expect(getRow('Post 2').queryByText(/edited/)).toBeNull();
+});

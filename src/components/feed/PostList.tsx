@@ -45,6 +45,8 @@ export interface PostListProps extends Pick<ScrollViewProps, 'onScroll'> {
   footer?: ReactElement;
   /** Features the first row. */
   hasLeadStory?: boolean;
+  /** False for a list that the member fills by opening its posts. */
+  dimsOpenedPosts?: boolean;
   /** Height of a bar that covers the bottom of the list, above the safe area. */
   bottomBarHeight?: number;
   /** Called when the member asks for a refresh. */
@@ -60,6 +62,7 @@ export function PostList({
   header,
   footer,
   hasLeadStory = false,
+  dimsOpenedPosts = true,
   bottomBarHeight = 0,
   onScroll,
   onRefresh,
@@ -123,8 +126,15 @@ export function PostList({
   // FlashList does not render a row again when only its index changes.
   const leadPostId = hasLeadStory ? list?.postIds[0] : undefined;
   const renderRow = useCallback<ListRenderItem<string>>(
-    ({ item }) => <PostRow postId={item} canBeFeatured={item === leadPostId} onOpen={openPost} />,
-    [leadPostId, openPost],
+    ({ item }) => (
+      <PostRow
+        postId={item}
+        canBeFeatured={item === leadPostId}
+        canBeDimmed={dimsOpenedPosts}
+        onOpen={openPost}
+      />
+    ),
+    [leadPostId, dimsOpenedPosts, openPost],
   );
   // FlashList holds the first visible key in position. New keys keep it from following a post
   // that a refresh has moved down.

@@ -1,5 +1,6 @@
 import type { Post } from '@quadwire/contract';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
@@ -23,6 +24,8 @@ interface PostRowProps {
   postId: string;
   /** Shows the post's image, if it has one, at full width above a larger title. */
   canBeFeatured: boolean;
+  /** Dims the text of another member's post once it has been opened. */
+  canBeDimmed: boolean;
   onOpen: (postId: string) => void;
 }
 
@@ -41,12 +44,16 @@ export const PostRow = memo(function PostRow({ postId, ...rowProps }: PostRowPro
 function PostRowContent({
   post,
   canBeFeatured,
+  canBeDimmed,
   onOpen,
 }: Omit<PostRowProps, 'postId'> & { post: Post }): ReactElement {
+  const { t } = useTranslation();
   const styles = usePostRowStyles();
   const isOwnPost = useSessionStore(({ user }) => user?.id === post.author.id);
   const isNew = useReadingStore((state) => !isOwnPost && isNewPost(state, post));
-  const isOpened = useReadingStore((state) => !isOwnPost && state.openedPostIds.includes(post.id));
+  const isDimmed = useReadingStore(
+    (state) => canBeDimmed && !isOwnPost && state.openedPostIds.includes(post.id),
+  );
   const age = useClock((nowMs) => formatRelativeTime(post.createdAt, nowMs));
   const text = usePostRowText(post);
   const excerpt = text.excerpt.join('');
@@ -78,7 +85,7 @@ function PostRowContent({
             <AppText
               testID="post-title"
               variant={canBeFeatured ? leadTitleVariant : 'rowTitle'}
-              color={isOpened ? 'textTertiary' : 'textPrimary'}
+              color={isDimmed ? 'textTertiary' : 'textPrimary'}
             >
               {renderTextRuns(text.title, 'rowTitle')}
             </AppText>
@@ -86,7 +93,7 @@ function PostRowContent({
             {excerpt !== '' && (
               <AppText
                 variant="excerpt"
-                color={isOpened ? 'textTertiary' : 'textSecondary'}
+                color={isDimmed ? 'textTertiary' : 'textSecondary'}
                 numberOfLines={2}
               >
                 {renderTextRuns(text.excerpt, 'excerpt')}
@@ -106,7 +113,9 @@ function PostRowContent({
             numberOfLines={1}
             style={styles.author}
           />
-          <AppText variant="caption" color="textTertiary" style={styles.age}>{` · ${age}`}</AppText>
+          <AppText variant="caption" color="textTertiary" style={styles.age}>
+            {post.editedAt === null ? ` · ${age}` : ` · ${age} · ${t('post.edited')}`}
+          </AppText>
         </View>
       </Pressable>
       {/* A sibling of the row's button, since a screen reader cannot reach a nested one. */}

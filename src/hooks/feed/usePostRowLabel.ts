@@ -25,6 +25,7 @@ export function usePostRowLabel(post: Post, excerpt: string, isNew: boolean): st
     post.eventLocation,
     formatAuthorLabel(post.author),
     age,
+    post.editedAt !== null && t('post.edited'),
     excerpt,
   ]
     .filter(Boolean)

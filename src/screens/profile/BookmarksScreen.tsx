@@ -14,6 +14,7 @@ export function BookmarksScreen({ navigation }: RootStackScreenProps<'Bookmarks'
       <StackHeader title={t('feed.bookmarks.title')} />
       <PostList
         source={bookmarksSource}
+        dimsOpenedPosts={false}
         emptyState={
           <EmptyState
             icon={BookmarkSimpleIcon}
