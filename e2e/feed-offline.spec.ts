@@ -40,7 +40,7 @@ test('every loaded page reads offline after a restart, and paging resumes by its
   await expect(getLikeButton(page, 'Story 45')).toBeEnabled();
 });
 
-test('an Events filter keeps its saved posts, and one never loaded waits', async ({
+test('an Events filter keeps its saved posts, and one without a match waits', async ({
   backend,
   openApp,
 }) => {
@@ -68,9 +68,12 @@ test('an Events filter keeps its saved posts, and one never loaded waits', async
   await expectUpcomingEvent();
 
   await page.getByRole('radio', { name: 'Past' }).click();
+  await expectPostTitles(page, 'past', ['Autumn fair']);
+
+  await page.getByRole('radio', { name: 'Ongoing' }).click();
   await expect(page.getByText("You're offline")).toBeVisible();
   await goOnline(page);
-  await expectPostTitles(page, 'past', ['Autumn fair']);
+  await expect(page.getByText('Nothing is on right now')).toBeVisible();
 });
 
 test('a failed first page and a failed next page each offer Retry', async ({

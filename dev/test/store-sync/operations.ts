@@ -3,14 +3,13 @@ import { pruneChangeLogJob } from '../../../server/src/features/sync/jobs';
 import { insertPost } from '../../../server/test/support/factories';
 import { NEWS_INPUT } from '../../../server/test/support/publishing';
 import { apiClient } from '../../../src/api/client';
+import { sendAttendance } from '../../../src/api/services/attendance.service';
 import { refreshPost, removeAuthorPosts, upsertPosts } from '../../../src/store/posts';
 import { loadNextPage, refreshList, reloadList } from '../../../src/store/posts/listLoading';
-import { bookmarkToggle, likeToggle } from '../../../src/store/posts/postToggles';
-import { feedSources } from '../../../src/store/posts/sources/feedSources';
-import { bookmarksSource, myPostsSource } from '../../../src/store/posts/sources/memberSources';
+import { bookmarkToggle, createPostToggle, likeToggle } from '../../../src/store/posts/postToggles';
 import { pollServer } from '../../../src/store/sync/poll';
 
-export const SOURCES = [...Object.values(feedSources), myPostsSource, bookmarksSource];
+const attendanceToggle = createPostToggle('isAttending', sendAttendance);
 
 const pickItem = (items, choice) => items[choice % items.length];
 const getTimeInMinutes = (minutes) => new Date(Date.now() + minutes * 60_000 + 500).toISOString();
@@ -57,6 +56,10 @@ export const serverOperations = {
     ),
   setBookmark: ({ server, reader }, { id }, choice) =>
     server.sendRequest(reader, pickMethod(choice), `/posts/${id}/bookmark`),
+  setAttendance: ({ server, members }, { id }, choice) =>
+    server.sendRequest(members[choice % 2], pickMethod(choice), `/posts/${id}/attendance`),
+  setCancellation: ({ server }, { id, author }, choice) =>
+    server.sendRequest(author, pickMethod(choice), `/posts/${id}/cancellation`, {}),
   setBlock: ({ server, reader }, { author }, choice) =>
     server.sendRequest(reader, pickItem(['PUT', 'DELETE'], choice), `/me/blocks/${author.id}`),
   renameAuthor: ({ server }, { author }, choice) =>
@@ -76,13 +79,14 @@ export const appOperations = {
     scenario.pollController = new AbortController();
     return pollServer(scenario.pollController.signal);
   },
-  refreshList: (_scenario, _post, choice) =>
-    refreshList(pickItem(SOURCES, choice), () => choice % 4 > 0),
-  reloadList: (_scenario, _post, choice) => reloadList(pickItem(SOURCES, choice).key),
-  loadNextPage: (_scenario, _post, choice) => loadNextPage(pickItem(SOURCES, choice).key),
+  refreshList: ({ sources }, _post, choice) =>
+    refreshList(pickItem(sources, choice), () => choice % 5 > 0),
+  reloadList: ({ sources }, _post, choice) => reloadList(pickItem(sources, choice).key),
+  loadNextPage: ({ sources }, _post, choice) => loadNextPage(pickItem(sources, choice).key),
   refreshPost: (_scenario, { id }) => refreshPost(id),
   toggleLike: (_scenario, { id }) => likeToggle.toggleValue(id),
   toggleBookmark: (_scenario, { id }) => bookmarkToggle.toggleValue(id),
+  toggleAttendance: (_scenario, { id }) => attendanceToggle.toggleValue(id),
   async editOwnPost(_scenario, { id }, choice) {
     upsertPosts([(await apiClient.patch(`/posts/${id}`, pickCategoryFields(choice))).data]);
   },

@@ -158,6 +158,11 @@ test("lists no changes after the member's blocks or account have changed", async
   await insertBlock(community, reader, author);
   expect(await sendPoll()).toMatchObject({ changes: null, blockedMemberIds: [author.id] });
 
+  // The block passes to the id that the author gets on rejoining.
+  await sendValidRequest(community, author, 'DELETE', '/me');
+  const { blockedMemberIds } = await sendPoll();
+  expect(blockedMemberIds).toEqual([expect.not.stringMatching(author.id)]);
+
   await updateRow(community, 'users', reader, { suspendedUntil: new Date('2099-01-01') });
   expect(await sendPoll()).toMatchObject({ changes: null, status: { isSuspended: true } });
 });

@@ -55,7 +55,7 @@ begin
   insert into change_log (subject_id, recipient_id, kind) values (member_id, member_id, 'account');
   return null;
 end $$;
-create trigger blocks_log after insert or delete on blocks
+create trigger blocks_log after insert or update or delete on blocks
   for each row execute function log_block_change();
 
 create function log_user_change() returns trigger language plpgsql as $$
