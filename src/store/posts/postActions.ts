@@ -48,6 +48,7 @@ export function addPublishedPost(post: Post): void {
 }
 
 export function removePost(postId: string): void {
+  markUnverified([postId], 'removal');
   commitMutation((state) => reconcilePosts(state, [], { removedPostIds: [postId] }));
 }
 

@@ -1,18 +1,21 @@
 // A saved post, or the response to a write, can be older than the poll's position. No change would
 // ever correct it, so the next poll checks it by id.
 
+/** What may be outdated: a post's counts, all of it, or its removal. Each includes the previous. */
+const scopes = ['engagement', 'post', 'removal'] as const;
+
 export interface UnverifiedEntry {
   postId: string;
-  /** Which of the post's fields may be outdated. */
-  scope: 'post' | 'engagement';
+  scope: (typeof scopes)[number];
 }
 
 const entriesById = new Map<string, UnverifiedEntry>();
 
 export function markUnverified(postIds: string[], scope: UnverifiedEntry['scope'] = 'post'): void {
   for (const postId of postIds) {
-    const isWholePost = entriesById.get(postId)?.scope === 'post';
-    entriesById.set(postId, { postId, scope: isWholePost ? 'post' : scope });
+    const previousScope = entriesById.get(postId)?.scope ?? scope;
+    const isWider = scopes.indexOf(scope) > scopes.indexOf(previousScope);
+    entriesById.set(postId, { postId, scope: isWider ? scope : previousScope });
   }
 }
 

@@ -92,10 +92,7 @@ export async function pollServer(signal: AbortSignal): Promise<RecentPosts> {
   usePollStore.setState({ position });
 
   const unreportedEntries = unverifiedEntries.filter((entry) => !isReported(entry, changes));
-  await verifyPosts(
-    unreportedEntries.map(({ postId }) => postId),
-    signal,
-  );
+  await verifyPosts(unreportedEntries, signal);
   markVerified(unverifiedEntries);
   removeSeenPosts();
   evictUnusedPosts();

@@ -8,6 +8,7 @@ import {
 import { fetchPostChanges } from '../../api/services/feed.service';
 import { reconcilePosts } from '../posts/listMembership';
 import { readChangesIntoStore, usePostStore, type PostStateUpdate } from '../posts/postState';
+import type { UnverifiedEntry } from '../posts/unverifiedPosts';
 import { applyChangesToNewPosts, useNewPostStore } from './newPostStore';
 
 export function createChangesUpdate(
@@ -47,11 +48,12 @@ export function getKnownVersions(): Map<string, number> {
   return new Map(posts.map(({ id, version }) => [id, version]));
 }
 
-/** Brings the posts with these ids up to date, whatever the poll's position. */
-export async function verifyPosts(postIds: string[], signal: AbortSignal): Promise<void> {
+/** Brings the posts of `entries` up to date, whatever the poll's position. */
+export async function verifyPosts(entries: UnverifiedEntry[], signal: AbortSignal): Promise<void> {
   const versions = getKnownVersions();
-  const posts = postIds.flatMap((id) => {
-    const version = versions.get(id);
+  const posts = entries.flatMap(({ postId: id, scope }) => {
+    // No post has version 0, so one that has been restored is sent whole.
+    const version = scope === 'removal' ? 0 : versions.get(id);
     return version === undefined ? [] : { id, version };
   });
   for (let offset = 0; offset < posts.length; offset += MAX_CHECKED_POST_COUNT) {
