@@ -85,7 +85,7 @@ test('the feeds when full, empty, loading, failed and offline', async ({ backend
     eventLocation: 'Union Hall',
     image: 'record',
   });
-  await backend.createPost(author, { title: 'Pool reopens', category: 'news', ageHours: 1 });
+  await backend.createPost(author, { title: 'Pool reopens', category: 'extra', ageHours: 1 });
   const page = await openApp(reader);
   await getButton(getPostRow(page, post.title), 'Like, 0 likes').press('Enter');
   await expectAccessiblePage(getButton(getPostRow(page, post.title), 'Unlike, 1 like'));

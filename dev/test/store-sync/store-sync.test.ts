@@ -49,6 +49,8 @@ let database, server, network;
 beforeAll(async () => {
   database = await createDatabaseWithClock();
   server = await startTestServer({ environment: { DATABASE_URL: database.url } });
+  // A job could change a post between a poll and the comparison.
+  await server.services.jobQueue.stopWorkers();
   network = connectSteppedNetwork(server);
 });
 afterAll(async () => {

@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../infrastructure/database/connection';
 
 /**
- * Runs `statement` without the triggers that count likes and attendances, which would take most of
+ * Runs `statement` without the triggers that count and log each row, which would take most of
  * a bulk deletion's time. The caller sets the counts.
  */
 export async function executeWithoutCounting(

@@ -1,3 +1,6 @@
+/** False in a bulk deletion, which also updates or deletes the post. That is logged once. */
+const IS_COUNTED_SQL = `current_setting('quadwire.skip_like_count', true) is distinct from 'on'`;
+
 export const changeLogMigration = `
 -- Recent changes, written by triggers and read by the poll. Likes are in like_deltas. There is no
 -- foreign key, since a row must remain after its subject is deleted.
@@ -42,9 +45,9 @@ begin
   return null;
 end $$;
 create trigger bookmarks_log after insert or delete on bookmarks
-  for each row execute function log_mark_change('user_id');
+  for each row when (${IS_COUNTED_SQL}) execute function log_mark_change('user_id');
 create trigger attendances_log after insert or delete on attendances
-  for each row execute function log_mark_change('user_id');
+  for each row when (${IS_COUNTED_SQL}) execute function log_mark_change('user_id');
 create trigger reports_log after insert or delete on reports
   for each row execute function log_mark_change('reporter_id');
 
