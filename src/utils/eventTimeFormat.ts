@@ -39,7 +39,9 @@ function formatRange(
   formatFullTime: (date: Date) => string,
 ): string {
   if (end === null) return formatFullTime(start);
-  return `${formatFullTime(start)} – ${isSameDay(start, end) ? formatTime(end) : formatFullTime(end)}`;
+  // An `end` at midnight belongs to the day of `start`, unless that would give "00:00 – 00:00".
+  const isOneDay = isSameDay(start, end.getTime() - 1) && formatTime(start) !== formatTime(end);
+  return `${formatFullTime(start)} – ${isOneDay ? formatTime(end) : formatFullTime(end)}`;
 }
 
 /** "Today, 19:30 – 23:00", "Tomorrow, all day" or "Mon 11 Jan – Wed 13 Jan" */

@@ -92,7 +92,11 @@ function SheetPanel({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          {description !== undefined && <AppText color="textSecondary">{description}</AppText>}
+          {description !== undefined && (
+            <AppText color="textSecondary" style={styles.description}>
+              {description}
+            </AppText>
+          )}
           <View style={[styles.body, !isTitleHidden && styles.bodyBelowTitle]}>{children}</View>
         </ScrollView>
       </Animated.View>
@@ -114,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   handle: { width: 36, height: 4, borderRadius: radii.full, backgroundColor: colors.separator },
   title: { marginTop: -spacing.lg, paddingHorizontal: sizes.screenMargin, pointerEvents: 'none' },
   content: { paddingHorizontal: sizes.screenMargin },
+  description: { marginTop: spacing.xs },
   body: { gap: spacing.lg },
   bodyBelowTitle: { marginTop: spacing.lg },
 }));

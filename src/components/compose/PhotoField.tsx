@@ -37,13 +37,7 @@ export function PhotoField({ form, editedPost }: PhotoFieldProps): ReactElement 
       error={hasImportFailed ? t(`compose.photo.${errorReason}`) : errors.imagePath}
       hasUnderline={false}
     >
-      <View style={styles.row}>
-        {hasPhoto ? (
-          <AttachedPhoto form={form} editedPost={editedPost} />
-        ) : (
-          <AddPhotoButton form={form} />
-        )}
-      </View>
+      {/* Above the button, since the space below it is off screen on a small phone. */}
       {errorReason === 'denied' && (
         <Banner
           isRounded
@@ -55,6 +49,13 @@ export function PhotoField({ form, editedPost }: PhotoFieldProps): ReactElement 
           style={styles.deniedNote}
         />
       )}
+      <View style={styles.row}>
+        {hasPhoto ? (
+          <AttachedPhoto form={form} editedPost={editedPost} />
+        ) : (
+          <AddPhotoButton form={form} />
+        )}
+      </View>
     </FieldFrame>
   );
 }
@@ -137,5 +138,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   removeCircle: { padding: 5, borderRadius: radii.full, backgroundColor: colors.mediaOverlay },
   description: { flex: 1 },
-  deniedNote: { marginTop: spacing.md },
+  deniedNote: { marginTop: spacing.sm },
 }));

@@ -69,15 +69,17 @@ export function RemoteChangesNotice({
       {hasConflict && (
         <View style={styles.choices}>
           <Button
-            size="medium"
+            size="compact"
             label={t('compose.changes.keepMine')}
             onPress={() => resolveConflict('mine')}
+            style={styles.choice}
           />
           <Button
-            size="medium"
+            size="compact"
             variant="secondary"
             label={t('compose.changes.usePublished')}
             onPress={() => resolveConflict('published')}
+            style={styles.choice}
           />
         </View>
       )}
@@ -97,4 +99,5 @@ const useStyles = createThemedStyles((colors) => ({
   item: { gap: spacing.xs },
   thumbnail: { width: thumbnailSize, height: thumbnailSize, borderRadius: radii.image },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  choice: { flexGrow: 1 },
 }));

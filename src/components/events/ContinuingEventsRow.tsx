@@ -31,7 +31,7 @@ export function ContinuingEventsRow({
   const titles = count > 0 ? t('events.agenda.andMore', { title, count }) : title;
   return (
     <AgendaPressable aria-expanded={isExpanded} onPress={onToggle}>
-      <AppText variant="excerpt" color="textTertiary" style={styles.text}>
+      <AppText variant="excerpt" color="textTertiary" numberOfLines={2} style={styles.text}>
         {t(isToday ? 'events.agenda.alsoToday' : 'events.agenda.alsoOn', { titles })}
       </AppText>
       <CaretIcon size={16} color={colors.textTertiary} />

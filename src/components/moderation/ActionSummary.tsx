@@ -63,6 +63,7 @@ export function ActionSummary({ action, isMemberShown = false }: ActionSummaryPr
           author={member ?? { displayName: t('moderation.log.formerMember'), isVerified: false }}
           variant="excerpt"
           color="textSecondary"
+          numberOfLines={1}
         />
       )}
       {detail !== null && (

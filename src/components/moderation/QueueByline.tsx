@@ -4,7 +4,7 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { AppText, AuthorName, Avatar, OpacityPressable } from '../common';
 
 interface QueueBylineProps {
@@ -17,13 +17,29 @@ interface QueueBylineProps {
 export function QueueByline({ author, details = [], onPress }: QueueBylineProps): ReactElement {
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const openAuthor = (): void => navigation.navigate('Author', { memberId: author.id });
   return (
-    <OpacityPressable testID="queue-byline" onPress={onPress ?? openAuthor} style={styles.byline}>
+    <OpacityPressable
+      testID="queue-byline"
+      onPress={onPress ?? openAuthor}
+      style={[styles.byline, isLargeText && styles.wrapped]}
+    >
       <Avatar memberId={author.id} name={author.displayName} size={20} />
-      <AuthorName author={author} variant="caption" color="textTertiary" style={styles.name} />
+      <AuthorName
+        author={author}
+        variant="caption"
+        color="textTertiary"
+        numberOfLines={1}
+        style={styles.name}
+      />
       {details.map((detail) => (
-        <AppText key={detail} variant="caption" color="textTertiary">{`· ${detail}`}</AppText>
+        <AppText
+          key={detail}
+          variant="caption"
+          color="textTertiary"
+          style={styles.detail}
+        >{`· ${detail}`}</AppText>
       ))}
       <CaretRightIcon size={14} color={colors.textTertiary} />
     </OpacityPressable>
@@ -34,12 +50,12 @@ const styles = StyleSheet.create({
   byline: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: spacing.xs,
     // The touch target takes the place of the row's gaps.
     marginVertical: -spacing.sm,
   },
+  wrapped: { flexWrap: 'wrap', alignContent: 'center' },
   name: { marginLeft: 2 },
+  detail: { flexShrink: 0 },
 });

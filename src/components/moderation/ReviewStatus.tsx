@@ -2,8 +2,9 @@ import type { ModerationItem } from '@quadwire/contract';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import { AppText, Chip, ChipRow } from '../common';
 
 /** The number of a post's reports, and whether it is hidden or was edited since. */
@@ -18,13 +19,18 @@ export function ReviewStatus({ item }: { item: ModerationItem }): ReactElement {
       )}
       {isEditedWhileHidden && <Chip label={t('moderation.editedWhileHidden')} tone="event" />}
       {post.status === 'hidden' && (
-        <>
+        <View style={styles.hiddenLabel}>
           <EyeSlashIcon size={16} color={colors.textTertiary} />
-          <AppText variant="caption" color="textTertiary">
+          <AppText variant="caption" color="textTertiary" style={styles.hiddenText}>
             {t(isAutoHidden ? 'moderation.autoHidden' : 'feed.hiddenByModerator')}
           </AppText>
-        </>
+        </View>
       )}
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  hiddenLabel: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  hiddenText: { flexShrink: 1 },
+});

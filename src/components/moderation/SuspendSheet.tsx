@@ -48,6 +48,7 @@ export function SuspendSheet({
     >
       <RadioGroup
         label={t('moderation.suspend.period')}
+        isLabelShown
         options={durationChoicesDays.map((value) => ({ value, label: formatDuration(value) }))}
         value={form.values.durationDays}
         onChange={(durationDays) => form.setFieldValue('durationDays', durationDays)}

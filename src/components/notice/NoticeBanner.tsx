@@ -66,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: sizes.screenMargin,
+    marginTop: spacing.sm,
     marginBottom: spacing.xs,
     borderRadius: radii.group,
     backgroundColor: colors.errorBackground,

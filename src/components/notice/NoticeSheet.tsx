@@ -69,6 +69,7 @@ export function NoticeSheet({ post, isVisible, onClose }: PostModalProps): React
         )}
         <RadioGroup
           label={t('notice.period')}
+          isLabelShown
           options={durationChoicesHours.map((count) => ({
             value: count,
             label: t('notice.hourCount', { count }),

@@ -20,9 +20,9 @@ export function BlockedMemberRow({ member }: { member: BlockedMember }): ReactEl
     <View style={[styles.row, isLargeText && styles.stacked]}>
       <Avatar memberId={id} name={name} size={avatarSize} />
       <View style={styles.names}>
-        <AuthorName author={member} weight="semibold" />
+        <AuthorName author={member} weight="semibold" numberOfLines={1} />
         {faculty !== null && (
-          <AppText variant="caption" color="textTertiary">
+          <AppText variant="caption" color="textTertiary" numberOfLines={1}>
             {faculty}
           </AppText>
         )}

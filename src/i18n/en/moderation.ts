@@ -27,7 +27,7 @@ export const moderation = {
   profileWithCount: 'Profile, {{count}} to review',
   notifications: {
     label: 'Get notified of reports',
-    description: 'For now, you hear of them by e-mail only.',
+    description: 'You only get an e-mail for now.',
   },
   editedPosts: {
     title: 'No open reports',
