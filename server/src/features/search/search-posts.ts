@@ -15,6 +15,8 @@ type MatchList = PostList<ParsedQuery & { category: PostCategory | null }>;
 
 /** Posts that are tested in list order before the inverted index is used. */
 const SCAN_ROW_LIMIT = 1500;
+/** A scan without a match in this many posts is unlikely to fill a page, and stops. */
+const FIRST_MATCH_ROW_LIMIT = 150;
 
 const EXACT_QUERY_SQL = '(select $exactQuery::tsquery)';
 const LOOSE_QUERY_SQL = '(select $looseQuery::tsquery)';
@@ -45,14 +47,17 @@ const matchLists = MATCH_GROUPS.map(({ table, querySql, isExcludedSql }, rank): 
   const isMatchSql = `vector @@
     (select coalesce(${querySql} && ('@' || $category::text)::tsquery, ${querySql}))`;
   const isIncludedSql = `${IS_LISTED_SQL} and not ${isExcludedSql}`;
+  const buildScanSql = (rowLimit: number): string => `
+    select created_at as time, id from (
+      select * from ${table} where ${IS_AFTER_CURSOR_SQL}
+      order by created_at desc, id desc limit ${rowLimit}
+    ) posts
+    where (${isMatchSql}) is true`;
   return preparePostList(
     `search-posts-${rank}`,
     `with scanned as (
-      select created_at as time, id from (
-        select * from ${table} where ${IS_AFTER_CURSOR_SQL}
-        order by created_at desc, id desc limit ${SCAN_ROW_LIMIT}
-      ) posts
-      where (${isMatchSql}) is true and ${isIncludedSql}
+      ${buildScanSql(SCAN_ROW_LIMIT)} and ${isIncludedSql}
+        and exists (${buildScanSql(FIRST_MATCH_ROW_LIMIT)})
       order by created_at desc, id desc
       limit ${ROW_LIMIT_SQL}
     ),
