@@ -13,11 +13,11 @@ import { deletedAccountSessionsMigration } from './migrations/0009-deleted-accou
 import { signInMigration } from './migrations/0010-sign-in';
 import { dataRetentionMigration } from './migrations/0011-data-retention';
 import { notificationsMigration } from './migrations/0012-notifications';
-import { campusNoticeMigration } from './migrations/0014-campus-notice';
-import { reviewMailMigration } from './migrations/0015-review-mail';
-import { sourcesMigration } from './migrations/0016-sources';
-import { searchTermsMigration } from './migrations/0017-search-terms';
-import { searchIndexMigration } from './migrations/0018-search-index';
+import { campusNoticeMigration } from './migrations/0013-campus-notice';
+import { reviewMailMigration } from './migrations/0014-review-mail';
+import { sourcesMigration } from './migrations/0015-sources';
+import { searchTermsMigration } from './migrations/0016-search-terms';
+import { searchIndexMigration } from './migrations/0017-search-index';
 
 function createMigration(statements: string): Migration {
   return {
@@ -41,11 +41,11 @@ const migrations: Record<string, Migration> = {
   '0010-sign-in': createMigration(signInMigration),
   '0011-data-retention': createMigration(dataRetentionMigration),
   '0012-notifications': createMigration(notificationsMigration),
-  '0014-campus-notice': createMigration(campusNoticeMigration),
-  '0015-review-mail': createMigration(reviewMailMigration),
-  '0016-sources': createMigration(sourcesMigration),
-  '0017-search-terms': createMigration(searchTermsMigration),
-  '0018-search-index': createMigration(searchIndexMigration),
+  '0013-campus-notice': createMigration(campusNoticeMigration),
+  '0014-review-mail': createMigration(reviewMailMigration),
+  '0015-sources': createMigration(sourcesMigration),
+  '0016-search-terms': createMigration(searchTermsMigration),
+  '0017-search-index': createMigration(searchIndexMigration),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
