@@ -4,6 +4,7 @@ import { NativeDateTimeInput } from './components/compose/NativeDateTimeInput';
 import { nativeCalendarService } from './platform/calendarService';
 import { nativeDraftImageStorage } from './platform/draftImageStorage';
 import { nativeImageCache } from './platform/imageCache';
+import { nativePhotoLibrary } from './platform/photoLibrary';
 import { nativePushService } from './platform/pushService';
 import type { PlatformServices } from './platform/services';
 import { nativeSettingsLauncher } from './platform/settingsLauncher';
@@ -16,6 +17,7 @@ export const nativeServices: PlatformServices = {
   DateTimeInput: NativeDateTimeInput,
   draftImageStorage: nativeDraftImageStorage,
   imageCache: nativeImageCache,
+  photoLibrary: nativePhotoLibrary,
   pushService: nativePushService,
   settingsLauncher: nativeSettingsLauncher,
   shareService: nativeShareService,

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 
 export interface ImageCache {
   removeImage: (cacheKey: string) => Promise<void>;
+  removeAllImages: () => Promise<void>;
 }
 
 export const nativeImageCache: ImageCache = {
@@ -10,5 +11,9 @@ export const nativeImageCache: ImageCache = {
   async removeImage(cacheKey) {
     const path = await Image.getCachePathAsync(cacheKey);
     if (path !== null) new File(`file://${path}`).delete();
+  },
+
+  async removeAllImages() {
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

@@ -5,18 +5,20 @@ import type { CalendarService } from './calendarService';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DraftImageStorage } from './draftImageStorage';
 import type { ImageCache } from './imageCache';
+import type { PhotoLibrary } from './photoLibrary';
 import type { PushService } from './pushService';
 import type { SettingsLauncher } from './settingsLauncher';
 import type { ShareService } from './shareService';
 import type { TokenStorage } from './tokenStorage';
 
-/** Everything that the app needs from the operating system. */
+/** The system's dialogs, files and keychain, which an entry point can replace. */
 export interface PlatformServices {
   accessibilityInfo: Pick<typeof AccessibilityInfo, 'isScreenReaderEnabled' | 'addEventListener'>;
   calendarService: CalendarService;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   draftImageStorage: DraftImageStorage;
   imageCache: ImageCache;
+  photoLibrary: PhotoLibrary;
   pushService: PushService;
   settingsLauncher: SettingsLauncher;
   shareService: ShareService;

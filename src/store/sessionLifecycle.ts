@@ -1,5 +1,4 @@
 import type { SignInResponse } from '@quadwire/contract';
-import { Image } from 'expo-image';
 
 import { setApiToken } from '../api/client';
 import { queryClient } from '../api/queryClient';
@@ -55,8 +54,6 @@ export async function endSession(
   await Promise.allSettled([
     unloadUserStores(endedPeriod),
     tokenStorage.removeItem('sessionToken'),
-    Image.clearMemoryCache(),
-    Image.clearDiskCache(),
   ]);
 }
 

@@ -13,7 +13,7 @@ const fieldsByGroup = {
 } satisfies Record<string, (keyof PostInput)[]>;
 
 export type FieldGroup = keyof typeof fieldsByGroup;
-export const fieldGroups = Object.keys(fieldsByGroup) as FieldGroup[];
+const fieldGroups = Object.keys(fieldsByGroup) as FieldGroup[];
 const eventGroups: FieldGroup[] = ['category', 'eventTimes', 'eventLocation'];
 
 export interface PostEdit {

@@ -29,6 +29,11 @@ export type PostFieldName = keyof PostFormValues;
 /** The form id of Submit. That of Edit is its post's id. */
 export const draftFormId = 'draft';
 
+/** Returns where `DraftImageStorage` keeps a form's photos. All edits share one directory. */
+export function getImageDirectory(userId: string, formId: string): string {
+  return `${userId}/${formId === draftFormId ? 'draft' : 'edit'}`;
+}
+
 export const emptyPostValues: PostFormValues = {
   title: '',
   body: '',

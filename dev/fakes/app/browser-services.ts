@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 
+import { nativePhotoLibrary } from '../../../src/platform/photoLibrary';
 import type { PlatformServices } from '../../../src/platform/services';
 import { showToast } from '../../../src/utils/toast';
 import { browserCalendarService } from './calendar-service';
@@ -14,7 +15,9 @@ export const browserServices: Omit<PlatformServices, 'pushService'> = {
   DateTimeInput: BrowserDateTimeInput,
   draftImageStorage: browserDraftImageStorage,
   // A page cannot remove an entry from the browser's HTTP cache.
-  imageCache: { removeImage: async () => {} },
+  imageCache: { removeImage: async () => {}, removeAllImages: async () => {} },
+  // expo-image-picker opens the browser's file dialog.
+  photoLibrary: nativePhotoLibrary,
   shareService: browserShareService,
   settingsLauncher: {
     openAppSettings: async () => showToast('On a phone, this opens the system settings.'),

@@ -4,7 +4,8 @@ import { File } from 'expo-file-system';
 import fc from 'fast-check';
 
 import { nativeDraftImageStorage } from '../../platform/draftImageStorage';
-import { importPhoto, pickPhoto } from '../../platform/photoPicker';
+import { importPhoto } from '../../platform/photoImport';
+import { nativePhotoLibrary } from '../../platform/photoLibrary';
 import { createErrorResponse } from '../support/apiStub';
 import { enterText, pressControl } from '../support/userActions';
 import {
@@ -17,7 +18,8 @@ import {
 
 async function importStubbedPhoto(photo) {
   const encodings = stubPhotoLibrary(photo);
-  const imageKey = await importPhoto(await pickPhoto(), nativeDraftImageStorage, 'user/draft');
+  const asset = await nativePhotoLibrary.pickPhoto();
+  const imageKey = await importPhoto(asset, nativeDraftImageStorage, 'user/draft');
   return { imageKey, encodings };
 }
 

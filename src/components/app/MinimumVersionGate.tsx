@@ -2,11 +2,11 @@ import { compare } from 'compare-versions';
 import { ArrowCircleUpIcon } from 'phosphor-react-native/src/icons/ArrowCircleUp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { useCommunityConfig } from '../../hooks/app/useCommunityConfig';
 import { useServices } from '../../platform/services';
-import { showToast } from '../../utils/toast';
+import { openLink } from '../../utils/openLink';
 import { EmptyState, Screen } from '../common';
 
 /** Replaces the app while the server names a later version. The session and the draft stay. */
@@ -19,9 +19,6 @@ export function MinimumVersionGate({ children }: { children: ReactNode }): React
   }
 
   const storeUrl = Platform.OS === 'ios' ? config.appStoreUrl : config.playStoreUrl;
-  function openStore(url: string): void {
-    Linking.openURL(url).catch(() => showToast(t('errors.unknown')));
-  }
 
   return (
     <Screen hasBottomInset>
@@ -32,7 +29,7 @@ export function MinimumVersionGate({ children }: { children: ReactNode }): React
         description={t('common.update.description')}
         action={
           storeUrl
-            ? { label: t('common.update.action'), onPress: () => openStore(storeUrl) }
+            ? { label: t('common.update.action'), onPress: () => openLink(storeUrl) }
             : undefined
         }
       />

@@ -21,6 +21,7 @@ import { showToast } from '../../utils/toast';
 export function useAppStartup({
   apiUrl,
   draftImageStorage,
+  imageCache,
   shareService,
   tokenStorage,
 }: AppServices): boolean {
@@ -64,9 +65,10 @@ export function useAppStartup({
   useEffect(
     () =>
       useSessionStore.subscribe(({ token }) => {
-        if (token === null) void shareService.removeSharedFiles();
+        if (token !== null) return;
+void Promise.allSettled([imageCache.removeAllImages(), shareService.removeSharedFiles()]);
       }),
-    [shareService],
+    [imageCache, shareService],
   );
 
   return isStateLoaded && (areFontsLoaded || fontError !== null);

@@ -6,7 +6,7 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { clearDraft, getDraftValues, renewIdempotencyKey, saveDraft } from '../../store/draftStore';
 import { useCurrentUser } from '../../store/sessionStore';
-import { getFormValues, hasSameContent } from '../../utils/postFormValues';
+import { draftFormId, getFormValues, getImageDirectory, hasSameContent } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
 import { usePostForm, type PostFormState } from './usePostForm';
 
@@ -51,7 +51,7 @@ export function useDraftForm(onPublished: (post: Post) => void): DraftForm {
 
   function discardDraft(): void {
     clearDraft();
-    void draftImageStorage.removeImages(`${userId}/draft`);
+    void draftImageStorage.removeImages(getImageDirectory(userId, draftFormId));
   }
 
   return {

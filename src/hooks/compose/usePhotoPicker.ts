@@ -3,11 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { FormikHelpers } from 'formik';
 import { useEffect } from 'react';
 
-import { importPhoto, pickPhoto } from '../../platform/photoPicker';
+import { importPhoto } from '../../platform/photoImport';
+import type { PhotoLibrary } from '../../platform/photoLibrary';
 import { useServices } from '../../platform/services';
 import { usePhotoPickStore } from '../../store/photoPickStore';
 import { useCurrentUser } from '../../store/sessionStore';
-import { draftFormId, type PostFormValues } from '../../utils/postFormValues';
+import { getImageDirectory, type PostFormValues } from '../../utils/postFormValues';
 import { useForegroundEffect } from '../common/useForegroundEffect';
 
 /** Each value is a key of `compose.photo`. */
@@ -29,8 +30,8 @@ export function usePhotoPicker(
   }: Pick<FormikHelpers<PostFormValues>, 'setValues'> & { values: PostFormValues },
   formId: string,
 ): PhotoPicker {
-  const { draftImageStorage } = useServices();
-  const imageDirectory = `${useCurrentUser().id}/${formId === draftFormId ? 'draft' : 'edit'}`;
+  const { draftImageStorage, photoLibrary } = useServices();
+  const imageDirectory = getImageDirectory(useCurrentUser().id, formId);
   const recoveredAsset = usePhotoPickStore((pick) =>
     pick.formId === formId ? pick.recoveredAsset : null,
   );
@@ -46,7 +47,7 @@ export function usePhotoPicker(
     isError,
     data = null,
   } = useMutation({
-    async mutationFn(getPhoto: typeof pickPhoto): Promise<PhotoErrorReason | null> {
+    async mutationFn(getPhoto: PhotoLibrary['pickPhoto']): Promise<PhotoErrorReason | null> {
       const asset = await getPhoto();
       if (asset === 'cancelled') return null;
       if (asset === 'denied') return 'denied';
@@ -76,7 +77,7 @@ export function usePhotoPicker(
     errorReason,
     addPhoto() {
       usePhotoPickStore.setState({ formId });
-      attachPhoto(pickPhoto);
+      attachPhoto(photoLibrary.pickPhoto);
     },
     removePhoto() {
       setImageKey(null);

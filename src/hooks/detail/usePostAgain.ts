@@ -4,13 +4,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { getApiUrl, getAuthorizationHeaders } from '../../api/client';
 import { i18n } from '../../i18n';
-import { downloadPhoto } from '../../platform/photoPicker';
+import { downloadPhoto } from '../../platform/photoImport';
 import { useServices } from '../../platform/services';
 import { getDraftValues, replaceDraft } from '../../store/draftStore';
 import { useSessionStore } from '../../store/sessionStore';
 import { isEventPost } from '../../utils/eventDays';
 import { getNextOccurrence } from '../../utils/nextOccurrence';
-import { draftFormId, getFormValues } from '../../utils/postFormValues';
+import { draftFormId, getFormValues, getImageDirectory } from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
 import { useIsDraftPublishing } from '../compose/usePublishMutation';
 
@@ -25,7 +25,7 @@ export function usePostAgain(post: Post): UseMutationResult<string | null, Error
     const { token } = useSessionStore.getState();
     if (post.imagePath === null || token === null) return null;
     const source = { uri: getApiUrl(post.imagePath), headers: getAuthorizationHeaders(token) };
-    return downloadPhoto(source, draftImageStorage, `${post.author.id}/${draftFormId}`);
+    return downloadPhoto(source, draftImageStorage, getImageDirectory(post.author.id, draftFormId));
   }
 
   function removePhoto(imageKey: string | null): void {

@@ -5,7 +5,7 @@ import { recordFeedTime, startVisit } from '../../store/readingStore';
 import { getServerTimeMs, usePollStore } from '../../store/sync/pollStore';
 import { useForegroundEffect } from '../common/useForegroundEffect';
 
-/** A shorter absence, as to answer a message, continues the visit and keeps its dots. */
+/** A shorter time in the background continues the visit and keeps its dots. */
 const visitTimeoutMs = 10 * 60 * 1000;
 
 function markListsOutdated(): void {

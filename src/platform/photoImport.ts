@@ -2,13 +2,7 @@ import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE_PIXELS } from '@quadwire/contract';
 import { randomUUID } from 'expo-crypto';
 import { Image, type ImageSource } from 'expo-image';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
-import {
-  getMediaLibraryPermissionsAsync,
-  getPendingResultAsync,
-  launchImageLibraryAsync,
-  PermissionStatus,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import type { ImagePickerAsset } from 'expo-image-picker';
 
 import type { DraftImageStorage } from './draftImageStorage';
 
@@ -24,21 +18,6 @@ interface PhotoSource extends Pick<ImagePickerAsset, 'mimeType'> {
 interface PixelSize {
   width: number;
   height: number;
-}
-
-/** Opens the system picker. It needs no permission, so none is requested; a rejection is honored. */
-export async function pickPhoto(): Promise<ImagePickerAsset | 'cancelled' | 'denied'> {
-  const { status } = await getMediaLibraryPermissionsAsync();
-  if (status === PermissionStatus.DENIED) return 'denied';
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  return assets?.[0] ?? 'cancelled';
-}
-
-/** Returns, once, a photo that was picked after Android had destroyed the app's activity. */
-export async function getPendingPhoto(): Promise<ImagePickerAsset | null> {
-  const result = await getPendingResultAsync();
-  if (result && 'code' in result) throw new Error(result.message);
-  return result?.assets?.[0] ?? null;
 }
 
 /** Returns the size with a long edge of `longEdgePixels`, or null if the image fits. */
