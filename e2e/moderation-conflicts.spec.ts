@@ -7,6 +7,7 @@ import {
   openModerationQueue,
   selectQueueList,
 } from './support/moderation';
+import { returnToApp, waitForPoll } from './support/polling';
 import { chooseMenuAction, createPostWithReader, getPostDetail } from './support/post-detail';
 
 let author, post, reader, moderator, otherModerator;
@@ -159,6 +160,30 @@ test('a decision is confirmed only if the server applied it, also after a reconn
   await expect(page.getByText(/^Reports.* dismissed/)).toBeVisible();
   expect(await listActionTypes(backend)).toEqual(['dismiss']);
 });
+
+for (const clockOffsetMinutes of [-10, 10]) {
+  test(`on a phone whose clock is off by ${clockOffsetMinutes} minutes, each Dismiss is confirmed separately`, async ({
+    backend,
+    openApp,
+    page,
+  }) => {
+    await page.clock.setSystemTime(Date.now() + clockOffsetMinutes * 60_000);
+    await openQueue({ backend, openApp }, 1);
+    await waitForPoll(page);
+    const route = `POST /moderation/posts/${post.id}/dismiss`;
+    await dropNextResponse(page, route);
+    await getButton(page, 'Dismiss reports').click();
+    await expect(page.getByText(/^Reports.* dismissed/)).toBeVisible();
+
+    await fileReports(backend, post.id, createSpamReports(2));
+    await returnToApp(page);
+    await expect(getQueueRows(page)).toContainText('2 reports');
+    await dropNextRequest(page, route);
+    await getButton(page, 'Dismiss reports').click();
+    await expect(page.getByText(/^No connection/)).toBeVisible();
+    expect(await listActionTypes(backend)).toEqual(['dismiss']);
+  });
+}
 
 test.describe('a double tap acts on one row', () => {
   const tapIntervalsMs = [120, 300, 450];

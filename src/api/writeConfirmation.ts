@@ -9,7 +9,7 @@ interface Write<Result> {
   key: string[];
   sendRequest: () => Promise<Result>;
   /** Reads from the server what `sendRequest` would have returned, or null if it had no effect. */
-  findResult: (sentAtMs: number) => Promise<Result | null>;
+  findResult: () => Promise<Result | null>;
   /** Receives a result that was found after `sendWrite` had rejected. */
   onLateResult: (result: Result) => void;
 }
@@ -24,16 +24,13 @@ function getCheckQueryKey(writeKey: string[]): string[] {
 }
 
 /** Checks with a backoff, and pauses while offline. The end of the session cancels it. */
-function scheduleChecks<Result>(
-  { key, findResult, onLateResult }: Write<Result>,
-  sentAtMs: number,
-): void {
+function scheduleChecks<Result>({ key, findResult, onLateResult }: Write<Result>): void {
   let emptyCheckCount = 0;
   queryClient
     .query({
       queryKey: getCheckQueryKey(key),
       async queryFn() {
-        const result = await findResult(sentAtMs);
+        const result = await findResult();
         if (result === null) throw new Error(`write ${key.join('/')} has had no effect`);
         return { result };
       },
@@ -55,17 +52,16 @@ function scheduleChecks<Result>(
  */
 export async function sendWrite<Result>(write: Write<Result>): Promise<Result> {
   queryClient.removeQueries({ queryKey: getCheckQueryKey(write.key), exact: true });
-  const sentAtMs = Date.now();
   try {
     return await write.sendRequest();
   } catch (error) {
     if (!isConnectionError(error)) throw error;
-    const result = await write.findResult(sentAtMs).catch((checkError: unknown) => {
+    const result = await write.findResult().catch((checkError: unknown) => {
       if (isInterruption(checkError)) throw checkError;
       return null;
     });
     if (result !== null) return result;
-    scheduleChecks(write, sentAtMs);
+    scheduleChecks(write);
     throw error;
   }
 }

@@ -5,9 +5,6 @@ import type {
   User,
 } from '@quadwire/contract';
 
-/** How far the phone's clock may be ahead of the server's. */
-const maxClockSkewMs = 60_000;
-
 interface SentAction {
   type: ModerationActionType;
   moderatorId: string;
@@ -34,6 +31,6 @@ export function isSentAction(
   return (
     action?.type === type &&
     action.moderator?.id === moderatorId &&
-    Date.parse(action.createdAt) > sentAtMs - maxClockSkewMs
+    Date.parse(action.createdAt) >= sentAtMs
   );
 }

@@ -6,13 +6,17 @@ import { getErrorMessage } from '../../api/errorMessage';
 import { queryClient } from '../../api/queryClient';
 import { isInterruption, sendWrite } from '../../api/writeConfirmation';
 import { blockSecondTap } from '../../store/doubleTapStore';
+import { getServerTimeMs } from '../../store/sync/pollStore';
 import { showToast } from '../../utils/toast';
 
 interface WriteOptions<Input, Result> {
   /** Names what is written, such as `['decision', postId]`. One write per key is in flight. */
   key: string[];
   sendRequest: (input: Input) => Promise<Result>;
-  /** After a lost response: reads the result from the server, or null if the write had no effect. */
+  /**
+   * After a lost response: reads the result from the server, or null if the write had no effect.
+   * `sentAtMs` is a server time that precedes the request.
+   */
   findResult?: (input: Input, sentAtMs: number) => Promise<Result | null>;
   /** Also called after `onError` if a later check finds the result, and after an unmount. */
   onSuccess: (result: Result, input: Input) => unknown;
@@ -57,10 +61,11 @@ export function useWrite<Input = void, Result = void>({
     mutationKey: key,
     mutationFn(input: Input): Promise<Result> {
       if (findResult === undefined) return sendRequest(input);
+      const sentAtMs = getServerTimeMs();
       return sendWrite({
         key,
         sendRequest: () => sendRequest(input),
-        findResult: (sentAtMs) => findResult(input, sentAtMs),
+        findResult: () => findResult(input, sentAtMs),
         onLateResult(result) {
           reset();
           handleSuccess(result, input);
