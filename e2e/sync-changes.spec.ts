@@ -22,7 +22,8 @@ import {
   scrollUntilText,
   waitForSavedList,
 } from './support/lists';
-import { returnToApp, waitForPoll } from './support/polling';
+import { advanceClockUntil, returnToApp, waitForPoll } from './support/polling';
+import { createPostWithReader, getPostDetail } from './support/post-detail';
 
 const getTimeInHours = (hours) => addHours(new Date(), hours);
 const updatePost = ({ database }, { id }, columns) =>
@@ -73,14 +74,59 @@ test('a deleted post leaves Home while the member only waits', async ({
   await expectPostTitles(page, 'home', ['Story 1', 'Story 2', 'Story 3']);
 
   await backend.sendRequest(author, 'DELETE', `/posts/${post.id}`);
-  await expect(async () => {
-    await page.clock.fastForward(30_000);
-    await expect(getPostRow(page, 'Story 1')).toBeHidden({ timeout: 3000 });
-  }).toPass();
+  await advanceClockUntil(page, () =>
+    expect(getPostRow(page, 'Story 1')).toBeHidden({ timeout: 3000 }),
+  );
 
   const getImageWidth = async (title) =>
     (await getPostRow(page, title).getByTestId('post-image').boundingBox()).width;
   expect([await getImageWidth('Story 2'), await getImageWidth('Story 3')]).toEqual([358, 96]);
+});
+
+test('an open detail takes an edit and a like while the member only waits', async ({
+  backend,
+  openApp,
+  page,
+}) => {
+  const { author, post, reader } = await createPostWithReader(backend);
+  await page.clock.install();
+  await openApp(reader, `/p/${post.id}`);
+  const detail = getPostDetail(page);
+  await expect(detail).toContainText(post.title);
+  await waitForPoll(page);
+
+  await backend.sendRequest(author, 'PUT', `/posts/${post.id}/like`);
+  await backend.sendRequest(author, 'PATCH', `/posts/${post.id}`, { title: 'Moved to Friday' });
+  await advanceClockUntil(page, () =>
+    expect(detail).toContainText('Moved to Friday', { timeout: 3000 }),
+  );
+  await expect(getButton(detail, 'Like, 1 like')).toBeVisible();
+});
+
+test('a launch updates the saved lists of tabs that are not opened', async ({
+  backend,
+  openApp,
+}) => {
+  const author = await backend.createMember();
+  const [deletedPost, editedPost] = await createPosts(backend, author, 2, { ageHours: 100 });
+  await createPosts(backend, author, 45, { category: 'extra' });
+  const page = await openApp(await backend.createMember());
+  await openTab(page, 'News');
+  await waitForSavedList(page, 'news', 2);
+  await waitForPoll(page);
+
+  await page.goto('about:blank');
+  await backend.sendRequest(author, 'PATCH', `/posts/${editedPost.id}`, {
+    title: 'Corrected story',
+  });
+  await backend.sendRequest(author, 'DELETE', `/posts/${deletedPost.id}`);
+  await page.goto('/');
+  await waitForSavedList(page, 'news', 1);
+
+  await goOffline(page);
+  await page.reload();
+  await openTab(page, 'News');
+  await expectPostTitles(page, 'news', ['Corrected story']);
 });
 
 test('an event shows its new day and hall, and a post moves with its category', async ({
@@ -246,10 +292,9 @@ for (const ending of ['is lifted', 'expires']) {
       if (ending === 'expires') await database.deleteFrom('changeLog').execute();
     });
     // A visibility change would reload the profile by itself, so the poll comes from its timer.
-    await expect(async () => {
-      await page.clock.fastForward(30_000);
-      await expect(getButton(page, 'Publish')).toBeEnabled({ timeout: 3000 });
-    }).toPass();
+    await advanceClockUntil(page, () =>
+      expect(getButton(page, 'Publish')).toBeEnabled({ timeout: 3000 }),
+    );
     await publishPost(page, { title: 'Back again' });
   });
 }

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** Waits until the device has saved a poll position other than `previousPosition`. */
 export async function waitForPoll(page: Page, previousPosition?: string) {
@@ -33,4 +33,12 @@ export async function returnToApp(page: Page, absenceMinutes = 0) {
     setVisibility('visible');
   }, absenceMinutes * 60_000);
   await waitForPoll(page, position);
+}
+
+/** Advances the installed clock by one poll interval at a time, until `assertState` passes. */
+export function advanceClockUntil(page: Page, assertState: () => Promise<void>) {
+  return expect(async () => {
+    await page.clock.fastForward(30_000);
+    await assertState();
+  }).toPass();
 }

@@ -3,13 +3,17 @@ import { pruneChangeLogJob } from '../../../server/src/features/sync/jobs';
 import { insertPost } from '../../../server/test/support/factories';
 import { NEWS_INPUT } from '../../../server/test/support/publishing';
 import { apiClient } from '../../../src/api/client';
-import { sendAttendance } from '../../../src/api/services/attendance.service';
-import { refreshPost, removeAuthorPosts, upsertPosts } from '../../../src/store/posts';
+import {
+  addPublishedPost,
+  refreshPost,
+  removeAuthorPosts,
+  removePost,
+  updateAuthor,
+  upsertPosts,
+} from '../../../src/store/posts';
 import { loadNextPage, refreshList, reloadList } from '../../../src/store/posts/listLoading';
-import { bookmarkToggle, createPostToggle, likeToggle } from '../../../src/store/posts/postToggles';
+import { attendanceToggle, bookmarkToggle, likeToggle } from '../../../src/store/posts/postToggles';
 import { pollServer } from '../../../src/store/sync/poll';
-
-const attendanceToggle = createPostToggle('isAttending', sendAttendance);
 
 const pickItem = (items, choice) => items[choice % items.length];
 const getTimeInMinutes = (minutes) => new Date(Date.now() + minutes * 60_000 + 500).toISOString();
@@ -87,6 +91,22 @@ export const appOperations = {
   toggleLike: (_scenario, { id }) => likeToggle.toggleValue(id),
   toggleBookmark: (_scenario, { id }) => bookmarkToggle.toggleValue(id),
   toggleAttendance: (_scenario, { id }) => attendanceToggle.toggleValue(id),
+  async publishOwnPost(_scenario, _post, choice) {
+    const input = { ...NEWS_INPUT, ...pickCategoryFields(choice) };
+    addPublishedPost((await apiClient.post('/posts', input)).data);
+  },
+  async deleteOwnPost(_scenario, { id }) {
+    await apiClient.delete(`/posts/${id}`);
+    removePost(id);
+  },
+  async moderatePost(_scenario, { id }, choice) {
+    const decision = pickItem(['hide', 'restore'], choice);
+    upsertPosts([(await apiClient.post(`/moderation/posts/${id}/${decision}`, {})).data]);
+  },
+  async renameReader({ reader }, _post, choice) {
+    const { displayName } = (await apiClient.put('/me', { displayName: `Reader ${choice}` })).data;
+    updateAuthor({ id: reader.id, displayName });
+  },
   async editOwnPost(_scenario, { id }, choice) {
     upsertPosts([(await apiClient.patch(`/posts/${id}`, pickCategoryFields(choice))).data]);
   },

@@ -6,7 +6,7 @@ import { createMember, createMembers, insertPost } from '../../../server/test/su
 import { startTestServer } from '../../../server/test/support/test-server';
 import { setApiToken } from '../../../src/api/client';
 import { retainEntry } from '../../../src/store/posts/eviction';
-import { refreshList, reloadList } from '../../../src/store/posts/listLoading';
+import { loadNextPage, refreshList, reloadList } from '../../../src/store/posts/listLoading';
 import { postPersistence } from '../../../src/store/posts/postPersistence';
 import { getList, usePostStore } from '../../../src/store/posts/postState';
 import { agendaSources } from '../../../src/store/posts/sources/agendaSources';
@@ -68,9 +68,12 @@ async function launchApp(reader) {
   useSessionStore.setState({ token: reader.token, user: reader });
 }
 
-async function createScenario() {
+async function createScenario({ isModerator, isHomeComplete }) {
   await server.database.deleteFrom('posts').execute();
-  const members = await createMembers(server, 3);
+  const members = [
+    await createMember(server, { isModerator }),
+    ...(await createMembers(server, 2)),
+  ];
   const moderator = await createMember(server, { isModerator: true });
   const posts = [];
   for (let index = 0; index < INITIAL_POST_COUNT; index++) {
@@ -85,6 +88,9 @@ async function createScenario() {
   const sources = [...SAVED_SOURCES, authorSource];
   for (const source of sources) void refreshList(source);
   await network.runRemainingSteps();
+  while (isHomeComplete && getList('home').nextCursor !== null) {
+    await Promise.all([loadNextPage('home'), network.runRemainingSteps()]);
+  }
   return { server, database, members, reader: members[0], moderator, posts, sources };
 }
 
@@ -100,7 +106,10 @@ function expectCurrentPosts(source, serverPosts) {
   expect(new Set(postIds).size, source.key).toBe(postIds.length);
 }
 
-/** A sorted list is the start of the server's, apart from the posts that it announces as new. */
+/**
+ * A sorted list is the start of the server's, apart from the posts that it announces as new. Home
+ * and Bookmarks keep their order between refreshes, so they are compared as sets, once complete.
+ */
 function expectNoGaps(source, serverPosts) {
   const { postIds, nextCursor, asOf } = getList(source.key);
   const { newPosts } = useNewPostStore.getState();
@@ -108,7 +117,8 @@ function expectNoGaps(source, serverPosts) {
   const expectedIds = getIds(serverPosts)
     .filter((postId) => postIds.includes(postId) || !announcedIds.includes(postId))
     .slice(0, nextCursor === null ? undefined : postIds.length);
-  expect(postIds, source.key).toEqual(expectedIds);
+  if (typeof source.order === 'function') expect(postIds, source.key).toEqual(expectedIds);
+  else if (nextCursor === null) expect(new Set(postIds), source.key).toEqual(new Set(expectedIds));
 }
 
 async function pollAndCompare(scenario, stepIndex) {
@@ -126,7 +136,7 @@ async function pollAndCompare(scenario, stepIndex) {
     serverLists.set(source, (await fetchPage(server, scenario.reader, source.path, query)).items);
     expectCurrentPosts(source, serverLists.get(source));
   }
-  for (const source of sources.filter(({ order }) => typeof order === 'function')) {
+  for (const source of sources) {
     // The app does this when the list is shown.
     if (getList(source.key).isStale)
       await Promise.all([reloadList(source.key), network.runRemainingSteps()]);
@@ -157,8 +167,9 @@ test('after one successful poll, no stored or saved list differs from the server
   const acceptedNames = new Set();
   const property = fc.asyncProperty(
     fc.array(operations, { maxLength: 80, size: 'max' }),
-    async (sequence) => {
-      const scenario = await createScenario();
+    fc.record({ isModerator: fc.boolean(), isHomeComplete: fc.boolean() }),
+    async (sequence, options) => {
+      const scenario = await createScenario(options);
       for (const { name, postIndex, choice, stepCount } of sequence) {
         await database.advanceClock(2);
         const post = scenario.posts.at(postIndex);

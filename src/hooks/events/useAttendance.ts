@@ -1,10 +1,7 @@
 import type { AttendanceState, Post } from '@quadwire/contract';
 
-import { sendAttendance } from '../../api/services/attendance.service';
-import { createPostToggle } from '../../store/posts/postToggles';
+import { attendanceToggle } from '../../store/posts/postToggles';
 import { useDisabledReason, type ToggleControl } from '../feed/usePostToggles';
-
-const attendanceToggle = createPostToggle('isAttending', sendAttendance);
 
 /** The confirmed attendance, with a change that is in flight counted once. */
 export function useAttendance(post: Post): AttendanceState & ToggleControl {

@@ -3,13 +3,14 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 
 import { ApiError, isCancellation } from '../../api/apiError';
 import { getErrorMessage } from '../../api/errorMessage';
+import { sendAttendance } from '../../api/services/attendance.service';
 import { sendBookmark, sendLike } from '../../api/services/posts.service';
 import { showToast } from '../../utils/toast';
 import { requestPoll } from '../sync/pollStore';
 import { patchPost, refreshPost } from './postActions';
 import { usePostStore } from './postState';
 
-export interface PostToggle {
+interface PostToggle {
   /** By post id, the value that the member last chose and the server has yet to confirm. */
   usePendingValues: UseBoundStore<StoreApi<Record<string, boolean | undefined>>>;
   /** Inverts the displayed value at once, and returns the new value. */
@@ -17,7 +18,7 @@ export interface PostToggle {
 }
 
 /** Creates an optimistic toggle that keeps one request per post in flight. The last tap wins. */
-export function createPostToggle(
+function createPostToggle(
   field: 'isLiked' | 'isBookmarked' | 'isAttending',
   sendValue: (postId: string, value: boolean) => Promise<Partial<PostEngagement>>,
 ): PostToggle {
@@ -59,6 +60,7 @@ function reportFailure(postId: string, error: unknown): void {
 
 export const likeToggle = createPostToggle('isLiked', sendLike);
 export const bookmarkToggle = createPostToggle('isBookmarked', sendBookmark);
+export const attendanceToggle = createPostToggle('isAttending', sendAttendance);
 
 /**
  * Returns what to display. The server reads `likeCount` and `isLiked` from one snapshot, so a
