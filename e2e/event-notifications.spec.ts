@@ -9,6 +9,8 @@ import {
   getButton,
   getField,
   goBack,
+  goOffline,
+  goOnline,
   openTab,
   test,
 } from './support';
@@ -16,6 +18,7 @@ import { expectAccessiblePage } from './support/accessibility';
 import { createEvent, getAgendaEvent, getDayButton, openAgenda } from './support/agenda';
 import type { Backend } from './support/backend';
 import { dropNextResponse } from './support/lost-responses';
+import { returnToApp } from './support/polling';
 import { chooseMenuAction, getPostDetail } from './support/post-detail';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -27,15 +30,12 @@ const getActivityRows = (page: Page) => page.getByTestId('activity-row');
 const getPushBanner = (page: Page, text: string) =>
   page.getByRole('alert').getByRole('button', { name: text });
 
-/** Returning to the app makes it poll. */
-async function returnToApp(page: Page, backend: Backend) {
-  const waitingRows = backend.database
+async function pollAfterDispatch(page: Page, backend: Backend) {
+  const pendingRows = backend.database
     .selectFrom('notifications')
     .where('dispatchedAt', 'is', null);
-  await expect.poll(() => waitingRows.selectAll().execute()).toEqual([]);
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
-  );
+  await expect.poll(() => pendingRows.selectAll().execute()).toEqual([]);
+  await returnToApp(page);
 }
 
 /** 19:30 UTC on the first Saturday after tomorrow. */
@@ -105,7 +105,7 @@ test('a member who is going learns once of a move and a cancellation, by push an
   await expect(detail.getByRole('button', { name: /going|calendar|undo/i })).toHaveCount(0);
   await goBack(page);
 
-  await returnToApp(page, backend);
+  await pollAfterDispatch(page, backend);
   await expect(getButton(page, 'Activity, 2 unread').getByTestId('new-dot')).toBeVisible();
   await getButton(page, 'Activity, 2 unread').click();
   await expect(getActivityRows(page)).toHaveText([
@@ -141,7 +141,7 @@ test('without push, Activity holds a reminder and takes what arrives while it is
     await backend.sendRequest(author, method, `/posts/${id}`, body);
   }
   await scheduleRemindersJob.run(backend.services, {});
-  await returnToApp(page, backend);
+  await pollAfterDispatch(page, backend);
   await expect(getActivityRows(page)).toHaveText([
     /^Starts in an hour.*Winter jazz night · .* · Union Hall/,
     /^New place: Great Hall.*Who owns the Moon\? · was Union Hall/,
@@ -156,6 +156,34 @@ test('without push, Activity holds a reminder and takes what arrives while it is
   await expect(getActivityRows(page)).toHaveCount(4);
   await expect(getActivityRows(page).getByTestId('new-dot')).toHaveCount(0);
   expect(backend.pushSender.batches).toEqual([]);
+});
+
+test('Activity reads offline before it was ever opened, and drops a hidden post', async ({
+  backend,
+  openApp,
+}) => {
+  const { author, attendee, post, addEvent } = await createAttendedEvent(backend);
+  const page = await openApp(attendee);
+  const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+  await backend.sendRequest(author, 'PATCH', `/posts/${post.id}`, { eventLocation: 'Great Hall' });
+  const { id: cancelledId } = await addEvent('Blitz chess');
+  await backend.sendRequest(author, 'PUT', `/posts/${cancelledId}/cancellation`, {});
+  await pollAfterDispatch(page, backend);
+  await expect.poll(readStorage).toMatch(/event_cancelled.*event_changed/);
+
+  await goOffline(page);
+  await page.reload();
+  await getButton(page, 'Activity, 2 unread').click();
+  await expect(getActivityRows(page)).toHaveText([/^Cancelled.*Blitz chess/, /^New place/]);
+  await expect(getActivityRows(page).getByTestId('new-dot')).toHaveCount(2);
+
+  await Promise.all([page.waitForResponse('**/me/notifications/read'), goOnline(page)]);
+  await returnToApp(page);
+  const moderator = await backend.createModerator();
+  await backend.sendRequest(moderator, 'POST', `/moderation/posts/${post.id}/hide`, {});
+  await returnToApp(page);
+  await expect(getActivityRows(page)).toHaveText([/^Cancelled.*Blitz chess/]);
+  await expect.poll(readStorage).not.toContain(TITLE);
 });
 
 test('notifications are offered once, and no reminder is promised without them', async ({

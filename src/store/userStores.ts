@@ -6,6 +6,7 @@ import { usePhotoPickStore } from './photoPickStore';
 import { postPersistence } from './posts/postPersistence';
 import { useReadingStore } from './readingStore';
 import { useRecentSearchStore } from './recentSearchStore';
+import { useActivityStore } from './sync/activityStore';
 import { useNewPostStore } from './sync/newPostStore';
 import { usePollStore } from './sync/pollStore';
 import { unsavedEditStore } from './unsavedEditStore';
@@ -19,6 +20,7 @@ const userPersistences: UserPersistence[] = [
   useNoticeStore.persistence,
   useReadingStore.persistence,
   useRecentSearchStore.persistence,
+  useActivityStore.persistence,
   useNewPostStore.persistence,
   usePollStore.persistence,
   postPersistence,

@@ -64,6 +64,7 @@ export async function renderApp({ user = testUser, routes = {}, services = {} } 
     'DELETE /auth/session': { status: 204 },
     'GET /posts': emptyPage,
     'GET /events': emptyPage,
+    'GET /me/notifications': emptyPage,
     ...routes,
   });
   if (user) await startSession(memoryTokenStorage, { token: testToken, user });

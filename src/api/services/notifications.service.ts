@@ -2,9 +2,11 @@ import type { Notification, Page } from '@quadwire/contract';
 
 import { apiClient } from '../client';
 
-export async function fetchNotifications(cursor: string | null): Promise<Page<Notification>> {
-  return (await apiClient.get<Page<Notification>>('/me/notifications', { params: { cursor } }))
-    .data;
+export async function fetchNotifications(
+  cursor: string | null,
+  signal?: AbortSignal,
+): Promise<Page<Notification>> {
+  return (await apiClient.get('/me/notifications', { params: { cursor }, signal })).data;
 }
 
 /** Marks `newestId` and all older notifications as read. */

@@ -8,7 +8,8 @@ import {
   fetchNotifications,
   markNotificationsRead,
 } from '../../api/services/notifications.service';
-import { patchPollStatus, usePollStatus } from '../../store/sync/pollStore';
+import { markActivityOutdated, useActivityStore } from '../../store/sync/activityStore';
+import { patchPollStatus } from '../../store/sync/pollStore';
 import { usePagedQuery, type PagedQuery } from '../list/usePagedQuery';
 
 interface Activity {
@@ -17,26 +18,39 @@ interface Activity {
   unreadIds: ReadonlySet<string>;
 }
 
+function listUnreadIds(notifications: Notification[] = []): string[] {
+  return notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+}
+
 /** Loads the member's notifications, and marks them as read while the screen has the focus. */
 export function useActivity(): Activity {
-  const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>(new Set());
+  const savedNotifications = useActivityStore((state) => state.notifications);
+  const [unreadIds, setUnreadIds] = useState<ReadonlySet<string>>();
   const isFocused = useIsFocused();
   const { mutate: markRead } = useMutation({
     mutationFn: markNotificationsRead,
-    onSuccess: () => patchPollStatus({ unreadNotificationCount: 0 }),
+    onSuccess() {
+      markActivityOutdated();
+      patchPollStatus({ unreadNotificationCount: 0 });
+    },
   });
-  const query = usePagedQuery(queryKeys.notifications, async (cursor) => {
-    const page = await fetchNotifications(cursor);
-    const pageIds = page.items.filter(({ isRead }) => !isRead).map(({ id }) => id);
-    setUnreadIds((previousIds) => new Set([...previousIds, ...pageIds]));
-    return page;
-  });
+  const query = usePagedQuery(
+    queryKeys.notifications,
+    async (cursor) => {
+      const page = await fetchNotifications(cursor);
+      setUnreadIds(
+        (previousIds) => new Set([...(previousIds ?? []), ...listUnreadIds(page.items)]),
+      );
+      return page;
+    },
+    savedNotifications,
+  );
 
   const { data: notifications, dataUpdatedAt, isFetching, refetch } = query;
-  const unreadCount = usePollStatus('unreadNotificationCount');
+  // The poll replaces the saved page whenever the list may have changed.
   useEffect(() => {
-    if (unreadCount) void refetch({ cancelRefetch: false });
-  }, [unreadCount, refetch]);
+    void refetch({ cancelRefetch: false });
+  }, [savedNotifications, refetch]);
 
   const newestId = notifications?.[0]?.id;
   const hasUnread = notifications?.some(({ isRead }) => !isRead);
@@ -44,5 +58,5 @@ export function useActivity(): Activity {
     if (isFocused && !isFetching && hasUnread && newestId) markRead(newestId);
   }, [isFocused, isFetching, hasUnread, newestId, dataUpdatedAt, markRead]);
 
-  return { query, unreadIds };
+  return { query, unreadIds: unreadIds ?? new Set(listUnreadIds(savedNotifications)) };
 }

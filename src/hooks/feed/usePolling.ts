@@ -4,6 +4,7 @@ import { isConnectionError } from '../../api/apiError';
 import { queryKeys } from '../../api/queryKeys';
 import { useIsOffline } from '../../store/networkStore';
 import { useSessionStore } from '../../store/sessionStore';
+import { updateActivity } from '../../store/sync/activityStore';
 import { pollServer } from '../../store/sync/poll';
 import { requestPoll } from '../../store/sync/pollStore';
 import { useForegroundEffect } from '../common/useForegroundEffect';
@@ -24,6 +25,7 @@ async function runPoll({ client, signal }: QueryFunctionContext): Promise<null> 
       );
     }
   }
+  await updateActivity(status.unreadNotificationCount, signal);
   return null;
 }
 

@@ -14,10 +14,14 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
-/** Loads a list by cursor. `data` holds the items of all loaded pages. */
+/**
+ * Loads a list by cursor. `data` holds the items of all loaded pages. Until the first response it
+ * holds `savedItems`, which replace the pages of an earlier mount.
+ */
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | null) => Promise<Page<Item>>,
+  savedItems?: Item[],
 ): PagedQuery<Item> {
   const query = useInfiniteQuery({
     queryKey,
@@ -25,6 +29,10 @@ export function usePagedQuery<Item>(
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,
+    ...(savedItems && {
+      initialData: { pages: [{ items: savedItems, nextCursor: null }], pageParams: [null] },
+      gcTime: 0,
+    }),
   });
   useRefetchOnScreenFocus(query);
   return query;

@@ -19,6 +19,7 @@ import {
   type UnverifiedEntry,
 } from '../posts/unverifiedPosts';
 import { getSeenAsOf, useReadingStore } from '../readingStore';
+import { applyChangesToActivity } from './activityStore';
 import { addNewPosts, applyChangesToNewPosts, updateNewPosts } from './newPostStore';
 import { usePollStore } from './pollStore';
 import { createChangesUpdate, getKnownVersions, verifyPosts } from './postChanges';
@@ -40,6 +41,7 @@ function storeResponse(response: RecentPosts): PostStateUpdate {
   const state = usePollStore.getState();
   const { asOf, changes, status, blockedMemberIds = state.blockedMemberIds } = response;
   addNewPosts(response, state.asOf);
+  applyChangesToActivity(changes);
   const clockOffsetMs = Date.parse(asOf) - Date.now();
   usePollStore.setState(
     replaceEqualDeep(state, { ...state, asOf, clockOffsetMs, blockedMemberIds, status }),
