@@ -32,6 +32,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: bundleId,
     buildNumber: '1',

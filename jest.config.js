@@ -11,6 +11,8 @@ const untranspiledPackages = [
   'yocto-queue',
 ];
 
+const appSourcePattern = '^(?!.*(node_modules|__tests__)).+\\.tsx?$';
+
 /** Tests of code without a platform branch. A second preset would repeat the same assertions. */
 const platformIndependentTests = [
   'app/(network|persistedStore|session|storageUpgrade)',
@@ -33,6 +35,13 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.tsx'],
     // React and Testing Library schedule their own work through these.
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
+    // The preset's transform, with the flag that Metro passes for `experiments.reactCompiler`.
+    transform: {
+      [appSourcePattern]: [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${untranspiledPackages.join('|')})`,
       '/node_modules/@react-native/babel-preset/',

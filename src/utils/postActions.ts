@@ -1,4 +1,4 @@
-import { getEventState, type Post, type User } from '@quadwire/contract';
+import type { EventState, Post, User } from '@quadwire/contract';
 
 import { canModerate } from './moderationActions';
 
@@ -17,13 +17,13 @@ export type PostAction =
   | 'notice'
   | 'member';
 
-function isCancellable({ eventStart, eventEnd, isCancelled }: Post): boolean {
-  if (eventStart === null || isCancelled) return false;
-  return getEventState({ eventStart, eventEnd }, Date.now()) !== 'past';
-}
-
 /** Returns what `viewer` can do to `post` besides liking, bookmarking and sharing it. */
-export function listPostActions(post: Post, viewer: User, isAuthorBlocked: boolean): PostAction[] {
+export function listPostActions(
+  post: Post,
+  viewer: User,
+  isAuthorBlocked: boolean,
+  eventState: EventState | null,
+): PostAction[] {
   const isVisible = post.status === 'visible';
   const actions: PostAction[] = [];
   if (canModerate(viewer)) actions.push(isVisible ? 'hide' : 'restore');
@@ -31,7 +31,7 @@ export function listPostActions(post: Post, viewer: User, isAuthorBlocked: boole
   if (post.author.id === viewer.id) {
     actions.push('edit');
     if (isVisible && post.category === 'event') actions.push('postAgain');
-    if (isCancellable(post)) actions.push('cancel');
+    if (eventState !== null && eventState !== 'past' && !post.isCancelled) actions.push('cancel');
     return [...actions, 'delete'];
   }
   if (canModerate(viewer)) actions.push('member');

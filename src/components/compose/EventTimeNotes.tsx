@@ -17,8 +17,10 @@ export function EventTimeNotes({
   const { t } = useTranslation();
   const campusTimeZone = useCampusTimeZone();
   const timeZone = useClock((nowMs) => formatDeviceTimeZone(eventStart ?? nowMs));
-  const campusRange =
-    eventStart && formatCampusRange({ eventStart, eventEnd, isAllDay: false }, campusTimeZone);
+  const campusRange = useClock(
+    () =>
+      eventStart && formatCampusRange({ eventStart, eventEnd, isAllDay: false }, campusTimeZone),
+  );
   return (
     <View style={styles.notes}>
       <AppText variant="caption" color="textTertiary">

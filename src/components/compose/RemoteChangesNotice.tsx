@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
 import type { RemoteChanges } from '../../hooks/compose/useEditForm';
+import { useEventTimeText } from '../../hooks/events/useEventTimeText';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { formatEventRange } from '../../utils/eventTimeFormat';
 import type { FieldGroup } from '../../utils/postEdit';
@@ -16,13 +17,17 @@ const thumbnailSize = 64;
 /** Unless the member must choose between two versions, a long story is shortened to this. */
 const previewLineCount = 6;
 
-function getGroupText(group: FieldGroup, post: Post, t: TFunction): string | null {
-  const { eventStart } = post;
+function getGroupText(
+  group: FieldGroup,
+  post: Post,
+  eventTimeText: string | null,
+  t: TFunction,
+): string | null {
   switch (group) {
     case 'category':
       return t(`compose.category.${post.category}`);
     case 'eventTimes':
-      return eventStart && formatEventRange({ ...post, eventStart }, Date.now(), null);
+      return eventTimeText;
     case 'photo':
       return post.imagePath && (post.imageAltText ?? t('compose.changes.noDescription'));
     default:
@@ -39,6 +44,7 @@ export function RemoteChangesNotice({
 }: RemoteChanges & { post: Post }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const eventTimeText = useEventTimeText(post, formatEventRange);
   const hasConflict = conflictingGroups.length > 0;
   const message = t(hasConflict ? 'compose.changes.conflict' : 'compose.changes.merged');
   useAnnouncement(message);
@@ -62,7 +68,7 @@ export function RemoteChangesNotice({
             variant="excerpt"
             numberOfLines={hasConflict ? undefined : previewLineCount}
           >
-            {getGroupText(group, post, t) ?? t('compose.changes.removed')}
+            {getGroupText(group, post, eventTimeText, t) ?? t('compose.changes.removed')}
           </AppText>
         </View>
       ))}

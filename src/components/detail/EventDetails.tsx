@@ -20,6 +20,7 @@ export function EventDetails({ post }: { post: EventPost }): ReactElement {
   const { t } = useTranslation();
   const rangeText = useEventTimeText(post, formatEventRange);
   const campusTimeZone = useCampusTimeZone();
+  const campusRangeText = useClock(() => formatCampusRange(post, campusTimeZone));
   const isOver = useEventState(post) === 'past' || post.isCancelled;
   const { time: previousTime, location: previousLocation } = post.previousEvent ?? {};
   const previousRangeText = useClock((nowMs) =>
@@ -34,7 +35,7 @@ export function EventDetails({ post }: { post: EventPost }): ReactElement {
         label={t('post.event.when')}
         value={rangeText}
         change={describeChange(previousRangeText)}
-        note={formatCampusRange(post, campusTimeZone)}
+        note={campusRangeText}
         isStruckThrough={post.isCancelled}
       />
       {post.eventLocation !== null && (

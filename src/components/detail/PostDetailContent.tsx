@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { usePostAgain } from '../../hooks/detail/usePostAgain';
 import { useSharePost } from '../../hooks/detail/usePostExport';
+import { useEventState } from '../../hooks/feed/useEventState';
 import { usePendingReview } from '../../hooks/moderation/usePendingReview';
 import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import { useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
@@ -43,8 +44,9 @@ export const PostDetailContent = memo(function PostDetailContent({
   const navigation = useNavigation();
   const viewer = useCurrentUser();
   const review = usePendingReview(post);
+  const eventState = useEventState(post);
   // The review panel offers the decisions, with the reports that they close.
-  const actions = listPostActions(post, viewer, useIsBlocked(post.author.id)).filter(
+  const actions = listPostActions(post, viewer, useIsBlocked(post.author.id), eventState).filter(
     (action) => !review || (action !== 'hide' && action !== 'restore'),
   );
   const unblock = useUnblockMember(post.author);

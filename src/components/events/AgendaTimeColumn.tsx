@@ -43,13 +43,15 @@ export function AgendaTimeColumn({ event, dayMs }: AgendaTimeColumnProps): React
     return t(eventEnd === null ? 'events.agenda.now' : 'events.agenda.until');
   }
 
+  const startText = useClock(formatStart);
+  const endText = useClock(formatEnd);
   return (
     <View style={{ width }}>
       <AppText variant="excerpt" weight="bold" style={{ marginTop: 1 }}>
-        {formatStart()}
+        {startText}
       </AppText>
       <AppText variant="caption" color="textTertiary">
-        {formatEnd()}
+        {endText}
       </AppText>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMemberName, useResetMemberName } from '../../hooks/moderation/useMemberTools';
+import { useMemberName, useResetMemberName } from '../../hooks/moderation/useMemberTools';
 import { BottomSheet, ConfirmDialog } from '../common';
 import { MemberDetails } from './MemberDetails';
 import type { MemberTool } from './MemberTools';
@@ -21,7 +21,7 @@ export function MemberSheet({ memberId, isVisible, onClose }: MemberSheetProps):
   const [openTool, setOpenTool] = useState<MemberTool | null>(null);
   const closeTool = (): void => setOpenTool(null);
   const nameReset = useResetMemberName(memberId, closeTool);
-  const memberName = getMemberName(memberId);
+  const memberName = useMemberName(memberId);
 
   return (
     <>

@@ -41,7 +41,8 @@ export function subscribeToClock(listener: () => void): () => void {
 
 /**
  * Derives a value from the current time. One timer serves the whole app, and a component renders
- * again only when its value changes, so `selectValue` must not return `nowMs` itself.
+ * again only when its value changes, so `selectValue` must not return `nowMs` itself. React
+ * Compiler memoizes any other read of the clock or of the device's time format during a render.
  */
 export function useClock<Value extends string | number | boolean | null>(
   selectValue: (nowMs: number) => Value,

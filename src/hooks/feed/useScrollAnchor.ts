@@ -24,7 +24,9 @@ export function useScrollAnchor(
 
   useEffect(
     () =>
-      usePostStore.subscribe(({ lists: { [key]: list } }, { lists: { [key]: previousList } }) => {
+      usePostStore.subscribe((state, previousState) => {
+        const list = state.lists[key];
+        const previousList = previousState.lists[key];
         const view = listRef.current;
         if (!view || !list || list.postIds === previousList?.postIds) return;
         anchorRef.current = undefined;

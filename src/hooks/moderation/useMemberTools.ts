@@ -37,17 +37,21 @@ interface MemberWriteOptions<Input> {
   onFinished?: FinishHandler;
 }
 
-export function useMemberRecord(memberId: string): UseQueryResult<MemberRecord> {
+export function useMemberRecord(memberId: string, isEnabled = true): UseQueryResult<MemberRecord> {
   return useQuery({
     queryKey: queryKeys.moderation('member', memberId),
     queryFn: () => trackModeratorRole(fetchMember(memberId)),
+    enabled: isEnabled,
   });
 }
 
-/** Returns the name in the record that `useMemberRecord` has loaded. */
-export function getMemberName(memberId: string): string {
-  const member = queryClient.getQueryData<MemberRecord>(queryKeys.moderation('member', memberId));
+function getMemberName(member: MemberRecord | undefined): string {
   return member?.displayName ?? i18n.t('moderation.log.formerMember');
+}
+
+/** Returns the name in the record that `useMemberRecord` has loaded. */
+export function useMemberName(memberId: string): string {
+  return getMemberName(useMemberRecord(memberId, false).data);
 }
 
 function storeMemberRecord(member: MemberRecord): void {
@@ -73,9 +77,10 @@ export function useMemberWrite<Input>(
         : null;
     },
     onSuccess(member) {
-      showToast(
-        i18n.t('moderation.outcome', { outcome: successMessage, subject: getMemberName(memberId) }),
+      const subject = getMemberName(
+        queryClient.getQueryData(queryKeys.moderation('member', memberId)),
       );
+      showToast(i18n.t('moderation.outcome', { outcome: successMessage, subject }));
       storeMemberRecord(member);
       void invalidateModerationQueries();
       onFinished?.();

@@ -66,7 +66,7 @@ export function useProfileForm(onSaved: (user: User, update: ProfileUpdate) => v
         ...profileUpdateSchema.cast(changes),
         ...(user.displayName === null && { isInitialSetup: true }),
       };
-      const { displayName = user.displayName } = update;
+      const displayName = update.displayName ?? user.displayName;
       if (user.isVerified && displayName !== user.displayName) setPendingUpdate(update);
       else await write.startWrite(update);
     },
