@@ -42,4 +42,9 @@ end $$;
 create trigger attendances_count after insert or delete on attendances
   for each row when (current_setting('quadwire.skip_like_count', true) is distinct from 'on')
   execute function update_attendee_count();
+
+-- An author's page counts the visible posts from the index alone.
+drop index posts_by_author;
+create index posts_by_author on posts (author_id, created_at, id) include (status);
+create index like_deltas_by_post on like_deltas (post_id, transaction_id) include (id);
 `;
