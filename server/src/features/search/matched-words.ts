@@ -43,6 +43,7 @@ export async function findMatchedWords(
   postIds: string[],
   forms: TermForm[],
 ): Promise<Record<string, number[]>> {
+  if (postIds.length === 0) return {};
   const occurrences = await selectOccurrences(pool, {
     postIds,
     lexemes: forms.flatMap(listFormTexts),
