@@ -8,7 +8,7 @@ import { createSearchSource } from '../../store/posts/sources/searchSource';
 import { stubApi } from '../support/apiStub';
 import { createFeedServer, createPost, createPosts, flushTasks } from './feedSupport';
 
-const createPage = (items) => ({ body: { items, nextCursor: null } });
+const createPage = (items) => ({ body: { items, nextCursor: null, matchedWordIndexes: {} } });
 const getStoredIds = () => Object.keys(usePostStore.getState().posts).sort();
 
 beforeEach(() => usePostStore.setState(usePostStore.getInitialState()));
