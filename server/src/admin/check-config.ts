@@ -16,7 +16,7 @@ async function checkDatabase(databaseUrl: string): Promise<void> {
         when not (has_database_privilege(current_database(), 'create')
           and has_schema_privilege('public', 'create'))
           then 'role ' || current_user || ' needs CREATE on the database and on schema public'
-      end as errorReason`,
+      end as "errorReason"`,
     )
     .finally(() => pool.end());
   if (rows[0]?.errorReason) throw new Error(rows[0].errorReason);

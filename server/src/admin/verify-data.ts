@@ -9,6 +9,8 @@ async function listCountMismatches(database: Database): Promise<string[]> {
     select format('post %s: %s is %s, expected %s', id, name, actual, expected) as message
     from posts, lateral (values
       ('like_count', like_count, (select count(*) from likes where post_id = posts.id)),
+      ('attendee_count', attendee_count,
+        (select count(*) from attendances where post_id = posts.id)),
       ('report_count', report_count,
         (select count(*) from reports where post_id = posts.id and status = 'open'))
     ) counts (name, actual, expected)
@@ -50,7 +52,9 @@ export async function verifyData(services: Services): Promise<string> {
     ...(await listOrphanedImages(services)).map((path) => `image ${path}: files have no row`),
   ];
   if (errorMessages.length > 0) {
-    throw new Error([`problems found: ${errorMessages.length}`, ...errorMessages].join('\n'));
+    throw new Error(
+      [`inconsistencies found: ${errorMessages.length}`, ...errorMessages].join('\n'),
+    );
   }
   return 'every count matches its rows, and every image its files';
 }

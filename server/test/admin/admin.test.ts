@@ -1,8 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 
+import { getDatabaseUrl } from '../../../dev/database';
 import { startPushGateway } from '../../../dev/push-gateway';
 import { createMediaStorage } from '../../src/infrastructure/storage/media-storage';
 import { readExportArchive } from '../support/archives';
@@ -104,7 +106,7 @@ test('delete-post deletes and is logged', async () => {
   expect(await listActionTypes(author)).toEqual(['delete_post']);
 });
 
-test('check-config passes on working dependencies and names every broken one', async () => {
+test('check-config passes on working dependencies and names every failing one', async () => {
   const gateway = await startPushGateway();
   const proxy = await startFaultProxy(gateway.url);
   proxy.setMode('reject');
@@ -123,9 +125,20 @@ test('check-config passes on working dependencies and names every broken one', a
   expect([failure.exitCode, failure.stdout.match(/: FAILED, \w/g).length]).toEqual([1, 4]);
 });
 
-test('verify-data reports wrong counts, missing files and stray files', async () => {
+test('check-config rejects a database that is not UTF8', async () => {
+  const name = `quadwire_test_${randomBytes(6).toString('hex')}`;
+  const { pool } = testServer.services;
+  await pool.query(`create database ${name} encoding 'LATIN1' locale 'C' template template0`);
+  onTestFinished(() => pool.query(`drop database ${name}`));
+  expect(await runAdmin(['check-config'], { DATABASE_URL: getDatabaseUrl(name) })).toMatchObject({
+    exitCode: 1,
+    stdout: expect.stringContaining('DATABASE_URL: FAILED, encoding must be UTF8, got LATIN1'),
+  });
+});
+
+test('verify-data reports wrong counts, missing files and orphaned files', async () => {
   const { config, database, mediaStorage } = testServer.services;
-  const file = Buffer.from('stray');
+  const file = Buffer.from('orphaned');
   const files = { thumbnail: file, medium: file, full: file };
   const author = await createMember(testServer);
   const imagePath = await uploadImage(testServer, author);
@@ -137,20 +150,21 @@ test('verify-data reports wrong counts, missing files and stray files', async ()
 
   await database
     .updateTable('posts')
-    .set({ likeCount: 3, reportCount: 2 })
+    .set({ likeCount: 3, attendeeCount: 1, reportCount: 2 })
     .where('id', '=', id)
     .execute();
   await mediaStorage.removeImage(imagePath);
-  await mediaStorage.writeImage('/media/stray', files);
+  await mediaStorage.writeImage('/media/orphaned', files);
   const { exitCode, stderr } = await runAdmin(['verify-data']);
   expect(exitCode).toBe(1);
   expect(stderr).toContain(
     [
-      'problems found: 4',
+      'inconsistencies found: 5',
       `post ${id}: like_count is 3, expected 0`,
+      `post ${id}: attendee_count is 1, expected 0`,
       `post ${id}: report_count is 2, expected 0`,
       `image ${imagePath}: a file is missing`,
-      'image /media/stray: files have no row',
+      'image /media/orphaned: files have no row',
     ].join('\n'),
   );
 });
