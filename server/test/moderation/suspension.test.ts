@@ -3,8 +3,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createMember, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
-import { waitForBlockedQuery } from '../support/locks';
-import { waitUntil } from '../support/polling';
+import { waitForBlockedQuery, waitForBlockedQueryCount } from '../support/locks';
 import { NEWS_INPUT, publishPost } from '../support/publishing';
 import { sendValidRequest } from '../support/requests';
 import { startTestServer } from '../support/test-server';
@@ -70,13 +69,7 @@ test('a post that is sent during the suspension is rejected', async () => {
     suspension = suspendMember(moderator, author, true);
     await waitForBlockedQuery(transaction);
     publication = testServer.sendRequest(author, 'POST', '/posts', NEWS_INPUT);
-    await waitUntil(async () => {
-      const { rows } = await sql`select from pg_stat_activity
-        where datname = current_database() and wait_event_type = 'Lock'`.execute(
-        testServer.database,
-      );
-      expect(rows).toHaveLength(2);
-    });
+    await waitForBlockedQueryCount(testServer, 2);
   });
   await suspension;
   expect((await publication).body.reason).toBe('suspended');
@@ -98,4 +91,18 @@ test('a suspended moderator opens no hidden post, image or report', async () => 
 
   await suspendMember(await createMember(testServer, { isModerator: true }), moderator);
   expect(await getStatuses()).toEqual([404, 404, 403]);
+});
+
+test('two moderators who act on each other at once do not deadlock', async () => {
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => createMember(testServer, { isModerator: true })),
+  );
+  let suspensions;
+  await testServer.database.transaction().execute(async (transaction) => {
+    // Each request has locked its member before it writes to the log.
+    await sql`lock moderation_actions`.execute(transaction);
+    suspensions = Promise.all([suspendMember(first, second), suspendMember(second, first)]);
+    await waitForBlockedQueryCount(testServer, 2);
+  });
+  expect(await suspensions).toMatchObject(Array(2).fill({ suspension: { reason: 'Scam' } }));
 });

@@ -104,6 +104,10 @@ export async function changeMember(
     throw new ApiError('own_account', `id must name another member, got the caller's ${memberId}`);
   }
   return database.transaction().execute(async (transaction) => {
+    // The log entry locks the moderator. In id order, two who act on each other cannot deadlock.
+    if (moderatorId !== null && moderatorId < memberId) {
+      await selectUser(transaction, moderatorId).forKeyShare().execute();
+    }
     // The lock waits for a post that the member is publishing, and a later one sees the change.
     const member = await selectUser(transaction, memberId).forUpdate().executeTakeFirst();
     if (member) assertMemberState(member, expected);
