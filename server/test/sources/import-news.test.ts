@@ -26,6 +26,13 @@ async function hidePost(postId) {
   );
 }
 
+async function suspendSource({ authorId }) {
+  const moderator = await createMember(context.testServer, { isModerator: true });
+  const path = `/moderation/members/${authorId}/suspension`;
+  const body = { durationDays: 1, reason: 'Spam' };
+  await sendValidRequest(context.testServer, moderator, 'PUT', path, body);
+}
+
 test('a story is an ordinary post of a verified author', async () => {
   const link = 'https://news.example.edu/zebra';
   const pubDate = getTime(-3).toUTCString();
@@ -199,13 +206,18 @@ test('a removed source resumes at its address under a new name, still verified',
 
 test('a suspended source imports nothing', async () => {
   const source = await context.addTestSource(createRss());
-  const moderator = await createMember(context.testServer, { isModerator: true });
-  const path = `/moderation/members/${source.authorId}/suspension`;
-  await sendValidRequest(context.testServer, moderator, 'PUT', path, {
-    durationDays: 1,
-    reason: 'Spam',
-  });
+  await suspendSource(source);
   const { errorMessage } = await source.syncDocument(createRss(...createStories(1)));
   expect(errorMessage).toContain('suspended');
   expect(await source.listPosts()).toEqual([]);
+});
+
+test('a suspension stops an import that is in progress', async () => {
+  const source = await context.addTestSource(createRss());
+  const { errorMessage } = await source.syncDocument(async (_request, response) => {
+    await suspendSource(source);
+    response.end(createRss(...createStories(1)));
+  });
+  expect(await source.listPosts()).toEqual([]);
+  expect(errorMessage).toContain('suspended');
 });

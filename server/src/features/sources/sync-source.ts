@@ -2,19 +2,17 @@ import { sql } from 'kysely';
 
 import { describeError } from '../../infrastructure/operations/describe-error';
 import type { Services } from '../../infrastructure/services';
-import { selectUser } from '../users/select-user';
-import { getActiveSuspension } from '../users/user-json';
 import { getDatabaseTime } from './database-time';
 import { fetchDocument } from './fetching/fetch-document';
 import { importResponse, loadStoredDocument } from './importing/import-response';
 import type { ImportSummary, SourceResponse } from './importing/import-response';
-import type { Source } from './importing/import-run';
+import { assertSourceActive, type Source } from './importing/import-run';
 import { listStoredItems } from './importing/stored-items';
 import { parseInSubprocess } from './parse-in-subprocess';
 
 const MAX_LOGGED_SKIP_COUNT = 10;
 
-/** `summary` is null if the source was removed meanwhile, or another import took over. */
+/** `summary` is null if the source was removed meanwhile, or another import superseded this one. */
 export type SyncResult = { summary: ImportSummary | null } | { errorMessage: string };
 
 async function fetchResponse(
@@ -22,10 +20,7 @@ async function fetchResponse(
   source: Source,
   signal?: AbortSignal,
 ): Promise<SourceResponse> {
-  const author = await selectUser(database, source.authorId).executeTakeFirstOrThrow();
-  const suspension = getActiveSuspension(author);
-  if (suspension) throw new Error(`a moderator has suspended the source until ${suspension.until}`);
-
+  await assertSourceActive(database, source);
   const fetchedAt = await getDatabaseTime(database);
   const document = await fetchDocument(source.url, await loadStoredDocument(source), signal);
   const storedItems = await listStoredItems(database, source.id);
