@@ -4,8 +4,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest'
 
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm, uploadImage } from '../support/images';
-import { listPendingJobs, skipRetryDelays, waitForJobs } from '../support/jobs';
-import { waitUntil } from '../support/polling';
+import { skipRetryDelays, waitForJobRetry, waitForJobs } from '../support/jobs';
 import { EVENT_INPUT, publishPost } from '../support/publishing';
 import { createSubscriber, listNotifiedTokens } from '../support/push';
 import { createDeployment } from './deployment';
@@ -49,9 +48,7 @@ describe('push gateway', () => {
     injectFault();
     const event = await publishPost(server, member, EVENT_INPUT);
     await expectNewestPost(server, event);
-    await waitUntil(async () => {
-      expect(await listPendingJobs(deployment)).toMatchObject([{ state: 'retry' }]);
-    });
+    await waitForJobRetry(deployment);
     expect(listNotifiedTokens(deployment.gateway, event.id)).toEqual([]);
 
     deployment.gatewayProxy.setMode('forward');

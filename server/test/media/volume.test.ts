@@ -8,8 +8,7 @@ import { createMediaStorage } from '../../src/infrastructure/storage/media-stora
 import { markMediaVolume, openMediaVolume } from '../../src/infrastructure/storage/media-volume';
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm, uploadImage } from '../support/images';
-import { listPendingJobs, skipRetryDelays, waitForJobs } from '../support/jobs';
-import { waitUntil } from '../support/polling';
+import { skipRetryDelays, waitForJobRetry, waitForJobs } from '../support/jobs';
 import { publishPost } from '../support/publishing';
 import { sendValidRequest } from '../support/requests';
 import { startTestServer } from '../support/test-server';
@@ -73,9 +72,7 @@ test('while unmounted, uploads and exports get 503, and a removal waits for the 
     );
   }
   await sendValidRequest(testServer, member, 'DELETE', `/posts/${post.id}`);
-  await waitUntil(async () => {
-    expect(await listPendingJobs(testServer)).toMatchObject([{ state: 'retry' }]);
-  });
+  await waitForJobRetry(testServer);
   expect(await readdir(directory)).toEqual([]);
 
   await mountVolume();

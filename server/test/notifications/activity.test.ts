@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createNotification } from '../../src/features/notifications/create-notification';
 import { deleteExpiredNotificationsJob } from '../../src/features/notifications/jobs';
+import { skipRetryDelays, waitForJobRetry } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
 import { setUpAttendedEvent } from './support';
 
@@ -16,22 +17,22 @@ async function getUnreadCount() {
   return body.status.unreadNotificationCount;
 }
 
-function notifyMembers(deletedTitle, members = [context.attendee], transaction = undefined) {
+function notifyMembers(reason, members = [context.attendee], transaction = undefined) {
   const { database, jobQueue } = context.testServer.services;
   const options = { recipientIds: members.map(({ id }) => id) };
-  const notification = { kind: 'event_deleted', deletedTitle };
+  const notification = { kind: 'posts_hidden', postCount: 1, reason };
   return createNotification(transaction ?? database, jobQueue, notification, options);
 }
 
 test('pages newest first, and marks only up to the named notification as read', async () => {
-  for (const title of ['A', 'B', 'C']) {
-    await notifyMembers(title, [context.attendee, context.author]);
+  for (const reason of ['A', 'B', 'C']) {
+    await notifyMembers(reason, [context.attendee, context.author]);
   }
   const { body: firstPage } = await sendAsAttendee('GET', '/me/notifications?limit=2');
   const url = `/me/notifications?limit=2&cursor=${firstPage.nextCursor}`;
-  expect(firstPage.items).toMatchObject([{ deletedTitle: 'C' }, { deletedTitle: 'B' }]);
+  expect(firstPage.items).toMatchObject([{ reason: 'C' }, { reason: 'B' }]);
   expect((await sendAsAttendee('GET', url)).body).toMatchObject({
-    items: [{ deletedTitle: 'A' }],
+    items: [{ reason: 'A' }],
     nextCursor: null,
   });
   expect((await context.testServer.sendRequest(context.author, 'GET', url)).status).toBe(400);
@@ -74,6 +75,22 @@ test('shows nothing of a post while it is hidden, and its current title afterwar
   expect(await listActivity()).toMatchObject([{ postTitle: 'A corrected title' }]);
 });
 
+test('a retried push of a hide never replaces that of the restoration', async () => {
+  const { testServer, gateway, author } = context;
+  gateway.tokenErrors.set(author.pushToken, 'ServiceUnavailable');
+  await moderatePost('hide');
+  await waitForJobRetry(testServer);
+  await moderatePost('restore');
+  gateway.tokenErrors.clear();
+  await skipRetryDelays(testServer);
+
+  expect(await listActivity(author)).toMatchObject([
+    { kind: 'post_hidden' },
+    { kind: 'post_restored' },
+  ]);
+  expect(listPushes(author)).toMatchObject([{ title: 'Your post is visible again' }]);
+});
+
 test('a block removes earlier notifications of its author, and prevents new ones', async () => {
   await sendAsAuthor('PUT', '/cancellation');
   expect(await listActivity()).toHaveLength(1);
@@ -90,10 +107,10 @@ test('notifications are deleted after 60 days', async () => {
   for (const ageDays of ['59', '61']) {
     await notifyMembers(ageDays);
     await sql`update notifications set created_at = now() - ${ageDays} * interval '1 day'
-      where details ->> 'deletedTitle' = ${ageDays}`.execute(database);
+      where details ->> 'reason' = ${ageDays}`.execute(database);
   }
   await deleteExpiredNotificationsJob.run(services, {});
-  expect(await listActivity()).toMatchObject([{ deletedTitle: '59' }]);
+  expect(await listActivity()).toMatchObject([{ reason: '59' }]);
 });
 
 test('the export lists the notifications, and deleting the account removes them', async () => {

@@ -1,5 +1,9 @@
-import { describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, test, vi } from 'vitest';
 
+import { verifyData } from '../../src/admin/verify-data';
+import { tombstoneExpiryJob } from '../../src/features/account/tombstones';
+import { dumpAllTables } from '../support/database-dump';
 import { skipStartDelays, waitForJobs } from '../support/jobs';
 import { EVENT, setUpAttendedEvent } from './support';
 
@@ -12,6 +16,15 @@ const undoCancellation = () => sendAsAuthor('DELETE', '/cancellation');
 function updatePostRow(columns) {
   const { testServer, post } = context;
   return testServer.database.updateTable('posts').set(columns).where('id', '=', post.id).execute();
+}
+
+function listAttendances() {
+  const { testServer, post } = context;
+  return testServer.database
+    .selectFrom('attendances')
+    .selectAll()
+    .where('postId', '=', post.id)
+    .execute();
 }
 
 const PAST_TIME = { eventStart: '2020-01-01T10:00:00Z', eventEnd: null };
@@ -30,6 +43,14 @@ describe('cancelling', () => {
     }
     expect(await listActivity()).toMatchObject([{ kind: 'event_cancelled', note: 'Snow, sorry.' }]);
     expect(listPushes()).toMatchObject([{ message: 'Cancelled: “Snow, sorry.”' }]);
+  });
+
+  test('with another note replaces the note in Activity, without a second push', async () => {
+    await cancelEvent({ note: 'Call Kim on 555 0100' });
+    await waitForJobs(context.testServer);
+    await cancelEvent({ note: 'Snow' });
+    expect(await listActivity()).toMatchObject([{ kind: 'event_cancelled', note: 'Snow' }]);
+    expect(listPushes()).toHaveLength(1);
   });
 
   test('is undone with the current place, under the same collapse key', async () => {
@@ -73,7 +94,7 @@ describe('cancelling', () => {
   });
 });
 
-describe('an event that goes away', () => {
+describe('an event that is removed', () => {
   test('by moving to News tells those going, and loses its attendees and cancellation', async () => {
     await updatePostRow({ cancelledAt: new Date(), cancellationNote: 'Snow' });
     await sendAsAuthor('PATCH', '', { category: 'news' });
@@ -120,6 +141,47 @@ describe('an event that goes away', () => {
     expect(JSON.stringify(remainingRows)).not.toContain('Hall');
   });
 
+  test('by its deletion has its attendees read and erased after the response', async () => {
+    const { database, services } = context.testServer;
+    await database.transaction().execute(async (transaction) => {
+      await sql`lock notification_recipients`.execute(transaction);
+      expect((await sendAsAuthor('DELETE', '')).status).toBe(204);
+      await expect(verifyData(services)).resolves.toBeDefined();
+    });
+    expect(await listActivity()).toMatchObject([{ kind: 'event_deleted' }]);
+    expect(await listAttendances()).toEqual([]);
+  });
+
+  test.each([false, true])(
+    "just before its author's deletion still tells those going (reported: %s)",
+    async (isReported) => {
+      const { testServer, author, attendee, post } = context;
+      const { jobQueue } = testServer.services;
+      if (isReported) {
+        await testServer.sendRequest(attendee, 'POST', `/posts/${post.id}/report`, {
+          reason: 'spam',
+        });
+      }
+      const { enqueueJob } = jobQueue;
+      vi.spyOn(jobQueue, 'enqueueJob').mockImplementationOnce((transaction, job, payload) =>
+        enqueueJob(transaction, job, payload, { startTime: new Date(EVENT.eventStart) }),
+      );
+      await sendAsAuthor('DELETE', '');
+      await testServer.sendRequest(author, 'DELETE', '/me');
+      await tombstoneExpiryJob.run(testServer.services);
+      await skipStartDelays(testServer, 'dispatch-notification');
+
+      expect(await listActivity()).toMatchObject([{ kind: 'event_deleted' }]);
+      expect(listPushes()).toHaveLength(1);
+      expect(await listAttendances()).toEqual([]);
+      await tombstoneExpiryJob.run(testServer.services);
+      const { rows } = await sql`select from posts where id = ${post.id}`.execute(
+        testServer.database,
+      );
+      expect(rows).toHaveLength(isReported ? 1 : 0);
+    },
+  );
+
   test('while it is hidden is not named', async () => {
     await moderatePost('hide');
     await sendAsAuthor('DELETE', '');
@@ -131,6 +193,15 @@ describe('an event that goes away', () => {
   test('after its end tells nobody', async () => {
     await updatePostRow(PAST_TIME);
     await sendAsAuthor('DELETE', '');
-    expect(await listActivity()).toEqual([]);
+    expect([...(await listActivity()), ...(await listAttendances())]).toEqual([]);
+  });
+
+  test('with only its author going keeps no title', async () => {
+    const { testServer, attendee, post } = context;
+    await testServer.sendRequest(attendee, 'DELETE', `/posts/${post.id}/attendance`);
+    await sendAsAuthor('PATCH', '', { title: 'A private rehearsal' });
+    await sendAsAuthor('DELETE', '');
+    expect(await listAttendances()).toEqual([]);
+    expect((await dumpAllTables(testServer)).includes('A private rehearsal')).toBe(false);
   });
 });

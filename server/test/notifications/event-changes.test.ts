@@ -2,8 +2,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { listPendingJobs, skipRetryDelays, skipStartDelays, waitForJobs } from '../support/jobs';
-import { waitUntil } from '../support/polling';
+import { skipRetryDelays, skipStartDelays, waitForJobRetry, waitForJobs } from '../support/jobs';
 import { EVENT, setUpAttendedEvent } from './support';
 
 const context = setUpAttendedEvent();
@@ -107,15 +106,24 @@ test('a push that is retried never replaces that of a later change', async () =>
   gateway.tokenErrors.set(attendee.pushToken, 'ServiceUnavailable');
   for (const [index, eventLocation] of ['Room 1', 'Room 2'].entries()) {
     await editEvent({ eventLocation });
-    await waitUntil(async () => {
-      const expectedJobs = Array(index + 1).fill({ state: 'retry' });
-      expect(await listPendingJobs(testServer)).toMatchObject(expectedJobs);
-    });
+    await waitForJobRetry(testServer, index + 1);
   }
   gateway.tokenErrors.clear();
   await skipRetryDelays(testServer);
   expect(await listActivity()).toHaveLength(2);
   expect(listPushes()).toMatchObject([{ message: 'New place: Room 2 (was Room 1)' }]);
+});
+
+test('a push is not retried once its event is deleted', async () => {
+  const { testServer, gateway, attendee } = context;
+  gateway.tokenErrors.set(attendee.pushToken, 'ServiceUnavailable');
+  await editEvent({ eventLocation: 'Room 1' });
+  await waitForJobRetry(testServer);
+  await sendAsAuthor('DELETE', '');
+  gateway.tokenErrors.clear();
+  await skipRetryDelays(testServer);
+  await waitForJobs(testServer);
+  expect(listPushes()).toMatchObject([{ message: 'An event you were going to was removed' }]);
 });
 
 test('after any edits, the notifications lead without a gap to the current place', async () => {

@@ -4,9 +4,8 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { scheduleRemindersJob } from '../../src/features/events/reminders';
-import { listPendingJobs, skipRetryDelays, skipStartDelays } from '../support/jobs';
+import { skipRetryDelays, skipStartDelays, waitForJobRetry } from '../support/jobs';
 import { insertAttendedEvent } from '../support/notifications';
-import { waitUntil } from '../support/polling';
 import { setUpAttendedEvent } from './support';
 
 const context = setUpAttendedEvent();
@@ -107,9 +106,7 @@ test('is not pushed late after an outage of the gateway', async () => {
   gateway.tokenErrors.set(attendee.pushToken, 'ServiceUnavailable');
   const post = await insertEvent(60);
   await scheduleReminders();
-  await waitUntil(async () => {
-    expect(await listPendingJobs(testServer)).toMatchObject([{ state: 'retry' }]);
-  });
+  await waitForJobRetry(testServer);
 
   // Twenty minutes pass.
   const eventStart = addMinutes(post.eventStart, -20).toISOString();

@@ -6,7 +6,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi 
 
 import { startPushGateway } from '../../../dev/push-gateway';
 import { createMember, createMembers } from '../support/factories';
-import { listPendingJobs, skipRetryDelays, waitForJobs } from '../support/jobs';
+import { listPendingJobs, skipRetryDelays, waitForJobRetry, waitForJobs } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
 import { waitUntil } from '../support/polling';
 import { EVENT_INPUT, publishPost } from '../support/publishing';
@@ -183,9 +183,7 @@ describe('retries', () => {
     ];
     gateway.tokenErrors.set(delayed.pushToken, 'ServiceUnavailable');
     await publishPost(testServer, author, EVENT_INPUT);
-    await waitUntil(async () => {
-      expect(await listPendingJobs(testServer)).toMatchObject([{ state: 'retry' }]);
-    });
+    await waitForJobRetry(testServer);
 
     gateway.tokenErrors.clear();
     await skipRetryDelays(testServer);

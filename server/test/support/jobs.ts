@@ -18,6 +18,14 @@ export function waitForJobs(testServer, timeoutMs = undefined) {
   return waitUntil(async () => expect(await listPendingJobs(testServer)).toEqual([]), timeoutMs);
 }
 
+/** Polls until exactly `jobCount` jobs are pending, and each has failed and awaits a retry. */
+export function waitForJobRetry(testServer, jobCount = 1) {
+  return waitUntil(async () => {
+    const expectedJobs = Array(jobCount).fill({ state: 'retry' });
+    expect(await listPendingJobs(testServer)).toMatchObject(expectedJobs);
+  });
+}
+
 /** Makes the jobs named `name` due now, whatever their start time. */
 export async function skipStartDelays({ database }, name) {
   await sql`update pgboss.job set start_after = now() where name = ${name}`.execute(database);

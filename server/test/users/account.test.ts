@@ -7,7 +7,7 @@ import { createMember, createMembers, insertPost } from '../support/factories';
 import { uploadImage } from '../support/images';
 import { waitForJobs } from '../support/jobs';
 import { waitForBlockedQuery } from '../support/locks';
-import { NEWS_INPUT, publishPost } from '../support/publishing';
+import { EVENT_INPUT, NEWS_INPUT, publishPost } from '../support/publishing';
 import { sendValidRequest } from '../support/requests';
 import { startTestServer } from '../support/test-server';
 
@@ -62,6 +62,35 @@ test('deletion leaves nothing of the member in any table or file', async () => {
     (await sendValidRequest(testServer, author, 'GET', `/posts/${likedPost.id}`)).likeCount,
   ).toBe(0);
   await expect(verifyData(testServer.services)).resolves.toBeDefined();
+});
+
+test("deletion erases a moderator's reason from the notification of a suspension", async () => {
+  const member = await createMember(testServer);
+  const moderator = await createMember(testServer, { isModerator: true });
+  await insertPost(testServer, member);
+  const url = `/moderation/members/${member.id}/suspension`;
+  const body = { durationDays: 1, reason: 'sold tickets as kim', shouldHidePosts: true };
+  await sendValidRequest(testServer, moderator, 'PUT', url, body);
+  await sendValidRequest(testServer, moderator, 'DELETE', url);
+
+  await sendValidRequest(testServer, member, 'DELETE', '/me');
+  expect((await dumpAllTables(testServer)).includes(body.reason)).toBe(false);
+});
+
+test("the export holds an event's cancellation note and previous location", async () => {
+  const member = await createMember(testServer);
+  const url = `/posts/${(await publishPost(testServer, member, EVENT_INPUT)).id}`;
+  await sendValidRequest(testServer, member, 'PATCH', url, { eventLocation: 'Great Hall' });
+  await sendValidRequest(testServer, member, 'PUT', `${url}/cancellation`, { note: 'Rain' });
+
+  expect((await sendValidRequest(testServer, member, 'GET', '/me/export')).posts).toMatchObject([
+    {
+      previousEvent: { location: EVENT_INPUT.eventLocation },
+      cancelledAt: expect.any(String),
+      cancellationNote: 'Rain',
+      attendeeCount: 0,
+    },
+  ]);
 });
 
 test('deletion removes more posts and likes than one batch holds', async () => {

@@ -9,6 +9,7 @@ import { removeReleasedImagesJob } from '../media/jobs';
 import { selectUser } from '../users/select-user';
 import {
   deleteCountedRows,
+  deleteOwnNotifications,
   listCountedPostIds,
   listOwnPostIds,
   purgePosts,
@@ -63,6 +64,7 @@ async function deleteUserRow(
     transaction,
   );
   await purgePosts(transaction, services, await listOwnPostIds(transaction, userId));
+  await deleteOwnNotifications(transaction, userId);
   await createTombstone(transaction, services.config, user);
   // Limits that must remain after the account are keyed by the hash of its address instead.
   await transaction.deleteFrom('rateLimits').where('key', 'like', `%:${userId}`).execute();

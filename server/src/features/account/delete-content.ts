@@ -4,6 +4,9 @@ import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
 import { deletePost } from '../publishing/delete-post';
 
+/** False for a deleted post that has open reports, or attendees who are not yet notified. */
+export const isPostRowRemovable = sql<boolean>`report_count = 0 and attendee_count = 0`;
+
 /** Lists the posts with a count that includes the member. */
 export async function listCountedPostIds(database: Database, userId: string): Promise<string[]> {
   const { rows } = await sql<{ postId: string }>`
@@ -31,7 +34,7 @@ export async function deleteCountedRows(
   );
 }
 
-/** Lists the newest first, so that the posts that others are reading are the first to go. */
+/** Lists the newest first, so that the posts that others are reading are deleted first. */
 export async function listOwnPostIds(database: Database, userId: string): Promise<string[]> {
   const posts = await database
     .selectFrom('posts')
@@ -42,7 +45,7 @@ export async function listOwnPostIds(database: Database, userId: string): Promis
   return posts.map(({ id }) => id);
 }
 
-/** Deletes `postIds` as their author would, then removes the rows that have no open report. */
+/** Deletes `postIds` as their author would, then removes the rows that are removable. */
 export async function purgePosts(
   transaction: Database,
   { jobQueue }: Services,
@@ -58,5 +61,14 @@ export async function purgePosts(
     .forNoKeyUpdate()
     .execute();
   for (const post of posts) await deletePost(transaction, jobQueue, post);
-  await transaction.deleteFrom('posts').where(isSelected).where('reportCount', '=', 0).execute();
+  await transaction.deleteFrom('posts').where(isSelected).where(isPostRowRemovable).execute();
+}
+
+/** Deletes the notifications with no other recipient, since a typed reason can name the member. */
+export async function deleteOwnNotifications(transaction: Database, userId: string): Promise<void> {
+  await sql`
+    delete from notifications using notification_recipients own
+    where own.notification_id = id and own.user_id = ${userId} and not exists (
+      select from notification_recipients
+      where notification_id = notifications.id and user_id <> ${userId})`.execute(transaction);
 }

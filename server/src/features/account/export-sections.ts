@@ -19,7 +19,11 @@ const POST_COLUMNS = [
   'eventStart',
   'eventEnd',
   'eventLocation',
+  'previousEvent',
+  'cancelledAt',
+  'cancellationNote',
   'likeCount',
+  'attendeeCount',
   'createdAt',
   'editedAt',
 ] as const;
@@ -94,7 +98,7 @@ export const EXPORT_SECTIONS: Record<string, ExportSection> = {
     selectRows: (database, userId) =>
       database
         .selectFrom('moderationActions')
-        .select(['type', 'postId', 'detail', 'suspendedUntil', 'createdAt'])
+        .select(['type', 'postId', 'deletedPostTitle', 'detail', 'suspendedUntil', 'createdAt'])
         .where('memberId', '=', userId)
         .orderBy('id'),
   },

@@ -11,6 +11,7 @@ import { hashEmail } from '../../infrastructure/identity/keyed-hash';
 import type { Job } from '../../infrastructure/services';
 import { ERASED_REPORT_TEXT } from '../moderation/close-reports';
 import { getActiveSuspension, type UserRow } from '../users/user-json';
+import { isPostRowRemovable } from './delete-content';
 
 const isExpiredTombstone = sql<boolean>`
   deleted_at is not null and coalesce(suspended_until <= now(), true) and (
@@ -81,7 +82,7 @@ export const tombstoneExpiryJob: Job = {
   async run({ database }): Promise<void> {
     await sql`
       delete from posts using users
-      where users.id = author_id and users.deleted_at is not null and report_count = 0`.execute(
+      where users.id = author_id and users.deleted_at is not null and ${isPostRowRemovable}`.execute(
       database,
     );
     await database.deleteFrom('users').where(isExpiredTombstone).execute();

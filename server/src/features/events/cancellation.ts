@@ -10,6 +10,21 @@ import { deleteUnseenNotifications, getThrottledStartTime } from './throttle-not
 
 const STATUS_KINDS: NotificationKind[] = ['event_cancelled', 'event_restored'];
 
+/** Makes Activity, and a push that is still to be sent, quote the current cancellation's `note`. */
+async function replaceNotifiedNote(
+  transaction: Database,
+  { id, cancelledAt }: PostRow,
+  note: string | null,
+): Promise<void> {
+  await transaction
+    .updateTable('notifications')
+    .set({ details: { note } })
+    .where('postId', '=', id)
+    .where('kind', '=', 'event_cancelled')
+    .where('createdAt', '>=', cancelledAt)
+    .execute();
+}
+
 /**
  * Cancels a locked event of any author, or undoes that if `cancellation` is null, and tells those
  * going. A repeated call, or one that changes only the note, tells nobody.
@@ -34,7 +49,8 @@ export async function setCancellation(
     })
     .where('id', '=', postId)
     .execute();
-  if (!isStatusChanged || storedPost.attendeeCount === 0 || !isCurrentEvent(storedPost)) return;
+  if (!isStatusChanged) return replaceNotifiedNote(transaction, storedPost, note);
+  if (storedPost.attendeeCount === 0 || !isCurrentEvent(storedPost)) return;
 
   await deleteUnseenNotifications(transaction, storedPost, STATUS_KINDS);
   await createNotification(

@@ -3,12 +3,10 @@ import { compareEvents, type EventSummary, type PostInput } from '@quadwire/cont
 import type { Database } from '../../infrastructure/database/connection';
 import type { Services } from '../../infrastructure/services';
 import { createNotification } from '../notifications/create-notification';
-import { deleteAttendances } from '../posts/delete-attendances';
 import type { PostRow } from '../posts/lock-post';
 import { isCurrentEvent, summarizeEvent, type EventColumns } from './event-summary';
+import { removeAttendees } from './remove-attendees';
 import { deleteUnseenNotifications, getThrottledStartTime } from './throttle-notifications';
-
-type JobQueue = Services['jobQueue'];
 
 /** Returns the columns that an edit sets besides the content. */
 export function getEventChangeColumns(
@@ -48,29 +46,19 @@ function hasEventChanged(previousEvent: EventSummary, event: EventSummary): bool
   return Object.values(compareEvents(previousEvent, event)).includes(true);
 }
 
-async function withdrawEvent(
-  transaction: Database,
-  jobQueue: JobQueue,
-  storedPost: PostRow,
-): Promise<void> {
-  const postId = storedPost.id;
-  // The notification's job deletes the attendances, once it has read them.
-  await (isCurrentEvent(storedPost)
-    ? createNotification(transaction, jobQueue, { kind: 'event_withdrawn', postId })
-    : deleteAttendances(transaction, postId));
-}
-
 /** Tells those going if an edit of the locked `storedPost` changed its time, place or category. */
 export async function notifyOfEdit(
   transaction: Database,
-  jobQueue: JobQueue,
+  jobQueue: Services['jobQueue'],
   storedPost: PostRow,
   editedPost: EventColumns,
 ): Promise<void> {
   const storedEvent = summarizeEvent(storedPost);
   const event = summarizeEvent(editedPost);
   if (!storedEvent || storedPost.attendeeCount === 0) return;
-  if (!event) return withdrawEvent(transaction, jobQueue, storedPost);
+  if (!event) {
+    return removeAttendees(transaction, jobQueue, storedPost, { kind: 'event_withdrawn' });
+  }
   if (!hasEventChanged(storedEvent, event) || ![storedPost, editedPost].some(isCurrentEvent))
     return;
 

@@ -21,6 +21,18 @@ export async function insertRecipients(
     for key share of users`.execute(transaction);
 }
 
+async function deleteIfOutdated(
+  transaction: Database,
+  id: string,
+  isCurrentSql: string,
+): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    delete from notifications using posts
+    where notifications.id = ${id} and posts.id = post_id
+      and (${sql.raw(isCurrentSql)}) is not true`.execute(transaction);
+  return numAffectedRows === 1n;
+}
+
 /** Records a notification's audience and enqueues its push batches. A second call does nothing. */
 export async function dispatchNotification(
   transaction: Database,
@@ -38,12 +50,7 @@ export async function dispatchNotification(
   const definition = getKindDefinition(notification.kind);
   const { audienceSql, isCurrentSql = 'true', isPushOnly } = definition;
 
-  const { numAffectedRows: outdatedCount } = await sql`
-    delete from notifications using posts
-    where notifications.id = ${id} and posts.id = post_id
-      and (${sql.raw(isCurrentSql)}) is not true`.execute(transaction);
-  if (outdatedCount) return;
-
+  if (audienceSql && (await deleteIfOutdated(transaction, id, isCurrentSql))) return;
   if (audienceSql && !isPushOnly) await insertRecipients(transaction, id, sql.raw(audienceSql));
   if (pushSender) await enqueuePushBatches(transaction, jobQueue, notification);
   if (notification.postId) await definition.onDispatch?.(transaction, notification.postId);

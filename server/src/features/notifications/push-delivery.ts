@@ -1,5 +1,6 @@
 import { formatDisplayText, type NotificationKind, type PushPlatform } from '@quadwire/contract';
 
+import type { Config } from '../../infrastructure/config';
 import type { Database } from '../../infrastructure/database/connection';
 import { MAX_BATCH_TOKEN_COUNT, type PushMessage } from '../../infrastructure/push/push-sender';
 import type { Job, Services } from '../../infrastructure/services';
@@ -14,21 +15,31 @@ interface BatchPayload {
   sessionIds: string[];
 }
 
-async function loadPushMessage(
-  { config, database }: Services,
-  { notificationId, timeZone }: BatchPayload,
-): Promise<PushMessage | undefined> {
-  const row = await database
+interface NotificationRow {
+  id: string;
+  kind: NotificationKind;
+  postId: string | null;
+  postTitle: string | null;
+  details: object;
+}
+
+function findNotification(database: Database, id: string): Promise<NotificationRow | undefined> {
+  return database
     .selectFrom('notifications')
     .leftJoin('posts', 'posts.id', 'postId')
-    .select(['kind', 'postId', 'details', 'title'])
-    .where('notifications.id', '=', notificationId)
+    .select(['notifications.id', 'kind', 'postId', 'details', 'title as postTitle'])
+    .where('notifications.id', '=', id)
     .executeTakeFirst();
-  if (!row) return undefined;
-  const { kind, postId } = row;
+}
+
+function buildPushMessage(
+  config: Config,
+  { id: notificationId, kind, postId, postTitle, details }: NotificationRow,
+  timeZone: string | null,
+): PushMessage {
   const { buildPush, channel = 'activity', collapseGroup = kind } = getKindDefinition(kind);
-  const { title = config.communityName, ...text } = buildPush({ ...row.details, kind } as Content, {
-    postTitle: row.title ?? '',
+  const { title = config.communityName, ...text } = buildPush({ ...details, kind } as Content, {
+    postTitle: postTitle ?? '',
     deviceTimeZone: timeZone,
     communityTimeZone: config.communityTimeZone ?? null,
   });
@@ -46,13 +57,14 @@ function createBatchJob(platform: PushPlatform): Job<BatchPayload> {
   return {
     name: `send-push-${platform}`,
     async run(services, payload): Promise<void> {
-      const { database, jobQueue, logger, pushSender } = services;
-      const message = await loadPushMessage(services, payload);
-      if (!message || !pushSender) return;
-      const notification = { id: payload.notificationId, kind: message.data.kind };
+      const { config, database, jobQueue, logger, pushSender } = services;
+      const notification = await findNotification(database, payload.notificationId);
+      if (!notification || !pushSender) return;
+      // A deleted post's notifications have no devices, and no `details` to build a message from.
       const devices = await listDevices(database, notification, payload.sessionIds);
       if (devices.length === 0) return;
 
+      const message = buildPushMessage(config, notification, payload.timeZone);
       const tokens = devices.map(({ token }) => token);
       const result = await pushSender.sendBatch({ ...message, platform, tokens });
       const { unregisteredTokens, rejections = [], failures = [] } = result;

@@ -7,12 +7,11 @@ import { NO_IMAGE, releaseImage } from '../media/image-attachment';
 import { executeWithoutCounting } from '../posts/count-triggers';
 import type { PostRow } from '../posts/lock-post';
 
-/** Deletes what members added to a post, and the hash of its text. */
+/** Deletes a post's likes and bookmarks, and the hash of its text. */
 async function deleteDependentData(transaction: Database, postId: string): Promise<void> {
   const statement = sql`
     with deleted_likes as (delete from likes where post_id = ${postId}),
-      deleted_bookmarks as (delete from bookmarks where post_id = ${postId}),
-      deleted_attendances as (delete from attendances where post_id = ${postId})
+      deleted_bookmarks as (delete from bookmarks where post_id = ${postId})
     update idempotency_keys set content_hash = null where post_id = ${postId}`;
   await executeWithoutCounting(transaction, statement);
 }
@@ -42,9 +41,9 @@ export async function deletePost(
       eventLocation: null,
       hiddenReason: null,
       likeCount: 0,
-      attendeeCount: 0,
       previousEvent: null,
       cancellationNote: null,
+      sourceUrl: null,
     })
     .where('id', '=', id)
     .execute();

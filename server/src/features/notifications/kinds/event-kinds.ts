@@ -106,10 +106,12 @@ export const EVENT_KINDS: KindDefinitions<'new_event' | (NotificationKind & `eve
     onDispatch: deleteAttendances,
   },
   event_deleted: {
+    audienceSql: IS_OTHER_ATTENDEE_SQL,
     collapseGroup: 'event_status',
     buildPush: ({ deletedTitle }) => ({
       title: deletedTitle ?? undefined,
       body: 'An event you were going to was removed',
     }),
+    onDispatch: deleteAttendances,
   },
 };

@@ -27,7 +27,7 @@ type PushText = Pick<PushMessage, 'body' | 'expirationTime'> & { title?: string 
 export interface KindDefinition<Kind extends NotificationKind = NotificationKind> {
   /** True for each member to notify. Without it, `createNotification` needs `recipientIds`. */
   audienceSql?: string;
-  /** The notification is discarded, and a push is not retried, once this is false. */
+  /** Once this is false, no audience is recorded, and no push is sent or retried. */
   isCurrentSql?: string;
   /** On the phone, a push replaces an earlier one of its group and post. The default is the kind. */
   collapseGroup?: string;

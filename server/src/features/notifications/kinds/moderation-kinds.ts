@@ -17,6 +17,7 @@ export const MODERATION_KINDS: KindDefinitions<
     buildPush: (_content, { postTitle }) => ({ title: 'Campus notice', body: postTitle }),
   },
   post_hidden: {
+    isCurrentSql: `posts.status = 'hidden'`,
     collapseGroup: 'post_status',
     buildPush: ({ isAutomatic }, { postTitle }) => ({
       title: isAutomatic ? 'Your post is hidden until it is reviewed' : 'Your post was hidden',
@@ -27,6 +28,7 @@ export const MODERATION_KINDS: KindDefinitions<
     buildPush: () => ({ body: 'Your account is suspended and your posts are hidden' }),
   },
   post_restored: {
+    isCurrentSql: `posts.status = 'visible'`,
     collapseGroup: 'post_status',
     buildPush: (_content, { postTitle }) => ({
       title: 'Your post is visible again',
