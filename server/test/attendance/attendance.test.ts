@@ -104,7 +104,7 @@ test("the export lists the member's own attendance, and account deletion removes
   await sendAttendance('PUT');
 
   expect((await fetchPage(community, community.reader, '/me/export')).attendances).toEqual([
-    { postId: event.id, createdAt: expect.any(String) },
+    { postId: event.id, postTitle: event.title, createdAt: expect.any(String) },
   ]);
   expect((await fetchPage(community, community.author, '/me/export')).attendances).toEqual([]);
 

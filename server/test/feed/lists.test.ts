@@ -44,6 +44,7 @@ test('a post has the same fields in a list and in detail, and no e-mail address'
     imageThumbhash: null,
     imageAltText: null,
     version: 1,
+    previousEvent: null,
     isAllDay: false,
     isCancelled: false,
     cancellationNote: null,

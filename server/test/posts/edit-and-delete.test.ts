@@ -35,7 +35,16 @@ describe('PATCH /posts/:id', () => {
     const patch = { title: 'Cinema moved indoors', eventEnd: null };
     const { status, body } = await sendPatch(post, patch);
     expect(status).toBe(200);
-    expect(body).toEqual({ ...post, ...patch, editedAt: expect.any(String) });
+    expect(body).toEqual({
+      ...post,
+      ...patch,
+      version: 2,
+      previousEvent: {
+        location: null,
+        time: { eventStart: post.eventStart, eventEnd: post.eventEnd, isAllDay: false },
+      },
+      editedAt: expect.any(String),
+    });
   });
 
   test('does not mark a post edited when nothing changes', async () => {
