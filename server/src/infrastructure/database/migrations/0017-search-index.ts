@@ -80,8 +80,12 @@ begin
     delete from search_words where post_id in (select id from removed_posts) returning word
   )
   insert into search_words
-  select word, id from removed_words,
-    lateral (select id from post_search where vector @@ (quote_literal(word) || ':A')::tsquery limit 1) other;
+  select word, id from removed_words, cast(quote_literal(word) || ':A' as tsquery) query, lateral (
+    -- The index would first list every post of a frequent word.
+    select id from (select * from post_search order by created_at desc limit 100) newest where vector @@ query
+    union all
+    select id from post_search where vector @@ query
+    limit 1) other;
   return null;
 end $$;
 create trigger post_search_words after delete on post_search referencing old table as removed_posts
