@@ -143,12 +143,14 @@ test.each([1, 2, 3, 20])(
 
 test('matches are found on both sides of many posts that do not match', async () => {
   const posts = [];
-  for (const ageHours of [1, 2, 3, 4, 20, 21, 22]) {
-    posts.push(await insertText({ body: 'chess', createdAt: getTimeHoursAgo(ageHours) }));
+  for (const text of [{ title: 'chess' }, { title: 'chessboard' }, { body: 'chess' }]) {
+    for (const ageHours of [1, 2, 3, 4, 20, 21, 22]) {
+      posts.push(await insertText({ ...text, createdAt: getTimeHoursAgo(ageHours) }));
+    }
   }
   await sql`insert into posts (author_id, title, body, category, created_at)
     select ${community.author.id}, ${FILLER}, ${FILLER}, 'news', ${getTimeHoursAgo(10)}
-    from generate_series(1, 1600)`.execute(community.database);
+    from generate_series(1, 4100)`.execute(community.database);
 
   expect(await searchIds('chess', { limit: 2 })).toEqual(getIds(posts));
 });
