@@ -66,7 +66,7 @@ export function useAppStartup({
     () =>
       useSessionStore.subscribe(({ token }) => {
         if (token !== null) return;
-void Promise.allSettled([imageCache.removeAllImages(), shareService.removeSharedFiles()]);
+        void Promise.allSettled([imageCache.removeAllImages(), shareService.removeSharedFiles()]);
       }),
     [imageCache, shareService],
   );

@@ -6,7 +6,12 @@ import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { clearDraft, getDraftValues, renewIdempotencyKey, saveDraft } from '../../store/draftStore';
 import { useCurrentUser } from '../../store/sessionStore';
-import { draftFormId, getFormValues, getImageDirectory, hasSameContent } from '../../utils/postFormValues';
+import {
+  draftFormId,
+  getFormValues,
+  getImageDirectory,
+  hasSameContent,
+} from '../../utils/postFormValues';
 import { showToast } from '../../utils/toast';
 import { usePostForm, type PostFormState } from './usePostForm';
 
