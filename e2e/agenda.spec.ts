@@ -8,6 +8,7 @@ import {
   getPostRows,
   goBack,
   goOffline,
+  goOnline,
   openTab,
   test,
 } from './support';
@@ -147,4 +148,28 @@ test('the day strip jumps, follows the scroll, and pages as far as there are eve
   await lastDay.click();
   await expect(getAgendaEvent(page, 'Centenary ball')).toBeInViewport();
   await expect(lastDay).toBeChecked();
+});
+
+test('a week of several pages reads offline, and keeps its position on reconnection', async ({
+  backend,
+  openApp,
+}) => {
+  const member = await backend.createMember();
+  await Promise.all(
+    Array.from({ length: 120 }, (_, index) =>
+      createEvent(backend, member, `Event ${index}`, addHours(friday, 1 + index)),
+    ),
+  );
+  const page = await openApp(member);
+  await waitForSavedList(page, 'agenda', 120);
+  await goOffline(page);
+  await page.reload();
+  await openAgenda(page);
+  await getDayButton(page, 'Tue 27 Oct').click();
+  const heading = page.getByRole('heading', { name: 'Tue 27 Oct' });
+  await expect(heading).toBeInViewport();
+
+  await Promise.all([page.waitForResponse(/\/events\?.*cursor/), goOnline(page)]);
+  await expect(heading).toBeInViewport();
+  await expect(getDayButton(page, 'Tue 27 Oct')).toBeChecked();
 });

@@ -1,5 +1,4 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { daysInWeek } from 'date-fns/constants';
 import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAgenda } from '../../hooks/events/useAgenda';
 import { useAgendaList } from '../../hooks/events/useAgendaList';
 import { useSelectedDay } from '../../hooks/events/useSelectedDay';
-import { loadNextPage, refreshList } from '../../store/posts/listLoading';
+import { refreshList } from '../../store/posts/listLoading';
 import { agendaSources, type AgendaFilter } from '../../store/posts/sources/agendaSources';
 import { listAgendaItems, type AgendaItem } from '../../utils/agendaItems';
 import { ThemedRefreshControl } from '../common';
@@ -33,7 +32,10 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
   const [isRefreshing, setIsRefreshing] = useState(false);
   const [expandedDays, setExpandedDays] = useState<number[]>([]);
   const isAtTop = useCallback(() => (listRef.current?.getFirstVisibleIndex() ?? 0) <= 0, []);
-  const { list, request } = useAgendaList(filter, daysInWeek, isAtTop);
+  const { list, request, refreshError, retryRequest, requestNextPage } = useAgendaList(
+    filter,
+    isAtTop,
+  );
   const agenda = useAgenda(filter);
   const items = useMemo(
     () => listAgendaItems(agenda?.days ?? [], expandedDays),
@@ -41,7 +43,6 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
   );
   const { selectedDayMs, jumpToDay, handleScroll } = useSelectedDay(listRef, items);
   const source = agendaSources[filter];
-  const refreshError = request?.kind === 'nextPage' ? null : (request?.error ?? null);
 
   function refreshEvents(): void {
     setIsRefreshing(true);
@@ -49,7 +50,7 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
   }
 
   if (list === undefined || agenda === undefined) {
-    return <FirstPageStatus error={refreshError} onRetry={refreshEvents} />;
+    return <FirstPageStatus error={refreshError} onRetry={retryRequest} />;
   }
 
   function renderItem({ item }: { item: AgendaItem }): ReactElement {
@@ -67,8 +68,6 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
     );
   }
 
-  const loadMoreEvents = (): void => void loadNextPage(source.key);
-  const onEndReached = request === undefined ? loadMoreEvents : undefined;
   const isComplete = list.nextCursor === null;
   return (
     <>
@@ -76,9 +75,9 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
         agenda={agenda}
         selectedDayMs={selectedDayMs ?? agenda.todayMs}
         onSelectDay={jumpToDay}
-        onEndReached={onEndReached}
+        onEndReached={requestNextPage}
       />
-      <RefreshStatus error={refreshError} onRetry={refreshEvents} />
+      <RefreshStatus error={refreshError} onRetry={retryRequest} />
       <RecyclingList
         ref={listRef}
         testID={`post-list-${source.name}`}
@@ -94,10 +93,10 @@ export function AgendaList({ filter, header, emptyState }: AgendaListProps): Rea
               <ListFooter message={t(`events.agenda.end.${filter}`)} />
             ) : null
           ) : (
-            <NextPageStatus error={request?.error ?? null} onRetry={loadMoreEvents} />
+            <NextPageStatus error={request?.error ?? null} onRetry={retryRequest} />
           )
         }
-        onEndReached={onEndReached}
+        onEndReached={requestNextPage}
         onEndReachedThreshold={2}
         onScroll={handleScroll}
         refreshControl={

@@ -15,8 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePostList } from '../../hooks/feed/usePostList';
 import { useScrollAnchor } from '../../hooks/feed/useScrollAnchor';
-import { loadNextPage, refreshList, retryListRequest } from '../../store/posts/listLoading';
-import { clearListError } from '../../store/posts/listRequests';
+import { refreshList } from '../../store/posts/listLoading';
 import type { ListSource } from '../../store/posts/listSource';
 import { ThemedRefreshControl } from '../common';
 import { RecyclingList } from '../list/RecyclingList';
@@ -80,11 +79,12 @@ export function PostList({
     () => (listRef.current?.getAbsoluteLastScrollOffset() ?? 0) <= maxTopOffset,
     [],
   );
-  const { list, request } = usePostList(source, isAtTop);
+  const { list, request, refreshError, retryRequest, requestNextPage } = usePostList(
+    source,
+    isAtTop,
+  );
   const revision = list && `${list.source.key}:${list.revision}`;
   const restoreScrollAnchor = useScrollAnchor(source.key, listRef, isAtTop);
-  const error = request?.error ?? null;
-  const refreshError = request?.kind === 'nextPage' ? null : error;
 
   function refreshFromTop(): void {
     // iOS shifts the content to show the spinner, which would interrupt a scroll animation.
@@ -94,18 +94,9 @@ export function PostList({
     void refreshList(source).then(() => setIsRefreshing(false));
   }
 
-  function retryRequest(): void {
-    retryListRequest(source, isAtTop);
-    clearListError(source.key);
-  }
-
   function scrollToRow(index: number): void {
     if (index > 0) setScrollTarget({ index });
     else listRef.current?.scrollToTop({ animated: true });
-  }
-
-  function loadMorePosts(): void {
-    void loadNextPage(source.key);
   }
 
   useImperativeHandle(ref, () => ({ refreshFromTop }));
@@ -140,7 +131,7 @@ export function PostList({
   // that a refresh has moved down.
   const getRowKey = useCallback((postId: string) => `${revision}:${postId}`, [revision]);
 
-  const nextPageStatus = <NextPageStatus error={error} onRetry={retryRequest} />;
+  const nextPageStatus = <NextPageStatus error={request?.error ?? null} onRetry={retryRequest} />;
   return (
     <>
       {list && <RefreshStatus error={refreshError} onRetry={retryRequest} />}
@@ -162,7 +153,7 @@ export function PostList({
           ListFooterComponent={
             list?.postIds.length ? (list.nextCursor === null ? footer : nextPageStatus) : null
           }
-          onEndReached={request === undefined ? loadMorePosts : undefined}
+          onEndReached={requestNextPage}
           onEndReachedThreshold={prefetchScreenCount}
           onScroll={(event) => {
             setIsScrolled(header !== undefined && !isAtTop());

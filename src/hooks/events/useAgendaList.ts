@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { loadNextPage, refreshList } from '../../store/posts/listLoading';
@@ -15,15 +17,16 @@ export function refreshAgenda(): void {
   void refreshList(agendaSources.all);
 }
 
-/** Keeps an agenda's list current, with enough pages to cover `dayCount` days from today. */
-export function useAgendaList(
-  filter: AgendaFilter,
-  dayCount: number,
-  canReorder?: () => boolean,
-): PostListState {
+/**
+ * Keeps an agenda's list current, with enough pages to cover the coming week. Without `canReorder`,
+ * it replaces the list only while its screen has the focus, since the Agenda may be open above it.
+ */
+export function useAgendaList(filter: AgendaFilter, canReorder?: () => boolean): PostListState {
   const source = agendaSources[filter];
-  const { list, request } = usePostList(source, canReorder);
-  const endMs = useClock((nowMs) => shiftDay(nowMs, dayCount));
+  const { isFocused } = useNavigation();
+  const state = usePostList(source, canReorder ?? isFocused);
+  const { list, request } = state;
+  const endMs = useClock((nowMs) => shiftDay(nowMs, daysInWeek));
   const lastStart = usePostStore(({ posts }) => posts[list?.postIds.at(-1) ?? '']?.eventStart);
   const needsNextPage =
     request === undefined &&
@@ -35,5 +38,5 @@ export function useAgendaList(
     if (needsNextPage) void loadNextPage(source.key);
   }, [needsNextPage, source, list?.nextCursor]);
 
-  return { list, request };
+  return state;
 }

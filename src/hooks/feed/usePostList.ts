@@ -3,9 +3,15 @@ import { useCallback, useEffect } from 'react';
 
 import { isConnectionError } from '../../api/apiError';
 import { useNetworkStore } from '../../store/networkStore';
-import { refreshList, reloadList, retryListRequest } from '../../store/posts/listLoading';
+import {
+  loadNextPage,
+  refreshList,
+  reloadList,
+  retryListRequest,
+} from '../../store/posts/listLoading';
 import { deriveList } from '../../store/posts/listPages';
 import {
+  clearListError,
   isListLoading,
   useListRequestStore,
   type ListRequest,
@@ -23,6 +29,12 @@ export interface PostListState {
   list: PostList | undefined;
   /** The request that is in flight or has failed. */
   request: ListRequest | undefined;
+  /** The error of `request`, unless that is for the next page. */
+  refreshError: Error | null;
+  /** Repeats the failed request in place, and shows it as loading. */
+  retryRequest: () => void;
+  /** Undefined while there is a `request`. */
+  requestNextPage: (() => void) | undefined;
 }
 
 /**
@@ -68,5 +80,14 @@ export function usePostList(source: ListSource, canReorder?: () => boolean): Pos
     }, [request, isOffline, source, canReorder]),
   );
 
-  return { list: isEmptyWithNextPage ? undefined : list, request };
+  return {
+    list: isEmptyWithNextPage ? undefined : list,
+    request,
+    refreshError: request?.kind === 'nextPage' ? null : (request?.error ?? null),
+    retryRequest() {
+      retryListRequest(source, canReorder);
+      clearListError(source.key);
+    },
+    requestNextPage: request ? undefined : (): void => void loadNextPage(source.key),
+  };
 }

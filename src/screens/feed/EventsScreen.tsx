@@ -1,5 +1,4 @@
 import { EVENT_STATES, type EventState } from '@quadwire/contract';
-import { daysInWeek } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +12,7 @@ import { showTabBar } from '../../hooks/feed/useTabBarVisibility';
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const [eventState, setEventState] = useState<EventState>();
-  useAgendaList('all', daysInWeek);
+  useAgendaList('all');
 
   function selectEventState(selectedState: EventState | undefined): void {
     setEventState(selectedState);

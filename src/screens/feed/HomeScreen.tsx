@@ -8,8 +8,8 @@ import { refreshAgenda, useAgendaList } from '../../hooks/events/useAgendaList';
 
 export function HomeScreen(): ReactElement {
   // Both are loaded from the start, so that the Agenda reads offline before it is ever opened.
-  useAgendaList('all', 1);
-  useAgendaList('going', 1);
+  useAgendaList('all');
+  useAgendaList('going');
   return (
     <Screen>
       <TabHeader />
