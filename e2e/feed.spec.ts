@@ -8,6 +8,7 @@ import {
   test,
 } from './support';
 import { createPosts, getList, getRowTop, scrollList, scrollUntilText } from './support/lists';
+import { returnToApp } from './support/polling';
 
 const HOME_END_TEXT = "You're all caught up.";
 const getTitle = ({ title }) => title;
@@ -105,12 +106,7 @@ test('new posts wait behind a button that leads to the highest-ranked one', asyn
 
   await backend.createPost(author, { title: 'Lost keys', category: 'extra' });
   await backend.createPost(author, { title: 'Found keys', category: 'extra' });
-  await page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
+  await returnToApp(page);
 
   const newPostsButton = page.getByRole('button', { name: '2 new posts' });
   await expect(newPostsButton).toBeEnabled();

@@ -85,7 +85,7 @@ test('the queue lists auto-hidden posts first, and logs each decision', async ({
   await expect(profileRow).toHaveText('Moderation queue');
 });
 
-test('the reported text outlives an edit and a deletion', async ({ backend, openApp }) => {
+test('the reported text is retained after an edit and a deletion', async ({ backend, openApp }) => {
   const { author, post, moderator } = await createReportedPost(backend);
   await backend.sendRequest(moderator, 'POST', `/moderation/posts/${post.id}/hide`, {
     reason: 'No ticket resale',

@@ -41,7 +41,7 @@ export function RootNavigator(): ReactElement {
     return user.displayName === null ? 'profileIncomplete' : 'signedIn';
   });
   useExternalPostOpener(navigationRef);
-  // Loaded at launch, so that it is at hand if the connection drops later.
+  // Loaded at launch, so that it is cached if the connection drops later.
   useCommunityConfig();
 
   return (

@@ -43,13 +43,13 @@ async function readState<State>(key: string, options: StoreOptions<State>): Prom
 }
 
 /**
- * Creates a store that writes each change at once under its storage key. `attach` replaces the key
+ * Creates a store that writes each change at once under its storage key. `attachKey` replaces the key
  * and the state without a write, which zustand's `persist` cannot do.
  */
 function createPersistedStore<State>(
   options: StoreOptions<State>,
   initialKey: string | null,
-): { store: Store<State>; attach: (key: string | null, state: State) => string | null } {
+): { store: Store<State>; attachKey: (key: string | null, state: State) => string | null } {
   const { version, initialState, onWriteError } = options;
   const store = create(() => initialState);
   let storageKey = initialKey;
@@ -62,7 +62,7 @@ function createPersistedStore<State>(
   });
 
   /** Returns the previous key. */
-  function attach(key: string | null, state: State): string | null {
+  function attachKey(key: string | null, state: State): string | null {
     const previousKey = storageKey;
     storageKey = null;
     store.setState(state, true);
@@ -70,7 +70,7 @@ function createPersistedStore<State>(
     return previousKey;
   }
 
-  return { store, attach };
+  return { store, attachKey };
 }
 
 /** Creates a store that belongs to the device. Await `load` before its state is read. */
@@ -78,10 +78,10 @@ export function createDeviceStore<State extends object | null>(
   options: StoreOptions<State>,
 ): Store<State> & { load: () => Promise<State> } {
   const key = `quadwire:${options.name}`;
-  const { store, attach } = createPersistedStore(options, key);
+  const { store, attachKey } = createPersistedStore(options, key);
   return Object.assign(store, {
     async load() {
-      attach(key, await readState(key, options));
+      attachKey(key, await readState(key, options));
       return store.getState();
     },
   });
@@ -102,15 +102,15 @@ async function eraseForAllMembers(name: string): Promise<void> {
 export function createUserStore<State extends object>(
   options: StoreOptions<State> & { retention: Retention },
 ): Store<State> & { persistence: UserPersistence } {
-  const { store, attach } = createPersistedStore(options, null);
+  const { store, attachKey } = createPersistedStore(options, null);
   const persistence: UserPersistence = {
     retention: options.retention,
     async load(userId) {
       const key = getUserStorageKey(userId, options.name);
-      attach(key, await readState(key, options));
+      attachKey(key, await readState(key, options));
     },
     async unload(shouldErase) {
-      const key = attach(null, options.initialState);
+      const key = attachKey(null, options.initialState);
       if (shouldErase && key !== null) await AsyncStorage.removeItem(key);
       if (options.retention === 'session') await eraseForAllMembers(options.name);
     },

@@ -50,6 +50,6 @@ export function unloadUserStores(endedPeriod: Retention): Promise<void> {
 }
 
 /** Resets the stores that only cache the server's data. */
-export function resetSessionStores(): void {
+export function resetCacheStores(): void {
   for (const { reset } of userPersistences) reset?.();
 }

@@ -13,7 +13,7 @@ interface EventDays {
 
 /**
  * Gives a midnight its date in any zone from UTC-10 to UTC+13:45. It applies if the campus zone is
- * unset or unknown: Hermes on iOS rejects some IANA names, such as Asia/Kolkata.
+ * unset, or unknown to the JavaScript engine.
  */
 const assumedOffsetMinutes = 13 * 60 + 45;
 

@@ -71,11 +71,11 @@ export function hasContent({ category, ...contentFields }: PostFormValues): bool
 
 /** True if both hold the same text and photo, whether or not that photo has been uploaded. */
 export function hasSameContent(first: PostFormValues, second: PostFormValues): boolean {
-  const withPhotoId = (values: PostFormValues): PostFormValues => ({
+  const normalizePhoto = (values: PostFormValues): PostFormValues => ({
     ...values,
     imagePath: values.imageKey ?? values.imagePath,
   });
-  return shallow(withPhotoId(first), withPhotoId(second));
+  return shallow(normalizePhoto(first), normalizePhoto(second));
 }
 
 function getImagePath({ imageKey, imagePath }: PostFormValues): string | null {

@@ -170,7 +170,7 @@ test('says to check an address whose mailbox does not exist', async () => {
 test.each([
   ['one request', ['POST /auth/code'], false],
   ['every request', ['POST /auth/code', 'GET /health'], true],
-])('a 502 for %s is shown as a server problem', async (_name, routes, isOffline) => {
+])('a 502 for %s is shown as a server error', async (_name, routes, isOffline) => {
   await renderSignIn(Object.fromEntries(routes.map((route) => [route, { status: 502 }])));
   await submitEmail();
 

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { resetSessionStores } from '../../store/userStores';
+import { resetCacheStores } from '../../store/userStores';
 import { ErrorState, Screen } from '../common';
 
 interface ErrorBoundaryState {
@@ -16,7 +16,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   }
 
   retryRender = (): void => {
-    resetSessionStores();
+    resetCacheStores();
     this.setState({ error: null });
   };
 

@@ -2,12 +2,12 @@ import { buildPostLink, type Post } from '@quadwire/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { addHours } from 'date-fns/addHours';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { i18n } from '../../i18n';
 import { useServices } from '../../platform/services';
 import { getEventDays, type EventPost } from '../../utils/eventDays';
 import { showToast } from '../../utils/toast';
 import { useCommunityConfig } from '../app/useCommunityConfig';
+import { showErrorToast } from '../common/useWrite';
 
 /** Length of the calendar entry for an event without an end: the default of calendar apps. */
 const defaultEntryDurationHours = 1;
@@ -21,7 +21,7 @@ export function useSharePost(): UseMutationResult<void, Error, Post> {
       const config = loadedConfig ?? (await refetch({ throwOnError: true })).data;
       if (config) await shareService.shareLink({ title, url: buildPostLink(config.publicUrl, id) });
     },
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 }
 

@@ -1,21 +1,20 @@
 import type { User } from '@quadwire/contract';
 import { useMutation } from '@tanstack/react-query';
 
-import { getErrorMessage } from '../../api/errorMessage';
 import { findUpdatedProfile, updateProfile } from '../../api/services/account.service';
 import { sendWrite } from '../../api/writeConfirmation';
 import { useServices } from '../../platform/services';
 import { dismissNotificationPrompt } from '../../store/notificationPromptStore';
 import { setCurrentUser, useCurrentUser } from '../../store/sessionStore';
-import { showToast } from '../../utils/toast';
 import { useCommunityConfig } from '../app/useCommunityConfig';
+import { showErrorToast } from '../common/useWrite';
 import { getChannelPermission, usePushTokenSyncQuery } from './usePushTokenSync';
 
 /** Why notifications cannot arrive on this device. Each value is a key of `push.errorReasons`. */
 type NotificationErrorReason = 'unsupported' | 'denied' | 'undetermined' | 'unavailable';
 
 interface EventNotifications {
-  /** The member wants notifications, and this device can receive them. */
+  /** The preference is enabled, and this device can receive them. */
   isOn: boolean;
   isUpdating: boolean;
   errorReason: NotificationErrorReason | null;
@@ -55,7 +54,7 @@ export function useEventNotifications(onSaved?: () => void): EventNotifications 
 
   const mutation = useMutation({
     mutationFn: savePreference,
-    onError: (error) => showToast(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 
   function findErrorReason(): NotificationErrorReason | null {

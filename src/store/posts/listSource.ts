@@ -5,7 +5,7 @@ import type { ListEndpoint, PostPage } from '../../api/services/feed.service';
 export const defaultSavedLength = 100;
 
 /** What membership depends on, apart from the post. */
-export interface ListContext {
+interface ListContext {
   viewerId: string | undefined;
   nowMs: number;
 }

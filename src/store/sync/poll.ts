@@ -24,7 +24,7 @@ import { addNewPosts, applyChangesToNewPosts, updateNewPosts } from './newPostSt
 import { usePollStore } from './pollStore';
 import { createChangesUpdate, getKnownVersions, verifyPosts } from './postChanges';
 
-// docs/feeds.md explains the poll.
+// docs/sync.md explains the poll.
 
 /** At launch the first pages load beside the poll. They are not loaded again. */
 const concurrentLoadSeconds = 1;
