@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import {
-  consumeRateLimits,
+  consumeRateLimit,
   createRateLimitError,
 } from '../../src/infrastructure/rate-limits/rate-limit';
 import { ageRateLimits } from '../support/rate-limits';
@@ -21,7 +21,7 @@ afterAll(() => testServer.close());
 
 /** Returns the rejection, or null if the hit was recorded. */
 function attemptHit(subject) {
-  return consumeRateLimits(testServer.database, [{ limit, subject }]).then(
+  return consumeRateLimit(testServer.database, limit, subject).then(
     () => null,
     (error) => error,
   );
@@ -37,8 +37,7 @@ test('admits exactly maxCount of many concurrent hits', async () => {
 test('a rolled-back transaction counts against no rate limit', async () => {
   const subject = randomUUID();
   const transactionResult = testServer.database.transaction().execute(async (transaction) => {
-    for (let index = 0; index < 4; index++)
-      await consumeRateLimits(transaction, [{ limit, subject }]);
+    for (let index = 0; index < 4; index++) await consumeRateLimit(transaction, limit, subject);
   });
   await expect(transactionResult).rejects.toThrow('Too many. Try again in 10 hours.');
   expect(await attemptHit(subject)).toBeNull();

@@ -1,8 +1,7 @@
 import { mixed, object } from 'yup';
 
 import type { Server } from '../../infrastructure/http/server';
-import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
-import { consumeRateLimits, refundRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import { runWithinDailyLimit } from '../../infrastructure/rate-limits/daily-limits';
 import type { Services } from '../../infrastructure/services';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
@@ -14,8 +13,6 @@ const exportQuerySchema = object({
 });
 
 export function registerAccountRoutes(server: Server, services: Services): void {
-  const { config, database } = services;
-
   server.get(
     '/me/export',
     {
@@ -36,12 +33,9 @@ export function registerAccountRoutes(server: Server, services: Services): void 
       exposeHeadRoute: false,
     },
     async ({ viewer }, reply) => {
-      const hits = listDailyLimitHits(config, viewer, 'exports');
-      const hitTime = await consumeRateLimits(database, hits);
-      const archive = await createExportArchive(services, viewer.id).catch(async (error) => {
-        await refundRateLimits(database, hits, hitTime);
-        throw error;
-      });
+      const archive = await runWithinDailyLimit(services, viewer, 'exports', () =>
+        createExportArchive(services, viewer.id),
+      );
       return reply
         .type('application/zip')
         .header('content-disposition', 'attachment; filename="quadwire-export.zip"')

@@ -2,17 +2,15 @@ import multipart from '@fastify/multipart';
 import { imageQuerySchema, type UploadResponse } from '@quadwire/contract';
 
 import { prepareStatement } from '../../infrastructure/database/named-sql';
-import { ApiError, createNotFoundError } from '../../infrastructure/http/api-error';
+import { createNotFoundError } from '../../infrastructure/http/api-error';
 import type { Server } from '../../infrastructure/http/server';
 import { idParamsSchema } from '../../infrastructure/http/validation';
-import type { Viewer } from '../../infrastructure/identity/viewer';
-import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
-import { consumeRateLimits, refundRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import { runWithinDailyLimit } from '../../infrastructure/rate-limits/daily-limits';
 import type { Services } from '../../infrastructure/services';
 import { buildImagePath } from '../../infrastructure/storage/media-storage';
 import { IS_READABLE_SQL } from '../posts/post-sql';
 import { receiveUpload } from './receive-upload';
-import { storeImage, throwMediaUnavailable, type StoredImage } from './store-image';
+import { storeImage, throwMediaUnavailable } from './store-image';
 
 /** An image's bytes never change. `private` keeps them out of shared caches. */
 const IMAGE_HEADERS = {
@@ -32,23 +30,6 @@ const findReadableImage = prepareStatement<
     and case when posts.id is null then uploader_id = $viewerId::uuid else ${IS_READABLE_SQL} end`,
 );
 
-/** A rejected image counts against the limit, since it cost a decode; a server fault does not. */
-async function storeUpload(
-  services: Services,
-  viewer: Viewer,
-  bytes: Buffer,
-): Promise<StoredImage> {
-  const hits = listDailyLimitHits(services.config, viewer, 'uploads');
-  const hitTime = await consumeRateLimits(services.database, hits);
-  try {
-    return await storeImage(services, viewer.id, bytes);
-  } catch (error) {
-    const isClientError = error instanceof ApiError && error.statusCode < 500;
-    if (!isClientError) await refundRateLimits(services.database, hits, hitTime);
-    throw error;
-  }
-}
-
 export function registerMediaRoutes(server: Server, services: Services): void {
   const { mediaStorage, pool } = services;
 
@@ -63,7 +44,11 @@ export function registerMediaRoutes(server: Server, services: Services): void {
       },
       async (request, reply): Promise<UploadResponse> => {
         const bytes = await receiveUpload(request, reply);
-        const { imagePath } = await storeUpload(services, request.viewer, bytes);
+        const { viewer } = request;
+        // A rejected image counts against the limit, since it cost a decode.
+        const { imagePath } = await runWithinDailyLimit(services, viewer, 'uploads', () =>
+          storeImage(services, viewer.id, bytes),
+        );
         reply.code(201);
         return { imagePath };
       },

@@ -3,8 +3,7 @@ import { AUTO_HIDE_REPORT_COUNT, type ReportInput } from '@quadwire/contract';
 import type { Database } from '../../infrastructure/database/connection';
 import { ApiError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
-import { listDailyLimitHits } from '../../infrastructure/rate-limits/daily-limits';
-import { consumeRateLimits } from '../../infrastructure/rate-limits/rate-limit';
+import { consumeDailyLimit } from '../../infrastructure/rate-limits/daily-limits';
 import type { Services } from '../../infrastructure/services';
 import { createNotification } from '../notifications/create-notification';
 import { lockPost, type PostRow } from '../posts/lock-post';
@@ -56,7 +55,7 @@ export async function reportPost(
       .executeTakeFirstOrThrow(
         () => new ApiError('already_reported', `user ${viewer.id} has reported post ${postId}`),
       );
-    await consumeRateLimits(transaction, listDailyLimitHits(config, viewer, 'reports'));
+    await consumeDailyLimit(transaction, config, viewer, 'reports');
 
     const isFirstReport = post.reportCount === 0;
     const shouldHide = post.status === 'visible' && post.reportCount + 1 >= AUTO_HIDE_REPORT_COUNT;

@@ -1,8 +1,9 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { CompiledQuery, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 import type { Database } from '../database/connection';
+import { bindParameters } from '../database/named-sql';
 import { ApiError } from '../http/api-error';
 
 /** At most `maxCount` hits per subject in any `windowSeconds`, exact across processes. */
@@ -13,11 +14,6 @@ export interface RateLimit {
   windowSeconds: number;
   /** A full sentence for the member. The rejection appends when to retry. */
   message: string;
-}
-
-export interface RateLimitHit {
-  limit: RateLimit;
-  subject: string;
 }
 
 /** Rounds up, so that a retry at the stated time succeeds. */
@@ -44,37 +40,30 @@ export function buildRateLimitSql(limit: RateLimit, subjectSql: string): string 
   return `consume_rate_limit(${keySql}, ${limit.maxCount}, interval '${limit.windowSeconds} seconds')`;
 }
 
-/**
- * Records all `hits` or throws the rejection with the longest delay, after which `transaction` must
- * roll back. Rows are locked in the order of `hits` until it ends. Returns the time of the hits.
- */
-export async function consumeRateLimits(
-  transaction: Database,
-  hits: RateLimitHit[],
+/** Records one hit of `subject` and returns its time, or throws `rate_limited`. */
+export async function consumeRateLimit(
+  database: Database,
+  limit: RateLimit,
+  subject: string,
 ): Promise<string> {
-  const calls = hits.map(({ limit }, index) => buildRateLimitSql(limit, `$${index + 1}`));
-  const { rows } = await transaction.executeQuery<{ delays: number[]; time: string }>(
-    CompiledQuery.raw(
-      `select array[${calls.join(', ')}] as delays, now()::text as time`,
-      hits.map(({ subject }) => subject),
-    ),
-  );
-  const { delays, time } = rows[0]!;
-  const maxDelay = Math.max(...delays);
-  if (maxDelay > 0) throw createRateLimitError(hits[delays.indexOf(maxDelay)]!.limit, maxDelay);
-  return time;
+  const { rows } = await bindParameters<{ retryAfterSeconds: number; hitTime: string }>(
+    `select ${buildRateLimitSql(limit, '$subject')} as retry_after_seconds, now()::text as hit_time`,
+    { subject },
+  ).execute(database);
+  const { retryAfterSeconds, hitTime } = rows[0]!;
+  if (retryAfterSeconds > 0) throw createRateLimitError(limit, retryAfterSeconds);
+  return hitTime;
 }
 
-/** Removes the `hits` that `consumeRateLimits` recorded at `hitTime`. */
-export async function refundRateLimits(
+/** Removes the hit that `consumeRateLimit` recorded at `hitTime`. */
+export async function refundRateLimit(
   database: Database,
-  hits: RateLimitHit[],
+  limit: RateLimit,
+  subject: string,
   hitTime: string,
 ): Promise<void> {
   const index = sql`array_position(hit_times, ${hitTime}::timestamptz)`;
-  for (const { limit, subject } of hits) {
-    await sql`
-      update rate_limits set hit_times = hit_times[:${index} - 1] || hit_times[${index} + 1:]
-      where key = ${`${limit.name}:${subject}`} and ${index} is not null`.execute(database);
-  }
+  await sql`
+    update rate_limits set hit_times = hit_times[:${index} - 1] || hit_times[${index} + 1:]
+    where key = ${`${limit.name}:${subject}`} and ${index} is not null`.execute(database);
 }
