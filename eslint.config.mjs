@@ -60,6 +60,8 @@ const INFRASTRUCTURE_LAYERS = [
   'identity',
   'html.ts',
   'config.ts',
+  'time-zone.ts',
+  'batches.ts',
 ];
 
 /** Lets each entry of `root` import only those after it. An entry missing from `layers` is first. */

@@ -1,6 +1,6 @@
 // Word processors paste vertical tab, form feed, NEL and the Unicode separators as line breaks.
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-// Marks need a letter to stand on. The code points are blanks without such a property: braille,
+// Marks need a base character. The code points are blanks without such a property: braille,
 // the half fill space, the object replacement, two hieroglyphic blanks and the null notehead.
 const VISIBLE_CHARACTER_PATTERN =
   /[^\s\p{Default_Ignorable_Code_Point}\p{Cf}\p{M}\u2800\u303f\ufffc\u{13441}\u{13442}\u{1d159}]/u;

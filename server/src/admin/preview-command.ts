@@ -1,6 +1,7 @@
 import { InvalidArgumentError, type Command } from 'commander';
 
-import { loadEnvironment, resolveTimeZone } from '../infrastructure/config';
+import { loadEnvironment } from '../infrastructure/config';
+import { resolveTimeZone } from '../infrastructure/time-zone';
 
 /** Without a zone, `Date.parse` would take the one of the process. */
 function parseTimeOption(text: string): number {

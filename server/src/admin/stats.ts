@@ -1,14 +1,12 @@
 import { sql } from 'kysely';
 
+import { IS_MEMBER_SQL } from '../features/users/user-sql';
 import type { Services } from '../infrastructure/services';
 
 /** Returns one `name: count` line for each figure. It reads only what other features store. */
 export async function describeStats({ database }: Services): Promise<string> {
   const { rows } = await sql<{ name: string; count: string }>`
-    with members as (
-      select id from users
-      where display_name is not null and id not in (select author_id from sources)
-    ),
+    with members as (select id from users where ${sql.raw(IS_MEMBER_SQL)}),
     -- Signing out deletes the session, so a member's likes and posts count too.
     active_members as (
       select user_id from sessions where last_used_at > now() - interval '7 days'

@@ -6,6 +6,8 @@ import ipaddr from 'ipaddr.js';
 import { array, number, object, string, ValidationError } from 'yup';
 import type { AnyObject, InferType, NumberSchema, Schema, StringSchema } from 'yup';
 
+import { resolveTimeZone } from './time-zone';
+
 const REQUIRED_MESSAGE = 'is required';
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'fatal', 'silent'];
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'];
@@ -40,17 +42,6 @@ function createListField(
       skipAbsent: true,
       test: (items) => items.every(isValidItem),
     });
-}
-
-/** Returns the canonical spelling of an IANA time zone name, or null for any other text. */
-export function resolveTimeZone(name: string): string | null {
-  // Intl also accepts offsets and abbreviations such as BST, which is Bangladesh's.
-  if (!/\/|^utc$/i.test(name)) return null;
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
 }
 
 /** Each key is the camelCase form of an environment variable. */

@@ -106,6 +106,10 @@ test('a second notice replaces the first, and a removal of the first leaves it u
 
 test.each([
   ['expiry', expireNotice],
+  [
+    'a removal by its id in capitals',
+    () => sendAsModerator('DELETE', `/moderation/notice?postId=${post.id.toUpperCase()}`),
+  ],
   ['deleting the post', () => testServer.sendRequest(author, 'DELETE', `/posts/${post.id}`)],
   ['deleting its author', () => testServer.sendRequest(author, 'DELETE', '/me')],
   [

@@ -1,6 +1,8 @@
 import { addSeconds } from 'date-fns';
 import { sql } from 'kysely';
+import pRetry from 'p-retry';
 
+import { splitIntoBatches } from '../../infrastructure/batches';
 import type { Database } from '../../infrastructure/database/connection';
 import { isDatabaseUnavailable, isLockConflict } from '../../infrastructure/database/errors';
 import type { Job, Services } from '../../infrastructure/services';
@@ -21,32 +23,24 @@ import { createTombstone } from './tombstones';
  * starts again before the other transaction could be aborted.
  */
 const LOCK_TIMEOUT_MS = 400;
-const MAX_ATTEMPT_COUNT = 15;
+const MAX_RETRY_COUNT = 14;
 // A batch holds its posts' locks for a few milliseconds.
 const COUNTED_POST_BATCH_SIZE = 100;
 const OWN_POST_BATCH_SIZE = 10;
 const COMPLETION_DELAY_SECONDS = 60;
 
-function splitIntoBatches(ids: string[], batchSize: number): string[][] {
-  return Array.from({ length: Math.ceil(ids.length / batchSize) }, (_value, index) =>
-    ids.slice(index * batchSize, (index + 1) * batchSize),
-  );
-}
-
-async function runWithLockTimeout(
+function runWithLockTimeout(
   database: Database,
   runStatements: (transaction: Database) => Promise<void>,
 ): Promise<void> {
-  for (let attemptCount = 1; ; attemptCount++) {
-    try {
-      return await database.transaction().execute(async (transaction) => {
+  return pRetry(
+    () =>
+      database.transaction().execute(async (transaction) => {
         await sql`set local lock_timeout = ${sql.lit(LOCK_TIMEOUT_MS)}`.execute(transaction);
         await runStatements(transaction);
-      });
-    } catch (error) {
-      if (!isLockConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-    }
-  }
+      }),
+    { retries: MAX_RETRY_COUNT, minTimeout: 0, shouldRetry: isLockConflict },
+  );
 }
 
 /** Deletes the member with whatever the batches skipped or a request in flight has added. */

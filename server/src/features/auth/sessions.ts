@@ -8,6 +8,7 @@ import type { Database } from '../../infrastructure/database/connection';
 import { prepareStatement } from '../../infrastructure/database/named-sql';
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import type { UserRow } from '../users/user-json';
+import { IS_ACTIVE_MODERATOR_SQL, IS_SUSPENDED_SQL } from '../users/user-sql';
 
 export const IS_SESSION_UNEXPIRED_SQL = `
   sessions.last_used_at > now() - interval '${SESSION_IDLE_DAYS} days'
@@ -23,9 +24,9 @@ const selectViewers = prepareStatement<
   `select viewer.*, ordinality::integer - 1 as "tokenIndex"
   from unnest((select $tokenHashes::bytea[])) with ordinality tokens (hash), lateral (
     select users.id, sessions.id as "sessionId", email,
-      is_moderator and (suspended_until > now()) is not true as "isModerator",
+      ${IS_ACTIVE_MODERATOR_SQL} as "isModerator",
       display_name is not null as "isProfileComplete",
-      coalesce(suspended_until > now(), false) as "isSuspended",
+      ${IS_SUSPENDED_SQL} as "isSuspended",
       last_used_at < now() - interval '1 hour' as "isLastUseStale"
     from sessions join users on users.id = sessions.user_id
     where token_hash = tokens.hash and ${IS_SESSION_UNEXPIRED_SQL}

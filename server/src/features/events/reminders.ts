@@ -1,6 +1,7 @@
 import { getReminderTimeMs } from '@quadwire/contract';
 import { sql } from 'kysely';
 
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Job } from '../../infrastructure/services';
 import { createNotification } from '../notifications/create-notification';
 import { IS_REMINDABLE_SQL, REMINDER_TIME_SQL } from '../notifications/kinds/event-kinds';
@@ -20,9 +21,7 @@ export const scheduleRemindersJob: Job = {
   run: ({ database, jobQueue }) =>
     database.transaction().execute(async (transaction) => {
       // A retry can overlap the next run.
-      await sql`select pg_advisory_xact_lock(hashtextextended('schedule-reminders', 0))`.execute(
-        transaction,
-      );
+      await acquireAdvisoryLock(transaction, 'schedule-reminders');
       const posts = await transaction
         .selectFrom('posts')
         .select(['id', ...EVENT_COLUMNS])

@@ -21,7 +21,7 @@ export const removeReleasedImagesJob: Job = {
       .where(isUnattached)
       .limit(REMOVAL_BATCH_SIZE)
       .execute();
-    // A file that cannot be removed must not hold up the others.
+    // A file that cannot be removed must not prevent the other removals.
     const errors: unknown[] = [];
     for (const { path } of images) {
       await mediaStorage.removeImage(path).then(

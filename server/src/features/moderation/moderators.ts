@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
-import { IS_ACTIVE_MODERATOR_SQL } from '../notifications/kinds';
 import type { UserRow } from '../users/user-json';
+import { IS_ACTIVE_MODERATOR_SQL } from '../users/user-sql';
 
 export const isActiveModerator = sql.raw<boolean>(IS_ACTIVE_MODERATOR_SQL);
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { NoticeInput } from '@quadwire/contract';
 import { sql, type Selectable } from 'kysely';
 
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Database, Tables } from '../../infrastructure/database/connection';
 import { ApiError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
@@ -16,7 +17,7 @@ type CurrentNotice = Selectable<Tables['campusNotice']> & { authorId: string };
 
 /** Serializes moderators' changes. The lock is advisory, since there may be no row to lock. */
 async function lockCurrentNotice(transaction: Database): Promise<CurrentNotice | undefined> {
-  await sql`select pg_advisory_xact_lock('campus_notice'::regclass::bigint)`.execute(transaction);
+  await acquireAdvisoryLock(transaction, 'campus-notice');
   return transaction
     .selectFrom('campusNotice')
     .innerJoin('posts', 'posts.id', 'postId')
@@ -76,7 +77,7 @@ export function removeNotice(
 ): Promise<void> {
   return database.transaction().execute(async (transaction) => {
     const notice = await lockCurrentNotice(transaction);
-    if (!notice || (postId && postId !== notice.postId)) return;
+    if (!notice || (postId && postId.toLowerCase() !== notice.postId)) return;
     // Logged first: it locks the users, which account deletion locks before the notice.
     await recordModerationAction(transaction, {
       type: 'remove_notice',

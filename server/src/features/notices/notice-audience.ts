@@ -3,7 +3,6 @@ import type pg from 'pg';
 
 import { prepareStatement } from '../../infrastructure/database/named-sql';
 import { createNotFoundError } from '../../infrastructure/http/api-error';
-import { IS_MEMBER_SQL } from '../notifications/kinds/moderation-kinds';
 import {
   buildIsUnblockedSql,
   getPostAccess,
@@ -11,6 +10,7 @@ import {
   type PostAccess,
   type PostViewer,
 } from '../posts/post-sql';
+import { IS_MEMBER_SQL } from '../users/user-sql';
 import { buildCurrentNoticeSql } from './notice-sql';
 
 const selectAudience = prepareStatement<PostAccess, NoticeAudience>(

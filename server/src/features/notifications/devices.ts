@@ -3,7 +3,8 @@ import type { NotificationKind, PushPlatform } from '@quadwire/contract';
 import type { Database } from '../../infrastructure/database/connection';
 import { bindParameters } from '../../infrastructure/database/named-sql';
 import { IS_SESSION_UNEXPIRED_SQL } from '../auth/sessions';
-import { getKindDefinition, IS_ACTIVE_MODERATOR_SQL } from './kinds';
+import { IS_ACTIVE_MODERATOR_SQL } from '../users/user-sql';
+import { getKindDefinition } from './kinds';
 import {
   buildHasNoBlockSql,
   buildIsPermittedSql,

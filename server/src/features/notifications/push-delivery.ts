@@ -1,5 +1,6 @@
 import { formatDisplayText, type NotificationKind, type PushPlatform } from '@quadwire/contract';
 
+import { splitIntoBatches } from '../../infrastructure/batches';
 import type { Config } from '../../infrastructure/config';
 import type { Database } from '../../infrastructure/database/connection';
 import { MAX_BATCH_TOKEN_COUNT, type PushMessage } from '../../infrastructure/push/push-sender';
@@ -107,11 +108,11 @@ export async function enqueuePushBatches(
       const sessionIds = devices
         .filter((device) => device.platform === platform && device.timeZone === timeZone)
         .map(({ sessionId }) => sessionId);
-      while (sessionIds.length > 0) {
+      for (const batch of splitIntoBatches(sessionIds, MAX_BATCH_TOKEN_COUNT)) {
         await jobQueue.enqueueJob(transaction, job, {
           notificationId: notification.id,
           timeZone,
-          sessionIds: sessionIds.splice(0, MAX_BATCH_TOKEN_COUNT),
+          sessionIds: batch,
         });
       }
     }

@@ -1,19 +1,10 @@
 import type { PushTokenInput } from '@quadwire/contract';
-import { sql } from 'kysely';
 
+import { acquireAdvisoryLock } from '../../infrastructure/database/advisory-lock';
 import type { Database } from '../../infrastructure/database/connection';
 import { createSessionError } from '../../infrastructure/http/api-error';
 import type { Viewer } from '../../infrastructure/identity/viewer';
-
-/** Returns null for a zone that this server does not know, which must not cost the device its push. */
-function resolveTimeZone(timeZone: string | null | undefined): string | null {
-  if (!timeZone) return null;
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
-}
+import { resolveTimeZone } from '../../infrastructure/time-zone';
 
 /** A session has one token, and a token belongs to the last session that registered it. */
 export async function registerPushToken(
@@ -21,7 +12,8 @@ export async function registerPushToken(
   { id: userId, sessionId }: Viewer,
   { token, platform, timeZone: timeZoneName }: PushTokenInput,
 ): Promise<void> {
-  const timeZone = resolveTimeZone(timeZoneName);
+  // A zone that this server does not know must not prevent the registration.
+  const timeZone = resolveTimeZone(timeZoneName ?? '');
   // Sign-out locks the session before its token, so the same order avoids a deadlock.
   await transaction
     .selectFrom('sessions')
@@ -30,9 +22,7 @@ export async function registerPushToken(
     .forKeyShare()
     .executeTakeFirstOrThrow(createSessionError);
   // A new token has no row to lock.
-  await sql`select pg_advisory_xact_lock(hashtextextended('push-token:' || ${token}, 0))`.execute(
-    transaction,
-  );
+  await acquireAdvisoryLock(transaction, `push-token:${token}`);
   await transaction
     .deleteFrom('pushTokens')
     .where((expression) => expression.or({ token, sessionId }))

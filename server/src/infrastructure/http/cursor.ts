@@ -12,7 +12,7 @@ interface CursorCodec<Position> {
 }
 
 /**
- * Signs positions, which must survive a JSON round trip. `scope` names everything that a cursor
+ * Signs positions, which must be JSON-serializable. `scope` names everything that a cursor
  * is valid for: the list, the viewer and any filter.
  */
 export function createCursorCodec<Position>(

@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import pLimit from 'p-limit';
 
 import type { Config } from '../config';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
 import type { Database } from '../database/connection';
 import { ApiError } from './api-error';
 
@@ -24,7 +24,7 @@ export function createSerialRunner(
     }
     return limit(() =>
       database.transaction().execute(async (transaction) => {
-        await sql`select pg_advisory_xact_lock(hashtext(${lockName}))`.execute(transaction);
+        await acquireAdvisoryLock(transaction, lockName);
         return operation(transaction);
       }),
     );

@@ -13,7 +13,7 @@ export function createKeyedHash(
   return createHmac('sha256', authSecret).update(`${purpose}:${value}`).digest('base64url');
 }
 
-/** Identifies a normalized `email` in rows that outlive its account, without storing it. */
+/** Identifies a normalized `email` in rows that remain after its account, without storing it. */
 export function hashEmail(config: HashConfig, email: string): string {
   return createKeyedHash(config, 'email', email);
 }

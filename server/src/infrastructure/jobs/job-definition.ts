@@ -4,7 +4,7 @@ export interface JobDefinition<Services, Payload extends object = object> {
   /** Makes the job recurring: one process runs it, with an empty payload, once per interval. */
   intervalMinutes?: number;
   /**
-   * An attempt that has not settled after this long is taken to belong to a dead process, and is
+   * An attempt that has not settled after this long is attributed to a crashed process, and is
    * retried. The default is 30 seconds, and 10 minutes for a recurring job.
    */
   timeoutSeconds?: number;

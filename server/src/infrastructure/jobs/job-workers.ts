@@ -2,10 +2,10 @@ import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
-/** One entry per worker of a queue. A worker that finds a job also wakes the others. */
+/** One entry per worker of a queue. A worker that finds a job also notifies the others. */
 const POLL_INTERVALS_SECONDS = [0.5, 2, 5, 5];
 const RECURRING_POLL_INTERVALS_SECONDS = [30];
-/** Maintenance returns the expired jobs of dead processes to their queues. */
+/** Maintenance returns the expired jobs of crashed processes to their queues. */
 const MAINTENANCE_INTERVAL_SECONDS = 3;
 
 export interface JobHandler {
@@ -42,7 +42,7 @@ export async function startWorkers(
   for (const { name, isRecurring, runJob } of handlers) {
     const workerIds: string[] = [];
     const runJobs: PgBoss.WorkHandler<object> = async (jobs) => {
-      // Without this, each worker would wait out its interval between two jobs of a backlog.
+      // Without this, each worker would sleep for its interval between two jobs of a backlog.
       for (const workerId of workerIds) boss.notifyWorker(workerId);
       for (const { id, data } of jobs) {
         await runJob(data, shutdownController.signal).catch((error) => {

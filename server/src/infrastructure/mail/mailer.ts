@@ -14,7 +14,7 @@ const POOL_OPTIONS = {
   pool: true,
   // The most that Microsoft 365 allows one sender.
   maxConnections: 3,
-  // An idle connection would use up one of those three while another process needs it.
+  // An idle connection would occupy one of those three while another process needs it.
   idleTimeout: 2000,
   connectionTimeout: 5000,
   socketTimeout: 60_000,

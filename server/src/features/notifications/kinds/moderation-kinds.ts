@@ -1,10 +1,9 @@
+import { IS_ACTIVE_MODERATOR_SQL, IS_MEMBER_SQL } from '../../users/user-sql';
 import type { KindDefinitions } from './kind-definition';
-
-/** Leaves out incomplete and deleted accounts, and authors that have no address to sign in with. */
-export const IS_MEMBER_SQL = `users.display_name is not null and users.email like '%@%'`;
 
 export const MODERATION_KINDS: KindDefinitions<
   | 'campus_notice'
+  | 'report_received'
   | 'post_hidden'
   | 'posts_hidden'
   | 'post_restored'
@@ -15,6 +14,13 @@ export const MODERATION_KINDS: KindDefinitions<
     audienceSql: IS_MEMBER_SQL,
     isCurrentSql: 'posts.id in (select post_id from campus_notice where expires_at > now())',
     buildPush: (_content, { postTitle }) => ({ title: 'Campus notice', body: postTitle }),
+  },
+  report_received: {
+    audienceSql: IS_ACTIVE_MODERATOR_SQL,
+    isCurrentSql: 'posts.report_count > 0',
+    isPushOnly: true,
+    shouldIgnoreBlocks: true,
+    buildPush: (_content, { postTitle }) => ({ title: 'A post was reported', body: postTitle }),
   },
   post_hidden: {
     isCurrentSql: `posts.status = 'hidden'`,

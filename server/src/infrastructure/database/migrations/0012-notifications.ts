@@ -1,5 +1,5 @@
 export const notificationsMigration = `
--- One row per cause. post_id has no foreign key: the notification of a deletion outlives the post.
+-- One row per cause. post_id has no foreign key: a deletion's notification remains after the post.
 create table notifications (
   id bigint generated always as identity primary key,
   kind text not null,
