@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
+import { ObjectSchema } from 'yup';
 import {
   codeRequestSchema,
   codeVerificationSchema,
@@ -65,6 +66,22 @@ test.each([60_000, 9000])(
     normalize.mockRestore();
   },
 );
+
+test('no field of any request schema normalizes a long run of marks', async () => {
+  const text = `a${'\u0301\u0323'.repeat(1500)}`;
+  const schemas = Object.values(await import('../src')).filter(
+    (value) => value instanceof ObjectSchema,
+  );
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  for (const schema of schemas) {
+    const input = Object.fromEntries(Object.keys(schema.fields).map((name) => [name, text]));
+    schema.isValidSync(input, { abortEarly: false });
+  }
+
+  expect(schemas).toContain(postInputSchema);
+  expect(normalize.mock.contexts.filter(({ length }) => length > 100)).toHaveLength(0);
+  normalize.mockRestore();
+});
 
 test('a pasted multi-line title becomes one line', () => {
   expect(normalizeSingleLineText('Winter \r\n\r\n jazz\tnight\n')).toBe('Winter jazz night');

@@ -60,7 +60,7 @@ test.each([
   }
 });
 
-test('refuses a Host header that is not a loopback name', async () => {
+test('rejects a Host header that is not a loopback name', async () => {
   const request = get(`${toolsServer.url}/mail`, { headers: { host: 'example.com' } });
   const [response] = await once(request, 'response');
   expect(response.resume().statusCode).toBe(403);

@@ -73,7 +73,7 @@ describe('media directory', () => {
     expect((await limitedServer.sendRequest(subscriber, 'GET', imagePath)).status).toBe(200);
   });
 
-  test('gone: images get 503 that no cache keeps, feeds work, and it recovers', async () => {
+  test('removed: images get 503 that no cache keeps, feeds work, and it recovers', async () => {
     const { mediaDirectory } = deployment;
     const post = await publishPost(server, member, {
       imagePath: await uploadImage(server, member),

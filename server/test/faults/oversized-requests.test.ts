@@ -97,7 +97,7 @@ test.each([
   expect(await reason).toBe('invalid_request');
 });
 
-test('a stalled upload gets 408 and holds up no other upload', async () => {
+test('a stalled upload gets 408 and blocks no other upload', async () => {
   const stalledUploads = [1, 2, 3].map(() => openRequest('/media', `${FILE_PART_HEAD}abc`));
   await uploadImage(server, member);
   for (const { reason } of stalledUploads) expect(await reason).toBe('request_timeout');

@@ -59,7 +59,7 @@ test("another member's cursor is rejected", async () => {
   ]);
 });
 
-test('a cursor survives another limit and parameter order', async () => {
+test('a cursor stays valid with another limit and parameter order', async () => {
   const cursor = await fetchCursor('/posts', { feed: 'event', eventState: 'ongoing' });
   const query = { cursor, limit: 5, eventState: 'ongoing', feed: 'event' };
 

@@ -81,7 +81,7 @@ test('the delay before a retry grows with each failure', async () => {
   expect(rows[0].delaySeconds).toBeGreaterThanOrEqual(2 ** 10);
 });
 
-test('a job that a dead process left active runs again', async () => {
+test('a job that a crashed process left active runs again', async () => {
   const job = { name: 'abandoned', run: vi.fn() };
   await (await createQueues(job)).enqueueJob(database, job, {});
   await sql`update pgboss.job set state = 'active', started_on = now() - interval '31 seconds'`.execute(

@@ -122,3 +122,16 @@ test('the poll counts the waiting posts for moderators only', async () => {
   expect(await pollCounts(moderator)).toEqual({ reportedPostCount: 1, editedHiddenPostCount: 1 });
   expect(await pollCounts(author)).toBeNull();
 });
+
+test('the summary tells a moderator when no other can review', async () => {
+  const getIsLastModerator = async () =>
+    (await moderationCase.getAsModerator('/moderation/summary')).isLastModerator;
+  await createMember(testServer, {
+    isModerator: true,
+    suspendedUntil: '2099-01-01',
+    suspensionReason: 'Spam',
+  });
+  expect(await getIsLastModerator()).toBe(true);
+  await createMember(testServer, { isModerator: true });
+  expect(await getIsLastModerator()).toBe(false);
+});

@@ -49,13 +49,14 @@ test.each([
   ['PUBLIC_URL', 'https://example.edu/news'],
   ['CONTACT_EMAIL', 'help desk'],
   ['PORT', '80a'],
+  ['MINIMUM_APP_VERSION', '1.2'],
   ['TRUST_PROXY', 'true'],
   ['APP_STORE_URL', 'javascript:alert(1)'],
   ['ANDROID_CERT_SHA256', 'AB:CD'],
 ])('%s=%s is rejected by name and value', (name, value) => {
-  const parse = () => parseConfig({ ...ENVIRONMENT, [name]: value });
-  expect(parse).toThrow(`  ${name} `);
-  expect(parse).toThrow(`got "${value}"`);
+  const parseInvalidConfig = () => parseConfig({ ...ENVIRONMENT, [name]: value });
+  expect(parseInvalidConfig).toThrow(`  ${name} `);
+  expect(parseInvalidConfig).toThrow(`got "${value}"`);
 });
 
 test.each(['DATABASE_URL', 'SMTP_URL', 'AUTH_SECRET'])('an invalid %s is not echoed', (name) => {

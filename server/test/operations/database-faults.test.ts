@@ -78,7 +78,7 @@ test('an outage responds with 503, and service resumes by itself', async () => {
 test('connections cut inside transactions raise no uncaught error', async () => {
   let request;
   const idleTransaction = testServer.database.transaction().execute(async (transaction) => {
-    await sql`lock table rate_limits`.execute(transaction);
+    await sql`lock table sign_in_codes`.execute(transaction);
     request = verifyCode(testServer, createEmail(), '000000');
     await waitForBlockedQuery(transaction);
     proxy.setMode('forward');

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createMember } from '../support/factories';
 import { createCanvas, createUploadForm, uploadImage } from '../support/images';
-import { publishPost } from '../support/publishing';
+import { EVENT_INPUT, NEWS_INPUT, publishPost } from '../support/publishing';
 import { startTestServer } from '../support/test-server';
 import { PERMISSION_TABLE, POST_STATUSES, ROLES } from './permission-table';
 
@@ -85,19 +85,36 @@ test.each(rows)('%s with post status %s', async (route, postStatus, expectedStat
   expect(statuses).toEqual(expectedStatuses);
 });
 
-test.each(POST_STATUSES)('the lists that hold a %s post, for each role', async (postStatus) => {
-  const sharedUrls = ['/posts?feed=home', '/posts?feed=news', '/search?q=library', '/me/bookmarks'];
-  for (const role of ROLES.slice(1)) {
-    await testServer.database.deleteFrom('posts').execute();
-    const { caller, post } = await createScenario(role, postStatus);
-    const listingUrls = [];
-    for (const url of [...sharedUrls, '/me/posts']) {
-      const { body } = await testServer.sendRequest(caller, 'GET', url);
-      if (body.items.some(({ id }) => id === post.id)) listingUrls.push(url);
+const listCases = POST_STATUSES.flatMap((postStatus) => [
+  [postStatus, ['/posts?feed=news'], NEWS_INPUT],
+  [postStatus, ['/posts?feed=event', '/events'], EVENT_INPUT],
+]);
+
+test.each(listCases)(
+  'the lists with a %s post of %j',
+  async (postStatus, categoryUrls, postInput) => {
+    for (const role of ROLES.slice(1)) {
+      await testServer.database.deleteFrom('posts').execute();
+      const { caller, post } = await createScenario(role, postStatus, {
+        ...postInput,
+        title: 'Library tour',
+      });
+      const sharedUrls = [
+        '/posts?feed=home',
+        ...categoryUrls,
+        '/search?q=library',
+        '/me/bookmarks',
+        `/members/${post.author.id}/posts`,
+      ];
+      const listingUrls = [];
+      for (const url of [...sharedUrls, '/me/posts']) {
+        const { body } = await testServer.sendRequest(caller, 'GET', url);
+        if (body.items.some(({ id }) => id === post.id)) listingUrls.push(url);
+      }
+      expect(listingUrls, role).toEqual([
+        ...(postStatus === 'visible' ? sharedUrls : []),
+        ...(postStatus !== 'deleted' && caller.id === post.author.id ? ['/me/posts'] : []),
+      ]);
     }
-    expect(listingUrls, role).toEqual([
-      ...(postStatus === 'visible' ? sharedUrls : []),
-      ...(postStatus !== 'deleted' && caller.id === post.author.id ? ['/me/posts'] : []),
-    ]);
-  }
-});
+  },
+);

@@ -71,18 +71,20 @@ test('writes no log row for a like', async () => {
 });
 
 test("reports hidden and deleted posts, and a deleted account's, in the same way", async () => {
-  const leaver = await createMember(community);
-  const [hiddenPost, deletedPost, leaverPost] = await Promise.all(
-    [community.author, community.author, leaver].map((author) => insertPost(community, author)),
+  const deletedMember = await createMember(community);
+  const [hiddenPost, deletedPost, deletedMemberPost] = await Promise.all(
+    [community.author, community.author, deletedMember].map((author) =>
+      insertPost(community, author),
+    ),
   );
   const sendPoll = await startPolling(community, community.reader);
   await setPostStatus(community, hiddenPost, 'hidden');
   await sendValidRequest(community, community.author, 'DELETE', `/posts/${deletedPost.id}`);
-  await sendValidRequest(community, leaver, 'DELETE', '/me');
+  await sendValidRequest(community, deletedMember, 'DELETE', '/me');
 
   const { changes } = await sendPoll();
   changes.removedPostIds.sort();
-  const removedPostIds = getIds([hiddenPost, deletedPost, leaverPost]).sort();
+  const removedPostIds = getIds([hiddenPost, deletedPost, deletedMemberPost]).sort();
   expect(changes).toEqual({ ...NO_CHANGES, removedPostIds });
 });
 

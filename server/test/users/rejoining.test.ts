@@ -143,7 +143,7 @@ test.each([
   },
 );
 
-test('a suspension survives rejoining twice, and admits only the first name', async () => {
+test('a suspension persists after rejoining twice, and admits only the first name', async () => {
   const suspension = { until: '2999-01-01T00:00:00.000Z', reason: 'Spam' };
   let member = await createMember(testServer, {
     suspendedUntil: suspension.until,
@@ -160,14 +160,14 @@ test('a suspension survives rejoining twice, and admits only the first name', as
   }
 });
 
-test('the daily post limit survives rejoining', async () => {
+test('the daily post limit persists after rejoining', async () => {
   const member = await createMember(testServer);
   for (let index = 0; index < 10; index++) await publishPost(testServer, member);
   const newMember = await rejoinCommunity(member);
   expect((await testServer.sendRequest(newMember, 'POST', '/posts', NEWS_INPUT)).status).toBe(429);
 });
 
-test('the daily report limit survives rejoining', async () => {
+test('the daily report limit persists after rejoining', async () => {
   const [member, author] = await createMembers(testServer, 2);
   async function reportNewPost(reporter) {
     const { id } = await insertPost(testServer, author);
