@@ -73,6 +73,8 @@ test('a sheet holds the focus, and closes by Escape, the backdrop and a drag', a
     await expect(sheet).toBeVisible();
     for (let pressCount = 0; pressCount < 6; pressCount++) await page.keyboard.press('Tab');
     await expect(sheet.locator(':focus')).toHaveCount(1);
+    // Waits until the sheet accepts taps.
+    await sheet.getByRole('button', { name: 'Close' }).click({ trial: true });
     await closeSheet();
     await expect(sheet).toBeHidden();
   }

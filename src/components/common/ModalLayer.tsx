@@ -1,12 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
 
+import { blockSecondTap } from '../../store/doubleTapStore';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
+
+/** The duration of a modal's fade, and Android's default timeout between two taps. */
+const transitionDurationMs = 300;
 
 const usePresentationLock = create<{ ownerId: string | null }>(() => ({ ownerId: null }));
 
@@ -58,6 +62,14 @@ export function ModalLayer({
   }, [isOwner, isVisible, modalId]);
 
   useEffect(() => () => releaseLock(modalId), [modalId]);
+
+  // The second tap of a double tap would reach the backdrop or a button of the modal that the first
+  // tap opened, or the screen under the modal that it closed.
+  useLayoutEffect(() => {
+    if (!isOwner || !isVisible) return;
+    blockSecondTap(transitionDurationMs);
+    return () => blockSecondTap(transitionDurationMs);
+  }, [isOwner, isVisible]);
 
   if (!isOwner) return null;
   return (
