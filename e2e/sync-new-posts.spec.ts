@@ -33,6 +33,20 @@ test('a post that commits while a page is read is reported as new', async ({
   await expectPostTitles(page, 'home', ['Slow commit', 'Story 1']);
 });
 
+test("an empty Home shows the community's first post without a tap", async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp(await backend.createMember());
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await waitForPoll(page);
+  await backend.createPost(await backend.createMember(), { title: 'Welcome week' });
+  await returnToApp(page);
+
+  await expectPostTitles(page, 'home', ['Welcome week']);
+  await expect(getButton(page, '1 new post')).toBeHidden();
+});
+
 test('a tab that was not opened keeps its dot after a restart', async ({ backend, openApp }) => {
   const author = await backend.createMember();
   await createPosts(backend, author, 1);

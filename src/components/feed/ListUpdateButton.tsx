@@ -3,7 +3,7 @@ import type { Icon } from 'phosphor-react-native';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -28,8 +28,8 @@ interface ListUpdateButtonProps {
 }
 
 /**
- * Offers the posts published since the list was loaded, which are never inserted unasked. For an
- * outdated list, it offers the refresh, or shows the one that is in progress and then its result.
+ * Offers the posts published since the list was loaded. Only an empty list takes them unasked. For
+ * an outdated list, it offers the refresh, or shows the one in progress and then its result.
  */
 export function ListUpdateButton({
   list,
@@ -56,6 +56,12 @@ export function ListUpdateButton({
     const postIds = newPosts.map(({ id }) => id);
     onLocatePost(postIds.length > 0 ? Math.max(await loadUntilPost(source.key, postIds), 0) : 0);
   }
+
+  const hasFirstPosts = list.postIds.length === 0 && newPosts.length > 0;
+  const showFirstPosts = useEffectEvent(showNewPosts);
+  useEffect(() => {
+    if (hasFirstPosts) void showFirstPosts();
+  }, [hasFirstPosts]);
 
   // In both cases a banner is shown.
   if (useIsOffline() || (request?.error && request.kind === 'refresh')) return null;
