@@ -2,6 +2,7 @@ import {
   expect,
   expectPostDetail,
   getButton,
+  getField,
   getPostRow,
   goBack,
   goOffline,
@@ -9,6 +10,8 @@ import {
 } from './support';
 import { expectAccessiblePage } from './support/accessibility';
 import { createPosts, waitForSavedList } from './support/lists';
+import { dropNextRequest, dropNextResponse } from './support/lost-responses';
+import { returnToApp } from './support/polling';
 import { chooseMenuAction, createPostWithReader, openPostDetail } from './support/post-detail';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -105,4 +108,47 @@ test('a notice that no feed has loaded opens offline, and expires there', async 
   await expect(getNotice(page)).toBeVisible();
   await page.clock.fastForward('02:02:00');
   await expect(getNotice(page)).toBeHidden();
+});
+
+test('a notice whose response is lost is confirmed, and one that never arrived is not', async ({
+  backend,
+  openApp,
+}) => {
+  const { post } = await createPostWithReader(backend, { title: TITLE });
+  const page = await openApp(await backend.createModerator(), `/p/${post.id}`);
+  await chooseMenuAction(page, 'Campus notice');
+  await page.getByRole('switch', { name: 'Notify everyone' }).click();
+  await getButton(page, 'Put up notice').click();
+  await dropNextRequest(page, 'PUT /moderation/notice');
+  await getButton(page, 'Put up and notify').click();
+  await expect(page.getByRole('dialog', { name: /^Notify/ })).toContainText('No connection');
+
+  await dropNextResponse(page, 'PUT /moderation/notice');
+  await getButton(page, 'Put up and notify').click();
+  await expect(page.getByText(`“${TITLE}” is the campus notice`).last()).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await chooseMenuAction(page, 'Campus notice');
+  await dropNextResponse(page, 'DELETE /moderation/notice');
+  await getButton(page, 'Take down notice').click();
+  await expect(page.getByText('is no longer the campus notice').last()).toBeVisible();
+});
+
+test('an author who is not verified is warned that an edit takes the notice down', async ({
+  backend,
+  openApp,
+}) => {
+  const { author, post } = await createPostWithReader(backend, { title: TITLE });
+  await publishNotice(backend, post);
+  const page = await openApp(author);
+  await getNotice(page).getByText(TITLE).click();
+  await getButton(page, 'Edit').click();
+  await expectAccessiblePage(page.getByText('Saving a change takes the notice down'));
+
+  await getField(page, 'Title').fill('North campus is closed all day');
+  await getButton(page, 'Save').click();
+  await expectPostDetail(page, 'North campus is closed all day');
+  await goBack(page);
+  await returnToApp(page);
+  await expect(getNotice(page)).toHaveCount(0);
 });

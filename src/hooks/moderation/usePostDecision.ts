@@ -7,10 +7,10 @@ import { i18n } from '../../i18n';
 import { trackModeratorRole } from '../../store/moderatorRole';
 import { trackPostAvailability, upsertPosts } from '../../store/posts';
 import { useCurrentUser } from '../../store/sessionStore';
-import { findLatestAction, isSentAction } from '../../utils/moderationActions';
+import { findLatestAction } from '../../utils/moderationActions';
 import { showToast } from '../../utils/toast';
 import { showErrorToast, useWrite, type WriteState } from '../common/useWrite';
-import { invalidateModerationQueries } from './useModeration';
+import { invalidateModerationQueries, isPostActionLogged } from './useModeration';
 
 interface PostDecisionRequest extends Omit<HideInput, 'expectedVersion'> {
   /** The post as the moderator saw it. */
@@ -52,8 +52,7 @@ export function usePostDecision(
       return trackModeratorRole(trackPostAvailability(postId, request));
     },
     async findResult({ post, decision }, sentAtMs) {
-      const action = findLatestAction(await fetchMember(post.author.id), postId);
-      const isApplied = isSentAction(action, { type: decision, moderatorId, sentAtMs });
+      const isApplied = await isPostActionLogged(post, { type: decision, moderatorId, sentAtMs });
       return isApplied ? fetchPost(postId) : null;
     },
     onSuccess(post, { post: seenPost, decision }) {

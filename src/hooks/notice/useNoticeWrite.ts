@@ -1,24 +1,29 @@
-import type { NoticeInput, Post } from '@quadwire/contract';
+import type { ModerationActionType, NoticeInput, Post } from '@quadwire/contract';
 
 import { hasErrorReason } from '../../api/apiError';
 import { publishNotice, removeNotice } from '../../api/services/notice.service';
 import { i18n } from '../../i18n';
 import { trackModeratorRole } from '../../store/moderatorRole';
+import { useCurrentUser } from '../../store/sessionStore';
 import { requestPoll } from '../../store/sync/pollStore';
 import { showToast } from '../../utils/toast';
 import { showErrorToast, useWrite, type WriteState } from '../common/useWrite';
-import { invalidateModerationQueries } from '../moderation/useModeration';
+import { invalidateModerationQueries, isPostActionLogged } from '../moderation/useModeration';
 
 type NoticeSettings = Pick<NoticeInput, 'durationHours' | 'shouldNotify'>;
 
-/**
- * Makes this version of `post` the notice, or takes it down if the input is null. Both requests
- * are idempotent, so the moderator can repeat one whose response was lost.
- */
+function getActionType(settings: NoticeSettings | null): ModerationActionType {
+  if (settings === null) return 'remove_notice';
+  return settings.shouldNotify ? 'announce_notice' : 'publish_notice';
+}
+
+/** Makes this version of `post` the notice, or takes it down if the input is null. */
 export function useNoticeWrite(
-  { id: postId, title, version }: Post,
+  post: Post,
   onFinished: () => void,
 ): WriteState<NoticeSettings | null> {
+  const { id: postId, title, version } = post;
+  const moderatorId = useCurrentUser().id;
   return useWrite<NoticeSettings | null>({
     key: ['notice'],
     sendRequest: (settings) =>
@@ -27,6 +32,10 @@ export function useNoticeWrite(
           ? publishNotice({ ...settings, postId, expectedVersion: version })
           : removeNotice(postId),
       ).finally(requestPoll),
+    async findResult(settings, sentAtMs) {
+      const sentAction = { type: getActionType(settings), moderatorId, sentAtMs };
+      return (await isPostActionLogged(post, sentAction)) ? undefined : null;
+    },
     onSuccess(_result, settings) {
       void invalidateModerationQueries();
       onFinished();

@@ -15,6 +15,8 @@ export const notice = {
   published: '“{{title}}” is the campus notice',
   remove: 'Take down notice',
   removed: '“{{title}}” is no longer the campus notice',
+  editWarning:
+    'This post is the campus notice. Saving a change takes the notice down, and only a moderator can put it back.',
   confirmation: {
     title_zero: 'Everyone was already notified',
     title_one: 'Notify {{count, number}} member?',

@@ -6,6 +6,7 @@ import { AppText, Button, Screen, StackHeader, UnsavedChangesGuard } from '../..
 import { PostForm } from '../../components/compose/PostForm';
 import { RemoteChangesNotice } from '../../components/compose/RemoteChangesNotice';
 import { PostDetailPlaceholder } from '../../components/detail/PostDetailPlaceholder';
+import { NoticeEditWarning } from '../../components/notice/NoticeEditWarning';
 import { useEditForm } from '../../hooks/compose/useEditForm';
 import { usePostDetail } from '../../hooks/detail/usePostDetail';
 import { barMaxFontScale, spacing } from '../../theme';
@@ -63,9 +64,12 @@ function PostEditor({ post }: { post: Post }): ReactElement {
         offlineMessage={t('compose.edit.offline')}
         hasConflict={hasConflict}
         notice={
-          (hasConflict || hasRemoteChanges) && (
-            <RemoteChangesNotice post={post} {...remoteChanges} />
-          )
+          <>
+            {(hasConflict || hasRemoteChanges) && (
+              <RemoteChangesNotice post={post} {...remoteChanges} />
+            )}
+            <NoticeEditWarning postId={post.id} />
+          </>
         }
       >
         {post.status === 'hidden' && (
