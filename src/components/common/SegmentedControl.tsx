@@ -5,7 +5,7 @@ import { barMaxFontScale, createThemedStyles, radii, sizes, useIsLargeText } fro
 import { AppText } from './AppText';
 import { OpacityPressable } from './OpacityPressable';
 
-interface SegmentedControlProps<Value extends string> {
+interface SegmentedControlProps<Value extends string | number> {
   /** The accessible name of the group. */
   label: string;
   options: readonly { value: Value; label: string }[];
@@ -14,7 +14,7 @@ interface SegmentedControlProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedControl<Value extends string | number>({
   label,
   options,
   value,

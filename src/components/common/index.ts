@@ -28,6 +28,7 @@ export { ScalePressable } from './ScalePressable';
 export { Screen } from './Screen';
 export { ScreenScrollView } from './ScreenScrollView';
 export { SegmentedControl } from './SegmentedControl';
+export { SegmentedField } from './SegmentedField';
 export { SettingsRow } from './SettingsRow';
 export { Skeleton, SkeletonBlock } from './Skeleton';
 export { StackHeader } from './StackHeader';

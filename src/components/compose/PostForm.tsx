@@ -11,9 +11,8 @@ import type { PostFieldName } from '../../utils/postFormValues';
 import {
   AppText,
   ConnectionBanner,
-  FieldFrame,
   ScreenScrollView,
-  SegmentedControl,
+  SegmentedField,
   SuspensionBanner,
 } from '../common';
 import { EndedEventWarning } from './EndedEventWarning';
@@ -103,28 +102,23 @@ export function PostForm({
         <View ref={fieldsRef} style={styles.fields}>
           <SuspensionBanner />
           {notice}
-          <FieldFrame
+          <SegmentedField
             label={t('compose.category.label')}
-            hasUnderline={false}
-            style={styles.category}
+            options={POST_CATEGORIES.map((value) => ({
+              value,
+              label: t(`compose.category.${value}`),
+            }))}
+            value={values.category}
+            onChange={(category) => {
+              if (!isSubmitting) void setFieldValue('category', category);
+            }}
           >
-            <SegmentedControl
-              label={t('compose.category.label')}
-              options={POST_CATEGORIES.map((value) => ({
-                value,
-                label: t(`compose.category.${value}`),
-              }))}
-              value={values.category}
-              onChange={(category) => {
-                if (!isSubmitting) void setFieldValue('category', category);
-              }}
-            />
             {values.category === 'extra' && (
               <AppText variant="caption" color="textTertiary">
                 {t('compose.category.extraHint')}
               </AppText>
             )}
-          </FieldFrame>
+          </SegmentedField>
           <View ref={hasFirstError('title') ? firstErrorRef : null}>
             <PostTextField
               form={form}
@@ -168,6 +162,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.sm },
   fields: { flexGrow: 1, gap: spacing.xl },
   story: { flexGrow: 1 },
-  category: { gap: 6, marginBottom: -2 },
   eventTimes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xl },
 });

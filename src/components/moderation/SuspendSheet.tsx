@@ -4,7 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSuspendMember } from '../../hooks/moderation/useMemberTools';
-import { BottomSheet, Button, FormField, RadioGroup, RowGroup, SwitchRow } from '../common';
+import { BottomSheet, Button, FormField, RowGroup, SegmentedField, SwitchRow } from '../common';
 
 const durationChoicesDays = [1, 7, 30, MAX_SUSPENSION_DAYS];
 
@@ -46,9 +46,8 @@ export function SuspendSheet({
       description={t('moderation.suspend.description')}
       onClose={closeSheet}
     >
-      <RadioGroup
+      <SegmentedField
         label={t('moderation.suspend.period')}
-        isLabelShown
         options={durationChoicesDays.map((value) => ({ value, label: formatDuration(value) }))}
         value={form.values.durationDays}
         onChange={(durationDays) => form.setFieldValue('durationDays', durationDays)}

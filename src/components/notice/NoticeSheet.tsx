@@ -15,8 +15,8 @@ import {
   BottomSheet,
   Button,
   ConfirmDialog,
-  RadioGroup,
   RowGroup,
+  SegmentedField,
   SwitchRow,
 } from '../common';
 
@@ -67,9 +67,8 @@ export function NoticeSheet({ post, isVisible, onClose }: PostModalProps): React
             isRounded
           />
         )}
-        <RadioGroup
+        <SegmentedField
           label={t('notice.period')}
-          isLabelShown
           options={durationChoicesHours.map((count) => ({
             value: count,
             label: t('notice.hourCount', { count }),
