@@ -1,5 +1,6 @@
-import { expect, getButton, test } from './support';
+import { expect, expectPostTitles, getButton, goBack, test } from './support';
 import { createSpamReports, fileReports, openModerationQueue } from './support/moderation';
+import { returnToApp } from './support/polling';
 import { chooseMenuAction, createPostWithReader, openPostDetail } from './support/post-detail';
 
 const getMemberSheet = (page) => page.getByRole('dialog', { name: 'Member details' });
@@ -79,4 +80,33 @@ test('a suspended member still reads, is told why and until when, and can report
   await expect(getButton(page, 'Suspend')).toBeVisible();
   await getButton(authorPage, 'Send report').click();
   await expect(getButton(detail, 'Reported')).toBeDisabled();
+});
+
+test('a suspended moderator loses the queue, and Activity leads to their hidden posts', async ({
+  backend,
+  openApp,
+}) => {
+  const moderator = await backend.createModerator();
+  await backend.createPost(moderator, { title: 'Essays overnight', ageHours: 1 });
+  await backend.createPost(moderator, { title: 'More essays' });
+  const page = await openApp(moderator);
+  await openModerationQueue(page);
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await backend.sendRequest(
+    await backend.createModerator(),
+    'PUT',
+    `/moderation/members/${moderator.id}/suspension`,
+    { durationDays: 1, reason: 'Spam', shouldHidePosts: true },
+  );
+  await returnToApp(page);
+
+  await expect(page.getByText('You can moderate again when the suspension ends.')).toBeVisible();
+  await getButton(page, 'Back to Profile').click();
+  await expect(getButton(page, 'My Posts')).toBeVisible();
+  await expect(getButton(page, /^Moderation queue/)).toBeHidden();
+
+  await goBack(page);
+  await getButton(page, /^Activity/).click();
+  await getButton(page, /2 of your posts were hidden/).click();
+  await expectPostTitles(page, 'mine', ['More essays', 'Essays overnight']);
 });

@@ -21,7 +21,7 @@ interface ActivityRowProps {
   isUnread: boolean;
 }
 
-/** A notification. It opens its post, if it has one. */
+/** A notification. It opens its post or the screen that it concerns, if it has either. */
 export function ActivityRow({ notification, isUnread }: ActivityRowProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ export function ActivityRow({ notification, isUnread }: ActivityRowProps): React
   const description = describeNotification(notification, { nowMs, timeZone });
   if (description === null) return null;
 
-  const { icon: KindIcon, tone, title, details = [] } = description;
+  const { icon: KindIcon, tone, title, details = [], screenName } = description;
   const detail = [postTitle, ...details].filter(Boolean).join(' · ');
   const label = [isUnread && t('activity.unread'), title, detail, spokenAge];
   const rowProps = {
@@ -69,12 +69,17 @@ export function ActivityRow({ notification, isUnread }: ActivityRowProps): React
     </>
   );
 
-  return postId === null ? (
+  function openSubject(): void {
+    if (postId !== null) navigation.navigate('PostDetail', { postId });
+    else if (screenName) navigation.navigate(screenName);
+  }
+
+  return postId === null && screenName === undefined ? (
     <View {...rowProps} accessible role="group">
       {content}
     </View>
   ) : (
-    <OpacityPressable {...rowProps} onPress={() => navigation.navigate('PostDetail', { postId })}>
+    <OpacityPressable {...rowProps} onPress={openSubject}>
       {content}
     </OpacityPressable>
   );

@@ -65,6 +65,7 @@ export function describeNotification(
         tone: 'error',
         title: i18n.t('activity.postHidden', { count: content.postCount }),
         details: [formatQuotation(content.reason)],
+        screenName: 'MyPosts',
       };
     case 'post_restored':
       return { icon: EyeIcon, tone: 'news', title: i18n.t('activity.postRestored') };
@@ -74,6 +75,7 @@ export function describeNotification(
         tone: 'event',
         title: i18n.t('activity.nameReset.title'),
         details: [i18n.t('activity.nameReset.detail')],
+        screenName: 'Profile',
       };
     case 'account_verified':
       return {
@@ -81,6 +83,7 @@ export function describeNotification(
         tone: 'news',
         title: i18n.t('activity.verified.title'),
         details: [i18n.t('activity.verified.detail')],
+        screenName: 'Profile',
       };
     default:
       content satisfies never;

@@ -8,6 +8,8 @@ export interface NotificationDescription {
   title: string;
   /** These follow the post's title on the second line. Null and empty entries are left out. */
   details?: (string | null)[];
+  /** The screen that a notification without a post opens. */
+  screenName?: 'MyPosts' | 'Profile';
 }
 
 export interface FormatContext {

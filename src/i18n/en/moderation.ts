@@ -38,8 +38,12 @@ export const moderation = {
   revoked: {
     title: "You're no longer a moderator",
     description: 'You can still read, like and post as before.',
-    action: 'Back to Profile',
   },
+  suspended: {
+    title: 'Your account is suspended',
+    description: 'You can moderate again when the suspension ends.',
+  },
+  leave: 'Back to Profile',
   reportCount_one: '{{count, number}} report',
   reportCount_other: '{{count, number}} reports',
   reasonCounts: {

@@ -25,11 +25,11 @@ import { ReportNotificationRow } from '../../components/push/ReportNotificationR
 import { useCurrentUserRefresh } from '../../hooks/app/useCurrentUserRefresh';
 import { useCurrentUser } from '../../store/sessionStore';
 import type { RootStackScreenProps } from '../../types/navigation';
+import { canModerate } from '../../utils/moderationActions';
 
 export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { isModerator, suspension } = user;
   useCurrentUserRefresh();
 
   return (
@@ -38,7 +38,7 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
       <ConnectionBanner />
       <ScreenScrollView>
         <ProfileHeading member={user} />
-        {suspension ? (
+        {user.suspension ? (
           <SuspensionBanner />
         ) : (
           <Button
@@ -59,8 +59,8 @@ export function ProfileScreen({ navigation }: RootStackScreenProps<'Profile'>): 
             label={t('feed.bookmarks.title')}
             onPress={() => navigation.navigate('Bookmarks')}
           />
-          {isModerator && <ModerationRow />}
-          {isModerator && <ReportNotificationRow />}
+          {canModerate(user) && <ModerationRow />}
+          {canModerate(user) && <ReportNotificationRow />}
         </RowGroup>
         <RowGroup>
           <NotificationToggleRow />
