@@ -161,6 +161,41 @@ test('Activity and the post tell its author of an automatic hide', async ({ back
 
   await rows.first().click();
   await expect(getPostDetail(page)).toContainText(/Hidden by moderator.*reported.*review/s);
+  await goBack(page);
+  await rows.nth(1).click();
+  await expect(getButton(page, 'Edit profile')).toBeVisible();
+});
+
+test('on a small phone, no word of a long name breaks, and the mark follows the last', async ({
+  backend,
+  openApp,
+  page,
+}) => {
+  const author = await backend.createMember({
+    displayName: 'Wolfgang-Maximilian Featherstonehaugh II',
+    verifiedAt: new Date(),
+  });
+  const post = await backend.createPost(author);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(await backend.createMember(), `/p/${post.id}`);
+
+  async function expectNameLayout(scope) {
+    const listWordRects = (word) =>
+      scope.getByText(author.displayName).evaluate(({ firstChild }, text) => {
+        const range = new Range();
+        range.setStart(firstChild, firstChild.data.indexOf(text));
+        range.setEnd(firstChild, range.startOffset + text.length);
+        return [...range.getClientRects()].map((rect) => rect.toJSON());
+      }, word);
+    expect(await listWordRects('Featherstonehaugh')).toHaveLength(1);
+    const [lastWordRect] = await listWordRects('II');
+    const markBox = await getMark(scope).boundingBox();
+    expect(Math.abs(markBox.x - lastWordRect.right)).toBeLessThan(8);
+  }
+
+  await expectNameLayout(page.getByTestId('post-byline'));
+  await page.getByTestId('post-byline').click();
+  await expectNameLayout(getAuthorHeader(page));
 });
 
 test("a tall photo takes at most 45% of the screen's height", async ({ backend, openApp }) => {

@@ -32,11 +32,13 @@ function formatCount(
     : String(count);
 }
 
+function isOnNow(event: EventPost, nowMs: number): boolean {
+  return !event.isAllDay && getEventState(event, nowMs) !== 'upcoming';
+}
+
 function formatLeadTime(event: EventPost, nowMs: number): string {
-  if (event.isAllDay) return i18n.t('events.agenda.line.allDay');
-  return getEventState(event, nowMs) === 'upcoming'
-    ? formatTime(event.eventStart)
-    : i18n.t('events.agenda.line.onNow');
+  if (isOnNow(event, nowMs)) return i18n.t('events.agenda.line.onNow');
+  return event.isAllDay ? i18n.t('events.agenda.line.allDay') : formatTime(event.eventStart);
 }
 
 /**
@@ -51,11 +53,12 @@ export function summarizeToday(agenda: Agenda): AgendaSummary | null {
   const event =
     candidates.find((item) => getEventState(item, nowMs) === 'upcoming') ?? candidates[0];
   if (event === undefined) return null;
+  const lead = `${formatLeadTime(event, nowMs)} ${event.title}`;
+  if (events.length === 1) {
+    return { lead, detail: isOnNow(event, nowMs) ? '' : i18n.t('events.agenda.line.today') };
+  }
   const more = formatCount(agenda, 1, events.length - 1);
-  return {
-    lead: `${formatLeadTime(event, nowMs)} ${event.title}`,
-    detail: i18n.t(`events.agenda.line.${events.length > 1 ? 'moreToday' : 'today'}`, { more }),
-  };
+  return { lead, detail: i18n.t('events.agenda.line.moreToday', { more }) };
 }
 
 /** "Agenda · 4 today, 11 this week". The week is the seven days from today. */

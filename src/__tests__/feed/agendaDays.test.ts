@@ -90,7 +90,8 @@ test.each([
     'and 2 more today',
   ],
   [[relay, cancelledEvent, lecture], '17:15 Lecture', 'and 1 more today'],
-  [[relay, createEvent('Walk', 30)], 'On now: Relay', 'today'],
+  [[relay, createEvent('Walk', 30)], 'On now: Relay', ''],
+  [[lecture], '17:15 Lecture', 'today'],
 ])(
   "Home's line leads with the member's own event, then with the next (%#)",
   (events, lead, detail) => {

@@ -3,10 +3,13 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { spacing, typography } from '../../theme';
+import { formatAuthorLabel } from '../../utils/authorLabel';
 import { AppText } from './AppText';
 import { VerifiedMark } from './VerifiedMark';
 
 const maxMarkSize = 22;
+/** The height of a capital letter in Source Sans 3, relative to the font size. */
+const capHeightRatio = 0.66;
 
 interface AuthorNameProps
   extends Omit<ComponentProps<typeof AppText>, 'children' | 'style'>, Pick<ViewProps, 'style'> {
@@ -21,13 +24,33 @@ export function AuthorName({
   ...textProps
 }: AuthorNameProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const markSize = Math.min(typography[variant].fontSize + 2, maxMarkSize) * fontScale;
+  const { fontSize } = typography[variant];
+  const name = removeCheckMarks(displayName ?? '');
+  const mark = isVerified && (
+    <VerifiedMark size={Math.min(fontSize + 2, maxMarkSize) * fontScale} />
+  );
+  // An inline mark follows the last word of a name that wraps, but truncation would cut it off.
+  const isMarkInline = isVerified && textProps.numberOfLines === undefined;
   return (
     <View style={[styles.line, style]}>
-      <AppText {...textProps} variant={variant} style={styles.name}>
-        {removeCheckMarks(displayName ?? '')}
+      <AppText
+        {...textProps}
+        // VoiceOver does not read a view inside a text.
+        aria-label={isMarkInline ? formatAuthorLabel({ displayName: name, isVerified }) : undefined}
+        variant={variant}
+        style={styles.name}
+      >
+        {name}
+        {isMarkInline && (
+          <>
+            {'\u00A0'}
+            <View style={[styles.inlineMark, { height: fontSize * capHeightRatio * fontScale }]}>
+              {mark}
+            </View>
+          </>
+        )}
       </AppText>
-      {isVerified && <VerifiedMark size={markSize} />}
+      {!isMarkInline && mark}
     </View>
   );
 }
@@ -35,4 +58,6 @@ export function AuthorName({
 const styles = StyleSheet.create({
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
+  // An inline view stands on the baseline, so this centers the mark on the capitals.
+  inlineMark: { justifyContent: 'center' },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { joinLastWords } from '../../utils/lineBreaks';
 import { AppText } from './AppText';
 import { Backdrop } from './Backdrop';
 import { Button, type ButtonAction } from './Button';
@@ -37,6 +38,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function cancelUnlessLoading(): void {
     if (!isLoading) onCancel();
@@ -49,7 +51,7 @@ export function ConfirmDialog({
         <View style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
             <AppText role="heading" variant="rowTitle" isCentered>
-              {title}
+              {joinLastWords(title, fontScale)}
             </AppText>
             <AppText color="textSecondary" isCentered>
               {message}

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, useIsLargeText } from '../../theme';
 import { AppText } from './AppText';
+import { AuthorName } from './AuthorName';
 import { Avatar } from './Avatar';
-import { VerifiedMark } from './VerifiedMark';
 
 export const profileAvatarSize = 72;
-const markSize = 22;
+/** Matches a word or a name that is too long for `detailTitle` on a 320 pt screen. */
+const longNamePattern = /\S{14}|.{29}/;
 
 interface ProfileHeadingProps {
   member: Author | User;
@@ -18,21 +19,15 @@ interface ProfileHeadingProps {
 
 export function ProfileHeading({ member, children }: ProfileHeadingProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isLongName = longNamePattern.test(member.displayName ?? '');
   return (
     <View style={isLargeText ? styles.column : styles.row}>
       <View style={styles.text}>
-        <AppText role="heading" variant={isLargeText ? 'featuredTitle' : 'detailTitle'}>
-          {removeCheckMarks(member.displayName ?? '')}
-          {/* Inline, so that it follows the last word of a name that wraps. */}
-          {member.isVerified && (
-            <>
-              {'\u00A0'}
-              <View style={styles.mark}>
-                <VerifiedMark size={markSize} />
-              </View>
-            </>
-          )}
-        </AppText>
+        <AuthorName
+          author={member}
+          role="heading"
+          variant={isLargeText || isLongName ? 'featuredTitle' : 'detailTitle'}
+        />
         {member.faculty !== null && (
           <AppText color="textSecondary">{removeCheckMarks(member.faculty)}</AppText>
         )}
@@ -46,7 +41,5 @@ export function ProfileHeading({ member, children }: ProfileHeadingProps): React
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   column: { flexDirection: 'column-reverse', gap: spacing.sm },
-  // An inline view stands on the baseline.
-  mark: { transform: [{ translateY: 2 }] },
   text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

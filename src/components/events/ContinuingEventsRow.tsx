@@ -39,4 +39,4 @@ export function ContinuingEventsRow({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ text: { flex: 1, marginVertical: spacing.sm } });

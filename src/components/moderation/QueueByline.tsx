@@ -2,7 +2,7 @@ import type { Author } from '@quadwire/contract';
 import { useNavigation } from '@react-navigation/native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, useIsLargeText, useTheme } from '../../theme';
 import { AppText, AuthorName, Avatar, OpacityPressable } from '../common';
@@ -41,7 +41,9 @@ export function QueueByline({ author, details = [], onPress }: QueueBylineProps)
           style={styles.detail}
         >{`· ${detail}`}</AppText>
       ))}
-      <CaretRightIcon size={14} color={colors.textTertiary} />
+      <View>
+        <CaretRightIcon size={14} color={colors.textTertiary} />
+      </View>
     </OpacityPressable>
   );
 }

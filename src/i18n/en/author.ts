@@ -6,7 +6,7 @@ export const author = {
   postCount_one: '{{count, number}} post',
   postCount_other: '{{count, number}} posts',
   joined: 'joined {{month}}',
-  emptyTitle: 'No posts yet',
+  emptyTitle: 'No posts to show',
   emptyDescription: 'Anything they post will appear here.',
   blockedTitle: "You've blocked {{name}}",
   blockedDescription: "You won't see their posts or be notified of their events. They aren't told.",
