@@ -61,6 +61,23 @@ test('a deletion with 10,000 likes that waits for one post holds no other post',
   await expect(verifyData(testServer.services)).resolves.toBeDefined();
 });
 
+test("a deletion that waits for one of the member's posts has committed the newer ones", async () => {
+  const member = await createMember(testServer);
+  const { id } = await insertPost(testServer, member, { createdAt: '2020-01-01' });
+  await insertPost(testServer, member);
+
+  let deletion;
+  await testServer.database.transaction().execute(async (transaction) => {
+    await sql`select from posts where id = ${id} for update`.execute(transaction);
+    deletion = testServer.sendRequest(member, 'DELETE', '/me');
+    await waitForBlockedQuery(transaction);
+    expect(await runSql(sql`select id from posts where author_id = ${member.id}`)).toEqual([
+      { id },
+    ]);
+  });
+  expect((await deletion).status).toBe(204);
+});
+
 test('an interrupted deletion has revoked the sessions, and a job completes it', async () => {
   const member = await createMember(testServer);
   await insertPost(testServer, member);

@@ -24,9 +24,8 @@ import { createTombstone } from './tombstones';
  */
 const LOCK_TIMEOUT_MS = 400;
 const MAX_RETRY_COUNT = 14;
-// A batch holds its posts' locks for a few milliseconds.
+/** A batch holds its posts' locks for a few milliseconds. */
 const COUNTED_POST_BATCH_SIZE = 100;
-const OWN_POST_BATCH_SIZE = 10;
 const COMPLETION_DELAY_SECONDS = 60;
 
 function runWithLockTimeout(
@@ -73,9 +72,11 @@ async function deleteUserRow(
 /** Commits in batches, so that no lock's duration grows with the member's history. */
 async function deleteAccountData(services: Services, userId: string): Promise<void> {
   const { database } = services;
-  const ownPostIds = await listOwnPostIds(database, userId);
-  for (const postIds of splitIntoBatches(ownPostIds, OWN_POST_BATCH_SIZE)) {
-    await runWithLockTimeout(database, (transaction) => purgePosts(transaction, services, postIds));
+  // One post per transaction, since each can have thousands of likes to delete.
+  for (const postId of await listOwnPostIds(database, userId)) {
+    await runWithLockTimeout(database, (transaction) =>
+      purgePosts(transaction, services, [postId]),
+    );
   }
   const countedPostIds = await listCountedPostIds(database, userId);
   for (const postIds of splitIntoBatches(countedPostIds, COUNTED_POST_BATCH_SIZE)) {
