@@ -32,18 +32,15 @@ export function buildIsUnblockedSql(viewerIdSql: string): string {
   return `posts.author_id not in (select blocked_id from blocks where blocker_id = ${viewerIdSql})`;
 }
 
-/** Returns SQL that is true if lists and announcements show the post to the user `viewerIdSql`. */
-export function buildIsListedSql(viewerIdSql: string): string {
-  return `(posts.status = 'visible' and ${buildIsUnblockedSql(viewerIdSql)})`;
-}
-
 /** Returns SQL that is true if the user may open the post and its image, despite any block. */
 export function buildIsReadableSql(viewerIdSql: string, isModeratorSql: string): string {
   return `(posts.status = 'visible'
     or posts.status = 'hidden' and (posts.author_id = ${viewerIdSql} or ${isModeratorSql}))`;
 }
 
-export const IS_LISTED_SQL = buildIsListedSql('(select $viewerId::uuid)');
+/** True if lists show the post to `$viewerId`. */
+export const IS_LISTED_SQL = `(posts.status = 'visible'
+  and ${buildIsUnblockedSql('(select $viewerId::uuid)')})`;
 export const IS_READABLE_SQL = buildIsReadableSql('$viewerId::uuid', '$isModerator::boolean');
 
 /** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */

@@ -13,7 +13,7 @@ export interface PollPosition {
 }
 
 /** Lowers the snapshot's `xmax`, so that the next poll repeats some changes and misses none. */
-export function truncateSnapshot(snapshot: string): string {
+function truncateSnapshot(snapshot: string): string {
   const [xmin, xmax, inProgressList = ''] = snapshot.split(':');
   const inProgressIds = inProgressList.split(',');
   const keptIds = inProgressIds.slice(0, MAX_IN_PROGRESS_COUNT);
