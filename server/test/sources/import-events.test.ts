@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { deletePostAsOperator } from '../../src/admin/commands';
 import { createMember, insertPost } from '../support/factories';
 import { insertAttendances, listActivity } from '../support/notifications';
 import { sendValidRequest } from '../support/requests';
@@ -135,6 +136,20 @@ test.each([
     expect(await listNotificationKinds()).toEqual(['event_changed']);
   },
 );
+
+test('a deleted occurrence does not return when its series gets another time', async () => {
+  const createSeries = (hours) => createCalendar(createEvent('Talk', hours, 'RRULE:FREQ=WEEKLY'));
+  const source = await context.addTestSource(createSeries(48));
+  const [{ id }] = await source.listPosts();
+  await deletePostAsOperator(context.testServer.services, id);
+
+  await source.syncDocument(createSeries(49));
+  await source.syncAtTime(getTime(48.5));
+  expect(await source.listPosts()).toMatchObject([{ id, status: 'deleted' }]);
+
+  await source.syncAtTime(getTime(50));
+  expect(await source.listPosts()).toMatchObject([{ id }, { eventStart: getTime(49 + 7 * 24) }]);
+});
 
 test('STATUS:CANCELLED cancels at once and tells those going', async () => {
   const source = await context.addTestSource(

@@ -53,3 +53,8 @@ export function createItemKey(guid: string, occurrenceId?: string): string {
 export function getSeriesKey(key: string): string {
   return key.split('/')[0]!;
 }
+
+/** Returns the start in an occurrence's `key`, in epoch milliseconds, and NaN for any other key. */
+export function getOriginalStartMs(key: string): number {
+  return Date.parse(key.split('/')[1] ?? '');
+}

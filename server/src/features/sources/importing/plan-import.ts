@@ -1,5 +1,10 @@
 import { DAY_MS } from '../limits';
-import { getSeriesKey, type ParsedItems, type SourceItem } from '../source-item';
+import {
+  getOriginalStartMs,
+  getSeriesKey,
+  type ParsedItems,
+  type SourceItem,
+} from '../source-item';
 import { assignPostedTimes, type DatedItem, type ImportTime } from './posted-time';
 import type { StoredItem } from './stored-items';
 
@@ -20,8 +25,10 @@ export interface ImportPlan {
 }
 
 /** When a whole series gets another time of day, each of its occurrences gets another key. */
-function isRetimedOccurrence({ eventStart }: StoredItem, item: SourceItem): boolean {
-  return Math.abs(Number(eventStart) - Date.parse(item.eventStart ?? '')) <= DAY_MS / 2;
+function isRetimedOccurrence({ key, eventStart }: StoredItem, item: SourceItem): boolean {
+  // A deleted post has no start.
+  const startMs = eventStart?.getTime() ?? getOriginalStartMs(key);
+  return Math.abs(startMs - Date.parse(item.eventStart ?? '')) <= DAY_MS / 2;
 }
 
 /** Compares a good response with what was imported. A deleted post is never written again. */
@@ -40,7 +47,8 @@ export function planImport(
   for (const storedItem of storedItems) {
     const seriesKey = getSeriesKey(storedItem.key);
     const isUpcoming = Number(storedItem.eventStart) > importTime.asOf;
-    if (!isUpcoming || presentKeys.has(storedItem.key) || unreadableKeys.has(seriesKey)) continue;
+    if (!isUpcoming && storedItem.status !== 'deleted') continue;
+    if (presentKeys.has(storedItem.key) || unreadableKeys.has(seriesKey)) continue;
     missingItemsBySeries.set(seriesKey, [
       ...(missingItemsBySeries.get(seriesKey) ?? []),
       storedItem,

@@ -6,7 +6,7 @@ import type { PostRow } from '../../posts/lock-post';
 
 export type StoredItem = Selectable<Tables['sourceItems']> & Pick<PostRow, 'status' | 'eventStart'>;
 
-/** Lists a source's imported items that have one of `keys` or are events that have not ended. */
+/** Lists a source's items that have one of `keys`, its current events and deleted occurrences. */
 export function listStoredItems(
   database: Database,
   sourceId: number,
@@ -18,6 +18,9 @@ export function listStoredItems(
     .selectAll('sourceItems')
     .select(['status', 'eventStart'])
     .where('sourceId', '=', sourceId)
-    .where(sql<boolean>`(key = any(${keys}) or event_effective_end > now())`)
+    .where(
+      sql<boolean>`(key = any(${keys}) or event_effective_end > now()
+        or status = 'deleted' and key like '%/%')`,
+    )
     .execute();
 }
