@@ -23,13 +23,17 @@ export function createCalendar(...events) {
   return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...lines, 'END:VCALENDAR', ''].join('\r\n');
 }
 
-export function parseDocument(content, options = {}) {
-  return parseSource({
+export function createParseRequest(content, options = {}) {
+  return {
     bytes: Buffer.from(content),
     sourceUrls: ['https://news.example.edu/feeds/all.xml'],
     asOf: AS_OF,
     timeZone: 'Europe/Berlin',
     knownKeys: new Set(),
     ...options,
-  });
+  };
+}
+
+export function parseDocument(content, options = {}) {
+  return parseSource(createParseRequest(content, options));
 }

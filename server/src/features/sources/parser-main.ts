@@ -1,23 +1,34 @@
 // The entry of the subprocess that `parseInSubprocess` starts.
 
 import { constants, getPriority, setPriority } from 'node:os';
+import { buffer } from 'node:stream/consumers';
 
 import { describeError } from '../../infrastructure/operations/describe-error';
+import { processInBatches } from './importing/batches';
 import type { ParseRequest } from './parsing/parse-context';
 import { parseSource, type ParseResult } from './parsing/parse-source';
+import type { SourceItem } from './source-item';
 
-export type ParserResponse = { result: ParseResult } | { errorMessage: string };
+/** The items come in batches, and then the result without them. */
+export type ParserMessage =
+  { items: SourceItem[] } | { result: ParseResult } | { errorMessage: string };
 
-function createResponse(request: ParseRequest): ParserResponse {
-  try {
-    return { result: parseSource(request) };
-  } catch (error) {
-    return { errorMessage: describeError(error) };
-  }
+function sendMessage(message: ParserMessage): Promise<unknown> {
+  return new Promise((resolve) => process.send!(message, resolve));
 }
 
-process.once('message', (request: ParseRequest) => {
+async function sendResult(result: ParseResult): Promise<unknown> {
+  if (result.kind === 'page') return sendMessage({ result });
+  await processInBatches(result.items, (items) => sendMessage({ items }));
+  return sendMessage({ result: { ...result, items: [] } });
+}
+
+process.once('message', async (request: Omit<ParseRequest, 'bytes'>) => {
   // On a busy host, requests get the CPU first.
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-  process.send!(createResponse(request));
+  try {
+    await sendResult(parseSource({ ...request, bytes: await buffer(process.stdin) }));
+  } catch (error) {
+    await sendMessage({ errorMessage: describeError(error) });
+  }
 });

@@ -4,6 +4,8 @@ import { download } from './download';
 
 export interface SourceDocument extends DocumentMetadata {
   bytes: Buffer;
+  /** True if it was read from the database. */
+  isStored?: boolean;
 }
 
 const ACCEPTED_TYPES =

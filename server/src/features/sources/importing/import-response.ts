@@ -29,18 +29,20 @@ export interface ImportSummary {
 
 export async function loadStoredDocument(source: Source): Promise<SourceDocument | undefined> {
   if (source.document === null || source.documentMetadata === null) return undefined;
-  return { ...source.documentMetadata, bytes: await promisify(gunzip)(source.document) };
+  const bytes = await promisify(gunzip)(source.document);
+  return { ...source.documentMetadata, bytes, isStored: true };
 }
 
 /** Stores the document unless a later one is stored, which stops any earlier import. */
 async function storeDocument(
   database: Database,
   source: Source,
-  { document: { bytes, ...documentMetadata }, fetchedAt }: SourceResponse,
+  { document: { bytes, isStored, ...documentMetadata }, fetchedAt }: SourceResponse,
 ): Promise<void> {
   await database
     .updateTable('sources')
-    .set({ document: await promisify(gzip)(bytes), documentMetadata, fetchedAt })
+    .set(isStored ? {} : { document: await promisify(gzip)(bytes), documentMetadata })
+    .set({ fetchedAt })
     .where('id', '=', source.id)
     .where('url', '=', source.url)
     .where(sql<boolean>`(fetched_at < ${fetchedAt}) is not false`)

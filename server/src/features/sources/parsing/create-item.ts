@@ -9,6 +9,9 @@ import type { ParseContext } from './parse-context';
 import { redactAddress } from './redact-address';
 import { resolveWebUrl } from './web-url';
 
+type EventSchedule = Pick<SourceItem, 'eventStart' | 'eventEnd' | 'isAllDay' | 'isCancelled'>;
+
+const NO_SCHEDULE = { eventStart: null, eventEnd: null, isAllDay: false, isCancelled: false };
 const MAX_REASON_LENGTH = 300;
 
 function fitOptionalLine(
@@ -19,9 +22,13 @@ function fitOptionalLine(
   return fitLine(redactAddress(text ?? '', sourceUrls), maxLength) || null;
 }
 
+function hashContent(content: object): string {
+  return hash('sha256', JSON.stringify(content), 'base64');
+}
+
 /** Fits the text of `item` to a post, without the source's address. Throws if it has no text. */
 export function createItem(
-  { key, publishedAt, ...item }: Omit<SourceItem, 'contentHash'>,
+  { key, publishedAt, ...item }: Omit<SourceItem, 'contentHash' | keyof EventSchedule>,
   context: ParseContext,
 ): SourceItem {
   const body = fitParagraphs(redactAddress(item.body, context.sourceUrls), TEXT_LIMITS.body.max);
@@ -40,12 +47,12 @@ export function createItem(
     })),
     eventLocation: fitOptionalLine(item.eventLocation, TEXT_LIMITS.eventLocation.max, context),
   };
-  return {
-    ...content,
-    key,
-    publishedAt,
-    contentHash: hash('sha256', JSON.stringify(content), 'base64'),
-  };
+  return { ...content, ...NO_SCHEDULE, key, publishedAt, contentHash: hashContent(content) };
+}
+
+/** Returns `item` as the event or occurrence `key`. */
+export function scheduleItem(item: SourceItem, key: string, schedule: EventSchedule): SourceItem {
+  return { ...item, ...schedule, key, contentHash: hashContent([item.contentHash, schedule]) };
 }
 
 export function createSkippedItem(

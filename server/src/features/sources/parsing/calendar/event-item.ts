@@ -21,9 +21,9 @@ function parseCreationTime(component: EventComponent, zones: CalendarZones): str
   }
 }
 
-/** Completes the fields of one occurrence with the text, link and images of `component`. */
+/** Reads the text, link and images of `component`, which all of its occurrences share. */
 export function createEventItem(
-  fields: Pick<SourceItem, 'key' | 'eventStart' | 'eventEnd' | 'isAllDay' | 'isCancelled'>,
+  key: string,
   component: EventComponent,
   zones: CalendarZones,
   context: ParseContext,
@@ -40,7 +40,7 @@ export function createEventItem(
     .map(({ parameters, value }) => ({ url: value, type: parameters.fmttype }));
   return createItem(
     {
-      ...fields,
+      key,
       title: convertToText({ value: getValue(component, 'SUMMARY') }),
       // An event often has no page of its own, so its links to a form or a meeting are kept.
       body: convertToText(description, { shouldKeepLinks: true }),

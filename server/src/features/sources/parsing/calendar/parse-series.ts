@@ -4,8 +4,8 @@ import {
   EVENT_WINDOW_DAYS,
   MAX_OCCURRENCES_PER_SERIES,
 } from '../../limits';
-import { createItemKey, type ParsedItems } from '../../source-item';
-import { createSkippedItem } from '../create-item';
+import { createItemKey, type ParsedItems, type SourceItem } from '../../source-item';
+import { createSkippedItem, scheduleItem } from '../create-item';
 import type { ParseContext } from '../parse-context';
 import { getEpochMs } from './calendar-time';
 import { getValue, type EventComponent } from './components';
@@ -67,6 +67,7 @@ export function parseSeries(
   const subject = `occurrence count of a series in ${EVENT_WINDOW_DAYS} days`;
   assertMaxCount(subject, occurrences.length, MAX_OCCURRENCES_PER_SERIES);
 
+  const itemsByComponent = new Map<EventComponent, SourceItem>();
   for (const { key, component, startMs, endMs, isAllDay } of occurrences) {
     const ownAndMainComponents = [component, main ?? component];
     if (ownAndMainComponents.some(isPrivate)) {
@@ -74,8 +75,7 @@ export function parseSeries(
       result.skipped.push({ key, title: null, reason, isPrivate: true });
       continue;
     }
-    const fields = {
-      key,
+    const schedule = {
       eventStart: new Date(startMs).toISOString(),
       eventEnd: endMs > startMs ? new Date(endMs).toISOString() : null,
       isAllDay,
@@ -85,7 +85,9 @@ export function parseSeries(
     const content = getValue(component, 'SUMMARY')
       ? component
       : { properties: ownAndMainComponents.flatMap(({ properties }) => properties) };
-    result.items.push(createEventItem(fields, content, zones, context));
+    const item = itemsByComponent.get(component) ?? createEventItem(key, content, zones, context);
+    itemsByComponent.set(component, item);
+    result.items.push(scheduleItem(item, key, schedule));
   }
   return result;
 }

@@ -28,11 +28,7 @@ function convertEntry(entry: FeedEntry, key: string, context: ParseContext): Sou
       url: resolveWebUrl(entry.link, baseUrl) ?? null,
       images: selectLeadImages(images, baseUrl),
       publishedAt: parseFeedTime(entry.times, context.timeZone),
-      eventStart: null,
-      eventEnd: null,
       eventLocation: null,
-      isAllDay: false,
-      isCancelled: false,
     },
     context,
   );
