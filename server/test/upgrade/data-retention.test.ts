@@ -1,21 +1,16 @@
-import { readFileSync } from 'node:fs';
-
-import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createTemporaryDatabase } from '../../../dev/database';
 import { EXAMPLE_ENVIRONMENT } from '../../../dev/server-environment';
 import { idempotencyKeyExpiryJob } from '../../src/features/publishing/jobs';
 import { hashEmail } from '../../src/infrastructure/identity/keyed-hash';
 import { dumpAllTables } from '../support/database-dump';
 import { signIn } from '../support/sign-in';
-import { startTestServer } from '../support/test-server';
+import { restoreRelease } from './restore-release';
 
 const EMAIL_HASH = hashEmail({ authSecret: EXAMPLE_ENVIRONMENT.AUTH_SECRET }, 'gone@example.edu');
 
 /** What 1.0.0 kept of a deleted post, a deleted account, a dismissal and a reversed hide. */
 const LEFTOVER_ROWS_SQL = `
-  set search_path = public;
   insert into posts (author_id, title, body, category, status, deleted_at, hidden_reason)
   select id, '', '', 'news', 'deleted', now(), 'Marker reason' from users limit 1;
   insert into likes select posts.id, users.id from posts, users where status = 'deleted';
@@ -29,13 +24,7 @@ const LEFTOVER_ROWS_SQL = `
   insert into moderation_actions (type, post_id) select 'restore', id from posts where category = 'event'`;
 
 test('the upgrade deletes what 1.0.0 kept too long, and keeps its suspensions', async () => {
-  const temporaryDatabase = await createTemporaryDatabase();
-  onTestFinished(temporaryDatabase.drop);
-  const pool = new pg.Pool({ connectionString: temporaryDatabase.url });
-  const dump = readFileSync(new URL('dumps/1.0.0.sql', import.meta.url), 'utf8');
-  await pool.query(dump + LEFTOVER_ROWS_SQL).finally(() => pool.end());
-  const environment = { DATABASE_URL: temporaryDatabase.url, LOG_LEVEL: 'silent' };
-  const testServer = await startTestServer({ environment });
+  const testServer = await restoreRelease('1.0.0', { setupSql: LEFTOVER_ROWS_SQL });
   onTestFinished(testServer.close);
   await idempotencyKeyExpiryJob.run(testServer.services, {});
 

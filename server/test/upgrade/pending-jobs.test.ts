@@ -1,12 +1,8 @@
-import { readFileSync } from 'node:fs';
-
-import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createTemporaryDatabase } from '../../../dev/database';
 import { createFakePushSender } from '../../../dev/fakes/server/push-sender';
 import { waitForJobs } from '../support/jobs';
-import { startTestServer } from '../support/test-server';
+import { restoreRelease } from './restore-release';
 
 /** Two subscribers and two events: one not yet announced, and one sent to the first device only. */
 const PENDING_JOBS_SQL = `
@@ -30,15 +26,8 @@ const PENDING_JOBS_SQL = `
   from new_posts, new_users where email = 'second@example.edu'`;
 
 test('the announcements that release 1.0.0 left pending are sent, and none twice', async () => {
-  const temporaryDatabase = await createTemporaryDatabase();
-  onTestFinished(() => temporaryDatabase.drop());
-  const pool = new pg.Pool({ connectionString: temporaryDatabase.url });
-  await pool.query(readFileSync(new URL('dumps/1.0.0.sql', import.meta.url), 'utf8'));
-  await pool.query(`reset search_path; ${PENDING_JOBS_SQL}`).finally(() => pool.end());
-
   const pushSender = createFakePushSender();
-  const environment = { DATABASE_URL: temporaryDatabase.url };
-  const testServer = await startTestServer({ environment, pushSender });
+  const testServer = await restoreRelease('1.0.0', { setupSql: PENDING_JOBS_SQL, pushSender });
   onTestFinished(() => testServer.close());
   await waitForJobs(testServer);
 

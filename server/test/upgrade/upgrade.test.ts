@@ -1,14 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import pg from 'pg';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-
-import { createTemporaryDatabase } from '../../../dev/database';
+import { verifyData } from '../../src/admin/verify-data';
+import { uploadImage } from '../support/images';
 import { publishPost } from '../support/publishing';
 import { signIn } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
-
-const DUMP_DIRECTORY = new URL('dumps/', import.meta.url);
+import { RELEASE_VERSIONS, restoreRelease } from './restore-release';
 
 async function describeSchema({ services }) {
   const { rows } = await services.pool.query(`
@@ -23,20 +20,14 @@ async function describeSchema({ services }) {
   return rows.map(({ line }) => line).sort();
 }
 
-describe.each(readdirSync(DUMP_DIRECTORY))('a database restored from %s', (fileName) => {
-  let temporaryDatabase;
+describe.each(RELEASE_VERSIONS)('the data of release %s', (version) => {
   let testServer;
+  let reader;
   beforeAll(async () => {
-    temporaryDatabase = await createTemporaryDatabase();
-    const pool = new pg.Pool({ connectionString: temporaryDatabase.url });
-    await pool.query(readFileSync(new URL(fileName, DUMP_DIRECTORY), 'utf8'));
-    await pool.end();
-    testServer = await startTestServer({ environment: { DATABASE_URL: temporaryDatabase.url } });
+    testServer = await restoreRelease(version);
+    reader = await signIn(testServer, 'reader@example.edu');
   });
-  afterAll(async () => {
-    await testServer.close();
-    await temporaryDatabase.drop();
-  });
+  afterAll(() => testServer.close());
 
   test('migrates to the schema of a new database', async () => {
     const newServer = await startTestServer();
@@ -45,8 +36,15 @@ describe.each(readdirSync(DUMP_DIRECTORY))('a database restored from %s', (fileN
     expect(await describeSchema(testServer), hint).toEqual(expectedSchema);
   });
 
-  test('serves its data and accepts writes', async () => {
-    const reader = await signIn(testServer, 'reader@example.edu');
+  test('keeps its counts and images, and accepts an upload', async () => {
+    expect(await verifyData(testServer.services)).toContain('every image its files');
+    const { body } = await testServer.sendRequest(reader, 'GET', '/search?q=cafe');
+    for (const imagePath of [body.items[0].imagePath, await uploadImage(testServer, reader)]) {
+      expect((await testServer.sendRequest(reader, 'GET', imagePath)).status).toBe(200);
+    }
+  });
+
+  test('is served, and accepts writes', async () => {
     const news = { title: 'Café reopens', likeCount: 1, isLiked: true, imageWidth: 40 };
     const event = { title: 'Open-air cinema', author: { displayName: 'Zoë' } };
     for (const [url, expectedItems] of [
@@ -71,4 +69,13 @@ describe.each(readdirSync(DUMP_DIRECTORY))('a database restored from %s', (fileN
       expect(body).toEqual({ likeCount: 1, isLiked: true });
     }
   });
+});
+
+test('an installation of 1.0.0 without any image accepts an upload', async () => {
+  const setupSql = `delete from posts where image_path is not null; delete from images`;
+  const testServer = await restoreRelease('1.0.0', { setupSql });
+  onTestFinished(testServer.close);
+  const reader = await signIn(testServer, 'reader@example.edu');
+  const imagePath = await uploadImage(testServer, reader);
+  expect((await testServer.sendRequest(reader, 'GET', imagePath)).status).toBe(200);
 });
