@@ -46,7 +46,7 @@ export function describeEventChange(
   { nowMs, timeZone }: FormatContext,
 ): NotificationDescription {
   const { isTimeChanged, isLocationChanged } = compareEvents(previousEvent, event);
-  const subject = isTimeChanged ? (isLocationChanged ? 'timeAndPlace' : 'time') : 'place';
+  const subject = isTimeChanged ? (isLocationChanged ? 'timeAndLocation' : 'time') : 'location';
   const previousValues = [
     isTimeChanged && formatEventRange(previousEvent, nowMs, timeZone),
     isLocationChanged && previousEvent.eventLocation,
@@ -57,7 +57,7 @@ export function describeEventChange(
     tone: 'event',
     title: i18n.t(`activity.change.${subject}`, {
       time: formatEventRange(event, nowMs, timeZone),
-      place: event.eventLocation ?? i18n.t('activity.change.noPlace'),
+      location: event.eventLocation ?? i18n.t('activity.change.noLocation'),
     }),
     details: [value && i18n.t('activity.was', { value })],
   };

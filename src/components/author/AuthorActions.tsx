@@ -5,12 +5,12 @@ import { UserGearIcon } from 'phosphor-react-native/src/icons/UserGear';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBlockMember, useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
+import { useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
 import { useCurrentUser } from '../../store/sessionStore';
 import { canModerate } from '../../utils/moderationActions';
-import { showToast } from '../../utils/toast';
-import { BottomSheet, ConfirmDialog, IconButton, RowGroup, SettingsRow } from '../common';
+import { BottomSheet, IconButton, RowGroup, SettingsRow } from '../common';
 import { MemberSheet } from '../moderation/MemberSheet';
+import { BlockDialog } from './BlockDialog';
 
 /** The header buttons of another member's page, with the sheets and the dialog that they open. */
 export function AuthorActions({ author }: { author: Author }): ReactElement {
@@ -21,10 +21,6 @@ export function AuthorActions({ author }: { author: Author }): ReactElement {
   const closeModal = (): void => setVisibleModal(null);
   const isBlocked = useIsBlocked(id);
   const unblock = useUnblockMember(author);
-  const block = useBlockMember(id, () => {
-    closeModal();
-    showToast(t('post.block.done', { name }));
-  });
 
   function toggleBlock(): void {
     setVisibleModal(isBlocked ? null : 'block');
@@ -65,15 +61,11 @@ export function AuthorActions({ author }: { author: Author }): ReactElement {
           />
         </RowGroup>
       </BottomSheet>
-      <ConfirmDialog
+      <BlockDialog
+        author={author}
         isVisible={visibleModal === 'block'}
-        title={t('post.block.title', { name })}
-        message={t('post.block.message')}
-        confirmLabel={t('post.actions.block.short')}
-        isDestructive
-        isLoading={block.isPending}
-        onConfirm={block.startWrite}
-        onCancel={closeModal}
+        onClose={closeModal}
+        onBlocked={closeModal}
       />
     </>
   );

@@ -1,22 +1,20 @@
 import { cancellationSchema, TEXT_LIMITS } from '@quadwire/contract';
-import { useFormik } from 'formik';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWriteForm } from '../../hooks/common/useWriteForm';
 import { useCancellation } from '../../hooks/detail/useCancellation';
 import type { PostModalProps } from '../../types/postModal';
 import { BottomSheet, Button, FormField } from '../common';
 
 export function CancelEventSheet({ post, isVisible, onClose }: PostModalProps): ReactElement {
   const { t } = useTranslation();
-  const { startWrite, isPending, successCount } = useCancellation(post.id, onClose);
-  const form = useFormik({
+  const write = useCancellation(post.id, onClose);
+  const form = useWriteForm(write, {
     initialValues: { note: '' },
     validationSchema: cancellationSchema,
-    onSubmit: (values) => startWrite(cancellationSchema.cast(values)),
+    onSubmit: (values) => write.startWrite(cancellationSchema.cast(values)),
   });
-  const { resetForm } = form;
-  useEffect(() => resetForm(), [resetForm, successCount]);
 
   return (
     <BottomSheet
@@ -38,7 +36,7 @@ export function CancelEventSheet({ post, isVisible, onClose }: PostModalProps): 
       <Button
         label={t('cancellation.submit')}
         variant="destructive"
-        isLoading={isPending}
+        isLoading={write.isPending}
         onPress={form.submitForm}
       />
     </BottomSheet>

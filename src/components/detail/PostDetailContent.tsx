@@ -18,6 +18,7 @@ import { useCurrentUser } from '../../store/sessionStore';
 import { useTheme } from '../../theme';
 import { listPostActions, type PostAction } from '../../utils/postActions';
 import { hasContent } from '../../utils/postFormValues';
+import { BlockDialog } from '../author/BlockDialog';
 import { IconButton, StackHeader } from '../common';
 import { OfflineBanner } from '../feed/OfflineBanner';
 import { HideSheet } from '../moderation/HideSheet';
@@ -25,11 +26,11 @@ import { MemberSheet } from '../moderation/MemberSheet';
 import { ReviewPanel } from '../moderation/ReviewPanel';
 import { NoticeSheet } from '../notice/NoticeSheet';
 import { CancelEventSheet } from './CancelEventSheet';
+import { DeletePostDialog } from './DeletePostDialog';
 import { PostActionBar } from './PostActionBar';
 import { PostAgainDialog } from './PostAgainDialog';
 import { PostArticle } from './PostArticle';
 import { PostMenuSheet } from './PostMenuSheet';
-import { PostRemovalDialog } from './PostRemovalDialog';
 import { ReportSheet } from './ReportSheet';
 
 type ModalName = PostAction | 'menu';
@@ -65,6 +66,10 @@ export const PostDetailContent = memo(function PostDetailContent({
       // A write can finish after another modal has opened, which must stay open.
       onClose: () => setVisibleModal((current) => (current === name ? null : current)),
     };
+  }
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function startAction(action: PostAction): void {
@@ -118,16 +123,16 @@ export const PostDetailContent = memo(function PostDetailContent({
           />
           <PostAgainDialog {...getModalProps('postAgain')} onConfirm={postAgain.mutate} />
           <ReportSheet {...getModalProps('report')} post={post} />
-          <PostRemovalDialog
+          <DeletePostDialog
             {...getModalProps('delete')}
-            action="delete"
             post={post}
+            onDeleted={closeScreen}
             onCancelEvent={
               actions.includes('cancel') ? (): void => startAction('cancel') : undefined
             }
           />
           <CancelEventSheet {...getModalProps('cancel')} post={post} />
-          <PostRemovalDialog {...getModalProps('block')} action="block" post={post} />
+          <BlockDialog {...getModalProps('block')} author={post.author} onBlocked={closeScreen} />
         </>
       )}
       {visibleModal !== undefined && viewer.isModerator && (

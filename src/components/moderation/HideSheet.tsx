@@ -1,8 +1,9 @@
 import { hideSchema, TEXT_LIMITS } from '@quadwire/contract';
-import { useFormik } from 'formik';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFrozenValue } from '../../hooks/common/useFrozenValue';
+import { useWriteForm } from '../../hooks/common/useWriteForm';
 import { usePostDecision } from '../../hooks/moderation/usePostDecision';
 import type { PostModalProps } from '../../types/postModal';
 import { BottomSheet, Button, FormField } from '../common';
@@ -15,30 +16,27 @@ interface HideSheetProps extends PostModalProps {
 export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetProps): ReactElement {
   const { t } = useTranslation();
   // The sheet covers the post, so a change that arrives while it is open has not been seen.
-  const [seen, setSeen] = useState({ post, reportCount });
-  if (!isVisible && (seen.post !== post || seen.reportCount !== reportCount))
-    setSeen({ post, reportCount });
-  const isHidden = seen.post.status === 'hidden';
-  const { startWrite, isPending, successCount } = usePostDecision(post.id, onClose);
-  const form = useFormik({
+  const seenPost = useFrozenValue(post, isVisible);
+  const seenReportCount = useFrozenValue(reportCount, isVisible);
+  const isHidden = seenPost.status === 'hidden';
+  const write = usePostDecision(post.id, onClose);
+  const form = useWriteForm(write, {
     initialValues: { reason: '' },
     validationSchema: hideSchema,
     onSubmit: (values) =>
-      startWrite({
-        post: seen.post,
+      write.startWrite({
+        post: seenPost,
         decision: 'hide',
-        expectedReportCount: seen.reportCount,
+        expectedReportCount: seenReportCount,
         reason: hideSchema.cast(values).reason,
       }),
   });
-  const { resetForm } = form;
-  useEffect(() => resetForm(), [resetForm, successCount]);
 
   return (
     <BottomSheet
       isVisible={isVisible}
       title={t(isHidden ? 'moderation.hide.keepTitle' : 'moderation.hide.title', {
-        title: seen.post.title,
+        title: seenPost.title,
       })}
       description={t('moderation.hide.description')}
       onClose={onClose}
@@ -55,7 +53,7 @@ export function HideSheet({ post, reportCount, isVisible, onClose }: HideSheetPr
       />
       <Button
         label={t(isHidden ? 'moderation.decisions.keepHidden' : 'moderation.hide.submit')}
-        isLoading={isPending}
+        isLoading={write.isPending}
         onPress={form.submitForm}
       />
     </BottomSheet>

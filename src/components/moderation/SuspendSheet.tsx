@@ -1,8 +1,8 @@
 import { MAX_SUSPENSION_DAYS, suspensionSchema, TEXT_LIMITS } from '@quadwire/contract';
-import { useFormik } from 'formik';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useWriteForm } from '../../hooks/common/useWriteForm';
 import { useSuspendMember } from '../../hooks/moderation/useMemberTools';
 import { BottomSheet, Button, FormField, RowGroup, SegmentedField, SwitchRow } from '../common';
 
@@ -22,16 +22,14 @@ export function SuspendSheet({
   onClose,
 }: SuspendSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { startWrite, isPending, successCount } = useSuspendMember(memberId, onClose);
-  const form = useFormik({
+  const write = useSuspendMember(memberId, onClose);
+  const form = useWriteForm(write, {
     initialValues: { durationDays: 7, reason: '', shouldHidePosts: false },
     validationSchema: suspensionSchema,
     // Suspend is offered only for a member who is not suspended.
     onSubmit: (values) =>
-      startWrite({ ...suspensionSchema.cast(values), expectedSuspendedUntil: null }),
+      write.startWrite({ ...suspensionSchema.cast(values), expectedSuspendedUntil: null }),
   });
-  const { resetForm } = form;
-  useEffect(() => resetForm(), [resetForm, successCount]);
   const formatDuration = (count: number): string => t('moderation.suspend.dayCount', { count });
 
   function closeSheet(): void {
@@ -72,7 +70,7 @@ export function SuspendSheet({
       <Button
         label={t('moderation.suspend.submit', { period: formatDuration(form.values.durationDays) })}
         variant="destructive"
-        isLoading={isPending}
+        isLoading={write.isPending}
         onPress={form.submitForm}
       />
     </BottomSheet>

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFrozenValue } from '../../hooks/common/useFrozenValue';
 import { useRemoveVerification } from '../../hooks/moderation/useVerification';
 import type { RootStackScreenProps } from '../../types/navigation';
 import { BottomSheet, ConfirmDialog } from '../common';
@@ -27,8 +28,7 @@ export function VerificationModals({
   const navigation = useNavigation<RootStackScreenProps<'Author'>['navigation']>();
   const removal = useRemoveVerification(memberId, onCloseTool);
   // Kept while a modal animates out.
-  const [member, setMember] = useState(openTool?.member);
-  if (openTool && openTool.member !== member) setMember(openTool.member);
+  const member = useFrozenValue(openTool?.member, openTool === null);
   const name = member?.displayName ?? '';
 
   function openAuthor(authorId: string): void {

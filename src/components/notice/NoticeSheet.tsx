@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchNoticeAudience } from '../../api/services/notice.service';
+import { useFrozenValue } from '../../hooks/common/useFrozenValue';
 import { showErrorToast } from '../../hooks/common/useWrite';
 import { useCampusNotice } from '../../hooks/notice/useCampusNotice';
 import { useNoticeWrite } from '../../hooks/notice/useNoticeWrite';
@@ -25,8 +26,7 @@ const durationChoicesHours = [2, 6, 24, MAX_NOTICE_HOURS];
 /** Lets a moderator make a post the campus notice, renew it or take it down. */
 export function NoticeSheet({ post, isVisible, onClose }: PostModalProps): ReactElement {
   const { t } = useTranslation();
-  const [seenPost, setSeenPost] = useState(post);
-  if (!isVisible && seenPost !== post) setSeenPost(post);
+  const seenPost = useFrozenValue(post, isVisible);
   const { title } = seenPost;
   const notice = useCampusNotice();
   const isCurrent = notice?.postId === post.id;

@@ -17,9 +17,9 @@ export const activity = {
   },
   change: {
     time: 'New time: {{time}}',
-    place: 'New place: {{place}}',
-    timeAndPlace: 'New time and place: {{time}}, {{place}}',
-    noPlace: 'not given',
+    location: 'New place: {{location}}',
+    timeAndLocation: 'New time and place: {{time}}, {{location}}',
+    noLocation: 'not given',
   },
   notice: 'Campus notice',
   postHidden_one: 'Your post was hidden',

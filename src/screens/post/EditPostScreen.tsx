@@ -1,5 +1,5 @@
 import type { Post } from '@quadwire/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Screen, StackHeader, UnsavedChangesGuard } from '../../components/common';
@@ -7,6 +7,7 @@ import { PostForm } from '../../components/compose/PostForm';
 import { RemoteChangesNotice } from '../../components/compose/RemoteChangesNotice';
 import { PostDetailPlaceholder } from '../../components/detail/PostDetailPlaceholder';
 import { NoticeEditWarning } from '../../components/notice/NoticeEditWarning';
+import { useFrozenValue } from '../../hooks/common/useFrozenValue';
 import { useEditForm } from '../../hooks/compose/useEditForm';
 import { usePostDetail } from '../../hooks/detail/usePostDetail';
 import { barMaxFontScale, spacing } from '../../theme';
@@ -19,8 +20,7 @@ export function EditPostScreen({
   const { t } = useTranslation();
   const { post, error, isFetching, refetch } = usePostDetail(route.params.postId);
   // The member's text must stay on screen if the post is deleted on another device.
-  const [lastPost, setLastPost] = useState(post);
-  if (post && post !== lastPost) setLastPost(post);
+  const lastPost = useFrozenValue(post, post === undefined);
   if (lastPost) return <PostEditor post={lastPost} />;
   return (
     <Screen>

@@ -1,38 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeletePost } from '../../hooks/detail/usePostWrites';
-import { useBlockMember } from '../../hooks/profile/useBlocks';
 import type { PostModalProps } from '../../types/postModal';
 import { showToast } from '../../utils/toast';
 import { ConfirmDialog } from '../common';
 
-interface PostRemovalDialogProps extends PostModalProps {
-  action: 'delete' | 'block';
+interface DeletePostDialogProps extends PostModalProps {
+  onDeleted: () => void;
   /** If given, and anyone else is going, the dialog offers this before deleting. */
   onCancelEvent?: () => void;
 }
 
-/** Confirms an action that removes the post from the viewer's lists, then leaves its screen. */
-export function PostRemovalDialog({
-  action,
+export function DeletePostDialog({
   post,
   isVisible,
   onClose,
+  onDeleted,
   onCancelEvent,
-}: PostRemovalDialogProps): ReactElement {
+}: DeletePostDialogProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deletion = useDeletePost(post.id, leavePost);
-  const block = useBlockMember(post.author.id, leavePost);
-  const name = post.author.displayName;
-  const { startWrite, isPending } = action === 'delete' ? deletion : block;
-
-  function leavePost(): void {
-    if (navigation.isFocused()) navigation.goBack();
-    showToast(t(`post.${action}.done`, { name }));
-  }
+  const { startWrite, isPending } = useDeletePost(post.id, () => {
+    onDeleted();
+    showToast(t('post.delete.done'));
+  });
 
   const otherAttendeeCount = post.attendeeCount - Number(post.isAttending);
   if (onCancelEvent && otherAttendeeCount > 0) {
@@ -57,9 +48,9 @@ export function PostRemovalDialog({
   return (
     <ConfirmDialog
       isVisible={isVisible}
-      title={t(`post.${action}.title`, { name })}
-      message={t(`post.${action}.message`)}
-      confirmLabel={t(`post.actions.${action}.short`)}
+      title={t('post.delete.title')}
+      message={t('post.delete.message')}
+      confirmLabel={t('post.actions.delete.short')}
       isDestructive
       isLoading={isPending}
       onConfirm={startWrite}
