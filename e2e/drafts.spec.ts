@@ -96,3 +96,19 @@ test('deleting the account erases text and photo', async ({ page }) => {
   await expect(getButton(page, 'Send code')).toBeVisible();
   await expectDraftErased(page);
 });
+
+test('"Submit a post" selects the category of its section, and leaves a draft as it is', async ({
+  openApp,
+}) => {
+  const page = await openApp(member);
+  await openTab(page, 'Submit');
+  await openTab(page, 'Events');
+  await getButton(page, 'Submit a post').click();
+  await expect(page.getByRole('radio', { name: 'Event' })).toBeChecked();
+
+  await getField(page, 'Title').fill(TITLE);
+  await openTab(page, 'News');
+  await getButton(page, 'Submit a post').click();
+  await expect(getField(page, 'Title')).toHaveValue(TITLE);
+  await expect(page.getByRole('radio', { name: 'Event' })).toBeChecked();
+});

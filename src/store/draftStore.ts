@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { i18n } from '../i18n';
-import { emptyPostValues, type PostFormValues } from '../utils/postFormValues';
+import { emptyPostValues, hasContent, type PostFormValues } from '../utils/postFormValues';
 import { showToast } from '../utils/toast';
 import { createUserStore } from './persistedStore';
 
@@ -58,6 +58,11 @@ export function saveDraft(values: PostFormValues): void {
 export function replaceDraft(values: PostFormValues): void {
   writeDraft(values);
   useDraftGeneration.setState((generation) => generation + 1);
+}
+
+/** Selects `category` in Submit, unless the member has already begun a draft. */
+export function preselectCategory(category: PostFormValues['category']): void {
+  if (!hasContent(getDraftValues())) replaceDraft({ ...emptyPostValues, category });
 }
 
 export function clearDraft(): void {

@@ -9,6 +9,7 @@ import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTabBarScrollHandler } from '../../hooks/feed/useTabBarVisibility';
+import { preselectCategory } from '../../store/draftStore';
 import { usePostStore } from '../../store/posts/postState';
 import { feedSources, type FeedListKey } from '../../store/posts/sources/feedSources';
 import { markFeedSeen } from '../../store/readingStore';
@@ -53,10 +54,12 @@ export function FeedList({ feed, listKey = feed, ...listProps }: FeedListProps):
     }, [feed, asOf]),
   );
 
-  const submitAction = {
-    label: t('feed.submitPost'),
-    onPress: () => navigation.navigate('Submit'),
-  };
+  function openSubmit(): void {
+    if (feed !== 'home') preselectCategory(feed);
+    navigation.navigate('Submit');
+  }
+
+  const submitAction = { label: t('feed.submitPost'), onPress: openSubmit };
   const extraAction = { label: t('feed.keepReading'), onPress: () => navigation.navigate('Extra') };
   return (
     <PostList

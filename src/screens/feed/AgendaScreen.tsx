@@ -6,6 +6,7 @@ import { EmptyState, Screen, StackHeader } from '../../components/common';
 import { AgendaList } from '../../components/events/AgendaList';
 import { ListFilter } from '../../components/feed/ListFilter';
 import { NotificationPromptRow } from '../../components/push/NotificationPromptRow';
+import { preselectCategory } from '../../store/draftStore';
 import type { AgendaFilter } from '../../store/posts/sources/agendaSources';
 import type { RootStackScreenProps } from '../../types/navigation';
 
@@ -15,7 +16,10 @@ export function AgendaScreen({ navigation }: RootStackScreenProps<'Agenda'>): Re
   const emptyStateActions = {
     all: {
       label: t('feed.submitPost'),
-      onPress: () => navigation.popTo('Tabs', { screen: 'Submit' }),
+      onPress(): void {
+        preselectCategory('event');
+        navigation.popTo('Tabs', { screen: 'Submit' });
+      },
     },
     going: { label: t('events.agenda.empty.going.action'), onPress: () => setFilter('all') },
   };
