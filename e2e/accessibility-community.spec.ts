@@ -53,12 +53,9 @@ test('authors in Search, and a blocked author', async ({ backend, openApp }) => 
   await expectAccessiblePage(getButton(page, 'Unblock'));
 });
 
-test('the confirmations of a notice, a name reset and a name change', async ({
-  backend,
-  openApp,
-}) => {
-  const { post } = await createPostWithReader(backend);
-  const moderator = await backend.createModerator({ verifiedAt: new Date() });
+test('the confirmations of a notice and of the member tools', async ({ backend, openApp }) => {
+  const post = await backend.createPost(await backend.createMember({ verifiedAt: new Date() }));
+  const moderator = await backend.createModerator();
   const page = await openApp(moderator);
   await openPostDetail(page, post.title);
   await chooseMenuAction(page, 'Campus notice');
@@ -70,10 +67,21 @@ test('the confirmations of a notice, a name reset and a name change', async ({
   await chooseMenuAction(page, 'Member details');
   await getButton(page, 'Reset name').click();
   await expectAccessibleDialog(page, /^Reset the name/);
+  await getButton(page, 'Remove verified mark').click();
+  await expectAccessibleDialog(page, /^Remove .*'s mark/);
+});
 
-  await openApp(moderator);
+test("the confirmations of changes to one's own account", async ({ backend, openApp }) => {
+  const page = await openApp(await backend.createMember({ verifiedAt: new Date() }));
   await openProfile(page, 'Edit profile');
   await getField(page, 'Display name').fill('Exams Office');
   await getButton(page, 'Save').click();
   await expectAccessibleDialog(page, 'Give up your verified mark?');
+  await goBack(page);
+  await expectAccessiblePage(getButton(page, 'Discard changes'));
+  await getButton(page, 'Discard changes').click();
+
+  await getButton(page, 'Account and data').click();
+  await getButton(page, /^Delete my account/).click();
+  await expectAccessibleDialog(page, 'Delete your account?');
 });
