@@ -17,8 +17,8 @@ import {
 import { expectAccessiblePage } from './support/accessibility';
 import { createEvent, getAgendaEvent, getDayButton, openAgenda } from './support/agenda';
 import type { Backend } from './support/backend';
-import { dropNextResponse } from './support/lost-responses';
-import { returnToApp } from './support/polling';
+import { delayNextRequest, dropNextResponse } from './support/lost-responses';
+import { returnToApp, waitForPoll } from './support/polling';
 import { chooseMenuAction, getPostDetail } from './support/post-detail';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
@@ -227,9 +227,41 @@ test('a cancellation whose response is lost is confirmed, and can be undone', as
   await getButton(page.getByRole('dialog', { name: 'Cancel this event?' }), 'Cancel event').click();
   await expect(page.getByText('This event is cancelled.')).toBeVisible();
 
+  const resumeRequest = await delayNextRequest(page, `DELETE /posts/${post.id}/cancellation`);
   await getButton(page, 'Undo').click();
+  await expect(getButton(page, 'Undo')).toHaveAttribute('aria-busy', 'true');
+  resumeRequest('continue');
   await expect(getButton(page, 'Add to calendar')).toBeVisible();
   await getButton(page, 'Delete').click();
   await getButton(page, 'Delete anyway').click();
   await expect(page.getByText('Post deleted')).toBeVisible();
+});
+
+test('a reminder stops counting down once its event is cancelled', async ({ backend, openApp }) => {
+  const { author, attendee, post } = await createAttendedEvent(backend, 60);
+  await scheduleRemindersJob.run(backend.services, {});
+  const page = await openApp(attendee);
+  await getButton(page, /^Activity/).click();
+  await pollAfterDispatch(page, backend);
+  await expect(getActivityRows(page)).toHaveText([/^Starts in an hour/]);
+
+  await backend.sendRequest(author, 'PUT', `/posts/${post.id}/cancellation`, { note: 'Snow' });
+  await pollAfterDispatch(page, backend);
+  await expect(getActivityRows(page).getByText('Cancelled')).toBeVisible();
+  await expect(getActivityRows(page).getByText('Reminder')).toBeVisible();
+});
+
+test('Delete offers Cancel first if someone has tapped Going since the post was opened', async ({
+  backend,
+  openApp,
+}) => {
+  const author = await backend.createMember();
+  const post = await createEvent(backend, author, TITLE, addDays(Date.now(), 7));
+  const page = await openApp(author, `/p/${post.id}`);
+  await expectPostDetail(page, TITLE);
+  await waitForPoll(page);
+  await backend.sendRequest(await backend.createMember(), 'PUT', `/posts/${post.id}/attendance`);
+
+  await getButton(page, 'Delete').click();
+  await expect(page.getByRole('dialog', { name: 'Someone is going to this event' })).toBeVisible();
 });

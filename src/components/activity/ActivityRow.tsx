@@ -19,10 +19,15 @@ const iconCircleSize = 40;
 interface ActivityRowProps {
   notification: Notification;
   isUnread: boolean;
+  isSuperseded: boolean;
 }
 
 /** A notification. It opens its post or the screen that it concerns, if it has either. */
-export function ActivityRow({ notification, isUnread }: ActivityRowProps): ReactElement | null {
+export function ActivityRow({
+  notification,
+  isUnread,
+  isSuperseded,
+}: ActivityRowProps): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -32,7 +37,7 @@ export function ActivityRow({ notification, isUnread }: ActivityRowProps): React
   const nowMs = useClock((timeMs) => startOfMinute(timeMs).getTime());
   const age = useClock((timeMs) => formatRelativeTime(createdAt, timeMs));
   const spokenAge = useClock((timeMs) => formatRelativeTime(createdAt, timeMs, 'long'));
-  const description = describeNotification(notification, { nowMs, timeZone });
+  const description = describeNotification(notification, { nowMs, timeZone, isSuperseded });
   if (description === null) return null;
 
   const { icon: KindIcon, tone, title, details = [], screenName } = description;

@@ -16,10 +16,10 @@ export function listEventParts(event: EventSummary, context: FormatContext): (st
   return [formatEventStart(event, context.nowMs, context.timeZone), event.eventLocation];
 }
 
-/** A reminder stays in Activity, so its title follows the clock. */
-function getReminderTitle(event: EventSummary, nowMs: number): string {
+/** A reminder stays in Activity, so its title follows the clock until the event changes. */
+function getReminderTitle(event: EventSummary, { nowMs, isSuperseded }: FormatContext): string {
   const state = getEventState(event, nowMs);
-  if (state === 'past') return i18n.t('activity.reminder.past');
+  if (state === 'past' || isSuperseded) return i18n.t('activity.reminder.past');
   if (event.isAllDay) return i18n.t('activity.reminder.allDay');
   if (state === 'ongoing') return i18n.t('activity.reminder.ongoing');
   const count = differenceInMinutes(event.eventStart, nowMs, { roundingMethod: 'ceil' });
@@ -35,7 +35,7 @@ export function describeReminder(
   return {
     icon: AlarmIcon,
     tone: 'ongoing',
-    title: getReminderTitle(event, context.nowMs),
+    title: getReminderTitle(event, context),
     details: listEventParts(event, context),
   };
 }

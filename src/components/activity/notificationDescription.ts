@@ -16,4 +16,6 @@ export interface FormatContext {
   nowMs: number;
   /** The campus's zone, in which an all-day event's days are counted. */
   timeZone: string | null;
+  /** A later notification reports a change to the same event. */
+  isSuperseded?: boolean;
 }

@@ -24,7 +24,11 @@ export function AuthorPosts({ profile, onRefresh }: AuthorPostsProps): ReactElem
       icon={ProhibitIcon}
       title={t('author.blockedTitle', { name: profile.displayName })}
       description={t('author.blockedDescription')}
-      action={{ label: t('post.actions.unblock.short'), onPress: unblock.startWrite }}
+      action={{
+        label: t('post.actions.unblock.short'),
+        isLoading: unblock.isPending,
+        onPress: unblock.startWrite,
+      }}
     />
   ) : (
     <EmptyState

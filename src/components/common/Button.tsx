@@ -19,6 +19,7 @@ const variantColors: Record<ButtonVariant, { background?: ColorName; content: Co
 export interface ButtonAction {
   label: string;
   onPress: () => void;
+  isLoading?: boolean;
 }
 
 interface ButtonProps extends Omit<ScalePressableProps, 'children' | 'disabled'> {

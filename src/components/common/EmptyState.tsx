@@ -45,7 +45,7 @@ export function EmptyState({
           </AppText>
         )}
       </View>
-      {action && <Button label={action.label} size="medium" onPress={() => action.onPress()} />}
+      {action && <Button {...action} size="medium" onPress={() => action.onPress()} />}
     </ScrollView>
   );
 }

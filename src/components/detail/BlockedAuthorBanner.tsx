@@ -15,7 +15,11 @@ export function BlockedAuthorBanner({ author }: { author: Author }): ReactElemen
     <Banner
       icon={ProhibitIcon}
       message={t('author.blockedTitle', { name: author.displayName })}
-      action={{ label: t('post.actions.unblock.short'), onPress: () => unblock.startWrite() }}
+      action={{
+        label: t('post.actions.unblock.short'),
+        isLoading: unblock.isPending,
+        onPress: () => unblock.startWrite(),
+      }}
       isRounded
     />
   );

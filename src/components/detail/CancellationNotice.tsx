@@ -10,9 +10,13 @@ import { Banner } from '../common';
 /** Shows a cancelled event's note, and lets its author undo the cancellation. */
 export function CancellationNotice({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
-  const { startWrite } = useCancellation(post.id);
+  const { startWrite, isPending } = useCancellation(post.id);
   const isAuthor = useCurrentUser().id === post.author.id;
-  const undoAction = { label: t('cancellation.undo'), onPress: (): void => void startWrite(null) };
+  const undoAction = {
+    label: t('cancellation.undo'),
+    isLoading: isPending,
+    onPress: (): void => void startWrite(null),
+  };
   const note = post.cancellationNote;
   return (
     <Banner

@@ -15,6 +15,7 @@ import { useIsBlocked, useUnblockMember } from '../../hooks/profile/useBlocks';
 import { getDraftValues } from '../../store/draftStore';
 import { markPostOpened } from '../../store/readingStore';
 import { useCurrentUser } from '../../store/sessionStore';
+import { requestPoll } from '../../store/sync/pollStore';
 import { useTheme } from '../../theme';
 import { listPostActions, type PostAction } from '../../utils/postActions';
 import { hasContent } from '../../utils/postFormValues';
@@ -78,6 +79,8 @@ export const PostDetailContent = memo(function PostDetailContent({
       return postAgain.mutate();
     }
     setVisibleModal(action === 'edit' || action === 'restore' ? null : action);
+    // The dialog offers Cancel first if anyone is going, which the last poll may predate.
+    if (action === 'delete' && actions.includes('cancel')) requestPoll();
     if (action === 'unblock') void unblock.startWrite();
     if (action === 'edit') navigation.navigate('EditPost', { postId: post.id });
     if (action === 'restore') void decision.startWrite({ post, decision: 'restore' });

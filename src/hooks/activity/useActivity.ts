@@ -16,10 +16,21 @@ interface Activity {
   query: PagedQuery<Notification>;
   /** The notifications that were unread when they were first loaded during this visit. */
   unreadIds: ReadonlySet<string>;
+  /** The notifications about an event that have a newer one about the same event. */
+  supersededIds: ReadonlySet<string>;
 }
 
 function listUnreadIds(notifications: Notification[] = []): string[] {
   return notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+}
+
+/** `notifications` are ordered newest first. */
+function listSupersededIds(notifications: Notification[] = []): string[] {
+  const eventNotifications = notifications.filter(({ kind }) => kind.startsWith('event_'));
+  const postIds = eventNotifications.map(({ postId }) => postId);
+  return eventNotifications
+    .filter(({ postId }, index) => postIds.indexOf(postId) < index)
+    .map(({ id }) => id);
 }
 
 /** Loads the member's notifications, and marks them as read while the screen has the focus. */
@@ -58,5 +69,9 @@ export function useActivity(): Activity {
     if (isFocused && !isFetching && hasUnread && newestId) markRead(newestId);
   }, [isFocused, isFetching, hasUnread, newestId, dataUpdatedAt, markRead]);
 
-  return { query, unreadIds: unreadIds ?? new Set(listUnreadIds(savedNotifications)) };
+  return {
+    query,
+    unreadIds: unreadIds ?? new Set(listUnreadIds(savedNotifications)),
+    supersededIds: new Set(listSupersededIds(notifications)),
+  };
 }

@@ -9,7 +9,7 @@ import { useActivity } from '../../hooks/activity/useActivity';
 
 export function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
-  const { query, unreadIds } = useActivity();
+  const { query, unreadIds, supersededIds } = useActivity();
   return (
     <Screen>
       <StackHeader title={t('activity.title')} />
@@ -17,7 +17,11 @@ export function ActivityScreen(): ReactElement {
         query={query}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <ActivityRow notification={item} isUnread={unreadIds.has(item.id)} />
+          <ActivityRow
+            notification={item}
+            isUnread={unreadIds.has(item.id)}
+            isSuperseded={supersededIds.has(item.id)}
+          />
         )}
         SkeletonRow={ActivitySkeletonRow}
         emptyState={
