@@ -18,6 +18,7 @@ import { NO_IMAGE, reserveImage } from '../media/image-attachment';
 import type { StoredImage } from '../media/store-image';
 import { POST_JSON_SQL } from '../posts/post-sql';
 import { selectUser } from '../users/select-user';
+import { IS_SUSPENDED_SQL } from '../users/user-sql';
 import { findRepeatedPost, hashContent } from './idempotency';
 import { INSERT_POSTS_SQL, serializePosts } from './insert-posts';
 
@@ -34,7 +35,7 @@ const insertMemberPost = prepareStatement<
   'insert-member-post',
   `with rate_limit as (
     select ${buildRateLimitSql(POST_LIMIT, '$emailHash')} as retry_after_seconds, is_suspended
-    from (select (suspended_until > now()) is true as is_suspended
+    from (select ${IS_SUSPENDED_SQL} as is_suspended
       from users where id = $viewerId for key share) member
     where not exists (select from idempotency_keys where author_id = $viewerId and key = $key)
   ),
