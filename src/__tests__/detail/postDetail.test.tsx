@@ -46,6 +46,18 @@ test('explains a calendar that is denied or missing', async () => {
   expect(await screen.findByText(/Check that a calendar app is installed/)).toBeOnTheScreen();
 });
 
+test('only the image viewer loads the full size of an image', async () => {
+  const listImageUris = () =>
+    screen.getAllByTestId('post-image').map(({ props }) => props.source[0].uri);
+  await renderPostDetail({ imagePath: '/media/1', imageWidth: 1000, imageHeight: 1600 });
+  await screen.findByRole('button', { name: 'View photo full screen' });
+  expect(new Set(listImageUris())).toEqual(new Set(['http://127.0.0.1/media/1?size=medium']));
+
+  await pressControl('View photo full screen');
+
+  await waitFor(() => expect(listImageUris()).toContain('http://127.0.0.1/media/1?size=full'));
+});
+
 test('a swipe down closes the image viewer', async () => {
   await renderPostDetail({ imagePath: '/media/1', imageWidth: 1000, imageHeight: 1600 });
   await pressControl('View photo full screen');

@@ -5,7 +5,7 @@ import { MagnifyingGlassPlusIcon } from 'phosphor-react-native/src/icons/Magnify
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
@@ -70,7 +70,16 @@ export function ImageViewer({ post, aspectRatio, onClose }: ImageViewerProps): R
         />
       </View>
       <ResumableZoom ref={zoomRef} extendGestures onSwipe={closeOnSwipeDown}>
-        <PostImage post={post} size="full" contentFit="contain" style={imageSize} />
+        <View>
+          <PostImage post={post} size="medium" contentFit="contain" style={imageSize} />
+          <PostImage
+            post={post}
+            size="full"
+            isOverlay
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       </ResumableZoom>
     </View>
   );

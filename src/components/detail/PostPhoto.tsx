@@ -14,7 +14,7 @@ const maxBoxAspectRatio = 6;
 /** Keeps the title and the byline on the first screen. */
 const maxScreenHeightFraction = 0.45;
 
-/** The whole image of a post, uncropped. A tap opens it full screen. */
+/** The whole image of a post, uncropped. A tap opens it full screen, at its full resolution. */
 export function PostPhoto({ post }: { post: Post }): ReactElement | null {
   const { t } = useTranslation();
   const [isViewerVisible, setIsViewerVisible] = useState(false);
@@ -36,7 +36,7 @@ export function PostPhoto({ post }: { post: Post }): ReactElement | null {
       >
         <PostImage
           post={post}
-          size="full"
+          size="medium"
           contentFit="contain"
           style={{ aspectRatio: boxAspectRatio }}
         />

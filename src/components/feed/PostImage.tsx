@@ -13,6 +13,8 @@ const fadeDurationMs = 150;
 interface PostImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'priority'> {
   post: Pick<Post, 'imagePath' | 'imageThumbhash' | 'imageAltText'>;
   size: ImageSize;
+  /** Drawn over a smaller size of the image, which replaces its placeholder, fallback and label. */
+  isOverlay?: boolean;
 }
 
 /**
@@ -22,13 +24,15 @@ interface PostImageProps extends Pick<ImageProps, 'style' | 'contentFit' | 'prio
 export function PostImage({
   post: { imagePath, imageThumbhash, imageAltText },
   size,
+  isOverlay = false,
   contentFit = 'cover',
   ...imageProps
 }: PostImageProps): ReactElement | null {
   const token = useSessionStore((state) => state.token);
   const { hasFailed, retryCount, reportFailure } = useImageRetry(imagePath);
   const isUnavailable = useNetworkStore(({ isOffline }) => isOffline && hasFailed);
-  const requestedSize = isUnavailable ? 'thumbnail' : size;
+  const requestedSize = isUnavailable && !isOverlay ? 'thumbnail' : size;
+  const label = isOverlay ? null : imageAltText;
   const source = useMemo(() => {
     if (imagePath === null || token === null) return null;
     const uri = getImageUrl(imagePath, requestedSize);
@@ -46,11 +50,11 @@ export function PostImage({
       recyclingKey={imagePath}
       cachePolicy="memory-disk"
       contentFit={contentFit}
-      placeholder={imageThumbhash === null ? null : { thumbhash: imageThumbhash }}
+      placeholder={isOverlay || imageThumbhash === null ? null : { thumbhash: imageThumbhash }}
       placeholderContentFit={contentFit}
       transition={fadeDurationMs}
-      accessible={imageAltText !== null}
-      accessibilityLabel={imageAltText ?? ''}
+      accessible={label !== null}
+      accessibilityLabel={label ?? ''}
       onError={reportFailure}
     />
   );
