@@ -1,8 +1,11 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
+const productionConfig = require('../../metro.config');
+
 const config = getDefaultConfig(__dirname);
 // The app's source is outside this Expo root; without this, Fast Refresh ignores it.
 config.watchFolders = [path.resolve(__dirname, '../..')];
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;
