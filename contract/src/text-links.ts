@@ -7,6 +7,8 @@ export interface LinkSegment {
 }
 
 const ALLOWED_SCHEME_PATTERN = /^(https?:\/\/|mailto:)/i;
+/** Every link has a match. A text without one is spared linkifyjs, whose first use is slow. */
+const POSSIBLE_LINK_PATTERN = /[.:@]\S/;
 /** Matches `late.It` and `notes.zip`, which are more often a typo or a file name than a site. */
 const AMBIGUOUS_DOMAIN_PATTERN = /^[^.:/@]+\.[^.:/@]+$/;
 /**
@@ -24,6 +26,7 @@ const MAX_SHOWN_PATH_LENGTH = 20;
  * is a link only if it is among `communityDomains`, which may start with `*.`.
  */
 export function splitTextAtLinks(text: string, communityDomains: string[] = []): LinkSegment[] {
+  if (!POSSIBLE_LINK_PATTERN.test(text)) return [{ text }];
   const knownDomains = communityDomains.map((domain) => domain.replace('*.', ''));
   const searchedText = text.replace(LINK_DELIMITER_PATTERN, ({ length }) => ' '.repeat(length));
   const segments: LinkSegment[] = [];
