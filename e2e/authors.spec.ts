@@ -191,6 +191,8 @@ test('on a small phone, no word of a long name breaks, and the mark follows the 
     const [lastWordRect] = await listWordRects('II');
     const markBox = await getMark(scope).boundingBox();
     expect(Math.abs(markBox.x - lastWordRect.right)).toBeLessThan(8);
+    const getCenterY = ({ y, height }) => y + height / 2;
+    expect(Math.abs(getCenterY(markBox) - getCenterY(lastWordRect))).toBeLessThan(2);
   }
 
   await expectNameLayout(page.getByTestId('post-byline'));

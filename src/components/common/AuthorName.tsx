@@ -26,9 +26,9 @@ export function AuthorName({
   const { fontScale } = useWindowDimensions();
   const { fontSize } = typography[variant];
   const name = removeCheckMarks(displayName ?? '');
-  const mark = isVerified && (
-    <VerifiedMark size={Math.min(fontSize + 2, maxMarkSize) * fontScale} />
-  );
+  const markSize = Math.min(fontSize + 2, maxMarkSize) * fontScale;
+  const capHeight = fontSize * capHeightRatio * fontScale;
+  const mark = isVerified && <VerifiedMark size={markSize} />;
   // An inline mark follows the last word of a name that wraps, but truncation would cut it off.
   const isMarkInline = isVerified && textProps.numberOfLines === undefined;
   return (
@@ -44,8 +44,9 @@ export function AuthorName({
         {isMarkInline && (
           <>
             {'\u00A0'}
-            <View style={[styles.inlineMark, { height: fontSize * capHeightRatio * fontScale }]}>
-              {mark}
+            {/* An inline view stands on the baseline. The mark is centered on the capitals. */}
+            <View style={{ width: markSize, height: capHeight }}>
+              <View style={[styles.inlineMark, { top: (capHeight - markSize) / 2 }]}>{mark}</View>
             </View>
           </>
         )}
@@ -58,6 +59,5 @@ export function AuthorName({
 const styles = StyleSheet.create({
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
-  // An inline view stands on the baseline, so this centers the mark on the capitals.
-  inlineMark: { justifyContent: 'center' },
+  inlineMark: { position: 'absolute' },
 });
