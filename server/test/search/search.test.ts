@@ -177,7 +177,7 @@ test('results follow edits, hiding, restoring and deleting', async () => {
   }
 });
 
-test.each(['ж', '书', '㌖'])('a body of 4,000 times %s is stored and found', async (character) => {
+test.each(['w', '7', 'ä', 'ж', '书', '㌖', 'ﷺ'])('a body of 4,000 times %s is stored and found', async (character) => {
   const post = await insertText({ body: character.repeat(4000) });
 
   expect(await searchIds(character.repeat(120))).toEqual([post.id]);

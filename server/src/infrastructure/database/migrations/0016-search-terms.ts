@@ -94,7 +94,7 @@ begin
       -- Most words are plain letters and digits, and need no regular expression.
       unnest(case
         when ltrim(rtrim(word, '.,:;!?'), 'etaoinsrhldcumfpgwybvkxjqz0123456789') = ''
-        then array_remove(array[rtrim(word, '.,:;!?')], '')
+        then array_remove(array[truncate_search_term(rtrim(word, '.,:;!?'))], '')
         else list_indexed_terms(word)
       end) term);
 end $$;
