@@ -58,6 +58,6 @@ export function AuthorName({
 
 const styles = StyleSheet.create({
   line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   inlineMark: { position: 'absolute' },
 });
