@@ -49,7 +49,9 @@ for (const absenceMinutes of [0, 480]) {
     await backend.sendRequest(author, 'PUT', '/me', { displayName: 'Film Society' });
     await returnToApp(page, absenceMinutes);
 
-    await expect(page.getByTestId('post-detail').getByText(/no longer available/i)).toBeVisible();
+    await expect(
+      page.getByTestId('post-detail').getByText('This post is no longer available'),
+    ).toBeVisible();
     for (const listKey of ['home', 'news']) await waitForSavedList(page, listKey, 1);
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
       hiddenPost.imagePath,
@@ -265,7 +267,7 @@ test('a post that a moderator restores stays out of her News if she blocks its a
   await openProfile(page, 'Moderation');
   await page.getByRole('radio', { name: /^Hidden/ }).click();
   await getButton(page, 'Restore').click();
-  await expect(page.getByText('Disputed story')).toBeHidden();
+  await expect(page.getByText('Disputed story', { exact: true })).toBeHidden();
   await goBack(page);
   await goBack(page);
   await expectPostTitles(page, 'news', ['Story 1']);
