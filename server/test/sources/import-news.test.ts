@@ -11,7 +11,7 @@ import { getTime, HOUR_MS, setUpSources } from './support';
 
 const context = setUpSources();
 
-function createStories(count) {
+function createItems(count) {
   return Array.from({ length: count }, (_, index) => ({ guid: index, title: `Story ${index}` }));
 }
 
@@ -72,27 +72,27 @@ test('nobody can sign in as a source', async () => {
 });
 
 test('an import has no daily limit, and importing again writes no post', async () => {
-  const stories = createStories(60);
-  const source = await context.addTestSource(createRss(...stories));
+  const feedItems = createItems(60);
+  const source = await context.addTestSource(createRss(...feedItems));
   const posts = await source.listPosts();
   expect(posts).toHaveLength(60);
 
   await source.syncDocument();
   expect(context.site.log.at(-1)).toEqual({ path: source.path, status: 304 });
-  await source.syncDocument(createRss(...stories.toReversed()));
+  await source.syncDocument(createRss(...feedItems.toReversed()));
   expect(await source.listPosts()).toEqual(posts);
 });
 
 test('concurrent imports create each post once', async () => {
   const source = await context.addTestSource(createRss());
-  const document = createRss(...createStories(120));
+  const document = createRss(...createItems(120));
   const results = await Promise.all([1, 2, 3, 4].map(() => source.syncDocument(document)));
   expect(results.filter(({ errorMessage }) => errorMessage)).toEqual([]);
   expect(await source.listPosts()).toHaveLength(120);
 });
 
 test('a change keeps the likes and position, and a story that drops off stays', async () => {
-  const source = await context.addTestSource(createRss(...createStories(2)));
+  const source = await context.addTestSource(createRss(...createItems(2)));
   const [post, droppedPost] = await source.listPosts();
   const member = await createMember(context.testServer);
   await sendValidRequest(context.testServer, member, 'PUT', `/posts/${post.id}/like`);
@@ -115,9 +115,9 @@ test('a change keeps the likes and position, and a story that drops off stays', 
 });
 
 test('a future story is dated now, and an undated one is new only after the first import', async () => {
-  const stories = [{ title: 'Future', pubDate: getTime(48).toUTCString() }, { title: 'Undated' }];
-  const source = await context.addTestSource(createRss(...stories));
-  await source.syncDocument(createRss({ title: 'Later' }, ...stories));
+  const feedItems = [{ title: 'Future', pubDate: getTime(48).toUTCString() }, { title: 'Undated' }];
+  const source = await context.addTestSource(createRss(...feedItems));
+  await source.syncDocument(createRss({ title: 'Later' }, ...feedItems));
   const posts = await source.listPosts();
   expect(
     posts.map(({ title, createdAt }) => [
@@ -148,8 +148,8 @@ test.each([false, true])(
   'a hidden or deleted story never returns, also after a removal with shouldDeletePosts %s',
   async (shouldDeletePosts) => {
     const { services } = context.testServer;
-    const stories = createStories(3);
-    const source = await context.addTestSource(createRss(...stories));
+    const feedItems = createItems(3);
+    const source = await context.addTestSource(createRss(...feedItems));
     const [hiddenPost, deletedPost] = await source.listPosts();
     await hidePost(hiddenPost.id);
     await deletePostAsOperator(services, deletedPost.id);
@@ -159,7 +159,7 @@ test.each([false, true])(
         .map(({ title }) => title);
 
     await source.syncDocument(
-      createRss(...stories.map((story) => ({ ...story, description: 'New' }))),
+      createRss(...feedItems.map((item) => ({ ...item, description: 'New' }))),
     );
     expect(await listVisibleTitles()).toEqual(['Story 2']);
 
@@ -171,7 +171,7 @@ test.each([false, true])(
 );
 
 test('a removed source resumes under its name at a new address', async () => {
-  const document = createRss(...createStories(1));
+  const document = createRss(...createItems(1));
   const source = await context.addTestSource(document);
   const posts = await source.listPosts();
   await removeSource(context.testServer.services, source.id, { shouldDeletePosts: false });
@@ -207,7 +207,7 @@ test('a removed source resumes at its address under a new name, still verified',
 test('a suspended source imports nothing', async () => {
   const source = await context.addTestSource(createRss());
   await suspendSource(source);
-  const { errorMessage } = await source.syncDocument(createRss(...createStories(1)));
+  const { errorMessage } = await source.syncDocument(createRss(...createItems(1)));
   expect(errorMessage).toContain('suspended');
   expect(await source.listPosts()).toEqual([]);
 });
@@ -216,7 +216,7 @@ test('a suspension stops an import that is in progress', async () => {
   const source = await context.addTestSource(createRss());
   const { errorMessage } = await source.syncDocument(async (_request, response) => {
     await suspendSource(source);
-    response.end(createRss(...createStories(1)));
+    response.end(createRss(...createItems(1)));
   });
   expect(await source.listPosts()).toEqual([]);
   expect(errorMessage).toContain('suspended');

@@ -6,7 +6,7 @@ import { createRss, parseDocument } from './documents';
 
 afterEach(() => vi.unstubAllEnvs());
 
-function parseStory(fields, options) {
+function parseItem(fields, options) {
   return parseDocument(createRss({ title: 'Title', ...fields }), options).items[0];
 }
 
@@ -100,17 +100,17 @@ describe('text', () => {
     [`${'word '.repeat(14)}wrapped\n    line`, `${'word '.repeat(14)}wrapped line`],
     ['Null \0and bell \x07', 'Null and bell'],
   ])('converts %j', (description, expectedBody) => {
-    expect(parseStory({ description }).body).toBe(expectedBody);
+    expect(parseItem({ description }).body).toBe(expectedBody);
   });
 
   test('is cut at a word', () => {
     expect(
-      parseStory({ title: 'library '.repeat(20), description: 'campus '.repeat(900) }),
+      parseItem({ title: 'library '.repeat(20), description: 'campus '.repeat(900) }),
     ).toMatchObject({
       title: `${'library '.repeat(14)}library…`,
       body: `${'campus '.repeat(713)}campus…`,
     });
-    expect(parseStory({ title: '👩‍🎓'.repeat(50) }).title).toBe(`${'👩‍🎓'.repeat(39)}…`);
+    expect(parseItem({ title: '👩‍🎓'.repeat(50) }).title).toBe(`${'👩‍🎓'.repeat(39)}…`);
   });
 
   test('can be a short title alone, or a body alone', () => {
@@ -158,7 +158,7 @@ test.each([
 ])("reads the date %j, whatever the process's zone", (pubDate, expectedTime) => {
   for (const timeZone of ['America/Los_Angeles', 'Asia/Tokyo']) {
     vi.stubEnv('TZ', timeZone);
-    expect(parseStory({ pubDate }).publishedAt).toBe(expectedTime);
+    expect(parseItem({ pubDate }).publishedAt).toBe(expectedTime);
   }
 });
 
@@ -177,7 +177,7 @@ test('an item is identified by its guid, else by its link', () => {
 });
 
 test('the lead image is the largest photo, never a pixel, icon or recording', () => {
-  const { images } = parseStory({
+  const { images } = parseItem({
     xml: `<enclosure url="/talk" type="audio/mpeg"/>
       <media:content url="/small.jpg" width="400"/><media:content url="/large.jpg" width="1200"/>`,
     description: `<img src="/count" width="1" height="1"><img src="/icons/share.png">
@@ -198,8 +198,8 @@ test.each([
   ['https://news.example.edu/story?lang=en&token=abc', 'https://news.example.edu/story?lang=en'],
 ])("the link %s shows nothing of the source's address", (link, expectedUrl) => {
   const sourceUrls = ['https://ada:pw@news.example.edu/p/3f9a1c77d02be410/feed?token=abc&lang=en'];
-  const story = parseStory({ link, description: `Subscribe: ${sourceUrls[0]}` }, { sourceUrls });
-  expect(story).toMatchObject({ url: expectedUrl, body: 'Subscribe:' });
+  const item = parseItem({ link, description: `Subscribe: ${sourceUrls[0]}` }, { sourceUrls });
+  expect(item).toMatchObject({ url: expectedUrl, body: 'Subscribe:' });
 });
 
 test('a web page gives the feeds and calendars that it links', () => {

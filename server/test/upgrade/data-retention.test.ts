@@ -10,7 +10,7 @@ import { restoreRelease } from './restore-release';
 const EMAIL_HASH = hashEmail({ authSecret: EXAMPLE_ENVIRONMENT.AUTH_SECRET }, 'gone@example.edu');
 
 /** What 1.0.0 kept of a deleted post, a deleted account, a dismissal and a reversed hide. */
-const LEFTOVER_ROWS_SQL = `
+const RETAINED_ROWS_SQL = `
   insert into posts (author_id, title, body, category, status, deleted_at, hidden_reason)
   select id, '', '', 'news', 'deleted', now(), 'Marker reason' from users limit 1;
   insert into likes select posts.id, users.id from posts, users where status = 'deleted';
@@ -24,7 +24,7 @@ const LEFTOVER_ROWS_SQL = `
   insert into moderation_actions (type, post_id) select 'restore', id from posts where category = 'event'`;
 
 test('the upgrade deletes what 1.0.0 kept too long, and keeps its suspensions', async () => {
-  const testServer = await restoreRelease('1.0.0', { setupSql: LEFTOVER_ROWS_SQL });
+  const testServer = await restoreRelease('1.0.0', { setupSql: RETAINED_ROWS_SQL });
   onTestFinished(testServer.close);
   await idempotencyKeyExpiryJob.run(testServer.services, {});
 

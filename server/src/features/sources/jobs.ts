@@ -13,7 +13,7 @@ const syncSourceJob: Job<{ sourceId: number }> = {
   },
 };
 
-/** Gives each source a job of its own, so that a slow one does not hold up the others. */
+/** Gives each source a job of its own, so that a slow one does not delay the others. */
 export const checkSourcesJob: Job = {
   name: 'check-sources',
   intervalMinutes: CHECK_INTERVAL_MINUTES,

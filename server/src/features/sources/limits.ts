@@ -13,7 +13,7 @@ export const MAX_REDIRECT_COUNT = 5;
 export const PARSE_TIMEOUT_MS = 120_000;
 export const MAX_PARSER_HEAP_MEGABYTES = 1024;
 
-export const MAX_STORY_COUNT = 5000;
+export const MAX_FEED_ITEM_COUNT = 5000;
 /** Of a whole calendar, past events included. */
 export const MAX_EVENT_COUNT = 50_000;
 /** Within `EVENT_WINDOW_DAYS`. */

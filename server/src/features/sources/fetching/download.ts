@@ -76,7 +76,7 @@ function describeFailure(error: NodeJS.ErrnoException, maxBytes: number): string
 }
 
 /** Resolves to a response of status 200 or 304. No error names `url`. */
-export async function download(url: string, options: DownloadOptions): Promise<Download> {
+export async function downloadFile(url: string, options: DownloadOptions): Promise<Download> {
   const timeoutSignal = AbortSignal.timeout(options.timeoutMs);
   const signal = AbortSignal.any([timeoutSignal, options.signal ?? timeoutSignal]);
   try {

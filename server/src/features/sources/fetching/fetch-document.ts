@@ -1,6 +1,6 @@
 import type { DocumentMetadata } from '../../../infrastructure/database/tables/sources';
 import { MAX_SOURCE_BYTES, SOURCE_TIMEOUT_MS } from '../limits';
-import { download } from './download';
+import { downloadFile } from './download';
 
 export interface SourceDocument extends DocumentMetadata {
   bytes: Buffer;
@@ -20,7 +20,7 @@ export async function fetchDocument(
   storedDocument?: SourceDocument,
   signal?: AbortSignal,
 ): Promise<SourceDocument> {
-  const { url, status, headers, bytes } = await download(sourceUrl, {
+  const { url, status, headers, bytes } = await downloadFile(sourceUrl, {
     sourceUrl,
     headers: {
       Accept: ACCEPTED_TYPES,

@@ -4,7 +4,7 @@ import { ApiError } from '../../../infrastructure/http/api-error';
 import type { Services } from '../../../infrastructure/services';
 import { releaseImage } from '../../media/image-attachment';
 import { storeImage, type StoredImage } from '../../media/store-image';
-import { download } from '../fetching/download';
+import { downloadFile } from '../fetching/download';
 import { IMAGE_TIMEOUT_MS, MAX_IMPORTED_IMAGE_BYTES, MIN_IMAGE_EDGE_PIXELS } from '../limits';
 import type { ImageCandidate } from '../source-item';
 import type { ImportRun } from './import-run';
@@ -22,7 +22,7 @@ async function importCandidate(
   { url, altText }: ImageCandidate,
   currentImageHash: string | null,
 ): Promise<ImportedImage | null> {
-  const { bytes } = await download(url, {
+  const { bytes } = await downloadFile(url, {
     sourceUrl: source.url,
     headers: { Accept: 'image/webp, image/jpeg, image/png' },
     maxBytes: MAX_IMPORTED_IMAGE_BYTES,

@@ -2,7 +2,7 @@ import { DAY_MS, EVENT_WINDOW_DAYS, OCCURRENCE_LEAD_DAYS } from '../limits';
 import { getSeriesKey, type SourceItem } from '../source-item';
 
 /** The age given to a story that must not count as new, which keeps it out of Home's ranking. */
-const UNDATED_STORY_AGE_DAYS = 30;
+const UNDATED_ITEM_AGE_DAYS = 30;
 /** Half of Home's first page: the posts that one import may date as new. */
 const MAX_RECENTLY_DATED_COUNT = 10;
 const HOUR_MS = DAY_MS / 24;
@@ -21,7 +21,7 @@ function isOccurrence({ key }: SourceItem): boolean {
 
 /** Returns the time of an item that is not dated by itself. Stories keep their order in the feed. */
 function getDefaultTime(item: SourceItem, index: number, asOf: number): number {
-  if (item.eventStart === null) return asOf - UNDATED_STORY_AGE_DAYS * DAY_MS - index * 1000;
+  if (item.eventStart === null) return asOf - UNDATED_ITEM_AGE_DAYS * DAY_MS - index * 1000;
   const leadDays = isOccurrence(item) ? OCCURRENCE_LEAD_DAYS : EVENT_WINDOW_DAYS;
   return Date.parse(item.eventStart) - leadDays * DAY_MS;
 }

@@ -7,7 +7,7 @@ import { assertMaxCount, MAX_SOURCE_BYTES } from '../limits';
 import type { ParsedItems, ParsedSource } from '../source-item';
 import { isCalendar, unfoldCharacters } from './calendar/components';
 import { parseCalendar } from './calendar/parse-calendar';
-import { parseStories } from './feed/parse-stories';
+import { parseFeedItems } from './feed/parse-feed-items';
 import type { ParseRequest } from './parse-context';
 import { isWebPage, listFeedUrls } from './web-page';
 
@@ -47,7 +47,7 @@ export function parseSource({ bytes, contentType, ...context }: ParseRequest): P
   const parsedItems =
     kind === 'calendar'
       ? parseCalendar(decodeText(unfoldCharacters(bytes), contentType), context)
-      : parseStories(text, context);
+      : parseFeedItems(text, context);
   return {
     kind,
     isEmptyCalendar: kind === 'calendar' && !/^BEGIN:VEVENT/im.test(text),

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-// The calendar is split into components before ical.js parses their lines, since one bad line
+// The calendar is split into components before ical.js parses their lines, since one invalid line
 // would otherwise fail the whole calendar.
 
 export interface CalendarProperty {

@@ -1,4 +1,4 @@
-import { assertMaxCount, MAX_STORY_COUNT } from '../../limits';
+import { assertMaxCount, MAX_FEED_ITEM_COUNT } from '../../limits';
 import {
   createItemKey,
   type ParsedItems,
@@ -35,9 +35,9 @@ function convertEntry(entry: FeedEntry, key: string, context: ParseContext): Sou
 }
 
 /** Reads an RSS, Atom or JSON feed. */
-export function parseStories(text: string, context: ParseContext): ParsedItems {
+export function parseFeedItems(text: string, context: ParseContext): ParsedItems {
   const entries = listFeedEntries(text);
-  assertMaxCount('item count of a feed', entries.length, MAX_STORY_COUNT);
+  assertMaxCount('item count of a feed', entries.length, MAX_FEED_ITEM_COUNT);
   const items = new Map<string, SourceItem>();
   const skipped: SkippedItem[] = [];
   for (const entry of entries) {
