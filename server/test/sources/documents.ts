@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib';
+
 import { parseSource } from '../../src/features/sources/parsing/parse-source';
 
 export const AS_OF = Date.parse('2027-03-01T12:00:00Z');
@@ -25,7 +27,7 @@ export function createCalendar(...events) {
 
 export function createParseRequest(content, options = {}) {
   return {
-    bytes: Buffer.from(content),
+    gzipBytes: gzipSync(content),
     sourceUrls: ['https://news.example.edu/feeds/all.xml'],
     asOf: AS_OF,
     timeZone: 'Europe/Berlin',

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import * as limits from '../../src/features/sources/limits';
@@ -5,11 +7,11 @@ import { parseInSubprocess } from '../../src/features/sources/parse-in-subproces
 import { parseSource } from '../../src/features/sources/parsing/parse-source';
 import { createCalendar, createParseRequest } from './documents';
 
-/** Larger than a pipe's buffer, with more occurrences than one message holds. */
+/** Has more occurrences than one message holds. */
 const CALENDAR = createCalendar(
   ...['Choir', 'Chess'].map((title) => [
     `SUMMARY:${title}`,
-    `DESCRIPTION:${`${title} practice. `.repeat(20_000)}`,
+    `DESCRIPTION:${title} practice`,
     'DTSTART:20270101T180000',
     'RRULE:FREQ=DAILY',
   ]),
@@ -35,7 +37,7 @@ test("rejects with the parser's message", async () => {
 
 test('names the limits if the parser is killed before it has read the document', async () => {
   vi.spyOn(limits, 'PARSE_TIMEOUT_MS', 'get').mockReturnValue(1);
-  await expect(parseInSubprocess(createParseRequest(CALENDAR))).rejects.toThrow(
+  await expect(parseInSubprocess(createParseRequest(randomBytes(1_000_000)))).rejects.toThrow(
     'parser ended with SIGKILL; its limits are 0.001 s and 1024 MB',
   );
 });

@@ -31,6 +31,13 @@ export function createEvent(title, hours, ...lines) {
   return [`UID:${title}`, `SUMMARY:${title}`, `DTSTART:${formatCalendarTime(hours)}`, ...lines];
 }
 
+/** Runs the same parser without starting a process for each import. */
+export function mockParserProcess() {
+  vi.spyOn(subprocess, 'parseInSubprocess').mockImplementation(async (request) =>
+    parseSource(request),
+  );
+}
+
 /** Starts the server and a site for the file's tests. */
 export function setUpSources(environment = {}) {
   const context = {
@@ -75,10 +82,7 @@ export function setUpSources(environment = {}) {
     },
   };
   beforeAll(async () => {
-    // The same parser, without the start of a process for each import; admin.test.ts has that.
-    vi.spyOn(subprocess, 'parseInSubprocess').mockImplementation(async (request) =>
-      parseSource(request),
-    );
+    mockParserProcess();
     context.site = await startSourceServer();
     context.testServer = await startTestServer({
       environment: { COMMUNITY_TIME_ZONE: 'Europe/Berlin', ...environment },

@@ -14,11 +14,7 @@ const PARSER_URL = new URL(`parser-main${extname(import.meta.url)}`, import.meta
 
 const limitParsers = pLimit(1);
 
-/** The document and its items are streamed: as one message, each would be copied several times. */
-function runParser(
-  { bytes, ...request }: ParseRequest,
-  signal?: AbortSignal,
-): Promise<ParseResult> {
+function runParser(request: ParseRequest, signal?: AbortSignal): Promise<ParseResult> {
   const items: SourceItem[] = [];
   const bodies = new Map<string, string>();
 
@@ -32,7 +28,7 @@ function runParser(
     const parser = fork(PARSER_URL, {
       execArgv: [...process.execArgv, `--max-old-space-size=${MAX_PARSER_HEAP_MEGABYTES}`],
       serialization: 'advanced',
-      stdio: ['pipe', 'ignore', 'ignore', 'ipc'],
+      stdio: 'ignore',
       timeout: PARSE_TIMEOUT_MS,
       killSignal: 'SIGKILL',
       signal,
@@ -47,9 +43,8 @@ function runParser(
       const limits = `${PARSE_TIMEOUT_MS / 1000} s and ${MAX_PARSER_HEAP_MEGABYTES} MB`;
       reject(new Error(`parser ended with ${signalName ?? exitCode}; its limits are ${limits}`));
     });
-    parser.send(request);
-    // A write fails only if the parser has ended, which 'close' reports with the cause.
-    parser.stdin!.on('error', () => {}).end(bytes);
+    // Sending fails only if the parser has ended, which 'close' reports with the cause.
+    parser.send(request, () => {});
   });
 }
 

@@ -1,7 +1,6 @@
 // The entry of the subprocess that `parseInSubprocess` starts.
 
 import { constants, getPriority, setPriority } from 'node:os';
-import { buffer } from 'node:stream/consumers';
 
 import { describeError } from '../../infrastructure/operations/describe-error';
 import { processInBatches } from './importing/batches';
@@ -9,7 +8,7 @@ import type { ParseRequest } from './parsing/parse-context';
 import { parseSource, type ParseResult } from './parsing/parse-source';
 import type { SourceItem } from './source-item';
 
-/** The items come in batches, and then the result without them. */
+/** Batches of items, then the result without them. One large message would stall the server. */
 export type ParserMessage =
   { items: SourceItem[] } | { result: ParseResult } | { errorMessage: string };
 
@@ -23,11 +22,11 @@ async function sendResult(result: ParseResult): Promise<unknown> {
   return sendMessage({ result: { ...result, items: [] } });
 }
 
-process.once('message', async (request: Omit<ParseRequest, 'bytes'>) => {
+process.once('message', async (request: ParseRequest) => {
   // On a busy host, requests get the CPU first.
   setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   try {
-    await sendResult(parseSource({ ...request, bytes: await buffer(process.stdin) }));
+    await sendResult(parseSource(request));
   } catch (error) {
     await sendMessage({ errorMessage: describeError(error) });
   }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { gzipSync } from 'node:zlib';
 
 import { fetchFirstDocument } from './fetching/fetch-document';
 import { assignPostedTimes } from './importing/posted-time';
@@ -8,9 +9,10 @@ import { createWebPageError } from './web-page-error';
 
 async function readDocument(
   location: string,
-): Promise<Pick<ParseRequest, 'bytes' | 'contentType' | 'sourceUrls'>> {
-  if (!/^\s*[a-z]+:\/\//i.test(location))
-    return { bytes: await readFile(location), sourceUrls: [] };
+): Promise<Pick<ParseRequest, 'gzipBytes' | 'contentType' | 'sourceUrls'>> {
+  if (!/^\s*[a-z]+:\/\//i.test(location)) {
+    return { gzipBytes: gzipSync(await readFile(location)), sourceUrls: [] };
+  }
   const { sourceUrl, document } = await fetchFirstDocument(location);
   return { ...document, sourceUrls: [document.url, sourceUrl] };
 }

@@ -4,7 +4,7 @@ import { describeError } from '../../infrastructure/operations/describe-error';
 import type { Services } from '../../infrastructure/services';
 import { getDatabaseTime } from './database-time';
 import { fetchDocument } from './fetching/fetch-document';
-import { importResponse, loadStoredDocument } from './importing/import-response';
+import { getStoredDocument, importResponse } from './importing/import-response';
 import type { ImportSummary, SourceResponse } from './importing/import-response';
 import { assertSourceActive, type Source } from './importing/import-run';
 import { listStoredItems } from './importing/stored-items';
@@ -22,7 +22,7 @@ async function fetchResponse(
 ): Promise<SourceResponse> {
   await assertSourceActive(database, source);
   const fetchedAt = await getDatabaseTime(database);
-  const document = await fetchDocument(source.url, await loadStoredDocument(source), signal);
+  const document = await fetchDocument(source.url, getStoredDocument(source), signal);
   const storedItems = await listStoredItems(database, source.id);
   const parsedSource = await parseInSubprocess(
     {

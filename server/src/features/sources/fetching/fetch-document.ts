@@ -1,11 +1,13 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
 import type { DocumentMetadata } from '../../../infrastructure/database/tables/sources';
 import { MAX_SOURCE_BYTES, SOURCE_TIMEOUT_MS } from '../limits';
 import { downloadFile } from './download';
 
 export interface SourceDocument extends DocumentMetadata {
-  bytes: Buffer;
-  /** True if it was read from the database. */
-  isStored?: boolean;
+  /** Only the parser decompresses it, so that an import holds little of the server's memory. */
+  gzipBytes: Buffer;
 }
 
 const ACCEPTED_TYPES =
@@ -33,7 +35,7 @@ export async function fetchDocument(
   });
   if (status === 304 && storedDocument) return storedDocument;
   const { 'content-type': contentType, etag, 'last-modified': lastModified } = headers;
-  return { url, contentType, etag, lastModified, bytes };
+  return { url, contentType, etag, lastModified, gzipBytes: await promisify(gzip)(bytes) };
 }
 
 /**

@@ -1,6 +1,3 @@
-import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
-
 import { sql } from 'kysely';
 
 import type { Database } from '../../../infrastructure/database/connection';
@@ -27,21 +24,20 @@ export interface ImportSummary {
   skipped: SkippedItem[];
 }
 
-export async function loadStoredDocument(source: Source): Promise<SourceDocument | undefined> {
+export function getStoredDocument(source: Source): SourceDocument | undefined {
   if (source.document === null || source.documentMetadata === null) return undefined;
-  const bytes = await promisify(gunzip)(source.document);
-  return { ...source.documentMetadata, bytes, isStored: true };
+  return { ...source.documentMetadata, gzipBytes: source.document };
 }
 
 /** Stores the document unless a later one is stored, which stops any earlier import. */
 async function storeDocument(
   database: Database,
   source: Source,
-  { document: { bytes, isStored, ...documentMetadata }, fetchedAt }: SourceResponse,
+  { document: { gzipBytes, ...documentMetadata }, fetchedAt }: SourceResponse,
 ): Promise<void> {
   await database
     .updateTable('sources')
-    .set(isStored ? {} : { document: await promisify(gzip)(bytes), documentMetadata })
+    .set(gzipBytes === source.document ? {} : { document: gzipBytes, documentMetadata })
     .set({ fetchedAt })
     .where('id', '=', source.id)
     .where('url', '=', source.url)

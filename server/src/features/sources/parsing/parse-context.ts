@@ -9,6 +9,6 @@ export interface ParseContext {
 }
 
 export interface ParseRequest extends ParseContext {
-  bytes: Buffer;
+  gzipBytes: Buffer;
   contentType?: string;
 }

@@ -1,4 +1,5 @@
 import { isUtf8 } from 'node:buffer';
+import { gunzipSync } from 'node:zlib';
 
 import { decodeBuffer } from 'encoding-sniffer';
 import { detectFeed } from 'feedsmith';
@@ -34,7 +35,8 @@ function skipUndecodableItems({ items, skipped }: ParsedItems): ParsedItems {
 }
 
 /** Reads a feed, a calendar or a web page. Throws if the document as a whole is unusable. */
-export function parseSource({ bytes, contentType, ...context }: ParseRequest): ParseResult {
+export function parseSource({ gzipBytes, contentType, ...context }: ParseRequest): ParseResult {
+  const bytes = gunzipSync(gzipBytes);
   assertMaxCount('document size in bytes', bytes.length, MAX_SOURCE_BYTES);
   const text = decodeText(bytes, contentType).trim();
   if (text === '') throw new Error('document is empty');
