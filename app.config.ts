@@ -35,7 +35,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: bundleId,
-    buildNumber: '1',
+    buildNumber: '2',
     appleTeamId: process.env.APPLE_TEAM_ID || undefined,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
     infoPlist: {
@@ -46,7 +46,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: bundleId,
-    versionCode: 1,
+    versionCode: 2,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // Saved posts are for members only, so they stay out of cloud backups.
     allowBackup: false,
