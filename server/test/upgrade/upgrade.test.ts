@@ -7,6 +7,12 @@ import { signIn } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 import { RELEASE_VERSIONS, restoreRelease } from './restore-release';
 
+/** By release: the moderation log, newest first, and the number of posts on Home. */
+const EXPECTED_CONTENTS = {
+  '1.0.0': { logTypes: ['suspend', 'hide'], postCount: 2 },
+  '1.1.0': { logTypes: ['publish_notice', 'verify', 'suspend', 'hide'], postCount: 3 },
+};
+
 async function describeSchema({ services }) {
   const { rows } = await services.pool.query(`
     select concat_ws(' ', table_name, column_name, data_type, is_nullable, column_default) as line
@@ -14,7 +20,7 @@ async function describeSchema({ services }) {
     union all select indexdef from pg_indexes where schemaname = 'public'
     union all select conname::text from pg_constraint
       where connamespace = 'public'::regnamespace and contype <> 'n'
-    union all select pg_get_triggerdef(oid) from pg_trigger where not tgisinternal
+    union all select pg_get_triggerdef(oid, true) from pg_trigger where not tgisinternal
     union all select proname || regexp_replace(prosrc, '\\s+', ' ', 'g') from pg_proc
       where pronamespace = 'public'::regnamespace`);
   return rows.map(({ line }) => line).sort();
@@ -45,6 +51,7 @@ describe.each(RELEASE_VERSIONS)('the data of release %s', (version) => {
   });
 
   test('is served, and accepts writes', async () => {
+    const { logTypes, postCount } = EXPECTED_CONTENTS[version];
     const news = { title: 'Café reopens', likeCount: 1, isLiked: true, imageWidth: 40 };
     const event = { title: 'Open-air cinema', author: { displayName: 'Zoë' } };
     for (const [url, expectedItems] of [
@@ -55,7 +62,7 @@ describe.each(RELEASE_VERSIONS)('the data of release %s', (version) => {
       ['/me/blocks', [{ displayName: 'Test Member' }]],
       ['/moderation/reports', [{ post: news, reportCount: 1 }]],
       ['/moderation/hidden', [{ post: { title: 'Essays for sale' } }]],
-      ['/moderation/log', [{ type: 'suspend' }, { type: 'hide' }]],
+      ['/moderation/log', logTypes.map((type) => ({ type }))],
     ]) {
       const { body } = await testServer.sendRequest(reader, 'GET', url);
       expect(body.items, url).toMatchObject(expectedItems);
@@ -63,7 +70,7 @@ describe.each(RELEASE_VERSIONS)('the data of release %s', (version) => {
 
     await publishPost(testServer, reader);
     const { body: home } = await testServer.sendRequest(reader, 'GET', '/posts?feed=home');
-    expect(home.items).toHaveLength(3);
+    expect(home.items).toHaveLength(postCount + 1);
     for (const { id } of home.items) {
       const { body } = await testServer.sendRequest(reader, 'PUT', `/posts/${id}/like`);
       expect(body).toEqual({ likeCount: 1, isLiked: true });
