@@ -13,6 +13,7 @@ const ROUNDING_MARGIN_SQL = `interval '1 millisecond'`;
 
 const WINDOW_START_SQL = `as_of - ${RANKING_WINDOW_SQL}`;
 const ORDER_SQL = 'order by rank desc, time desc, id desc';
+const IS_WITHIN_BOUND_SQL = 'rank >= coalesce((table lower_bound), 0)';
 /** A page draws on many buckets, but posts without likes may have to fill it alone. */
 const SAMPLE_SIZE_SQL = `case bucket when 0 then ${ROW_LIMIT_SQL} else ${ROW_LIMIT_SQL} / 4 + 1 end`;
 
@@ -59,7 +60,8 @@ function buildCandidatesSql(asOfSql: string, maxTimeSql: string, conditionSql: s
       from buckets, lateral (${buildBucketScanSql(WINDOW_START_SQL)} limit ${SAMPLE_SIZE_SQL}) newest
       order by rank desc offset (select $limit::integer) limit 1
     )
-    select candidates.* from buckets, lateral (${buildBucketScanSql(minTimeSql)}) candidates`;
+    select candidates.* from buckets, lateral (${buildBucketScanSql(minTimeSql)}) candidates
+    where ${IS_WITHIN_BOUND_SQL}`;
 }
 
 /** Selects the first positions of the ranking window, by score. */
@@ -84,6 +86,7 @@ const UNCHANGED_CANDIDATES_SQL = buildCandidatesSql(
 export const LATER_RANKED_POSITIONS_SQL = `
   with ${UNCHANGED_CANDIDATES_SQL}
   union all
+  -- Posts liked or unliked since the snapshot, with the count that they had in it.
   (
     select rank, time, id from (
       select * from (
@@ -95,7 +98,7 @@ export const LATER_RANKED_POSITIONS_SQL = `
         where created_at between (select $asOf - ${RANKING_WINDOW_SQL}) and as_of
         offset 0
       ) scored
-      where rank >= coalesce((table lower_bound), 0) and ${IS_AFTER_CURSOR_SQL}
+      where ${IS_WITHIN_BOUND_SQL} and ${IS_AFTER_CURSOR_SQL}
       ${ORDER_SQL}
       offset 0 -- Sorts first, so that only as many posts as the page needs are looked up.
     ) scored
