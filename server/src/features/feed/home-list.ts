@@ -2,7 +2,7 @@ import { ApiError } from '../../infrastructure/http/api-error';
 import { IS_LISTED_SQL } from '../posts/post-sql';
 import { buildNewestFirstSql } from './chronological-lists';
 import type { ScrollOrigin } from './page-response';
-import { fillPage, preparePostList, type PostList, type PostPage } from './post-page';
+import { preparePostList, type PostList, type PostPage } from './post-page';
 import {
   FIRST_RANKED_POSITIONS_SQL,
   LATER_RANKED_POSITIONS_SQL,
@@ -52,8 +52,21 @@ export const listHomePosts: PostList<{ origin: ScrollOrigin | null }> = async (p
           origin,
           await listLaterRankedPosts(pool, { viewerId, limit, after, ...origin }),
         );
+  if (rankedPage.hasMore) return rankedPage;
+
   const { asOf } = origin ?? rankedPage;
-  return fillPage(rankedPage, limit, (remainingCount) =>
-    listUnrankedPosts(pool, { viewerId, limit: remainingCount, asOf, after: null }),
-  );
+  const remainingCount = limit - rankedPage.itemCount;
+  const olderPage = await listUnrankedPosts(pool, {
+    viewerId,
+    limit: remainingCount,
+    asOf,
+    after: null,
+  });
+  return {
+    ...rankedPage,
+    itemsJson: [rankedPage.itemsJson, olderPage.itemsJson].filter(Boolean).join(','),
+    itemCount: rankedPage.itemCount + olderPage.itemCount,
+    lastPosition: olderPage.lastPosition ?? rankedPage.lastPosition,
+    hasMore: olderPage.hasMore,
+  };
 };

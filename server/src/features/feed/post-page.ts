@@ -33,7 +33,7 @@ export interface PostPage {
   asOf: string;
   snapshot: string;
   /** Further fields of the response. */
-  extraFields?: object;
+  extraFields: object | null;
 }
 
 interface PageRow {
@@ -54,14 +54,18 @@ export const MAX_ROW_LIMIT = MAX_PAGE_SIZE + 1;
 export const AFTER_TIME_SQL = `(select coalesce($afterTime::timestamptz, 'infinity'))`;
 /** Never null, which would end an index scan on a row comparison early. */
 export const AFTER_ID_SQL = `(select coalesce($afterId::uuid, '00000000-0000-0000-0000-000000000000'))`;
+/** The ids of the page's posts, or null if it is empty. */
+export const PAGE_IDS_SQL = '(select array_agg(page.id) filter (where page.number <= $limit))';
 
 /**
  * Defines a paged list. `positionsSql` selects the `ListPosition` columns of the posts that follow
  * `$afterRank`, `$afterTime` and `$afterId`, in list order; these are null on the first page.
+ * `extraFieldsSql` is a JSON object, and may use `PAGE_IDS_SQL`.
  */
 export function preparePostList<Filter = object>(
   name: string,
   positionsSql: string,
+  extraFieldsSql = 'null',
 ): PostList<Filter> {
   const selectPage = prepareStatement<object, PageRow>(
     name,
@@ -75,7 +79,8 @@ export function preparePostList<Filter = object>(
         'lastPosition', json_agg(page.position) filter (where page.number = $limit) -> 0,
         'hasMore', count(*) > $limit,
         'asOf', ${formatTimeSql(NOW_SQL)},
-        'snapshot', pg_current_snapshot()
+        'snapshot', pg_current_snapshot(),
+        'extraFields', ${extraFieldsSql}
       ) as summary
     from (
       select id, positions as position, row_number() over () as number
@@ -88,22 +93,5 @@ export function preparePostList<Filter = object>(
     const [row] = await selectPage(pool, { afterRank, afterTime, afterId, ...request });
     const { itemsJson, summary } = row!;
     return { itemsJson, ...summary };
-  };
-}
-
-/** Fills the last page of one list with the start of the list that follows it. */
-export async function fillPage(
-  page: PostPage,
-  limit: number,
-  listNextPosts: (limit: number) => Promise<PostPage>,
-): Promise<PostPage> {
-  if (page.hasMore) return page;
-  const nextPage = await listNextPosts(limit - page.itemCount);
-  return {
-    ...page,
-    itemsJson: [page.itemsJson, nextPage.itemsJson].filter(Boolean).join(','),
-    itemCount: page.itemCount + nextPage.itemCount,
-    lastPosition: nextPage.lastPosition ?? page.lastPosition,
-    hasMore: nextPage.hasMore,
   };
 }

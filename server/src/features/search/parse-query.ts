@@ -16,11 +16,17 @@ export interface ParsedQuery {
   exactQuery: string | null;
   /** A tsquery that requires some form of every word but the stop words. */
   looseQuery: string | null;
+  /** `looseQuery` without a frequent prefix, which costs the index more than it narrows the result. */
+  indexQuery: string | null;
+  /** True if a word is probably in no post. */
+  hasUnknownWord: boolean;
   forms: TermForm[];
 }
 
 /** The vectors hold prefixes up to this length as lexemes. */
 const MAX_STORED_PREFIX_LENGTH = 2;
+const SAMPLE_SIZE = 20;
+const MAX_INDEXED_PREFIX_FREQUENCY = 0.2;
 
 const selectSpellings = prepareStatement<{ text: string }, { words: QueryWord[] }>(
   'select-search-spellings',
@@ -33,9 +39,12 @@ const selectSpellings = prepareStatement<{ text: string }, { words: QueryWord[] 
 
 const selectStems = prepareStatement<{ texts: string[] }, Lexeme>(
   'select-search-stems',
-  `select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem,
+  `with sample as materialized (select vector from post_search order by created_at desc limit ${SAMPLE_SIZE})
+  select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem,
     is_spelling_word(text) and (select true from search_words where word = text limit 1) is null
-      as "isAbsent"
+      as "isAbsent",
+    (select count(*)::float8 / ${SAMPLE_SIZE} from sample
+      where vector @@ (select (quote_literal(text) || ':*')::tsquery)) as "prefixFrequency"
   from unnest((select $texts::text[])) text`,
 );
 
@@ -54,18 +63,34 @@ function formatQuery(
   return queries.filter(Boolean).join(' | ') || null;
 }
 
+function formatLooseTerm({ forms }: QueryTerm): string {
+  return `(${forms.map(formatForm).join(' | ')})`;
+}
+
+function listSelectiveTerms(terms: QueryTerm[], lexemes: Map<string, Lexeme>): QueryTerm[] {
+  const isFrequentPrefix = ({ type, text }: TermForm): boolean =>
+    type === 'prefix' && lexemes.get(text)!.prefixFrequency > MAX_INDEXED_PREFIX_FREQUENCY;
+  const selectiveTerms = terms.filter(({ forms }) => !forms.some(isFrequentPrefix));
+  return selectiveTerms.length > 0 ? selectiveTerms : terms;
+}
+
 /** Splits and stems `text` with the functions that index the posts. */
 export async function parseQuery(pool: pg.Pool, text: string): Promise<ParsedQuery> {
   const spellings = (await selectSpellings(pool, { text })).map((row) => listQueryTerms(row.words));
   const texts = spellings.flat().flatMap(({ forms }) => forms.flatMap(listFormTexts));
   const lexemes = new Map((await selectStems(pool, { texts })).map((row) => [row.text, row]));
   const stemmedSpellings = spellings.map((terms) => applyStems(terms, lexemes));
+  const requiredTerms = stemmedSpellings.flat();
   return {
     exactQuery: formatQuery(spellings, (term) => `'${term.text}':A`),
-    looseQuery: formatQuery(
-      stemmedSpellings,
-      ({ forms }) => `(${forms.map(formatForm).join(' | ')})`,
+    looseQuery: formatQuery(stemmedSpellings, formatLooseTerm),
+    indexQuery: formatQuery(
+      stemmedSpellings.map((terms) => listSelectiveTerms(terms, lexemes)),
+      formatLooseTerm,
     ),
-    forms: stemmedSpellings.flat().flatMap(({ forms }) => forms),
+    hasUnknownWord: requiredTerms
+      .map(({ text }) => lexemes.get(text))
+      .some((lexeme) => lexeme?.isAbsent && lexeme.prefixFrequency === 0),
+    forms: requiredTerms.flatMap(({ forms }) => forms),
   };
 }

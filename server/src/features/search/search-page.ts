@@ -1,12 +1,18 @@
-import type { Post, SearchPage, SearchQuery } from '@quadwire/contract';
+import type { Author, SearchPage, SearchQuery } from '@quadwire/contract';
 import type pg from 'pg';
 
-import type { ListPosition, PostList, PostPage } from '../feed/post-page';
+import {
+  preparePostList,
+  type ListPosition,
+  type PostList,
+  type PostPage,
+} from '../feed/post-page';
+import { MATCHING_AUTHORS_SQL } from './author-match-sql';
 import { correctSpelling } from './correct-spelling';
-import { findMatchedWords } from './matched-words';
-import { parseQuery } from './parse-query';
-import { searchAuthors } from './search-authors';
-import { searchPosts } from './search-posts';
+import { findMatchedWords, OCCURRENCES_SQL, type PostOccurrences } from './matched-words';
+import { parseQuery, type ParsedQuery } from './parse-query';
+import { MATCH_POSITIONS_SQL } from './post-match-sql';
+import { listFormTexts } from './query-terms';
 
 type SearchList = PostList<Pick<SearchQuery, 'q' | 'category'>>;
 type SearchFields = Pick<SearchPage, 'authors' | 'correctedQuery' | 'matchedWordIndexes'>;
@@ -14,24 +20,44 @@ type ResultPage = PostPage & { extraFields: SearchFields };
 /** The cursor keeps the correction, so that every page of a scroll has the same query. */
 type SearchPosition = ListPosition & Partial<Pick<SearchPage, 'correctedQuery'>>;
 
+interface MatchDetails {
+  authors: Author[] | null;
+  occurrences: PostOccurrences[];
+}
+
+const listMatches = preparePostList<
+  ParsedQuery & Pick<SearchQuery, 'category'> & Record<'lexemes' | 'prefixes', string[]>
+>(
+  'search-posts',
+  MATCH_POSITIONS_SQL,
+  `json_build_object(
+    'authors', case when (select $afterId::uuid is null and $category::text is null)
+      then ${MATCHING_AUTHORS_SQL} end,
+    'occurrences', ${OCCURRENCES_SQL})`,
+);
+
 async function loadResults(
   pool: pg.Pool,
   { q, category, ...request }: Parameters<SearchList>[1],
   correctedQuery: string | null,
 ): Promise<ResultPage> {
   const query = await parseQuery(pool, correctedQuery ?? q);
-  const page = await searchPosts(pool, { ...request, ...query, category: category ?? null });
-  const posts: Post[] = JSON.parse(`[${page.itemsJson}]`);
-  const postIds = posts.map(({ id }) => id);
+  const page = await listMatches(pool, {
+    ...request,
+    ...query,
+    category,
+    lexemes: query.forms.flatMap(listFormTexts),
+    prefixes: query.forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
+  });
+  const { authors, occurrences } = page.extraFields as MatchDetails;
   const lastPosition: SearchPosition | null = page.lastPosition && {
     ...page.lastPosition,
     correctedQuery,
   };
-  const hasAuthors = request.after === null && category === undefined;
   const extraFields = {
-    authors: hasAuthors ? await searchAuthors(pool, request.viewerId, query) : [],
+    authors: authors ?? [],
     correctedQuery,
-    matchedWordIndexes: await findMatchedWords(pool, postIds, query.forms),
+    matchedWordIndexes: findMatchedWords(occurrences, query.forms),
   };
   return { ...page, lastPosition, extraFields };
 }

@@ -1,9 +1,4 @@
-import type { Author } from '@quadwire/contract';
-import type pg from 'pg';
-
-import { prepareStatement } from '../../infrastructure/database/named-sql';
 import { buildAuthorJsonSql, IS_LISTED_SQL } from '../posts/post-sql';
-import type { ParsedQuery } from './parse-query';
 
 const MAX_AUTHOR_COUNT = 10;
 /** Bounds the work for a query, such as one letter, that matches thousands of names. */
@@ -20,22 +15,12 @@ const IS_EXACT_SQL = 'name_vector @@ (select $exactQuery::tsquery)';
 const IS_MATCH_SQL = 'name_vector @@ (select $looseQuery::tsquery)';
 const IS_VERIFIED_SQL = 'id = any(array(select id from users where verified_at is not null))';
 
-const selectAuthors = prepareStatement<ParsedQuery & { viewerId: string }, { author: Author }>(
-  'search-authors',
-  `select ${buildAuthorJsonSql('matches.id')} as author from (
+/** An array of the matching members with a post that the viewer can list, verified ones first. */
+export const MATCHING_AUTHORS_SQL = `array(
+  select ${buildAuthorJsonSql('matches.id')} from (
     ${buildCandidatesSql(`${IS_VERIFIED_SQL} and (${IS_MATCH_SQL}) is true`)}
     union ${buildCandidatesSql(IS_EXACT_SQL)}
     union ${buildCandidatesSql(IS_MATCH_SQL)}
   ) matches, lateral (select * from users where users.id = matches.id limit 1) member
   order by verified_at is null, ${IS_EXACT_SQL} desc, length(display_name), member.created_at
-  limit ${MAX_AUTHOR_COUNT}`,
-);
-
-/** Lists the matching members who have a post that the viewer can list, verified ones first. */
-export async function searchAuthors(
-  pool: pg.Pool,
-  viewerId: string,
-  query: ParsedQuery,
-): Promise<Author[]> {
-  return (await selectAuthors(pool, { ...query, viewerId })).map(({ author }) => author);
-}
+  limit ${MAX_AUTHOR_COUNT})`;
