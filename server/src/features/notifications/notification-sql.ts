@@ -14,11 +14,13 @@ export function buildHasNoBlockSql(viewerIdSql: string): string {
   return `(${buildIsUnblockedSql(viewerIdSql)}) is not false`;
 }
 
+const VIEWER_ID_SQL = '(select $viewerId::uuid)';
+
 /** The `from` and `where` clauses of the Activity of `$viewerId`. It also needs `$isModerator`. */
 export const ACTIVITY_SOURCE_SQL = `
   from notification_recipients join ${NOTIFICATIONS_WITH_POSTS_SQL} on notifications.id = notification_id
-  where user_id = $viewerId::uuid and ${buildHasNoBlockSql('$viewerId::uuid')}
-    and ${buildIsPermittedSql('$viewerId::uuid', '$isModerator::boolean')}`;
+  where user_id = ${VIEWER_ID_SQL} and ${buildHasNoBlockSql(VIEWER_ID_SQL)}
+    and ${buildIsPermittedSql(VIEWER_ID_SQL, '(select $isModerator::boolean)')}`;
 
 export const UNREAD_NOTIFICATION_COUNT_SQL = `(select count(*)::integer ${ACTIVITY_SOURCE_SQL}
   and not is_read)`;
