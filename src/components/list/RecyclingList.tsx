@@ -1,5 +1,5 @@
 import {
-   
+  // eslint-disable-next-line no-restricted-imports -- This module wraps it.
   FlashList,
   useFlashListContext,
   type FlashListProps,
