@@ -177,11 +177,14 @@ test('results follow edits, hiding, restoring and deleting', async () => {
   }
 });
 
-test.each(['w', '7', 'ä', 'ж', '书', '㌖', 'ﷺ'])('a body of 4,000 times %s is stored and found', async (character) => {
-  const post = await insertText({ body: character.repeat(4000) });
+test.each(['w', '7', 'ä', 'ж', '书', '㌖', 'ﷺ'])(
+  'a body of 4,000 times %s is stored and found',
+  async (character) => {
+    const post = await insertText({ body: character.repeat(4000) });
 
-  expect(await searchIds(character.repeat(120))).toEqual([post.id]);
-});
+    expect(await searchIds(character.repeat(120))).toEqual([post.id]);
+  },
+);
 
 test.each(["'", '\\', ':*', '()', '...'])('%j has no term and finds nothing', async (query) => {
   await insertText({ title: query });
