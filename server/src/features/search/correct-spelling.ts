@@ -5,7 +5,7 @@ import { prepareStatement } from '../../infrastructure/database/named-sql';
 /** A shorter word is near too many others. */
 const MIN_WORD_LENGTH = 4;
 /** The newest posts in which the frequencies of a word's candidates are compared. */
-const SAMPLE_SIZE = 200;
+const SAMPLE_SIZE = 100;
 
 // search_words holds the words of visible posts only. The look-up in post_search also excludes a
 // word that was assigned to a post while that post was being hidden.

@@ -18,15 +18,15 @@ export interface ParsedQuery {
   looseQuery: string | null;
   /** `looseQuery` without a frequent prefix, which costs the index more than it narrows the result. */
   indexQuery: string | null;
-  /** True if a word is probably in no post. */
-  hasUnknownWord: boolean;
+  /** True if every word is frequent among the newest posts. */
+  isFrequent: boolean;
   forms: TermForm[];
 }
 
 /** The vectors hold prefixes up to this length as lexemes. */
 const MAX_STORED_PREFIX_LENGTH = 2;
 const SAMPLE_SIZE = 20;
-const MAX_INDEXED_PREFIX_FREQUENCY = 0.2;
+const MIN_FREQUENT_MATCH_COUNT = 2;
 
 const selectSpellings = prepareStatement<{ text: string }, { words: QueryWord[] }>(
   'select-search-spellings',
@@ -43,8 +43,8 @@ const selectStems = prepareStatement<{ texts: string[] }, Lexeme>(
   select text, (ts_lexize((select stemmer::regdictionary from search_settings), text))[1] as stem,
     is_spelling_word(text) and (select true from search_words where word = text limit 1) is null
       as "isAbsent",
-    (select count(*)::float8 / ${SAMPLE_SIZE} from sample
-      where vector @@ (select (quote_literal(text) || ':*')::tsquery)) as "prefixFrequency"
+    (select count(*) >= ${MIN_FREQUENT_MATCH_COUNT} from sample
+      where vector @@ (select (quote_literal(text) || ':*')::tsquery)) as "isFrequent"
   from unnest((select $texts::text[])) text`,
 );
 
@@ -67,13 +67,6 @@ function formatLooseTerm({ forms }: QueryTerm): string {
   return `(${forms.map(formatForm).join(' | ')})`;
 }
 
-function listSelectiveTerms(terms: QueryTerm[], lexemes: Map<string, Lexeme>): QueryTerm[] {
-  const isFrequentPrefix = ({ type, text }: TermForm): boolean =>
-    type === 'prefix' && lexemes.get(text)!.prefixFrequency > MAX_INDEXED_PREFIX_FREQUENCY;
-  const selectiveTerms = terms.filter(({ forms }) => !forms.some(isFrequentPrefix));
-  return selectiveTerms.length > 0 ? selectiveTerms : terms;
-}
-
 /** Splits and stems `text` with the functions that index the posts. */
 export async function parseQuery(pool: pg.Pool, text: string): Promise<ParsedQuery> {
   const spellings = (await selectSpellings(pool, { text })).map((row) => listQueryTerms(row.words));
@@ -81,16 +74,17 @@ export async function parseQuery(pool: pg.Pool, text: string): Promise<ParsedQue
   const lexemes = new Map((await selectStems(pool, { texts })).map((row) => [row.text, row]));
   const stemmedSpellings = spellings.map((terms) => applyStems(terms, lexemes));
   const requiredTerms = stemmedSpellings.flat();
+  const isFrequentTerm = ({ text }: QueryTerm): boolean => lexemes.get(text)?.isFrequent === true;
+  const isIndexedTerm = (term: QueryTerm, _index: number, terms: QueryTerm[]): boolean =>
+    terms.every(isFrequentTerm) || !isFrequentTerm(term) || term.forms[0]?.type !== 'prefix';
   return {
     exactQuery: formatQuery(spellings, (term) => `'${term.text}':A`),
     looseQuery: formatQuery(stemmedSpellings, formatLooseTerm),
     indexQuery: formatQuery(
-      stemmedSpellings.map((terms) => listSelectiveTerms(terms, lexemes)),
+      stemmedSpellings.map((terms) => terms.filter(isIndexedTerm)),
       formatLooseTerm,
     ),
-    hasUnknownWord: requiredTerms
-      .map(({ text }) => lexemes.get(text))
-      .some((lexeme) => lexeme?.isAbsent && lexeme.prefixFrequency === 0),
+    isFrequent: requiredTerms.every(isFrequentTerm),
     forms: requiredTerms.flatMap(({ forms }) => forms),
   };
 }

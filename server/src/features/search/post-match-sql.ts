@@ -7,16 +7,30 @@ interface MatchGroup {
   indexQuerySql: string;
   /** Rows that are worth testing in list order before the inverted index is used. */
   scanRowLimit: number;
+  shouldScanSql: string;
 }
 
 const EXACT_QUERIES = { querySql: '$exactQuery::tsquery', indexQuerySql: '$exactQuery::tsquery' };
 const LOOSE_QUERIES = { querySql: '$looseQuery::tsquery', indexQuerySql: '$indexQuery::tsquery' };
 
+const IS_FREQUENT_SQL = '(select $isFrequent::boolean)';
+/** Words in fewer titles than this are in few texts, too. */
+const MIN_TITLE_COUNT = 50;
+
+const TITLES = { table: 'title_search', scanRowLimit: 1500, shouldScanSql: IS_FREQUENT_SQL };
+const TEXTS = {
+  table: 'post_search',
+  scanRowLimit: 4000,
+  shouldScanSql: `(${IS_FREQUENT_SQL} or ${MIN_TITLE_COUNT} = cardinality(array(
+    select 1 from title_search where ${buildIsMatchSql(LOOSE_QUERIES.indexQuerySql)}
+    limit (select ${MIN_TITLE_COUNT}))))`,
+};
+
 /** Best first. Each group's query also matches the posts of the groups before it. */
 const MATCH_GROUPS: MatchGroup[] = [
-  { table: 'title_search', ...EXACT_QUERIES, scanRowLimit: 1500 },
-  { table: 'title_search', ...LOOSE_QUERIES, scanRowLimit: 1500 },
-  { table: 'post_search', ...LOOSE_QUERIES, scanRowLimit: 4000 },
+  { ...TITLES, ...EXACT_QUERIES },
+  { ...TITLES, ...LOOSE_QUERIES },
+  { ...TEXTS, ...LOOSE_QUERIES },
 ];
 
 function buildIsMatchSql(querySql: string): string {
@@ -43,11 +57,11 @@ function buildRowLimitSql(rank: number): string {
 /**
  * Selects a page of a group's matches, newest first. The inverted index returns all matches
  * unordered, which is slow for a frequent term, and a scan in list order is slow for a rare one. So
- * a bounded scan runs first, unless its first tenth has no match, and the index only if the page is
- * not full. "is true" keeps the planner from using a condition as an index condition.
+ * a bounded scan may run first, unless its first tenth has no match, and the index only if the page
+ * is not full. "is true" keeps the planner from using a condition as an index condition.
  */
 function buildGroupSql(
-  { table, querySql, indexQuerySql, scanRowLimit }: MatchGroup,
+  { table, querySql, indexQuerySql, scanRowLimit, shouldScanSql }: MatchGroup,
   rank: number,
 ): string {
   const isAfterCursorSql = `(created_at, id) < ((select case $afterRank::integer
@@ -58,7 +72,9 @@ function buildGroupSql(
       select * from ${table} where ${isAfterCursorSql}
       order by created_at desc, id desc limit ${rowLimit}
     ) posts
-    where not (select $hasUnknownWord::boolean) and ${isIncludedSql}`;
+    where ${isIncludedSql}`;
+  const scanSql = `${buildScanSql(scanRowLimit)}
+    and ${shouldScanSql} and exists (${buildScanSql(scanRowLimit / 10)})`;
   // `offset 0` sorts first, so that only as many titles as the page needs are looked up.
   const buildPageSql = (matchesSql: string): string => `
     select ${rank} as rank, * from (${matchesSql} order by time desc, id desc offset 0) matches
@@ -66,9 +82,7 @@ function buildGroupSql(
 
   return `
     with row_limit as (${buildRowLimitSql(rank)}),
-    scanned as (
-      ${buildPageSql(`${buildScanSql(scanRowLimit)} and exists (${buildScanSql(scanRowLimit / 10)})`)}
-    ),
+    scanned as (${buildPageSql(scanSql)}),
     indexed as materialized (
       select created_at as time, id from ${table} posts
       where ${buildIsMatchSql(indexQuerySql)} and ${isIncludedSql} and (${isAfterCursorSql}) is true

@@ -24,8 +24,8 @@ export interface Lexeme {
   stem: string | null;
   /** True if no post holds the text as a word. */
   isAbsent: boolean;
-  /** The fraction of the newest posts that hold a word which starts with the text. */
-  prefixFrequency: number;
+  /** True if several of the newest posts hold a word that starts with the text. */
+  isFrequent: boolean;
 }
 
 /** Longer texts are neither joined nor split, which bounds the size of a query. */
