@@ -59,7 +59,8 @@ test('the last moderator who can moderate is warned before deleting the account'
   const suspensionUrl = `/moderation/members/${otherModerator.id}/suspension`;
   await backend.sendRequest(moderator, 'PUT', suspensionUrl, { durationDays: 30, reason: 'Spam' });
   await deleteRow.click();
-  await expect(dialog).toContainText(/You're the last moderator.*can't be\sundone/s);
+  await expect(dialog.getByRole('heading')).toHaveText("You're the last moderator");
+  await expect(dialog).toContainText("This can't be undone.");
   await getButton(dialog, 'Delete account').click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
 });
