@@ -24,7 +24,7 @@ export interface Lexeme {
   stem: string | null;
   /** True if no post holds the text as a word. */
   isAbsent: boolean;
-  /** True if several of the newest posts hold a word that starts with the text. */
+  /** True if the text is an optional prefix that starts a word in many posts. */
   isFrequent: boolean;
 }
 
@@ -80,6 +80,12 @@ export function listQueryTerms(words: QueryWord[]): QueryTerm[] {
     (text): QueryTerm => ({ text, isWholeWord: false, forms: [{ type: 'lexeme', text }] }),
   );
   return [...spacedTerms, ...unspacedTerms];
+}
+
+/** Lists the terms that end in a prefix, unless the index would have no other term to look up. */
+export function listOptionalPrefixTerms(terms: QueryTerm[]): QueryTerm[] {
+  const prefixTerms = terms.filter(({ forms }) => forms[0]?.type === 'prefix');
+  return prefixTerms.length < terms.length ? prefixTerms : [];
 }
 
 /**

@@ -8,9 +8,9 @@ import {
   type PostPage,
 } from '../feed/post-page';
 import { MATCHING_AUTHORS_SQL } from './author-match-sql';
-import { correctSpelling } from './correct-spelling';
+import type { TextQueries } from './format-query';
 import { findMatchedWords, OCCURRENCES_SQL, type PostOccurrences } from './matched-words';
-import { parseQuery, type ParsedQuery } from './parse-query';
+import { parseQuery } from './parse-query';
 import { MATCH_POSITIONS_SQL } from './post-match-sql';
 import { listFormTexts } from './query-terms';
 
@@ -26,7 +26,7 @@ interface MatchDetails {
 }
 
 const listMatches = preparePostList<
-  ParsedQuery & Pick<SearchQuery, 'category'> & Record<'lexemes' | 'prefixes', string[]>
+  TextQueries & Pick<SearchQuery, 'category'> & Record<'lexemes' | 'prefixes', string[]>
 >(
   'search-posts',
   MATCH_POSITIONS_SQL,
@@ -38,16 +38,16 @@ const listMatches = preparePostList<
 
 async function loadResults(
   pool: pg.Pool,
-  { q, category, ...request }: Parameters<SearchList>[1],
+  { category, ...request }: Parameters<SearchList>[1],
+  queries: TextQueries,
   correctedQuery: string | null,
 ): Promise<ResultPage> {
-  const query = await parseQuery(pool, correctedQuery ?? q);
   const page = await listMatches(pool, {
     ...request,
-    ...query,
+    ...queries,
     category,
-    lexemes: query.forms.flatMap(listFormTexts),
-    prefixes: query.forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
+    lexemes: queries.forms.flatMap(listFormTexts),
+    prefixes: queries.forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
   });
   const { authors, occurrences } = page.extraFields as MatchDetails;
   const lastPosition: SearchPosition | null = page.lastPosition && {
@@ -57,7 +57,7 @@ async function loadResults(
   const extraFields = {
     authors: authors ?? [],
     correctedQuery,
-    matchedWordIndexes: findMatchedWords(occurrences, query.forms),
+    matchedWordIndexes: findMatchedWords(occurrences, queries.forms),
   };
   return { ...page, lastPosition, extraFields };
 }
@@ -69,11 +69,11 @@ function hasResults({ itemCount, extraFields }: ResultPage): boolean {
 /** Searches for `q`, and for a near spelling of it if nothing matches. */
 export const loadSearchPage: SearchList = async (pool, request) => {
   const after: SearchPosition | null = request.after;
-  const page = await loadResults(pool, request, after?.correctedQuery ?? null);
-  if (after !== null || hasResults(page)) return page;
+  const correctedQuery = after?.correctedQuery ?? null;
+  const { queries, correction } = await parseQuery(pool, correctedQuery ?? request.q);
+  const page = await loadResults(pool, request, queries, correctedQuery);
+  if (after !== null || hasResults(page) || correction === null) return page;
 
-  const correctedQuery = await correctSpelling(pool, request.q);
-  if (correctedQuery === null) return page;
-  const correctedPage = await loadResults(pool, request, correctedQuery);
+  const correctedPage = await loadResults(pool, request, correction.queries, correction.text);
   return hasResults(correctedPage) ? correctedPage : page;
 };

@@ -18,6 +18,7 @@ import { reviewMailMigration } from './migrations/0014-review-mail';
 import { sourcesMigration } from './migrations/0015-sources';
 import { searchTermsMigration } from './migrations/0016-search-terms';
 import { searchIndexMigration } from './migrations/0017-search-index';
+import { searchPeriodsMigration } from './migrations/0018-search-periods';
 
 function createMigration(statements: string): Migration {
   return {
@@ -46,6 +47,7 @@ const migrations: Record<string, Migration> = {
   '0015-sources': createMigration(sourcesMigration),
   '0016-search-terms': createMigration(searchTermsMigration),
   '0017-search-index': createMigration(searchIndexMigration),
+  '0018-search-periods': createMigration(searchPeriodsMigration),
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
