@@ -4,7 +4,7 @@ import { MAX_CHECKED_POST_COUNT } from '@quadwire/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
-import { MAX_CHANGE_COUNT } from '../../src/features/sync/change-log';
+import { MAX_CHANGE_COUNT, MAX_LOG_ROW_COUNT } from '../../src/features/sync/change-log';
 import { pruneChangeLogJob } from '../../src/features/sync/jobs';
 import { MAX_WHOLE_POST_COUNT } from '../../src/features/sync/poll';
 import { decodePosition, encodePosition } from '../../src/features/sync/poll-position';
@@ -70,6 +70,19 @@ test('lists no changes if too many posts have changed', async () => {
   await sql`insert into likes (post_id, user_id) select id, author_id from posts`.execute(
     community.database,
   );
+  expect((await sendPoll()).changes).toBeNull();
+});
+
+test("counts a post's likes as one change, and lists none if the log has too many rows", async () => {
+  const [post] = await insertPosts(1);
+  const sendPoll = await startPolling(community, community.reader);
+  const insertDeltas = (rowCount) =>
+    sql`insert into like_deltas (post_id, post_created_at, previous_like_count)
+      select ${post.id}, now(), generate_series(1, ${rowCount})`.execute(community.database);
+
+  await insertDeltas(MAX_LOG_ROW_COUNT);
+  expect((await sendPoll()).changes.engagements).toMatchObject([{ id: post.id }]);
+  await insertDeltas(MAX_LOG_ROW_COUNT + 1);
   expect((await sendPoll()).changes).toBeNull();
 });
 

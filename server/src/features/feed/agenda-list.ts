@@ -1,6 +1,6 @@
 import type { EventRangeQuery } from '@quadwire/contract';
 
-import { IS_LISTED_SQL } from '../posts/post-sql';
+import { IS_LISTED_SQL, VIEWER_ID_SQL } from '../posts/post-sql';
 import { MAX_SHORT_DURATION_SQL } from './event-lists';
 import { AFTER_ID_SQL, MAX_ROW_LIMIT, preparePostList, type PostList } from './post-page';
 
@@ -45,7 +45,7 @@ const listAllEvents = preparePostList<EventRange>(
 const listAttendedEvents = preparePostList<EventRange>(
   'list-attended-events',
   `${buildPositionsSql(
-    'id = any(array(select post_id from attendances where user_id = (select $viewerId::uuid)))',
+    `id = any(array(select post_id from attendances where user_id = ${VIEWER_ID_SQL}))`,
   )}
   order by time, id`,
 );

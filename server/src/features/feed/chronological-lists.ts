@@ -1,6 +1,6 @@
 import type { PostCategory } from '@quadwire/contract';
 
-import { IS_LISTED_SQL } from '../posts/post-sql';
+import { IS_LISTED_SQL, VIEWER_ID_SQL } from '../posts/post-sql';
 import { AFTER_ID_SQL, AFTER_TIME_SQL, preparePostList, type PostList } from './post-page';
 
 /** Selects the positions after the cursor that satisfy `conditionSql`, newest first. */
@@ -25,5 +25,5 @@ export const categoryLists: Record<PostCategory, PostList> = {
 
 export const listOwnPosts = preparePostList(
   'list-own-posts',
-  buildNewestFirstSql(`author_id = (select $viewerId::uuid) and status <> 'deleted'`),
+  buildNewestFirstSql(`author_id = ${VIEWER_ID_SQL} and status <> 'deleted'`),
 );

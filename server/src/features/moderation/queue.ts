@@ -1,10 +1,4 @@
-import type {
-  ModerationItem,
-  ModerationSummary,
-  Page,
-  PageQuery,
-  ReviewCounts,
-} from '@quadwire/contract';
+import type { ModerationItem, ModerationSummary, Page, PageQuery } from '@quadwire/contract';
 import { sql, type RawBuilder } from 'kysely';
 
 import type { Database } from '../../infrastructure/database/connection';
@@ -18,7 +12,8 @@ import {
   loadQueueEntries,
   type QueueEntry,
 } from './queue-entries';
-import { IS_REPORTED_SQL, REVIEW_COUNTS_SQL } from './review-sql';
+import { getReviewCounts } from './review-counts';
+import { IS_REPORTED_SQL } from './review-sql';
 
 interface Queue {
   filter: RawBuilder<boolean>;
@@ -95,8 +90,6 @@ export async function getModerationSummary(
   database: Database,
   moderatorId: string,
 ): Promise<ModerationSummary> {
-  const { counts } = await database
-    .selectNoFrom(sql.raw<ReviewCounts>(REVIEW_COUNTS_SQL).as('counts'))
-    .executeTakeFirstOrThrow();
+  const counts = await getReviewCounts(database);
   return { ...counts, isLastModerator: await isLastModerator(database, moderatorId) };
 }

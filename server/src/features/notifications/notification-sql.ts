@@ -1,4 +1,4 @@
-import { buildIsReadableSql, buildIsUnblockedSql } from '../posts/post-sql';
+import { buildIsReadableSql, buildIsUnblockedSql, VIEWER_ID_SQL } from '../posts/post-sql';
 
 export const NOTIFICATIONS_WITH_POSTS_SQL = `(notifications
   left join posts on posts.id = notifications.post_id)`;
@@ -13,8 +13,6 @@ export function buildIsPermittedSql(viewerIdSql: string, isModeratorSql: string)
 export function buildHasNoBlockSql(viewerIdSql: string): string {
   return `(${buildIsUnblockedSql(viewerIdSql)}) is not false`;
 }
-
-const VIEWER_ID_SQL = '(select $viewerId::uuid)';
 
 /** The `from` and `where` clauses of the Activity of `$viewerId`. It also needs `$isModerator`. */
 export const ACTIVITY_SOURCE_SQL = `

@@ -38,9 +38,10 @@ export function buildIsReadableSql(viewerIdSql: string, isModeratorSql: string):
     or posts.status = 'hidden' and (posts.author_id = ${viewerIdSql} or ${isModeratorSql}))`;
 }
 
+export const VIEWER_ID_SQL = '(select $viewerId::uuid)';
 /** True if lists show the post to `$viewerId`. */
 export const IS_LISTED_SQL = `(posts.status = 'visible'
-  and ${buildIsUnblockedSql('(select $viewerId::uuid)')})`;
+  and ${buildIsUnblockedSql(VIEWER_ID_SQL)})`;
 export const IS_READABLE_SQL = buildIsReadableSql('$viewerId::uuid', '$isModerator::boolean');
 
 /** Returns SQL for the contract's `Author` with the id `userIdSql`, of type json, or null. */
@@ -72,15 +73,15 @@ export const POST_FIELDS_SQL = `
     posts.source_url as "sourceUrl",
     posts.attendee_count as "attendeeCount",
     posts.attendee_count > 0 and (select true from attendances
-      where attendances.user_id = (select $viewerId::uuid)
+      where attendances.user_id = ${VIEWER_ID_SQL}
       and attendances.post_id = posts.id) is not null as "isAttending",
     posts.like_count as "likeCount",
     (select true from likes
-      where likes.user_id = (select $viewerId::uuid)
+      where likes.user_id = ${VIEWER_ID_SQL}
       and likes.post_id = posts.id) is not null as "isLiked",
-    exists (select from bookmarks where bookmarks.user_id = (select $viewerId::uuid)
+    exists (select from bookmarks where bookmarks.user_id = ${VIEWER_ID_SQL}
       and bookmarks.post_id = posts.id) as "isBookmarked",
-    exists (select from reports where reports.reporter_id = (select $viewerId::uuid)
+    exists (select from reports where reports.reporter_id = ${VIEWER_ID_SQL}
       and reports.post_id = posts.id) as "isReportedByViewer",
     ${formatTimeSql('posts.created_at')} as "createdAt",
     ${formatTimeSql('posts.edited_at')} as "editedAt"`;

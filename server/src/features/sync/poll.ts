@@ -3,6 +3,7 @@ import type pg from 'pg';
 
 import type { Viewer } from '../../infrastructure/identity/viewer';
 import type { Services } from '../../infrastructure/services';
+import { getReviewCounts } from '../moderation/review-counts';
 import { MAX_CHANGE_COUNT, readChangeLog, type Change, type ChangeKind } from './change-log';
 import { decodePosition, encodePosition } from './poll-position';
 import { comparePosts, listAuthors } from './post-changes';
@@ -58,7 +59,12 @@ export async function pollChanges(
 ): Promise<RecentPosts> {
   const previousPosition = decodePosition(authSecret, viewer.id, query.position);
   const { position, asOf, status, entries } = await readChangeLog(pool, viewer, previousPosition);
-  const fields = { status, position: encodePosition(authSecret, viewer.id, position), asOf };
+  const reviewCounts = viewer.isModerator ? await getReviewCounts(pool) : null;
+  const fields = {
+    status: { ...status, isSuspended: viewer.isSuspended, reviewCounts },
+    position: encodePosition(authSecret, viewer.id, position),
+    asOf,
+  };
 
   if (entries !== null && canListChanges(entries)) {
     const items = await listNewPostsById(pool, viewer.id, selectIds(entries, ['created']));

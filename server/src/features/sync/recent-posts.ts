@@ -8,7 +8,7 @@ import {
 import type pg from 'pg';
 
 import { prepareStatement } from '../../infrastructure/database/named-sql';
-import { formatTimeSql, IS_LISTED_SQL } from '../posts/post-sql';
+import { formatTimeSql, IS_LISTED_SQL, VIEWER_ID_SQL } from '../posts/post-sql';
 
 const IS_AFTER_SINCE_SQL = `created_at >
   (select coalesce($since::timestamptz, now() - interval '${MAX_COMMIT_DELAY_SECONDS} seconds'))`;
@@ -20,7 +20,7 @@ function buildStubsSql(conditionSql: string, limit: number): string {
     ${formatTimeSql('event_start')} as "eventStart",
     ${formatTimeSql('event_end')} as "eventEnd"
   from posts
-  where ${IS_LISTED_SQL} and author_id <> (select $viewerId::uuid) and ${conditionSql}
+  where ${IS_LISTED_SQL} and author_id <> ${VIEWER_ID_SQL} and ${conditionSql}
   order by created_at desc, id desc
   limit ${limit})`;
 }

@@ -26,6 +26,11 @@ type PoolLimits = Pick<Config, 'databasePoolSize' | 'statementTimeoutMs'>;
 /** Bounds both connecting and waiting for a free connection. */
 const CONNECTION_TIMEOUT_MS = 5000;
 const IDLE_TIMEOUT_MS = 10_000;
+/**
+ * PostgreSQL plans a prepared statement on every call while its estimated cost exceeds the average
+ * of the connection's earlier plans, as it does after a table has grown.
+ */
+const MAX_CONNECTION_LIFETIME_SECONDS = 600;
 
 function getLimitOptions({ databasePoolSize, statementTimeoutMs }: PoolLimits): pg.PoolConfig {
   // Longer than any statement or idle period, so only a connection with a lost peer reaches it.
@@ -55,6 +60,7 @@ export function createPool(
     options: '-c jit=off -c timezone=UTC',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    maxLifetimeSeconds: MAX_CONNECTION_LIFETIME_SECONDS,
     ...(limits && getLimitOptions(limits)),
   });
   pool.on('error', onError);
