@@ -94,6 +94,14 @@ describe('cancelling', () => {
   });
 });
 
+function postponeNextJob() {
+  const { jobQueue } = context.testServer.services;
+  const { enqueueJob } = jobQueue;
+  vi.spyOn(jobQueue, 'enqueueJob').mockImplementationOnce((transaction, job, payload) =>
+    enqueueJob(transaction, job, payload, { startTime: new Date(EVENT.eventStart) }),
+  );
+}
+
 describe('an event that is removed', () => {
   test('by moving to News tells those going, and loses its attendees and cancellation', async () => {
     await updatePostRow({ cancelledAt: new Date(), cancellationNote: 'Snow' });
@@ -156,16 +164,12 @@ describe('an event that is removed', () => {
     "just before its author's deletion still tells those going (reported: %s)",
     async (isReported) => {
       const { testServer, author, attendee, post } = context;
-      const { jobQueue } = testServer.services;
       if (isReported) {
         await testServer.sendRequest(attendee, 'POST', `/posts/${post.id}/report`, {
           reason: 'spam',
         });
       }
-      const { enqueueJob } = jobQueue;
-      vi.spyOn(jobQueue, 'enqueueJob').mockImplementationOnce((transaction, job, payload) =>
-        enqueueJob(transaction, job, payload, { startTime: new Date(EVENT.eventStart) }),
-      );
+      postponeNextJob();
       await sendAsAuthor('DELETE', '');
       await testServer.sendRequest(author, 'DELETE', '/me');
       await tombstoneExpiryJob.run(testServer.services);
@@ -179,6 +183,27 @@ describe('an event that is removed', () => {
         testServer.database,
       );
       expect(rows).toHaveLength(isReported ? 1 : 0);
+    },
+  );
+
+  test.each(['before', 'after'])(
+    'by moving to News, and deleted %s those going are told, stays in their Activity',
+    async (deletionOrder) => {
+      if (deletionOrder === 'before') postponeNextJob();
+      await sendAsAuthor('PATCH', '', { category: 'news' });
+      await waitForJobs(context.testServer);
+      await sendAsAuthor('DELETE', '');
+      await skipStartDelays(context.testServer, 'dispatch-notification');
+
+      expect(await listActivity()).toMatchObject([
+        { kind: 'event_deleted', deletedTitle: null, postId: null },
+      ]);
+      const message =
+        deletionOrder === 'before'
+          ? 'An event you were going to was removed'
+          : 'No longer an event';
+      expect(listPushes()).toMatchObject([{ message }]);
+      expect(await listAttendances()).toEqual([]);
     },
   );
 

@@ -22,7 +22,8 @@ export async function notifyOfDeletion(
 ): Promise<void> {
   const postId = post.id;
   await eraseNotificationDetails(transaction, postId);
-  if (post.attendeeCount === 0) return;
+  // A former event has attendees only until the job of its `event_withdrawn` has notified them.
+  if (post.attendeeCount === 0 || post.eventStart === null) return;
   const deletedTitle = post.status === 'visible' ? post.title : null;
   await removeAttendees(transaction, jobQueue, post, { kind: 'event_deleted', deletedTitle });
 }

@@ -23,6 +23,13 @@ const selectNotifications = prepareStatement<
     order by notification_id desc limit $limit) item`,
 );
 
+/** Reports an event that left Events, and whose post was then deleted, as deleted. */
+function convertDeletedWithdrawal(notification: Notification): Notification {
+  return notification.kind === 'event_withdrawn' && notification.postId === null
+    ? { ...notification, kind: 'event_deleted', deletedTitle: null }
+    : notification;
+}
+
 /** Returns the newest first. A null `limit` returns all. */
 export async function findNotifications(
   executor: Executor,
@@ -31,7 +38,9 @@ export async function findNotifications(
   beforeId = MAX_BIGINT,
 ): Promise<Notification[]> {
   const [row] = await selectNotifications(executor, { viewerId, isModerator, beforeId, limit });
-  return (row?.items ?? []).map(({ details, ...item }) => ({ ...item, ...details }));
+  return (row?.items ?? []).map(({ details, ...item }) =>
+    convertDeletedWithdrawal({ ...item, ...details }),
+  );
 }
 
 export async function listNotifications(

@@ -6,6 +6,7 @@ export const NOTIFICATIONS_WITH_POSTS_SQL = `(notifications
 /** Returns SQL that is true unless the notification would show a post that the user may not see. */
 export function buildIsPermittedSql(viewerIdSql: string, isModeratorSql: string): string {
   return `(notifications.post_id is null or notifications.kind = 'event_deleted'
+    or notifications.kind = 'event_withdrawn' and coalesce(posts.status, 'deleted') = 'deleted'
     or ${buildIsReadableSql(viewerIdSql, isModeratorSql)})`;
 }
 

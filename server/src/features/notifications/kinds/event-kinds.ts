@@ -26,6 +26,8 @@ const IS_ATTENDEE_SQL = `exists (select from attendances
   where attendances.post_id = posts.id and attendances.user_id = users.id)`;
 const IS_OTHER_ATTENDEE_SQL = `${IS_ATTENDEE_SQL} and users.id <> posts.author_id`;
 
+const REMOVAL_TEXT = 'An event you were going to was removed';
+
 function appendLocation(text: string, location: string | null): string {
   return location === null ? text : `${text} · ${location}`;
 }
@@ -100,9 +102,10 @@ export const EVENT_KINDS: KindDefinitions<'new_event' | (NotificationKind & `eve
   },
   event_withdrawn: {
     audienceSql: IS_OTHER_ATTENDEE_SQL,
-    isCurrentSql: `posts.category <> 'event'`,
+    isCurrentSql: `posts.category is distinct from 'event'`,
     collapseGroup: 'event_status',
-    buildPush: (_content, { postTitle }) => ({ title: postTitle, body: 'No longer an event' }),
+    buildPush: (_content, { postTitle }) =>
+      postTitle === '' ? { body: REMOVAL_TEXT } : { title: postTitle, body: 'No longer an event' },
     onDispatch: deleteAttendances,
   },
   event_deleted: {
@@ -110,7 +113,7 @@ export const EVENT_KINDS: KindDefinitions<'new_event' | (NotificationKind & `eve
     collapseGroup: 'event_status',
     buildPush: ({ deletedTitle }) => ({
       title: deletedTitle ?? undefined,
-      body: 'An event you were going to was removed',
+      body: REMOVAL_TEXT,
     }),
     onDispatch: deleteAttendances,
   },
