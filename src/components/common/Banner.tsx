@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/common/useAnnouncement';
-import { createThemedStyles, radii, sizes, spacing, typography, useTheme } from '../../theme';
+import {
+  createThemedStyles,
+  radii,
+  sizes,
+  spacing,
+  typography,
+  useIsLargeText,
+  useTheme,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 
@@ -27,12 +35,13 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = tone === 'error' ? 'errorText' : 'textSecondary';
   const firstLineHeight = typography.footnote.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(message);
   return (
     <View style={[styles.banner, styles[tone], isRounded && styles.rounded, style]}>
-      <View style={styles.content}>
+      <View style={[styles.content, isLargeText && styles.fullWidth]}>
         {LeadingIcon && (
           <View style={[styles.icon, { height: firstLineHeight }]}>
             <LeadingIcon size={16} color={colors[color]} />
@@ -50,14 +59,17 @@ export function Banner({
 const useStyles = createThemedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
   },
   neutral: { backgroundColor: colors.controlBackground },
   error: { backgroundColor: colors.errorBackground },
   rounded: { borderRadius: radii.group },
   content: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingVertical: 9 },
+  fullWidth: { minWidth: '100%' },
   icon: { justifyContent: 'center' },
   message: { flex: 1 },
   action: { maxWidth: '50%', marginRight: -sizes.screenMargin },

@@ -29,7 +29,11 @@ export function TabHeader({ title, status, action }: TabHeaderProps): ReactEleme
     <View style={styles.header}>
       <View style={styles.titleGroup}>
         {title === undefined && <Logo size={sizes.icon} />}
-        <AppText role="heading" variant="tabTitle" maxFontSizeMultiplier={barMaxFontScale}>
+        <AppText
+          role="heading"
+          variant="tabTitle"
+          maxFontSizeMultiplier={title === undefined ? 1 : barMaxFontScale}
+        >
           {title ?? t('common.appName')}
         </AppText>
         {status !== undefined && (

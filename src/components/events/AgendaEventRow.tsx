@@ -40,10 +40,10 @@ export const AgendaEventRow = memo(function AgendaEventRow({
       testID="agenda-event"
       aria-label={[title, status, rangeText, eventLocation, countText].filter(Boolean).join('. ')}
       onPress={() => navigation.navigate('PostDetail', { postId: event.id })}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.stackedRow]}
     >
       <AgendaTimeColumn event={event} dayMs={dayMs} />
-      <View style={styles.text}>
+      <View style={[styles.text, isLargeText && styles.stackedText]}>
         <AppText variant="agendaTitle">{title}</AppText>
         <View style={styles.details}>
           <AttendanceChip event={event} />
@@ -71,7 +71,9 @@ export const AgendaEventRow = memo(function AgendaEventRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { alignItems: 'flex-start', paddingVertical: 11 },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
   text: { flex: 1, gap: 2 },
+  stackedText: { minWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   facts: { flexDirection: 'row', maxWidth: '100%' },
   location: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, useTheme } from '../../theme';
+import { barMaxFontScale, sizes, spacing, useTheme } from '../../theme';
 import type { AgendaSummary } from '../../utils/agendaSummary';
 import { AppText } from '../common';
 import { AgendaPressable } from './AgendaPressable';
@@ -30,10 +30,22 @@ export function AgendaLine({ summary }: { summary: AgendaSummary | undefined }):
         <CalendarCheckIcon size={sizes.smallIcon} color={colors.textPrimary} />
       </View>
       <View style={styles.text}>
-        <AppText variant="excerpt" weight="semibold" numberOfLines={1} style={styles.lead}>
+        <AppText
+          variant="excerpt"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={barMaxFontScale}
+          style={styles.lead}
+        >
           {lead}
         </AppText>
-        <AppText variant="excerpt" color="textSecondary" numberOfLines={1} style={styles.detail}>
+        <AppText
+          variant="excerpt"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={barMaxFontScale}
+          style={styles.detail}
+        >
           {detail}
         </AppText>
       </View>

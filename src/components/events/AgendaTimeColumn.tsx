@@ -4,10 +4,11 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useClock } from '../../hooks/common/useClock';
 import { useCampusTimeZone } from '../../store/communityConfig';
+import { spacing, useIsLargeText } from '../../theme';
 import { shiftDay } from '../../utils/agendaDays';
 import { formatTime, uses24HourClock } from '../../utils/dateFormat';
 import { getEventDays } from '../../utils/eventDays';
@@ -22,10 +23,11 @@ interface AgendaTimeColumnProps {
   dayMs: number;
 }
 
-/** The start above the end. An event that began on an earlier day reads "Until" above its end. */
+/** The start, then the end. An event that began on an earlier day reads "Until" before its end. */
 export function AgendaTimeColumn({ event, dayMs }: AgendaTimeColumnProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const width = (useClock(uses24HourClock) ? 50 : 68) * fontScale;
   const { firstDayMs, lastDayMs } = getEventDays(event, useCampusTimeZone());
   const { eventStart, eventEnd, isAllDay } = event;
@@ -46,13 +48,17 @@ export function AgendaTimeColumn({ event, dayMs }: AgendaTimeColumnProps): React
   const startText = useClock(formatStart);
   const endText = useClock(formatEnd);
   return (
-    <View style={{ width }}>
+    <View style={isLargeText ? styles.line : { width }}>
       <AppText variant="excerpt" weight="bold" style={{ marginTop: 1 }}>
         {startText}
       </AppText>
       <AppText variant="caption" color="textTertiary">
-        {endText}
+        {isLargeText && endText && (isAllDay || firstDayMs === dayMs) ? `– ${endText}` : endText}
       </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+});

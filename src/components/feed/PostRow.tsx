@@ -60,7 +60,9 @@ function PostRowContent({
   const label = usePostRowLabel(post, excerpt, isNew);
   const hasImage = post.imagePath !== null;
   const isFeatured = canBeFeatured && hasImage;
-  const isImageAboveText = useIsLargeText() || isFeatured;
+  const isLargeText = useIsLargeText();
+  const isImageAboveText = isLargeText || isFeatured;
+  const ageText = post.editedAt === null ? age : `${age} · ${t('post.edited')}`;
   const leadTitleVariant = isImageAboveText ? 'featuredTitle' : 'detailTitle';
 
   return (
@@ -104,17 +106,21 @@ function PostRowContent({
             <PostImage post={post} size="thumbnail" style={styles.thumbnail} />
           )}
         </View>
-        <View style={styles.byline}>
+        <View style={[styles.byline, isLargeText && styles.stackedByline]}>
           <Avatar memberId={post.author.id} name={post.author.displayName} size={20} />
           <AuthorName
             author={post.author}
             variant="caption"
             color="textTertiary"
             numberOfLines={1}
-            style={styles.author}
+            style={[styles.author, isLargeText && styles.stackedAuthor]}
           />
-          <AppText variant="caption" color="textTertiary" style={styles.age}>
-            {post.editedAt === null ? ` · ${age}` : ` · ${age} · ${t('post.edited')}`}
+          <AppText
+            variant="caption"
+            color="textTertiary"
+            style={isLargeText ? styles.stackedAge : styles.age}
+          >
+            {isLargeText ? ageText : ` · ${ageText}`}
           </AppText>
         </View>
       </Pressable>

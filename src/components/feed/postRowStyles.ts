@@ -1,6 +1,8 @@
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 
 const thumbnailSize = 96;
+/** Fits four digits at 200% text size. */
+const likeButtonWidth = 88;
 
 /** Shared by a row and its skeleton, so that the two line up. */
 export const usePostRowStyles = createThemedStyles((colors) => {
@@ -17,11 +19,13 @@ export const usePostRowStyles = createThemedStyles((colors) => {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
-      // Room for the like button with four digits at 200% text size.
-      paddingRight: 88,
+      paddingRight: likeButtonWidth,
     },
     author: { flexShrink: 1, marginLeft: 6 },
     age: { flexShrink: 0 },
+    stackedByline: { flexWrap: 'wrap', paddingRight: 0, paddingVertical: 6 },
+    stackedAuthor: { flex: 1 },
+    stackedAge: { width: '100%', paddingRight: likeButtonWidth },
     likeButton: { position: 'absolute', right: 0, bottom: spacing.xs },
   };
 });
