@@ -106,6 +106,17 @@ begin
     order by hit desc offset max_count - 1 limit 1
   );
 end $$;
+CREATE FUNCTION public.list_search_periods(post_time timestamp with time zone, shift integer) RETURNS text[]
+    LANGUAGE plpgsql STABLE PARALLEL SAFE
+    AS $$
+begin
+  return array(
+    select concat('@', day_count, '_', floor(date_part('epoch', post_time) / 86400 / day_count) + shift)
+    from unnest(array[1, 10]) day_count);
+end $$;
+CREATE FUNCTION public.create_period_vector(post_time timestamp with time zone) RETURNS tsvector
+    LANGUAGE sql STABLE PARALLEL SAFE
+    RETURN array_to_tsvector((public.list_search_periods(post_time, 0) || public.list_search_periods(post_time, 1)));
 CREATE FUNCTION public.create_search_vector(content text) RETURNS tsvector
     LANGUAGE plpgsql STABLE PARALLEL SAFE
     AS $$
@@ -213,13 +224,13 @@ CREATE FUNCTION public.index_post(post public.posts) RETURNS void
     SET plan_cache_mode TO 'force_generic_plan'
     AS $$
 declare
-  category_vector tsvector := '@' || post.category;
+  filter_vector tsvector := ('@' || post.category)::tsvector || create_period_vector(post.created_at);
   text_vector tsvector := create_search_vector(concat_ws(' ', post.title, post.body, post.event_location));
 begin
   insert into post_search
-  values (post.id, post.author_id, post.created_at, post.status, category_vector || text_vector);
+  values (post.id, post.author_id, post.created_at, post.status, filter_vector || text_vector);
   insert into title_search values (post.id, post.author_id, post.created_at, post.status,
-    category_vector || create_search_vector(post.title));
+    filter_vector || create_search_vector(post.title));
   insert into search_words
   select term, post.id from unnest(tsvector_to_array(ts_filter(ts_delete(text_vector, array(
     select word from search_words where word = any(tsvector_to_array(ts_filter(text_vector, '{a}')))
@@ -265,8 +276,14 @@ begin
     select truncate_search_term(part[1]) from regexp_matches(word, '[a-z0-9\u00df-\u02af\u0370-\u0588\u05d0-\u05f2\u0620-\u0669\u066e-\u06d3\u06d5-\u0963\u0966-\u0dff\u10a0-\u10ff\u1200-\u135f\u1369-\u167f\u1681-\u177f\u1810-\u1fff\u2c00-\u2dff\ua000-\uabff\U00010000-\U0001efff]+[+#]*', 'g') part);
 end $$;
 CREATE FUNCTION public.list_spelling_keys(word text) RETURNS text[]
-    LANGUAGE sql IMMUTABLE PARALLEL SAFE
-    RETURN ARRAY(SELECT DISTINCT OVERLAY(form.form PLACING ''::text FROM index.index FOR 1) AS "overlay" FROM unnest(ARRAY[list_spelling_keys.word, regexp_replace(list_spelling_keys.word, '(.)\1'::text, '\1'::text, 'g'::text)]) form(form), LATERAL generate_series(1, (length(form.form) + 1)) index(index));
+    LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
+    AS $$
+begin
+  return array(
+    select distinct overlay(form placing '' from index for 1)
+    from unnest(array[word, regexp_replace(word, '(.)\1', '\1', 'g')]) form,
+      generate_series(1, length(form) + 1) index);
+end $$;
 CREATE FUNCTION public.list_unspaced_terms(word text) RETURNS text[]
     LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE
     AS $$
@@ -330,13 +347,12 @@ CREATE FUNCTION public.reassign_search_words() RETURNS trigger
 begin
   with removed_words as (
     delete from search_words where post_id in (select id from removed_posts) returning word
-  )
+  ),
+  periods as materialized (table recent_search_periods)
   insert into search_words
   select word, id from removed_words, cast(quote_literal(word) || ':A' as tsquery) query, lateral (
-    -- The index would first list every post of a frequent word.
-    select id from (select * from post_search order by created_at desc limit 100) newest where vector @@ query
-    union all
-    select id from post_search where vector @@ query
+    select id from periods, lateral (
+      select id from post_search where vector @@ query and vector @@ period limit 1) matches
     limit 1) other;
   return null;
 end $$;
@@ -1066,6 +1082,11 @@ CREATE TABLE public.rate_limits (
     hit_times timestamp with time zone[] NOT NULL,
     expires_at timestamp with time zone NOT NULL
 );
+CREATE VIEW public.recent_search_periods AS
+ SELECT period.period,
+    lag(period.period) OVER () AS previous_period
+   FROM unnest(((public.list_search_periods(( SELECT max(post_search.created_at) AS max
+           FROM public.post_search), 0))::tsquery[] || '!''@'''::tsquery)) period(period);
 CREATE TABLE public.reports (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     post_id uuid NOT NULL,
@@ -1196,142 +1217,143 @@ ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jbbb42976b172ff4364e37538388
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jbca666b8c2e301d3bec6d4b3462bd16034d35670bcd7efd3d775f8bf FOR VALUES IN ('dispatch-notification');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jec0a20b9153502edec961b182aa1577c3af5ad47218c2514b11b4816 FOR VALUES IN ('delete-expired-notifications');
 ALTER TABLE ONLY pgboss.job ATTACH PARTITION pgboss.jf5ed203a6917c488144501a7018ff9eb0790f0d115a7dc7ccbac4e40 FOR VALUES IN ('schedule-reminders');
-INSERT INTO pgboss.j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be VALUES ('bb0b38b8-f71c-4827-8516-b04af474a908', 'prune-like-deltas', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:00:20.151+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.151535+00', NULL, '2027-01-22 11:00:20.151+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614 VALUES ('d2a6c07d-3841-4819-bdba-66b10461ddd7', 'delete-expired-reports', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.16+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.161281+00', NULL, '2027-01-22 11:50:20.16+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j3b8f6483d3df8ca0e9a44b47705e28ad6cc80bfb886dbd75eaaecfd2 VALUES ('58e4e677-3c84-4641-8395-bd0f5c5f8af7', 'delete-expired-tombstones', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.136+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.137836+00', NULL, '2027-01-22 11:50:20.136+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j5619c919728eebd3ad53800ce28163077920dbabbe690ce9b1fc43cb VALUES ('034ea523-28e8-4ef5-a0fd-c78aea5c1ee4', 'prune-change-log', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:00:20.17+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.173203+00', NULL, '2027-01-22 11:00:20.17+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b VALUES ('29cf37d7-b194-4de0-b92f-80d27b70f5e0', 'delete-expired-auth-data', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.143+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.144104+00', NULL, '2027-01-22 11:50:20.143+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j72190ba8b159ee185a3502ee19751f304ccc4ce090f8dd1d893a80de VALUES ('2569a9cc-2c0e-484c-b82f-e3836507786d', 'delete-expired-idempotency-keys', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.174+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.175468+00', NULL, '2027-01-22 11:50:20.174+00', NULL, NULL, 'short');
-INSERT INTO pgboss.j9d1be9ef872bf1d95b8a2140c7919763d775cb60f2d28a5ff9aa215f VALUES ('5be155e4-6bf8-49a5-96ed-d8236eaee832', 'complete-account-deletion', 0, '{"userId": "b7c8eeaf-fc71-4011-ace7-ba270aed66cf"}', 'created', 12, 0, 2, true, '2027-01-08 10:51:21.868+00', NULL, 'b3dad149-ca3e-4093-8b2d-3059ac12b91d', NULL, '00:10:00', '2027-01-08 10:50:21.861678+00', NULL, '2027-01-22 10:51:21.868+00', NULL, NULL, 'short');
-INSERT INTO pgboss.jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e VALUES ('24af30af-7deb-4126-a4cc-921e3abbff7e', 'release-unattached-images', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.153+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.1535+00', NULL, '2027-01-22 11:50:20.153+00', NULL, NULL, 'short');
-INSERT INTO pgboss.jbbb42976b172ff4364e37538388f3f03b9359907cffdff5456ad5948 VALUES ('d6b6978f-fce5-4961-b2a0-447d6d052fb9', 'check-sources', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:05:20.164+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.164941+00', NULL, '2027-01-22 11:05:20.164+00', NULL, NULL, 'short');
-INSERT INTO pgboss.jec0a20b9153502edec961b182aa1577c3af5ad47218c2514b11b4816 VALUES ('175f87c7-557a-45fb-aa19-91ba77718b5e', 'delete-expired-notifications', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 11:50:20.168+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 10:50:20.168587+00', NULL, '2027-01-22 11:50:20.168+00', NULL, NULL, 'short');
-INSERT INTO pgboss.jf5ed203a6917c488144501a7018ff9eb0790f0d115a7dc7ccbac4e40 VALUES ('911d7253-f0a0-4587-a5bc-5d3ac62bfaec', 'schedule-reminders', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 10:51:20.145+00', NULL, 'recurring', NULL, '00:00:30', '2027-01-08 10:50:20.147043+00', NULL, '2027-01-22 10:51:20.145+00', NULL, NULL, 'short');
-INSERT INTO pgboss.queue VALUES ('complete-account-deletion', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j9d1be9ef872bf1d95b8a2140c7919763d775cb60f2d28a5ff9aa215f', '2027-01-08 10:50:18.85181+00', '2027-01-08 10:50:18.882379+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-tombstones', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j3b8f6483d3df8ca0e9a44b47705e28ad6cc80bfb886dbd75eaaecfd2', '2027-01-08 10:50:18.885034+00', '2027-01-08 10:50:18.912077+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-auth-data', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b', '2027-01-08 10:50:18.913028+00', '2027-01-08 10:50:18.928802+00');
-INSERT INTO pgboss.queue VALUES ('announce-event', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j2947d6694443a40a179c72fd040c17c4e5889789de709f33532233a0', '2027-01-08 10:50:18.929814+00', '2027-01-08 10:50:18.951727+00');
-INSERT INTO pgboss.queue VALUES ('schedule-reminders', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jf5ed203a6917c488144501a7018ff9eb0790f0d115a7dc7ccbac4e40', '2027-01-08 10:50:18.952782+00', '2027-01-08 10:50:18.98307+00');
-INSERT INTO pgboss.queue VALUES ('prune-like-deltas', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be', '2027-01-08 10:50:18.986168+00', '2027-01-08 10:50:19.008703+00');
-INSERT INTO pgboss.queue VALUES ('remove-released-images', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j29baf6a3115d6a91afaeb5390f0c1aca7cc96fe50801510e48f10163', '2027-01-08 10:50:19.013178+00', '2027-01-08 10:50:19.039076+00');
-INSERT INTO pgboss.queue VALUES ('release-unattached-images', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e', '2027-01-08 10:50:19.040153+00', '2027-01-08 10:50:19.071094+00');
-INSERT INTO pgboss.queue VALUES ('send-auto-hide-mail', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j4747991a27ea74ebd3805a7c1c6037fb1b7c8cdfcf476d251fbcb6b7', '2027-01-08 10:50:19.075219+00', '2027-01-08 10:50:19.113496+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-reports', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614', '2027-01-08 10:50:19.114545+00', '2027-01-08 10:50:19.135111+00');
-INSERT INTO pgboss.queue VALUES ('check-sources', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jbbb42976b172ff4364e37538388f3f03b9359907cffdff5456ad5948', '2027-01-08 10:50:19.136202+00', '2027-01-08 10:50:19.150433+00');
-INSERT INTO pgboss.queue VALUES ('sync-source', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j4bcb9c8f30a07b319851bc19f723b6a0181da404bcc3bec1544f38af', '2027-01-08 10:50:19.154232+00', '2027-01-08 10:50:19.172101+00');
-INSERT INTO pgboss.queue VALUES ('dispatch-notification', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jbca666b8c2e301d3bec6d4b3462bd16034d35670bcd7efd3d775f8bf', '2027-01-08 10:50:19.17301+00', '2027-01-08 10:50:19.192108+00');
-INSERT INTO pgboss.queue VALUES ('send-push-ios', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jadf4f90f99dcbd019ef3d335d7e8704e8ee6156a045c0681fc22b7f6', '2027-01-08 10:50:19.193385+00', '2027-01-08 10:50:19.219153+00');
-INSERT INTO pgboss.queue VALUES ('send-push-android', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j8c909fa52857cfb311225e2917778c6ebe2666548e4262057af3b121', '2027-01-08 10:50:19.220216+00', '2027-01-08 10:50:19.229652+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-notifications', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jec0a20b9153502edec961b182aa1577c3af5ad47218c2514b11b4816', '2027-01-08 10:50:19.230459+00', '2027-01-08 10:50:19.239656+00');
-INSERT INTO pgboss.queue VALUES ('prune-change-log', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j5619c919728eebd3ad53800ce28163077920dbabbe690ce9b1fc43cb', '2027-01-08 10:50:19.240925+00', '2027-01-08 10:50:19.257101+00');
-INSERT INTO pgboss.queue VALUES ('delete-expired-idempotency-keys', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j72190ba8b159ee185a3502ee19751f304ccc4ce090f8dd1d893a80de', '2027-01-08 10:50:19.258098+00', '2027-01-08 10:50:19.268447+00');
-INSERT INTO pgboss.version VALUES (24, '2027-01-08 10:50:23.181319+00', NULL, NULL);
-INSERT INTO public.announced_events VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0');
-INSERT INTO public.attendances VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '2027-01-08 10:50:21.504+00');
-INSERT INTO public.author_search VALUES ('317b7a57-e13b-4fb5-b211-a8c9f31f0822', '''z*'' ''zo*'' ''zoe'':1A');
-INSERT INTO public.author_search VALUES ('aa3f19c8-5f72-4455-be5d-89a71b949ed0', '''m*'' ''me*'' ''member'':2A ''t*'' ''te*'' ''test'':1A');
-INSERT INTO public.author_search VALUES ('705c0918-1755-4eba-adaa-0a36d1d6067a', '''m*'' ''me*'' ''member'':2A ''t*'' ''te*'' ''test'':1A');
-INSERT INTO public.author_search VALUES ('3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', '''p*'' ''pa*'' ''paper'':2A ''s*'' ''st*'' ''student'':1A');
-INSERT INTO public.blocks VALUES ('aa3f19c8-5f72-4455-be5d-89a71b949ed0', '705c0918-1755-4eba-adaa-0a36d1d6067a', '2027-01-08 10:50:21.745+00');
-INSERT INTO public.bookmarks VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '2027-01-08 10:50:21.496+00');
-INSERT INTO public.campus_notice VALUES (true, '4ddd1079-572f-4e89-9eab-c253d0c78cd9', 'a9764696-05d5-4e2c-9ab3-49d86124284e', '2099-01-01 00:00:00+00', false);
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (1, '12157', '2027-01-08 10:50:20.928663+00', 'a9764696-05d5-4e2c-9ab3-49d86124284e', NULL, 'created');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (2, '12158', '2027-01-08 10:50:20.991591+00', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', NULL, 'created');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (3, '12159', '2027-01-08 10:50:21.008528+00', '00a286df-4dfc-44f9-89b9-f990989e7bf7', NULL, 'created');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (4, '12164', '2027-01-08 10:50:21.498195+00', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'marked');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (5, '12165', '2027-01-08 10:50:21.506166+00', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', NULL, 'counted');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (6, '12165', '2027-01-08 10:50:21.506419+00', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'marked');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (7, '12166', '2027-01-08 10:50:21.532136+00', 'a9764696-05d5-4e2c-9ab3-49d86124284e', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'marked');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (8, '12167', '2027-01-08 10:50:21.560334+00', '00a286df-4dfc-44f9-89b9-f990989e7bf7', NULL, 'updated');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (9, '12168', '2027-01-08 10:50:21.60277+00', '705c0918-1755-4eba-adaa-0a36d1d6067a', '705c0918-1755-4eba-adaa-0a36d1d6067a', 'account');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (10, '12169', '2027-01-08 10:50:21.677408+00', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', 'account');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (11, '12169', '2027-01-08 10:50:21.677494+00', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', NULL, 'author');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (12, '12171', '2027-01-08 10:50:21.74589+00', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'account');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (13, '12173', '2027-01-08 10:50:21.801642+00', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', NULL, 'updated');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (14, '12184', '2027-01-08 10:50:21.961752+00', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'account');
-INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (15, '12204', '2027-01-08 10:50:26.099386+00', '8d63dd99-0926-4bd4-858d-62fc1e0f9eb4', NULL, 'created');
-INSERT INTO public.deleted_account_sessions VALUES ('\x0c3394acc719727797c9fb713e8639d8a1634920ba6210c3e23e0a8eedd70cc7', '2027-01-08 10:50:21.861678+00');
-INSERT INTO public.idempotency_keys VALUES ('317b7a57-e13b-4fb5-b211-a8c9f31f0822', 'news', '\x136ef23d1f6bd77a853aff4e3ed6e019fdc2f3516a6169d4204a1d0f2ff3605e', 'a9764696-05d5-4e2c-9ab3-49d86124284e', '2027-01-08 10:50:20.901731+00');
-INSERT INTO public.idempotency_keys VALUES ('317b7a57-e13b-4fb5-b211-a8c9f31f0822', 'event', '\xf82648192f5e529339c95430cc0775dc52aa114363aa844b4a2395603e4ed960', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', '2027-01-08 10:50:20.988243+00');
-INSERT INTO public.idempotency_keys VALUES ('705c0918-1755-4eba-adaa-0a36d1d6067a', 'extra', '\x81bdcf3adbb21c60fb909082e019be97086e4c2a4a482302702a627a40dfe213', '00a286df-4dfc-44f9-89b9-f990989e7bf7', '2027-01-08 10:50:21.007043+00');
-INSERT INTO public.images VALUES ('/media/508a3718-3311-4bbe-a5e3-6c8d30c9aad6', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', 40, 30, '1QUBBYB6WHuIeHiIePd4eLCFCn9Y', '2027-01-08 10:50:20.419916+00');
-INSERT INTO public.kysely_migration VALUES ('0001-accounts', '2027-01-08T10:50:18.508Z');
-INSERT INTO public.kysely_migration VALUES ('0002-media', '2027-01-08T10:50:18.514Z');
-INSERT INTO public.kysely_migration VALUES ('0003-posts', '2027-01-08T10:50:18.563Z');
-INSERT INTO public.kysely_migration VALUES ('0004-moderation', '2027-01-08T10:50:18.585Z');
-INSERT INTO public.kysely_migration VALUES ('0005-publishing', '2027-01-08T10:50:18.603Z');
-INSERT INTO public.kysely_migration VALUES ('0006-search', '2027-01-08T10:50:18.623Z');
-INSERT INTO public.kysely_migration VALUES ('0007-post-state', '2027-01-08T10:50:18.640Z');
-INSERT INTO public.kysely_migration VALUES ('0008-change-log', '2027-01-08T10:50:18.652Z');
-INSERT INTO public.kysely_migration VALUES ('0009-deleted-account-sessions', '2027-01-08T10:50:18.661Z');
-INSERT INTO public.kysely_migration VALUES ('0010-sign-in', '2027-01-08T10:50:18.665Z');
-INSERT INTO public.kysely_migration VALUES ('0011-data-retention', '2027-01-08T10:50:18.684Z');
-INSERT INTO public.kysely_migration VALUES ('0012-notifications', '2027-01-08T10:50:18.695Z');
-INSERT INTO public.kysely_migration VALUES ('0013-campus-notice', '2027-01-08T10:50:18.704Z');
-INSERT INTO public.kysely_migration VALUES ('0014-review-mail', '2027-01-08T10:50:18.706Z');
-INSERT INTO public.kysely_migration VALUES ('0015-sources', '2027-01-08T10:50:18.722Z');
-INSERT INTO public.kysely_migration VALUES ('0016-search-terms', '2027-01-08T10:50:18.729Z');
-INSERT INTO public.kysely_migration VALUES ('0017-search-index', '2027-01-08T10:50:18.763Z');
+INSERT INTO pgboss.j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be VALUES ('2bab62e8-77a4-4070-b02a-4f424ecdf535', 'prune-like-deltas', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 13:38:57.924+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.924417+00', NULL, '2027-01-22 13:38:57.924+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614 VALUES ('6c442f72-b32b-47a0-8df3-c22ffcc21c0d', 'delete-expired-reports', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.927+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.928021+00', NULL, '2027-01-22 14:28:57.927+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j3b8f6483d3df8ca0e9a44b47705e28ad6cc80bfb886dbd75eaaecfd2 VALUES ('91f17152-985b-42cb-97f5-c9ea1e1915b4', 'delete-expired-tombstones', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.914+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.915883+00', NULL, '2027-01-22 14:28:57.914+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j5619c919728eebd3ad53800ce28163077920dbabbe690ce9b1fc43cb VALUES ('d72494ae-8e11-4789-81e0-605d83d5cfc6', 'prune-change-log', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 13:38:57.933+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.933414+00', NULL, '2027-01-22 13:38:57.933+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b VALUES ('cf8e16d4-1120-4a70-a052-fdee9904c80a', 'delete-expired-auth-data', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.92+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.920405+00', NULL, '2027-01-22 14:28:57.92+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j72190ba8b159ee185a3502ee19751f304ccc4ce090f8dd1d893a80de VALUES ('5f793ce5-c048-4e13-90be-bfd112f15217', 'delete-expired-idempotency-keys', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.934+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.935162+00', NULL, '2027-01-22 14:28:57.934+00', NULL, NULL, 'short');
+INSERT INTO pgboss.j9d1be9ef872bf1d95b8a2140c7919763d775cb60f2d28a5ff9aa215f VALUES ('6d9d48f7-72dc-46de-b13f-8d0552e1f70c', 'complete-account-deletion', 0, '{"userId": "04c046ed-8846-48ae-bb00-c0f4caefef95"}', 'created', 12, 0, 2, true, '2027-01-08 13:29:58.741+00', NULL, 'e227417f-01d7-4ef5-8b70-a59eaa16f83f', NULL, '00:10:00', '2027-01-08 13:28:58.740577+00', NULL, '2027-01-22 13:29:58.741+00', NULL, NULL, 'short');
+INSERT INTO pgboss.jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e VALUES ('cc4d9464-f99d-46d8-a81d-45c351139039', 'release-unattached-images', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.925+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.926262+00', NULL, '2027-01-22 14:28:57.925+00', NULL, NULL, 'short');
+INSERT INTO pgboss.jbbb42976b172ff4364e37538388f3f03b9359907cffdff5456ad5948 VALUES ('d6258a7e-acc8-46e4-b6ad-27a886fcaa39', 'check-sources', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 13:43:57.929+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.929782+00', NULL, '2027-01-22 13:43:57.929+00', NULL, NULL, 'short');
+INSERT INTO pgboss.jec0a20b9153502edec961b182aa1577c3af5ad47218c2514b11b4816 VALUES ('5f908296-85fb-4acf-88d7-86939e2e3737', 'delete-expired-notifications', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 14:28:57.931+00', NULL, 'recurring', NULL, '00:10:00', '2027-01-08 13:28:57.931588+00', NULL, '2027-01-22 14:28:57.931+00', NULL, NULL, 'short');
+INSERT INTO pgboss.jf5ed203a6917c488144501a7018ff9eb0790f0d115a7dc7ccbac4e40 VALUES ('c44ea10d-4179-4950-9381-cab82501ce38', 'schedule-reminders', 0, '{}', 'created', 12, 0, 2, true, '2027-01-08 13:29:57.922+00', NULL, 'recurring', NULL, '00:00:30', '2027-01-08 13:28:57.922538+00', NULL, '2027-01-22 13:29:57.922+00', NULL, NULL, 'short');
+INSERT INTO pgboss.queue VALUES ('complete-account-deletion', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j9d1be9ef872bf1d95b8a2140c7919763d775cb60f2d28a5ff9aa215f', '2027-01-08 13:28:57.287262+00', '2027-01-08 13:28:57.310228+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-tombstones', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j3b8f6483d3df8ca0e9a44b47705e28ad6cc80bfb886dbd75eaaecfd2', '2027-01-08 13:28:57.311849+00', '2027-01-08 13:28:57.331292+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-auth-data', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j5da9a952ba54b19e6a554ce719322c1f1ee119a502b5b2c1b0524b0b', '2027-01-08 13:28:57.332465+00', '2027-01-08 13:28:57.350772+00');
+INSERT INTO pgboss.queue VALUES ('announce-event', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j2947d6694443a40a179c72fd040c17c4e5889789de709f33532233a0', '2027-01-08 13:28:57.352106+00', '2027-01-08 13:28:57.370491+00');
+INSERT INTO pgboss.queue VALUES ('schedule-reminders', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jf5ed203a6917c488144501a7018ff9eb0790f0d115a7dc7ccbac4e40', '2027-01-08 13:28:57.371689+00', '2027-01-08 13:28:57.390171+00');
+INSERT INTO pgboss.queue VALUES ('prune-like-deltas', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j2ad36a75ed7186ff7968e8f26a6fa95b44770f54cd6711c31846d6be', '2027-01-08 13:28:57.391515+00', '2027-01-08 13:28:57.41069+00');
+INSERT INTO pgboss.queue VALUES ('remove-released-images', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j29baf6a3115d6a91afaeb5390f0c1aca7cc96fe50801510e48f10163', '2027-01-08 13:28:57.411814+00', '2027-01-08 13:28:57.429403+00');
+INSERT INTO pgboss.queue VALUES ('release-unattached-images', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jb3b709adc7f149cd87fa5e75b6bb5755dbf61b7a07f8b41a091e999e', '2027-01-08 13:28:57.430491+00', '2027-01-08 13:28:57.448922+00');
+INSERT INTO pgboss.queue VALUES ('send-auto-hide-mail', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j4747991a27ea74ebd3805a7c1c6037fb1b7c8cdfcf476d251fbcb6b7', '2027-01-08 13:28:57.450087+00', '2027-01-08 13:28:57.468181+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-reports', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j303369f917d0d9af31b0b13b1b38b2d3d643f950640eedb045009614', '2027-01-08 13:28:57.469321+00', '2027-01-08 13:28:57.486731+00');
+INSERT INTO pgboss.queue VALUES ('check-sources', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jbbb42976b172ff4364e37538388f3f03b9359907cffdff5456ad5948', '2027-01-08 13:28:57.487918+00', '2027-01-08 13:28:57.505055+00');
+INSERT INTO pgboss.queue VALUES ('sync-source', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j4bcb9c8f30a07b319851bc19f723b6a0181da404bcc3bec1544f38af', '2027-01-08 13:28:57.506191+00', '2027-01-08 13:28:57.524261+00');
+INSERT INTO pgboss.queue VALUES ('dispatch-notification', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jbca666b8c2e301d3bec6d4b3462bd16034d35670bcd7efd3d775f8bf', '2027-01-08 13:28:57.525413+00', '2027-01-08 13:28:57.544516+00');
+INSERT INTO pgboss.queue VALUES ('send-push-ios', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jadf4f90f99dcbd019ef3d335d7e8704e8ee6156a045c0681fc22b7f6', '2027-01-08 13:28:57.545707+00', '2027-01-08 13:28:57.567488+00');
+INSERT INTO pgboss.queue VALUES ('send-push-android', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j8c909fa52857cfb311225e2917778c6ebe2666548e4262057af3b121', '2027-01-08 13:28:57.568899+00', '2027-01-08 13:28:57.591532+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-notifications', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'jec0a20b9153502edec961b182aa1577c3af5ad47218c2514b11b4816', '2027-01-08 13:28:57.592959+00', '2027-01-08 13:28:57.61392+00');
+INSERT INTO pgboss.queue VALUES ('prune-change-log', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j5619c919728eebd3ad53800ce28163077920dbabbe690ce9b1fc43cb', '2027-01-08 13:28:57.615055+00', '2027-01-08 13:28:57.631848+00');
+INSERT INTO pgboss.queue VALUES ('delete-expired-idempotency-keys', 'short', NULL, NULL, NULL, NULL, NULL, NULL, 'j72190ba8b159ee185a3502ee19751f304ccc4ce090f8dd1d893a80de', '2027-01-08 13:28:57.632884+00', '2027-01-08 13:28:57.649627+00');
+INSERT INTO pgboss.version VALUES (24, NULL, NULL, NULL);
+INSERT INTO public.announced_events VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67');
+INSERT INTO public.attendances VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67', '7c1438c9-375d-4045-971a-efb7cb417afd', '2027-01-08 13:28:58.592+00');
+INSERT INTO public.author_search VALUES ('77f46a28-9c75-4a5e-ad74-eab02f955bae', '''z*'' ''zo*'' ''zoe'':1A');
+INSERT INTO public.author_search VALUES ('7c1438c9-375d-4045-971a-efb7cb417afd', '''m*'' ''me*'' ''member'':2A ''t*'' ''te*'' ''test'':1A');
+INSERT INTO public.author_search VALUES ('af1c8e39-2f10-4720-8177-4a509f7cb8e9', '''m*'' ''me*'' ''member'':2A ''t*'' ''te*'' ''test'':1A');
+INSERT INTO public.author_search VALUES ('2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', '''p*'' ''pa*'' ''paper'':2A ''s*'' ''st*'' ''student'':1A');
+INSERT INTO public.blocks VALUES ('7c1438c9-375d-4045-971a-efb7cb417afd', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', '2027-01-08 13:28:58.704+00');
+INSERT INTO public.bookmarks VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67', '7c1438c9-375d-4045-971a-efb7cb417afd', '2027-01-08 13:28:58.587+00');
+INSERT INTO public.campus_notice VALUES (true, 'bbdc0354-8204-4936-9c85-ad08c2cd58c9', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '2099-01-01 00:00:00+00', false);
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (1, '51656', '2027-01-08 13:28:58.196216+00', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', NULL, 'created');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (2, '51657', '2027-01-08 13:28:58.225448+00', 'f1831bf7-683b-458a-a369-1f9e89739f67', NULL, 'created');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (3, '51658', '2027-01-08 13:28:58.235711+00', '76ced161-d404-451b-b99b-5d9994e60a4d', NULL, 'created');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (4, '51664', '2027-01-08 13:28:58.588331+00', 'f1831bf7-683b-458a-a369-1f9e89739f67', '7c1438c9-375d-4045-971a-efb7cb417afd', 'marked');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (5, '51665', '2027-01-08 13:28:58.593881+00', 'f1831bf7-683b-458a-a369-1f9e89739f67', NULL, 'counted');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (6, '51665', '2027-01-08 13:28:58.594111+00', 'f1831bf7-683b-458a-a369-1f9e89739f67', '7c1438c9-375d-4045-971a-efb7cb417afd', 'marked');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (7, '51666', '2027-01-08 13:28:58.605863+00', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '7c1438c9-375d-4045-971a-efb7cb417afd', 'marked');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (8, '51667', '2027-01-08 13:28:58.621345+00', '76ced161-d404-451b-b99b-5d9994e60a4d', NULL, 'updated');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (9, '51668', '2027-01-08 13:28:58.65062+00', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', 'account');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (10, '51669', '2027-01-08 13:28:58.680426+00', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '77f46a28-9c75-4a5e-ad74-eab02f955bae', 'account');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (11, '51669', '2027-01-08 13:28:58.680513+00', '77f46a28-9c75-4a5e-ad74-eab02f955bae', NULL, 'author');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (12, '51671', '2027-01-08 13:28:58.704501+00', '7c1438c9-375d-4045-971a-efb7cb417afd', '7c1438c9-375d-4045-971a-efb7cb417afd', 'account');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (13, '51673', '2027-01-08 13:28:58.717093+00', 'f1831bf7-683b-458a-a369-1f9e89739f67', NULL, 'updated');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (14, '51689', '2027-01-08 13:28:59.008854+00', '7c1438c9-375d-4045-971a-efb7cb417afd', '7c1438c9-375d-4045-971a-efb7cb417afd', 'account');
+INSERT INTO public.change_log OVERRIDING SYSTEM VALUE VALUES (15, '51719', '2027-01-08 13:28:59.995148+00', '87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d', NULL, 'created');
+INSERT INTO public.deleted_account_sessions VALUES ('\x2a1a599be89659f84e91e59b053c46885c0c05e5a26eacc2531b08cc44a55a26', '2027-01-08 13:28:58.740577+00');
+INSERT INTO public.idempotency_keys VALUES ('77f46a28-9c75-4a5e-ad74-eab02f955bae', 'news', '\xfaff34aded38371517f3a52391b59aaae3f04bcb088863948b0c7e748bc7d7f1', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '2027-01-08 13:28:58.187347+00');
+INSERT INTO public.idempotency_keys VALUES ('77f46a28-9c75-4a5e-ad74-eab02f955bae', 'event', '\xf82648192f5e529339c95430cc0775dc52aa114363aa844b4a2395603e4ed960', 'f1831bf7-683b-458a-a369-1f9e89739f67', '2027-01-08 13:28:58.221993+00');
+INSERT INTO public.idempotency_keys VALUES ('af1c8e39-2f10-4720-8177-4a509f7cb8e9', 'extra', '\x81bdcf3adbb21c60fb909082e019be97086e4c2a4a482302702a627a40dfe213', '76ced161-d404-451b-b99b-5d9994e60a4d', '2027-01-08 13:28:58.233669+00');
+INSERT INTO public.images VALUES ('/media/b3d2d74a-2812-4c41-bca4-878d39c273ee', '77f46a28-9c75-4a5e-ad74-eab02f955bae', 40, 30, '1QUBBYB6WHuIeHiIePd4eLCFCn9Y', '2027-01-08 13:28:58.052303+00');
+INSERT INTO public.kysely_migration VALUES ('0001-accounts', '2027-01-08T13:28:56.931Z');
+INSERT INTO public.kysely_migration VALUES ('0002-media', '2027-01-08T13:28:56.940Z');
+INSERT INTO public.kysely_migration VALUES ('0003-posts', '2027-01-08T13:28:56.979Z');
+INSERT INTO public.kysely_migration VALUES ('0004-moderation', '2027-01-08T13:28:57.010Z');
+INSERT INTO public.kysely_migration VALUES ('0005-publishing', '2027-01-08T13:28:57.028Z');
+INSERT INTO public.kysely_migration VALUES ('0006-search', '2027-01-08T13:28:57.044Z');
+INSERT INTO public.kysely_migration VALUES ('0007-post-state', '2027-01-08T13:28:57.061Z');
+INSERT INTO public.kysely_migration VALUES ('0008-change-log', '2027-01-08T13:28:57.074Z');
+INSERT INTO public.kysely_migration VALUES ('0009-deleted-account-sessions', '2027-01-08T13:28:57.082Z');
+INSERT INTO public.kysely_migration VALUES ('0010-sign-in', '2027-01-08T13:28:57.090Z');
+INSERT INTO public.kysely_migration VALUES ('0011-data-retention', '2027-01-08T13:28:57.106Z');
+INSERT INTO public.kysely_migration VALUES ('0012-notifications', '2027-01-08T13:28:57.132Z');
+INSERT INTO public.kysely_migration VALUES ('0013-campus-notice', '2027-01-08T13:28:57.138Z');
+INSERT INTO public.kysely_migration VALUES ('0014-review-mail', '2027-01-08T13:28:57.139Z');
+INSERT INTO public.kysely_migration VALUES ('0015-sources', '2027-01-08T13:28:57.157Z');
+INSERT INTO public.kysely_migration VALUES ('0016-search-terms', '2027-01-08T13:28:57.162Z');
+INSERT INTO public.kysely_migration VALUES ('0017-search-index', '2027-01-08T13:28:57.208Z');
+INSERT INTO public.kysely_migration VALUES ('0018-search-periods', '2027-01-08T13:28:57.225Z');
 INSERT INTO public.kysely_migration_lock VALUES ('migration_lock', 0);
-INSERT INTO public.likes VALUES ('a9764696-05d5-4e2c-9ab3-49d86124284e', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '2027-01-08 10:50:21.469+00');
+INSERT INTO public.likes VALUES ('2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '7c1438c9-375d-4045-971a-efb7cb417afd', '2027-01-08 13:28:58.572+00');
 INSERT INTO public.media_volume VALUES (true);
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (1, 'hide', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '705c0918-1755-4eba-adaa-0a36d1d6067a', '00a286df-4dfc-44f9-89b9-f990989e7bf7', 'Spam', NULL, '2027-01-08 10:50:21.551+00', NULL);
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (2, 'suspend', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '705c0918-1755-4eba-adaa-0a36d1d6067a', NULL, 'Spam', '2027-01-15 10:50:21.601+00', '2027-01-08 10:50:21.601+00', NULL);
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (3, 'verify', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', NULL, NULL, NULL, '2027-01-08 10:50:21.66+00', NULL);
-INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (4, 'publish_notice', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', 'a9764696-05d5-4e2c-9ab3-49d86124284e', NULL, NULL, '2027-01-08 10:50:21.708+00', NULL);
-INSERT INTO public.notification_recipients VALUES (3, '705c0918-1755-4eba-adaa-0a36d1d6067a', false);
-INSERT INTO public.notification_recipients VALUES (4, '317b7a57-e13b-4fb5-b211-a8c9f31f0822', false);
-INSERT INTO public.notification_recipients VALUES (5, 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', false);
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (1, 'new_event', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', '{}', '2099-01-01 00:00:00+00', '2027-01-08 10:50:21.386+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (2, 'report_received', 'a9764696-05d5-4e2c-9ab3-49d86124284e', '{}', '2099-01-01 00:00:00+00', '2027-01-08 10:50:21.929+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (3, 'post_hidden', '00a286df-4dfc-44f9-89b9-f990989e7bf7', '{"reason": "Spam", "isAutomatic": false}', '2099-01-01 00:00:00+00', '2027-01-08 10:50:21.947+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (5, 'event_cancelled', '9cd80d20-2efa-4a8d-b754-ccc21652edf0', '{"note": "Rain"}', '2099-01-01 00:00:00+00', '2027-01-08 10:50:21.941+00');
-INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (4, 'account_verified', NULL, '{}', '2099-01-01 00:00:00+00', '2027-01-08 10:50:21.955+00');
-INSERT INTO public.post_search VALUES ('a9764696-05d5-4e2c-9ab3-49d86124284e', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.902+00', 'visible', '''@news'' ''c*'' ''ca*'' ''cafe'':1A ''f*'' ''fi*'' ''first'':3A ''l*'' ''li*'' ''line'':4A,6A ''r*'' ''re*'' ''reopen'':2 ''reopens'':2A ''s*'' ''se*'' ''second'':5A ''🎉'':7A ''🎉*''');
-INSERT INTO public.post_search VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.988+00', 'visible', '''@event'' ''a*'' ''ai*'' ''air'':1A ''c*'' ''ci*'' ''cinema'':2A ''f*'' ''fi*'' ''first'':3A ''l*'' ''li*'' ''line'':4A,6A ''o*'' ''op*'' ''open'':1A ''openair'':1A ''s*'' ''se*'' ''second'':5A ''🎉'':7A ''🎉*''');
-INSERT INTO public.post_search VALUES ('8d63dd99-0926-4bd4-858d-62fc1e0f9eb4', '3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', '2024-12-09 10:50:22.422+00', 'visible', '''@extra'' ''l*'' ''le*'' ''letter'':1 ''letters'':1A ''s*'' ''si*'' ''sir'':2A');
-INSERT INTO public.posts VALUES ('a9764696-05d5-4e2c-9ab3-49d86124284e', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.902+00', 1, DEFAULT, 'Café reopens', 'First line.
-Second line 🎉', 'news', 'visible', '/media/508a3718-3311-4bbe-a5e3-6c8d30c9aad6', 40, 30, '1QUBBYB6WHuIeHiIePd4eLCFCn9Y', NULL, NULL, NULL, NULL, DEFAULT, 1, NULL, NULL, false, false, NULL, NULL, 1, 0, false, NULL, NULL, NULL, NULL);
-INSERT INTO public.posts VALUES ('00a286df-4dfc-44f9-89b9-f990989e7bf7', '705c0918-1755-4eba-adaa-0a36d1d6067a', '2025-01-08 10:50:21.007+00', 0, DEFAULT, 'Essays for sale', 'First line.
-Second line 🎉', 'extra', 'hidden', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, '2027-01-08 10:50:21.558+00', 'Spam', false, false, NULL, NULL, 2, 0, false, NULL, NULL, NULL, NULL);
-INSERT INTO public.posts VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.988+00', 0, DEFAULT, 'Open-air cinema', 'First line.
-Second line 🎉', 'event', 'visible', NULL, NULL, NULL, NULL, NULL, '2099-06-01 19:00:00+00', NULL, NULL, DEFAULT, 0, NULL, NULL, false, false, NULL, NULL, 2, 1, false, '2027-01-08 10:50:21.793+00', 'Rain', NULL, NULL);
-INSERT INTO public.posts VALUES ('8d63dd99-0926-4bd4-858d-62fc1e0f9eb4', '3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', '2024-12-09 10:50:22.422+00', 0, DEFAULT, 'Letters', 'Sir,', 'extra', 'visible', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, NULL, NULL, false, false, NULL, NULL, 1, 0, false, NULL, NULL, 'https://paper.example.edu/1', NULL);
-INSERT INTO public.push_tokens VALUES ('device-token', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '02c62538-ef55-48be-8017-77706edc0c27', 'ios', '2027-01-08 10:50:21.760532+00', NULL);
-INSERT INTO public.rate_limits VALUES ('uploads:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-08 10:50:20.366791+00"}', '2027-01-09 10:50:20.366791+00');
-INSERT INTO public.rate_limits VALUES ('posts:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-08 10:50:20.901731+00","2027-01-08 10:50:20.988243+00"}', '2027-01-09 10:50:20.988243+00');
-INSERT INTO public.rate_limits VALUES ('posts:C_5Lqz9buRba7Az-y681qajEAm_rFN1MNIkcvxvA-a8', '{"2027-01-08 10:50:21.007043+00"}', '2027-01-09 10:50:21.007043+00');
-INSERT INTO public.rate_limits VALUES ('like:aa3f19c8-5f72-4455-be5d-89a71b949ed0', '{"2027-01-08 10:50:21.469251+00"}', '2027-01-08 10:51:21.469251+00');
-INSERT INTO public.rate_limits VALUES ('attendance:aa3f19c8-5f72-4455-be5d-89a71b949ed0', '{"2027-01-08 10:50:21.504015+00"}', '2027-01-08 10:51:21.504015+00');
-INSERT INTO public.rate_limits VALUES ('reports:Nia9T77Qvqz1ZUF8ysxJOaH7s0rvXdCRW4IQT02iRQU', '{"2027-01-08 10:50:21.519227+00"}', '2027-01-09 10:50:21.519227+00');
-INSERT INTO public.reports VALUES ('4e13f900-2b86-4af8-a18c-34d8e28eb896', 'a9764696-05d5-4e2c-9ab3-49d86124284e', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'false_info', 'It is still closed.', 'open', 'Café reopens', 'First line.
-Second line 🎉', NULL, '2027-01-08 10:50:21.519+00');
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (1, 'hide', '7c1438c9-375d-4045-971a-efb7cb417afd', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', '76ced161-d404-451b-b99b-5d9994e60a4d', 'Spam', NULL, '2027-01-08 13:28:58.617+00', NULL);
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (2, 'suspend', '7c1438c9-375d-4045-971a-efb7cb417afd', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', NULL, 'Spam', '2027-01-15 13:28:58.649+00', '2027-01-08 13:28:58.647+00', NULL);
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (3, 'verify', '7c1438c9-375d-4045-971a-efb7cb417afd', '77f46a28-9c75-4a5e-ad74-eab02f955bae', NULL, NULL, NULL, '2027-01-08 13:28:58.679+00', NULL);
+INSERT INTO public.moderation_actions OVERRIDING SYSTEM VALUE VALUES (4, 'publish_notice', '7c1438c9-375d-4045-971a-efb7cb417afd', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', NULL, NULL, '2027-01-08 13:28:58.693+00', NULL);
+INSERT INTO public.notification_recipients VALUES (3, 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', false);
+INSERT INTO public.notification_recipients VALUES (4, '77f46a28-9c75-4a5e-ad74-eab02f955bae', false);
+INSERT INTO public.notification_recipients VALUES (5, '7c1438c9-375d-4045-971a-efb7cb417afd', false);
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (1, 'new_event', 'f1831bf7-683b-458a-a369-1f9e89739f67', '{}', '2099-01-01 00:00:00+00', '2027-01-08 13:28:58.463+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (2, 'report_received', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '{}', '2099-01-01 00:00:00+00', '2027-01-08 13:28:58.98+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (4, 'account_verified', NULL, '{}', '2099-01-01 00:00:00+00', '2027-01-08 13:28:58.992+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (5, 'event_cancelled', 'f1831bf7-683b-458a-a369-1f9e89739f67', '{"note": "Rain"}', '2099-01-01 00:00:00+00', '2027-01-08 13:28:59.009+00');
+INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES (3, 'post_hidden', '76ced161-d404-451b-b99b-5d9994e60a4d', '{"reason": "Spam", "isAutomatic": false}', '2099-01-01 00:00:00+00', '2027-01-08 13:28:59.008+00');
+INSERT INTO public.post_search VALUES ('2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.187+00', 'visible', '''@10_2009'' ''@10_2010'' ''@1_20096'' ''@1_20097'' ''@news'' ''c*'' ''ca*'' ''cafe'':1A ''f*'' ''fi*'' ''first'':3A ''l*'' ''li*'' ''line'':4A,6A ''r*'' ''re*'' ''reopen'':2 ''reopens'':2A ''s*'' ''se*'' ''second'':5A ''🎉'':7A ''🎉*''');
+INSERT INTO public.post_search VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.222+00', 'visible', '''@10_2009'' ''@10_2010'' ''@1_20096'' ''@1_20097'' ''@event'' ''a*'' ''ai*'' ''air'':1A ''c*'' ''ci*'' ''cinema'':2A ''f*'' ''fi*'' ''first'':3A ''l*'' ''li*'' ''line'':4A,6A ''o*'' ''op*'' ''open'':1A ''openair'':1A ''s*'' ''se*'' ''second'':5A ''🎉'':7A ''🎉*''');
+INSERT INTO public.post_search VALUES ('87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d', '2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', '2024-12-09 13:28:58.989+00', 'visible', '''@10_2006'' ''@10_2007'' ''@1_20066'' ''@1_20067'' ''@extra'' ''l*'' ''le*'' ''letter'':1 ''letters'':1A ''s*'' ''si*'' ''sir'':2A');
+INSERT INTO public.posts VALUES ('2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.187+00', 1, DEFAULT, 'Café reopens', 'First line.
+Second line 🎉', 'news', 'visible', '/media/b3d2d74a-2812-4c41-bca4-878d39c273ee', 40, 30, '1QUBBYB6WHuIeHiIePd4eLCFCn9Y', NULL, NULL, NULL, NULL, DEFAULT, 1, NULL, NULL, false, false, NULL, NULL, 1, 0, false, NULL, NULL, NULL, NULL);
+INSERT INTO public.posts VALUES ('76ced161-d404-451b-b99b-5d9994e60a4d', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', '2025-01-08 13:28:58.234+00', 0, DEFAULT, 'Essays for sale', 'First line.
+Second line 🎉', 'extra', 'hidden', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, '2027-01-08 13:28:58.619+00', 'Spam', false, false, NULL, NULL, 2, 0, false, NULL, NULL, NULL, NULL);
+INSERT INTO public.posts VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.222+00', 0, DEFAULT, 'Open-air cinema', 'First line.
+Second line 🎉', 'event', 'visible', NULL, NULL, NULL, NULL, NULL, '2099-06-01 19:00:00+00', NULL, NULL, DEFAULT, 0, NULL, NULL, false, false, NULL, NULL, 2, 1, false, '2027-01-08 13:28:58.714+00', 'Rain', NULL, NULL);
+INSERT INTO public.posts VALUES ('87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d', '2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', '2024-12-09 13:28:58.989+00', 0, DEFAULT, 'Letters', 'Sir,', 'extra', 'visible', NULL, NULL, NULL, NULL, NULL, NULL, NULL, NULL, DEFAULT, 0, NULL, NULL, false, false, NULL, NULL, 1, 0, false, NULL, NULL, 'https://paper.example.edu/1', NULL);
+INSERT INTO public.push_tokens VALUES ('device-token', '7c1438c9-375d-4045-971a-efb7cb417afd', '88e5ec12-fc45-4f40-98d1-3a3c67d1ae85', 'ios', '2027-01-08 13:28:58.706844+00', NULL);
+INSERT INTO public.rate_limits VALUES ('uploads:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-08 13:28:58.028825+00"}', '2027-01-09 13:28:58.028825+00');
+INSERT INTO public.rate_limits VALUES ('posts:Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', '{"2027-01-08 13:28:58.187347+00","2027-01-08 13:28:58.221993+00"}', '2027-01-09 13:28:58.221993+00');
+INSERT INTO public.rate_limits VALUES ('posts:C_5Lqz9buRba7Az-y681qajEAm_rFN1MNIkcvxvA-a8', '{"2027-01-08 13:28:58.233669+00"}', '2027-01-09 13:28:58.233669+00');
+INSERT INTO public.rate_limits VALUES ('like:7c1438c9-375d-4045-971a-efb7cb417afd', '{"2027-01-08 13:28:58.571817+00"}', '2027-01-08 13:29:58.571817+00');
+INSERT INTO public.rate_limits VALUES ('attendance:7c1438c9-375d-4045-971a-efb7cb417afd', '{"2027-01-08 13:28:58.592209+00"}', '2027-01-08 13:29:58.592209+00');
+INSERT INTO public.rate_limits VALUES ('reports:Nia9T77Qvqz1ZUF8ysxJOaH7s0rvXdCRW4IQT02iRQU', '{"2027-01-08 13:28:58.60017+00"}', '2027-01-09 13:28:58.60017+00');
+INSERT INTO public.reports VALUES ('84c4d1bc-6482-4ad0-8a9d-dea0a7303189', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '7c1438c9-375d-4045-971a-efb7cb417afd', 'false_info', 'It is still closed.', 'open', 'Café reopens', 'First line.
+Second line 🎉', NULL, '2027-01-08 13:28:58.6+00');
 INSERT INTO public.search_settings VALUES ('english_stem');
-INSERT INTO public.search_words VALUES ('cafe', 'a9764696-05d5-4e2c-9ab3-49d86124284e');
-INSERT INTO public.search_words VALUES ('reopens', 'a9764696-05d5-4e2c-9ab3-49d86124284e');
-INSERT INTO public.search_words VALUES ('first', 'a9764696-05d5-4e2c-9ab3-49d86124284e');
-INSERT INTO public.search_words VALUES ('line', 'a9764696-05d5-4e2c-9ab3-49d86124284e');
-INSERT INTO public.search_words VALUES ('second', 'a9764696-05d5-4e2c-9ab3-49d86124284e');
-INSERT INTO public.search_words VALUES ('air', '9cd80d20-2efa-4a8d-b754-ccc21652edf0');
-INSERT INTO public.search_words VALUES ('cinema', '9cd80d20-2efa-4a8d-b754-ccc21652edf0');
-INSERT INTO public.search_words VALUES ('open', '9cd80d20-2efa-4a8d-b754-ccc21652edf0');
-INSERT INTO public.search_words VALUES ('openair', '9cd80d20-2efa-4a8d-b754-ccc21652edf0');
-INSERT INTO public.search_words VALUES ('letters', '8d63dd99-0926-4bd4-858d-62fc1e0f9eb4');
-INSERT INTO public.search_words VALUES ('sir', '8d63dd99-0926-4bd4-858d-62fc1e0f9eb4');
-INSERT INTO public.sessions VALUES ('d47750ab-4d1f-4770-ba9b-009a81b02fa1', '\xaa35b39d4d4303951035b1bda5822536656cc1c296f01a37370f8b006a100dd7', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2027-01-08 10:50:20.291627+00', '2027-01-08 10:50:20.291627+00');
-INSERT INTO public.sessions VALUES ('02c62538-ef55-48be-8017-77706edc0c27', '\x8c22caf2b2df672f8418cfa406af76cbd0da4079b76dca0fb92c01f123f590d9', 'aa3f19c8-5f72-4455-be5d-89a71b949ed0', '2027-01-08 10:50:20.30165+00', '2027-01-08 10:50:20.30165+00');
-INSERT INTO public.sessions VALUES ('92e639b9-e485-41b6-ba20-56ecd7bed7d6', '\x0f55271146c50df2ee972b89e8e1b296faa86c40908a8cc00dcdd570022a46bc', '705c0918-1755-4eba-adaa-0a36d1d6067a', '2027-01-08 10:50:20.303907+00', '2027-01-08 10:50:20.303907+00');
-INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'MWyYugj8SLV-3ncaKyRvzxbevqJJwUESeTedrkMMXBo', '2027-01-08 11:00:22.064227+00', 'gOk8ZLVI4ZwVM0jbVWAIFOxaSg7OjdPXc3x59BondGA', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', '2027-01-08 10:50:22.064227+00', false, true);
-INSERT INTO public.sign_in_guesses VALUES ('Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', 1, '2027-01-08 10:50:22.395292+00');
-INSERT INTO public.source_items VALUES (1, '-Jc-Us3Vh9Svlhp7VWbx8y', '8d63dd99-0926-4bd4-858d-62fc1e0f9eb4', 'j9ZibsoXG/mvBgpYsCMiUNiJZGu6p/769/e4eQb5OcI=', '{}', NULL, 0);
-INSERT INTO public.sources OVERRIDING SYSTEM VALUE VALUES (1, '3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', 'https://paper.invalid/feed', '4f9b14dc8f717781ed60c1b4ce2db06a358b5a58b076bfb2a8221ca7bae25202', 'extra', '\x1f8b0800000000000003558f4d4fc3300c40effc8a90338a5b8e5396698223e202b76987a8b568b47cc976a1fc7bd4765bc5cd92dfb39eed614a517d23712879af5bd3e8837b504a294bccdbe2d9345a4d2966de25ec83dfeb41a4ee00183d7583f9f54329a62b091231835e4ea8abd1952c98e5eed491a229f40533da9a0652e9c7880c5710b4b3dde073c6e8ac0489e8def1872dacf39a1704d36d6b1f4f2fafc7cfe3e90d4590f87c7637d8c6902f1b3017f09ce02b92c1c9a71ad1603f42bb482bdd237714aa849237d556f711e8c942750bfa0f8225672d837bfbfca0fb03acfebd5d63010000', '{"url": "https://paper.invalid/feed", "etag": "\"a51ee1d9901fbbf73ee186c319e9099923fcf332\""}', '2027-01-08 10:50:22.422+00', '2027-01-08 10:50:26.109+00', NULL, NULL, 0);
-INSERT INTO public.title_search VALUES ('a9764696-05d5-4e2c-9ab3-49d86124284e', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.902+00', 'visible', '''@news'' ''c*'' ''ca*'' ''cafe'':1A ''r*'' ''re*'' ''reopen'':2 ''reopens'':2A');
-INSERT INTO public.title_search VALUES ('9cd80d20-2efa-4a8d-b754-ccc21652edf0', '317b7a57-e13b-4fb5-b211-a8c9f31f0822', '2025-01-08 10:50:20.988+00', 'visible', '''@event'' ''a*'' ''ai*'' ''air'':1A ''c*'' ''ci*'' ''cinema'':2A ''o*'' ''op*'' ''open'':1A ''openair'':1A');
-INSERT INTO public.title_search VALUES ('8d63dd99-0926-4bd4-858d-62fc1e0f9eb4', '3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', '2024-12-09 10:50:22.422+00', 'visible', '''@extra'' ''l*'' ''le*'' ''letter'':1 ''letters'':1A');
-INSERT INTO public.users VALUES ('705c0918-1755-4eba-adaa-0a36d1d6067a', 'spammer@example.edu', 'Test Member', NULL, false, false, NULL, '2027-01-15 10:50:21.601+00', 'Spam', '2027-01-08 10:50:20.303+00', NULL, NULL, NULL);
-INSERT INTO public.users VALUES ('317b7a57-e13b-4fb5-b211-a8c9f31f0822', 'author@example.edu', 'Zoë', NULL, false, false, NULL, NULL, NULL, '2027-01-08 10:50:20.275+00', '2027-01-08 10:50:21.676+00', NULL, NULL);
-INSERT INTO public.users VALUES ('aa3f19c8-5f72-4455-be5d-89a71b949ed0', 'reader@example.edu', 'Test Member', NULL, true, false, NULL, NULL, NULL, '2027-01-08 10:50:20.297+00', NULL, NULL, '2027-01-08 10:50:21.96+00');
-INSERT INTO public.users VALUES ('3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', 'source:3409d4c2-6ca0-4b0e-94ed-dbb7bba4aefe', 'Student Paper', NULL, false, false, NULL, NULL, NULL, '2027-01-08 10:50:26.027+00', '2027-01-08 10:50:26.059+00', NULL, NULL);
+INSERT INTO public.search_words VALUES ('cafe', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490');
+INSERT INTO public.search_words VALUES ('reopens', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490');
+INSERT INTO public.search_words VALUES ('first', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490');
+INSERT INTO public.search_words VALUES ('line', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490');
+INSERT INTO public.search_words VALUES ('second', '2764bbac-0470-49d7-aa0b-a0d1cf5ab490');
+INSERT INTO public.search_words VALUES ('air', 'f1831bf7-683b-458a-a369-1f9e89739f67');
+INSERT INTO public.search_words VALUES ('cinema', 'f1831bf7-683b-458a-a369-1f9e89739f67');
+INSERT INTO public.search_words VALUES ('open', 'f1831bf7-683b-458a-a369-1f9e89739f67');
+INSERT INTO public.search_words VALUES ('openair', 'f1831bf7-683b-458a-a369-1f9e89739f67');
+INSERT INTO public.search_words VALUES ('letters', '87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d');
+INSERT INTO public.search_words VALUES ('sir', '87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d');
+INSERT INTO public.sessions VALUES ('8111930a-e6ef-4473-9d06-a7959176a915', '\x3d8cadd885db37fa9ff27ec0fae78324dbdacb537b98fe485436626c2c637752', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2027-01-08 13:28:57.993969+00', '2027-01-08 13:28:57.993969+00');
+INSERT INTO public.sessions VALUES ('88e5ec12-fc45-4f40-98d1-3a3c67d1ae85', '\x5398da328b8513b0bae852922c513609430c24332e9c458f38ee5f79cf6b3a75', '7c1438c9-375d-4045-971a-efb7cb417afd', '2027-01-08 13:28:57.997107+00', '2027-01-08 13:28:57.997107+00');
+INSERT INTO public.sessions VALUES ('0c4b37de-90b1-4597-935b-9182852879f0', '\x31844a11e4fc1a97923c6b7adcd4cd5b3c101b56ed710a7588ad5d6bba7f90f1', 'af1c8e39-2f10-4720-8177-4a509f7cb8e9', '2027-01-08 13:28:57.999132+00', '2027-01-08 13:28:57.999132+00');
+INSERT INTO public.sign_in_codes OVERRIDING SYSTEM VALUE VALUES (1, 'Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'wBdcuRLOCvQUpDLCE2BQF56l4Wcjdh3ZnAp2ihUc1ac', '2027-01-08 13:38:58.767274+00', 'g97zld10wrlwD9SZIgCEHenf3EZiZPMGkcAkz0tTdHM', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', '2027-01-08 13:28:58.767274+00', false, true);
+INSERT INTO public.sign_in_guesses VALUES ('Be7gKyZjiB1RfM-jPgGk8aeSFamOxKbWFEF1tfnh6ag', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', 'TqFy51m33ce7R9FR6herQKsazSj978aWHKPu8cgVUpg', 1, '2027-01-08 13:28:58.968396+00');
+INSERT INTO public.source_items VALUES (1, '-Jc-Us3Vh9Svlhp7VWbx8y', '87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d', 'j9ZibsoXG/mvBgpYsCMiUNiJZGu6p/769/e4eQb5OcI=', '{}', NULL, 0);
+INSERT INTO public.sources OVERRIDING SYSTEM VALUE VALUES (1, '2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', 'https://paper.invalid/feed', '27db4b3a1dc966d89bfbeb23d9201eb1e45bb235011becb44af0a5380fbed740', 'extra', '\x1f8b0800000000000003558f4d4fc3300c40effc8a90338a5b8e5396698223e202b76987a8b568b47cc976a1fc7bd4765bc5cd92dfb39eed614a517d23712879af5bd3e8837b504a294bccdbe2d9345a4d2966de25ec83dfeb41a4ee00183d7583f9f54329a62b091231835e4ea8abd1952c98e5eed491a229f40533da9a0652e9c7880c5710b4b3dde073c6e8ac0489e8def1872dacf39a1704d36d6b1f4f2fafc7cfe3e90d4590f87c7637d8c6902f1b3017f09ce02b92c1c9a71ad1603f42bb482bdd237714aa849237d556f711e8c942750bfa0f8225672d837bfbfca0fb03acfebd5d63010000', '{"url": "https://paper.invalid/feed", "etag": "\"a51ee1d9901fbbf73ee186c319e9099923fcf332\""}', '2027-01-08 13:28:58.989+00', '2027-01-08 13:29:00.004+00', NULL, NULL, 0);
+INSERT INTO public.title_search VALUES ('2764bbac-0470-49d7-aa0b-a0d1cf5ab490', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.187+00', 'visible', '''@10_2009'' ''@10_2010'' ''@1_20096'' ''@1_20097'' ''@news'' ''c*'' ''ca*'' ''cafe'':1A ''r*'' ''re*'' ''reopen'':2 ''reopens'':2A');
+INSERT INTO public.title_search VALUES ('f1831bf7-683b-458a-a369-1f9e89739f67', '77f46a28-9c75-4a5e-ad74-eab02f955bae', '2025-01-08 13:28:58.222+00', 'visible', '''@10_2009'' ''@10_2010'' ''@1_20096'' ''@1_20097'' ''@event'' ''a*'' ''ai*'' ''air'':1A ''c*'' ''ci*'' ''cinema'':2A ''o*'' ''op*'' ''open'':1A ''openair'':1A');
+INSERT INTO public.title_search VALUES ('87eb7ed8-62a2-4fc5-b071-3eac11ac8f7d', '2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', '2024-12-09 13:28:58.989+00', 'visible', '''@10_2006'' ''@10_2007'' ''@1_20066'' ''@1_20067'' ''@extra'' ''l*'' ''le*'' ''letter'':1 ''letters'':1A');
+INSERT INTO public.users VALUES ('af1c8e39-2f10-4720-8177-4a509f7cb8e9', 'spammer@example.edu', 'Test Member', NULL, false, false, NULL, '2027-01-15 13:28:58.649+00', 'Spam', '2027-01-08 13:28:57.998+00', NULL, NULL, NULL);
+INSERT INTO public.users VALUES ('77f46a28-9c75-4a5e-ad74-eab02f955bae', 'author@example.edu', 'Zoë', NULL, false, false, NULL, NULL, NULL, '2027-01-08 13:28:57.985+00', '2027-01-08 13:28:58.679+00', NULL, NULL);
+INSERT INTO public.users VALUES ('7c1438c9-375d-4045-971a-efb7cb417afd', 'reader@example.edu', 'Test Member', NULL, true, false, NULL, NULL, NULL, '2027-01-08 13:28:57.995+00', NULL, NULL, '2027-01-08 13:28:59.007+00');
+INSERT INTO public.users VALUES ('2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', 'source:2ea7d0ba-b43e-4dc3-b027-9ae94c0e083e', 'Student Paper', NULL, false, false, NULL, NULL, NULL, '2027-01-08 13:28:59.952+00', '2027-01-08 13:28:59.962+00', NULL, NULL);
 SELECT pg_catalog.setval('public.change_log_id_seq', 15, true);
 SELECT pg_catalog.setval('public.like_deltas_id_seq', 1, true);
 SELECT pg_catalog.setval('public.moderation_actions_id_seq', 4, true);
@@ -1591,7 +1613,6 @@ CREATE INDEX sessions_by_user ON public.sessions USING btree (user_id);
 CREATE INDEX sign_in_codes_by_email ON public.sign_in_codes USING btree (email_hash, id);
 CREATE INDEX sign_in_codes_counted ON public.sign_in_codes USING btree (created_at) INCLUDE (network_hash) WHERE is_counted;
 CREATE INDEX title_search_by_text ON public.title_search USING gin (vector) WITH (gin_pending_list_limit='64');
-CREATE INDEX title_search_by_time ON public.title_search USING btree (created_at, id);
 CREATE INDEX users_moderators ON public.users USING btree (id) WHERE is_moderator;
 CREATE INDEX users_tombstones ON public.users USING btree (deleted_at) WHERE (deleted_at IS NOT NULL);
 CREATE INDEX users_verified ON public.users USING btree (id) WHERE (verified_at IS NOT NULL);
