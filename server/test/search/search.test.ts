@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { applySearchLanguage } from '../../src/features/search/search-language';
 import { getIds, getTimeHoursAgo, setPostStatus } from '../feed/list-helpers';
-import { FILLER, setUpSearch } from './search-helpers';
+import { setUpSearch } from './search-helpers';
 
 const { community, searchIds, fetchResults, insertText } = setUpSearch();
 

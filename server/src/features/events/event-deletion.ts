@@ -14,6 +14,19 @@ async function eraseNotificationDetails(transaction: Database, postId: string): 
     .execute();
 }
 
+/** True if the post has left Events, and a job has yet to notify and delete its attendees. */
+async function hasPendingWithdrawal(transaction: Database, post: PostRow): Promise<boolean> {
+  if (post.category === 'event') return false;
+  const notifications = await transaction
+    .selectFrom('notifications')
+    .select('id')
+    .where('postId', '=', post.id)
+    .where('kind', '=', 'event_withdrawn')
+    .where('dispatchedAt', 'is', null)
+    .execute();
+  return notifications.length > 0;
+}
+
 /** Notifies the attendees of a locked post that is being deleted, and deletes the attendances. */
 export async function notifyOfDeletion(
   transaction: Database,
@@ -22,8 +35,7 @@ export async function notifyOfDeletion(
 ): Promise<void> {
   const postId = post.id;
   await eraseNotificationDetails(transaction, postId);
-  // A former event has attendees only until the job of its `event_withdrawn` has notified them.
-  if (post.attendeeCount === 0 || post.eventStart === null) return;
+  if (post.attendeeCount === 0 || (await hasPendingWithdrawal(transaction, post))) return;
   const deletedTitle = post.status === 'visible' ? post.title : null;
   await removeAttendees(transaction, jobQueue, post, { kind: 'event_deleted', deletedTitle });
 }
