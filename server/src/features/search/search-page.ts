@@ -1,4 +1,9 @@
-import type { Author, SearchPage, SearchQuery } from '@quadwire/contract';
+import {
+  POST_CATEGORIES,
+  type Author,
+  type SearchPage,
+  type SearchQuery,
+} from '@quadwire/contract';
 import type pg from 'pg';
 
 import {
@@ -11,7 +16,7 @@ import { MATCHING_AUTHORS_SQL } from './author-match-sql';
 import type { TextQueries } from './format-query';
 import { findMatchedWords, OCCURRENCES_SQL, type PostOccurrences } from './matched-words';
 import { parseQuery } from './parse-query';
-import { MATCH_POSITIONS_SQL } from './post-match-sql';
+import { buildMatchPositionsSql } from './post-match-sql';
 import { listFormTexts } from './query-terms';
 
 type SearchList = PostList<Pick<SearchQuery, 'q' | 'category'>>;
@@ -25,15 +30,22 @@ interface MatchDetails {
   occurrences: PostOccurrences[];
 }
 
-const listMatches = preparePostList<
-  TextQueries & Pick<SearchQuery, 'category'> & Record<'lexemes' | 'prefixes', string[]>
->(
-  'search-posts',
-  MATCH_POSITIONS_SQL,
-  `json_build_object(
-    'authors', case when (select $afterId::uuid is null and $category::text is null)
-      then ${MATCHING_AUTHORS_SQL} end,
-    'occurrences', ${OCCURRENCES_SQL})`,
+type MatchList = PostList<TextQueries & Record<'lexemes' | 'prefixes', string[]>>;
+
+/** Authors are listed on the first page of a search in all categories. */
+function prepareMatchList(category: PostCategory | undefined): MatchList {
+  const authorsSql = category
+    ? 'null'
+    : `case when (select $afterId::uuid is null) then ${MATCHING_AUTHORS_SQL} end`;
+  return preparePostList(
+    `search-${category ?? 'all'}-posts`,
+    buildMatchPositionsSql(category),
+    `json_build_object('authors', ${authorsSql}, 'occurrences', ${OCCURRENCES_SQL})`,
+  );
+}
+
+const matchLists = new Map(
+  [undefined, ...POST_CATEGORIES].map((category) => [category, prepareMatchList(category)]),
 );
 
 async function loadResults(
@@ -42,10 +54,10 @@ async function loadResults(
   queries: TextQueries,
   correctedQuery: string | null,
 ): Promise<ResultPage> {
+  const listMatches = matchLists.get(category)!;
   const page = await listMatches(pool, {
     ...request,
     ...queries,
-    category,
     lexemes: queries.forms.flatMap(listFormTexts),
     prefixes: queries.forms.flatMap((form) => (form.type === 'prefix' ? form.text : [])),
   });

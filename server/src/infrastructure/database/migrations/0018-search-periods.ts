@@ -25,6 +25,13 @@ create view recent_search_periods as
 alter table post_search alter vector type tsvector using vector || create_period_vector(created_at);
 alter table title_search alter vector type tsvector using vector || create_period_vector(created_at);
 drop index title_search_by_time;
+-- Titles are often read for all time, where a category's lexeme would list a third of all posts.
+create index title_search_in_news on title_search using gin (vector)
+  with (gin_pending_list_limit = 64) where (vector @@ '@news') is true;
+create index title_search_in_event on title_search using gin (vector)
+  with (gin_pending_list_limit = 64) where (vector @@ '@event') is true;
+create index title_search_in_extra on title_search using gin (vector)
+  with (gin_pending_list_limit = 64) where (vector @@ '@extra') is true;
 analyze post_search, title_search;
 
 -- A connection keeps its plan, also one that was made while search_words was small.
