@@ -1,6 +1,7 @@
 import {
   POST_CATEGORIES,
   type Author,
+  type PostCategory,
   type SearchPage,
   type SearchQuery,
 } from '@quadwire/contract';
