@@ -1,7 +1,7 @@
 import { fetchAllIds, fetchPage, setUpCommunity } from '../feed/list-helpers';
 import { insertPost } from '../support/factories';
 
-export const FILLER = '00000000000000000000';
+const FILLER = '00000000000000000000';
 
 export function setUpSearch() {
   const community = setUpCommunity();
